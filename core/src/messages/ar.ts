@@ -1,0 +1,57 @@
+import { account, accountErrors } from './ar/account';
+import { common } from './ar/common';
+import { community, communityErrors } from './ar/community';
+import { dates } from './ar/dates';
+import { map } from './ar/map';
+import { myTasks } from './ar/my-tasks';
+import { notifications, notificationsErrors } from './ar/notifications';
+import { offline } from './ar/offline';
+import { outreach, outreachErrors, outreachNotices } from './ar/outreach';
+import { people, peopleErrors, peopleNotices } from './ar/people';
+import { posting, postingErrors, postingNotices } from './ar/posting';
+import { privacy } from './ar/privacy';
+import { reports, reportsErrors } from './ar/reports';
+import { roster, rosterErrors } from './ar/roster';
+import { safeguarding, safeguardingErrors, safeguardingNotices } from './ar/safeguarding';
+import { signupsErrors, signupsNotices } from './ar/signups';
+import { tasks } from './ar/tasks';
+import { validationErrors } from './ar/validation';
+
+export const ar = {
+  account,
+  common,
+  community,
+  dates,
+  map,
+  myTasks,
+  notifications,
+  offline,
+  outreach,
+  people,
+  posting,
+  privacy,
+  reports,
+  roster,
+  safeguarding,
+  tasks,
+  errors: {
+    ...accountErrors,
+    ...communityErrors,
+    ...notificationsErrors,
+    ...outreachErrors,
+    ...peopleErrors,
+    ...postingErrors,
+    ...reportsErrors,
+    ...rosterErrors,
+    ...safeguardingErrors,
+    ...signupsErrors,
+    ...validationErrors,
+  },
+  notices: {
+    ...outreachNotices,
+    ...peopleNotices,
+    ...postingNotices,
+    ...safeguardingNotices,
+    ...signupsNotices,
+  },
+};

@@ -1,0 +1,4 @@
+import type * as en from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof en.common, 'ar'> = {};

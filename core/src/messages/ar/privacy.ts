@@ -1,0 +1,4 @@
+import type * as en from '../en/privacy';
+import type { Translation } from '../translation';
+
+export const privacy: Translation<typeof en.privacy, 'ar'> = {};

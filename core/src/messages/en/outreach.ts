@@ -1,0 +1,5 @@
+export const outreach = {};
+
+export const outreachErrors = {};
+
+export const outreachNotices = {};

@@ -1,0 +1,5 @@
+export const people = {};
+
+export const peopleErrors = {};
+
+export const peopleNotices = {};

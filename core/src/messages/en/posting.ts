@@ -1,0 +1,5 @@
+export const posting = {};
+
+export const postingErrors = {};
+
+export const postingNotices = {};

@@ -1,0 +1,5 @@
+export const safeguarding = {};
+
+export const safeguardingErrors = {};
+
+export const safeguardingNotices = {};

@@ -1,0 +1,3 @@
+export const signupsErrors = {};
+
+export const signupsNotices = {};

@@ -1,0 +1,6 @@
+import type * as en from '../en/community';
+import type { Translation } from '../translation';
+
+export const community: Translation<typeof en.community, 'tr'> = {};
+
+export const communityErrors: Translation<typeof en.communityErrors, 'tr'> = {};

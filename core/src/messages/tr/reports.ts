@@ -1,0 +1,6 @@
+import type * as en from '../en/reports';
+import type { Translation } from '../translation';
+
+export const reports: Translation<typeof en.reports, 'tr'> = {};
+
+export const reportsErrors: Translation<typeof en.reportsErrors, 'tr'> = {};

@@ -1,0 +1,6 @@
+import type * as en from '../en/roster';
+import type { Translation } from '../translation';
+
+export const roster: Translation<typeof en.roster, 'tr'> = {};
+
+export const rosterErrors: Translation<typeof en.rosterErrors, 'tr'> = {};

@@ -1,0 +1,6 @@
+import type * as en from '../en/signups';
+import type { Translation } from '../translation';
+
+export const signupsErrors: Translation<typeof en.signupsErrors, 'tr'> = {};
+
+export const signupsNotices: Translation<typeof en.signupsNotices, 'tr'> = {};
