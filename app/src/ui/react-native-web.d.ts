@@ -1,0 +1,12 @@
+import 'react-native';
+
+// react-native-web forwards these props to the DOM. iOS and Android ignore them.
+declare module 'react-native' {
+  interface ViewProps {
+    dir?: 'ltr' | 'rtl' | 'auto';
+  }
+  interface TextProps {
+    dir?: 'ltr' | 'rtl' | 'auto';
+    lang?: string;
+  }
+}
