@@ -13,7 +13,7 @@ import { privacy } from './ar/privacy';
 import { reports, reportsErrors } from './ar/reports';
 import { roster, rosterErrors } from './ar/roster';
 import { safeguarding, safeguardingErrors, safeguardingNotices } from './ar/safeguarding';
-import { signupsErrors, signupsNotices } from './ar/signups';
+import { signups, signupsErrors, signupsNotices } from './ar/signups';
 import { tasks } from './ar/tasks';
 import { validationErrors } from './ar/validation';
 
@@ -33,6 +33,7 @@ export const ar = {
   reports,
   roster,
   safeguarding,
+  signups,
   tasks,
   errors: {
     ...accountErrors,

@@ -13,7 +13,7 @@ import { privacy } from './en/privacy';
 import { reports, reportsErrors } from './en/reports';
 import { roster, rosterErrors } from './en/roster';
 import { safeguarding, safeguardingErrors, safeguardingNotices } from './en/safeguarding';
-import { signupsErrors, signupsNotices } from './en/signups';
+import { signups, signupsErrors, signupsNotices } from './en/signups';
 import { tasks } from './en/tasks';
 import { validationErrors } from './en/validation';
 
@@ -33,6 +33,7 @@ export const en = {
   reports,
   roster,
   safeguarding,
+  signups,
   tasks,
   errors: {
     ...accountErrors,

@@ -13,7 +13,7 @@ import { privacy } from './tr/privacy';
 import { reports, reportsErrors } from './tr/reports';
 import { roster, rosterErrors } from './tr/roster';
 import { safeguarding, safeguardingErrors, safeguardingNotices } from './tr/safeguarding';
-import { signupsErrors, signupsNotices } from './tr/signups';
+import { signups, signupsErrors, signupsNotices } from './tr/signups';
 import { tasks } from './tr/tasks';
 import { validationErrors } from './tr/validation';
 
@@ -33,6 +33,7 @@ export const tr = {
   reports,
   roster,
   safeguarding,
+  signups,
   tasks,
   errors: {
     ...accountErrors,
