@@ -1,0 +1,15 @@
+import '@expo/metro-runtime';
+// Hermes has no Intl.PluralRules, without which i18next selects the wrong Arabic plural forms.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/tr.js';
+import '@formatjs/intl-pluralrules/locale-data/ar.js';
+
+import { registerRootComponent } from 'expo';
+import { ctx } from 'expo-router/_ctx';
+import { App } from '../src/app';
+import { createPhoneDevice } from '../src/device/phone/phone-device';
+
+const device = createPhoneDevice();
+
+registerRootComponent(() => <App device={device} context={ctx} />);

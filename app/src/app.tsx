@@ -1,0 +1,29 @@
+import { ExpoRoot } from 'expo-router';
+import { useEffect, useState, type ComponentProps } from 'react';
+import { createDataClient } from './data/data-client';
+import { DataProvider } from './data/data-provider';
+import type { Device } from './device/device';
+import { useObservable } from './device/store';
+import { DeviceContext } from './device/use-device';
+import { I18nProvider } from './i18n/i18n-provider';
+
+interface AppProps extends Pick<ComponentProps<typeof ExpoRoot>, 'context' | 'location'> {
+  device: Device;
+}
+
+export function App({ device, ...routerProps }: AppProps) {
+  const [client] = useState(() => createDataClient(device));
+  const locale = useObservable(client.locale);
+
+  useEffect(() => device.applyLocale(locale), [device, locale]);
+
+  return (
+    <DeviceContext value={device}>
+      <DataProvider client={client}>
+        <I18nProvider locale={locale} onLocaleChange={client.selectLocale}>
+          <ExpoRoot {...routerProps} />
+        </I18nProvider>
+      </DataProvider>
+    </DeviceContext>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Locale } from '@volunteer/core/locales';
+import { createContext, use } from 'react';
+import type { Device } from '../device/device';
+import { createApi } from './api';
+import { ApiError } from './api-error';
+import { createClock } from './clock';
+import { createLocalePreference } from './locale-preference';
+import { createSession } from './session';
+import { createTransport } from './transport';
+
+export type DataClient = ReturnType<typeof createDataClient>;
+
+/** Connects the parts of the data layer. It lives as long as the app. */
+export function createDataClient(device: Device) {
+  const clock = createClock(device.storage);
+  const localePreference = createLocalePreference(device);
+  const { locale } = localePreference;
+  const transport = createTransport(device, clock, locale);
+  const session = createSession(device, transport);
+  const api = createApi(device.serverUrl, session.sendRequest);
+
+  session.user.subscribe(() => {
+    const user = session.user.get();
+    if (user) localePreference.mergeAccountLocale(user.locale);
+  });
+
+  /** Fetches the user, first saving a newly selected locale. After a failure the stored user stays in use. */
+  async function synchronizeUser(): Promise<void> {
+    if (!session.user.get()) return;
+    try {
+      const { data } = localePreference.isUnsaved.get()
+        ? await api.PATCH('/api/me', { body: { locale: locale.get() } })
+        : await api.GET('/api/me');
+      if (data) session.updateUser(data);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+    }
+  }
+
+  function selectLocale(selectedLocale: Locale): void {
+    localePreference.selectLocale(selectedLocale);
+    void synchronizeUser();
+  }
+
+  return { api, clock, session, locale, isOnline: transport.isOnline, selectLocale, synchronizeUser };
+}
+
+export const DataClientContext = createContext<DataClient | null>(null);
+
+export function useDataClient(): DataClient {
+  const client = use(DataClientContext);
+  if (!client) throw new Error('useDataClient requires a DataProvider ancestor');
+  return client;
+}

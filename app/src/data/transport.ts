@@ -1,0 +1,74 @@
+import type { Locale } from '@volunteer/core/locales';
+import type { Device, Observable } from '../device/device';
+import { createStore } from '../device/store';
+import { ApiError, type Problem } from './api-error';
+import type { Clock } from './clock';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface ApiRequest<Result> {
+  method: string;
+  /** The path and query string. */
+  path: string;
+  headers?: Record<string, string>;
+  /** Serialised JSON. */
+  body?: string;
+  signal?: AbortSignal;
+  /** Consumes a successful response, within the timeout. */
+  readResponse: (response: Response) => Promise<Result>;
+}
+
+export type SendRequest = <Result>(request: ApiRequest<Result>) => Promise<Result>;
+
+export interface Transport {
+  /** Rejects only with an `ApiError`. */
+  sendRequest: SendRequest;
+  /** False without a network, and from a failed or timed-out request until the next response. */
+  isOnline: Observable<boolean>;
+}
+
+export function createTransport(device: Device, clock: Clock, locale: Observable<Locale>): Transport {
+  const isOnline = createStore(device.hasNetwork.get());
+  device.hasNetwork.subscribe(() => isOnline.set(device.hasNetwork.get()));
+
+  async function fetchResponse(request: ApiRequest<unknown>, timeoutSignal: AbortSignal): Promise<Response> {
+    const { method, path, headers, body, signal } = request;
+    const sentAtMs = Date.now();
+    const response = await device.fetch(device.serverUrl + path, {
+      method,
+      body,
+      headers: {
+        'accept-language': locale.get(),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(!device.secrets && { 'x-refresh-token-transport': 'cookie' }),
+        ...headers,
+      },
+      signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
+    });
+    const serverTime = response.headers.get('x-server-time');
+    // A proxy or a captive portal answered, so the status says nothing about the session or the request.
+    if (!serverTime) throw new Error(`Response with status ${response.status} has no x-server-time header`);
+    clock.synchronize(serverTime, sentAtMs);
+    return response;
+  }
+
+  const sendRequest: SendRequest = async (request) => {
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      const response = await fetchResponse(request, timeout.signal);
+      isOnline.set(true);
+      if (!response.ok) throw new ApiError((await response.json()) as Problem);
+      return await request.readResponse(response);
+    } catch (error) {
+      if (error instanceof ApiError) throw error;
+      if (!request.signal?.aborted) isOnline.set(false);
+      const code = timeout.signal.aborted ? 'connection_timeout' : 'connection_required';
+      throw new ApiError({ status: 0, code }, { cause: error });
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+
+  return { sendRequest, isOnline };
+}

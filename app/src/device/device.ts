@@ -1,0 +1,84 @@
+import type { Locale } from '@volunteer/core/locales';
+import type { Day, TimeOfDay } from '@volunteer/core/time/london';
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+/** A changing value, in the form that `useSyncExternalStore` takes. */
+export interface Observable<Value> {
+  get: () => Value;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+/** Synchronous storage that survives a restart. Phones encrypt it. */
+export interface KeyValueStorage {
+  get: (key: string) => string | null;
+  set: (key: string, value: string) => void;
+  remove: (key: string) => void;
+  /** Reports writes by another instance of the app, such as a second browser tab. */
+  subscribe: (listener: (key: string) => void) => Unsubscribe;
+}
+
+/** The operating system's keychain. */
+export interface SecretStorage {
+  get: (key: string) => Promise<string | null>;
+  set: (key: string, value: string) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+}
+
+/** A picker fills the frame that its parent draws, and the parent shows the visible label. */
+export interface PickerProps<Value> {
+  /** The accessible name. */
+  label: string;
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+  locale: Locale;
+  textStyle: { color: string; fontFamily?: string; fontSize: number };
+  isInvalid?: boolean;
+}
+
+export interface DayPickerProps extends PickerProps<Day> {
+  minDay?: Day;
+  maxDay?: Day;
+}
+
+export interface TimePickerProps extends PickerProps<TimeOfDay> {
+  minuteInterval?: 1 | 5 | 15;
+}
+
+export interface FileContent {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** Everything that differs between a phone and a browser. Each entry point passes its own to `<App>`. */
+export interface Device {
+  /** The origin of the API and the web app, without a trailing slash. */
+  serverUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  storage: KeyValueStorage;
+  /** Null in a browser, where the refresh token is an HttpOnly cookie. */
+  secrets: SecretStorage | null;
+  /** Whether the system reports a network. The server can be unreachable even so. */
+  hasNetwork: Observable<boolean>;
+  isForeground: Observable<boolean>;
+  /** The system's language codes, most preferred first. */
+  languageCodes: string[];
+  /** Sets the language and text direction. A phone reloads once when the direction changes. */
+  applyLocale: (locale: Locale) => void;
+  /** Sets the title of the browser tab. */
+  setTitle: (title: string) => void;
+  DayPicker: ComponentType<DayPickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
+  /** Opens the share sheet. A browser that has none copies `text` instead. */
+  shareText: (text: string) => Promise<'shared' | 'copied' | 'dismissed'>;
+  copyText: (text: string) => Promise<void>;
+  saveFile: (file: FileContent) => Promise<void>;
+  /** Opens the print dialog for a whole HTML document. The caller escapes any user text in `html`. */
+  printHtml: (html: string) => Promise<void>;
+  openInMaps: (address: string) => Promise<void>;
+  dialPhone: (phoneNumber: string) => Promise<void>;
+  /** Opens an `https:`, `mailto:` or `webcal:` URL outside the app. */
+  openUrl: (url: string) => Promise<void>;
+}

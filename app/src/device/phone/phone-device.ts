@@ -1,0 +1,75 @@
+import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { AppState, Linking, Platform, Share } from 'react-native';
+import type { Device, FileContent, Observable } from '../device';
+import { createStore } from '../store';
+import { DayPicker, TimePicker } from './pickers';
+import { createEncryptedStorage, secrets } from './storage';
+import { applyTextDirection } from './text-direction';
+
+const MAPS_SEARCH_URL = Platform.OS === 'ios' ? 'https://maps.apple.com/?q=' : 'geo:0,0?q=';
+
+function getServerUrl(): string {
+  const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
+  if (typeof serverUrl !== 'string') throw new Error('PUBLIC_URL was not set when the app was built');
+  return serverUrl;
+}
+
+function observeNetwork(): Observable<boolean> {
+  const hasNetwork = createStore(true);
+  const handleState = (state: NetworkState) => hasNetwork.set(state.isConnected !== false);
+  addNetworkStateListener(handleState);
+  void getNetworkStateAsync().then(handleState);
+  return hasNetwork;
+}
+
+function observeForeground(): Observable<boolean> {
+  const isForeground = createStore(AppState.currentState !== 'background');
+  AppState.addEventListener('change', (state) => isForeground.set(state !== 'background'));
+  return isForeground;
+}
+
+async function saveFile({ name, mimeType, bytes }: FileContent): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType });
+}
+
+async function openUrl(url: string): Promise<void> {
+  await Linking.openURL(url);
+}
+
+export function createPhoneDevice(): Device {
+  const storage = createEncryptedStorage();
+  return {
+    serverUrl: getServerUrl(),
+    fetch: (url, init) => fetch(url, init),
+    storage,
+    secrets,
+    hasNetwork: observeNetwork(),
+    isForeground: observeForeground(),
+    languageCodes: getLocales().flatMap((locale) => locale.languageCode ?? []),
+    applyLocale: (locale) => applyTextDirection(storage, locale),
+    setTitle: () => undefined,
+    DayPicker,
+    TimePicker,
+    async shareText(message) {
+      const { action } = await Share.share({ message });
+      return action === Share.sharedAction ? 'shared' : 'dismissed';
+    },
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+    saveFile,
+    printHtml: (html) => printAsync({ html }),
+    openInMaps: (address) => openUrl(MAPS_SEARCH_URL + encodeURIComponent(address)),
+    dialPhone: (phoneNumber) => openUrl(`tel:${phoneNumber.replaceAll(' ', '')}`),
+    openUrl,
+  };
+}
