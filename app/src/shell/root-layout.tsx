@@ -1,15 +1,28 @@
 import { LocaleProvider, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
+import { useSession } from '../data/use-session';
 import { useI18n } from '../i18n/use-i18n';
-import { useColors } from '../ui/theme';
+import { useColors, useIsWideLayout } from '../ui/theme';
+import { renderGuardedScreen } from './route-guard';
+import { SideBar } from './side-bar';
 
 export function RootLayout() {
   const { direction } = useI18n();
+  const { user } = useSession();
   const colors = useColors();
+  const isWide = useIsWideLayout();
   return (
     <LocaleProvider direction={direction}>
-      <View dir={direction} style={{ flex: 1, backgroundColor: colors.page }}>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
+      <StatusBar style="auto" />
+      <View dir={direction} style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.page }}>
+        {isWide && user?.profileComplete && <SideBar user={user} />}
+        <View style={{ flex: 1 }}>
+          <Stack
+            screenLayout={renderGuardedScreen}
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+          />
+        </View>
       </View>
     </LocaleProvider>
   );

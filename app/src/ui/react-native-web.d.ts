@@ -4,6 +4,7 @@ import 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     dir?: 'ltr' | 'rtl' | 'auto';
+    onKeyDown?: (event: NativeSyntheticEvent<{ key: string }>) => void;
   }
   interface TextProps {
     dir?: 'ltr' | 'rtl' | 'auto';

@@ -17,6 +17,7 @@ const lightColors = {
   infoSoft: '#E3EEF8',
   danger: '#9E2420',
   dangerSoft: '#FCE8E4',
+  scrim: '#2A201999',
 };
 
 export type Colors = typeof lightColors;
@@ -39,6 +40,7 @@ const darkColors: Colors = {
   infoSoft: '#1B2E41',
   danger: '#FFACA1',
   dangerSoft: '#451E1A',
+  scrim: '#000000B3',
 };
 
 /** The foreground and background pairs of tags, banners and tinted cards. */

@@ -1,0 +1,83 @@
+import type { TaskCard as TaskCardData } from '@volunteer/core/schemas/tasks';
+import type { SafetyFlags } from '@volunteer/core/tasks/flags';
+import { isolateText } from '@volunteer/core/text/bidi';
+import { formatDayAndTimeRange, formatTimeRange, spansMidnight } from '@volunteer/core/time/format';
+import type { Href } from 'expo-router';
+import { formatList } from '../i18n/format';
+import { useI18n } from '../i18n/use-i18n';
+import { Card } from '../ui/card';
+import { Icon, type IconSource } from '../ui/icon';
+import { Row, Stack } from '../ui/layout';
+import { Text } from '../ui/text';
+import { tones, type Tone } from '../ui/theme';
+import { CategoryTile } from './category-tile';
+import { listTaskTags, TaskTags } from './task-tags';
+
+export interface StatusLine {
+  text: string;
+  tone: Tone;
+  icon?: IconSource;
+}
+
+type TaskSummary = Pick<TaskCardData, 'id' | 'title' | 'category' | 'startsAt' | 'endsAt' | 'areaName'> &
+  Partial<SafetyFlags> & { flexible?: boolean };
+
+interface TaskCardProps {
+  task: TaskSummary;
+  /** The closing line: places left, items wanted or the viewer's own status. */
+  statusLine?: StatusLine;
+  /** Adds the day to the time, for a card that is not under a day heading. */
+  showDay?: boolean;
+  /** Defaults to the task's detail screen, unless `onPress` is set. */
+  href?: Href;
+  onPress?: () => void;
+  selected?: boolean;
+}
+
+export function TaskCard({ task, statusLine, showDay = false, href, onPress, selected }: TaskCardProps) {
+  const { t, locale } = useI18n();
+  const time =
+    showDay || spansMidnight(task.startsAt, task.endsAt)
+      ? formatDayAndTimeRange(task.startsAt, task.endsAt, locale)
+      : formatTimeRange(task.startsAt, task.endsAt);
+  const timeLine = task.flexible ? `${time} · ${t('common.chooseHours')}` : time;
+  const categoryLine = `${t(`common.categories.${task.category}`)} · ${isolateText(task.areaName)}`;
+  const accessibilityLabel = formatList(t, [
+    task.title,
+    timeLine,
+    categoryLine,
+    ...listTaskTags(task).map(({ flag }) => t(`common.tags.${flag}`)),
+    ...(statusLine ? [statusLine.text] : []),
+  ]);
+
+  return (
+    <Card
+      href={href ?? (onPress ? undefined : `/tasks/${task.id}`)}
+      onPress={onPress}
+      highlighted={selected}
+      accessibilityLabel={accessibilityLabel}
+    >
+      <Row gap="md" align="flex-start">
+        <CategoryTile category={task.category} />
+        <Stack gap="none" grow>
+          <Text bold>{timeLine}</Text>
+          <Text variant="heading" direction="auto">
+            {task.title}
+          </Text>
+          <Text variant="small" color="muted">
+            {categoryLine}
+          </Text>
+        </Stack>
+      </Row>
+      <TaskTags task={task} />
+      {statusLine && (
+        <Row>
+          {statusLine.icon && <Icon icon={statusLine.icon} color={tones[statusLine.tone].foreground} />}
+          <Text bold color={tones[statusLine.tone].foreground}>
+            {statusLine.text}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}

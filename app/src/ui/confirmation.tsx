@@ -1,0 +1,93 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useI18n } from '../i18n/use-i18n';
+import { ErrorBanner } from './banner';
+import { Button, type ButtonVariant } from './button';
+import { Card } from './card';
+import type { IconSource } from './icon';
+import { Text } from './text';
+import { spacing } from './theme';
+import { useAction } from './use-action';
+import { useAnnouncement } from './use-announcement';
+
+interface ConfirmationProps {
+  question: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  /** If it rejects or returns a failed mutation result, the error is shown and the step stays open. */
+  onConfirm: () => unknown;
+  onCancel: () => void;
+  /** Consequences or options, between the question and the buttons. */
+  children?: ReactNode;
+}
+
+/** The question comes first, so the second press of a double tap lands on text instead of on a button. */
+export function Confirmation(props: ConfirmationProps) {
+  const { question, message, confirmLabel, cancelLabel, danger, onConfirm, onCancel, children } = props;
+  const { t } = useI18n();
+  const confirm = useAction(onConfirm);
+  const questionRef = useRef<View>(null);
+  useAnnouncement(question);
+  useEffect(() => questionRef.current?.focus(), []);
+
+  return (
+    <Card accessibilityLabel={question}>
+      <View
+        ref={questionRef}
+        tabIndex={-1}
+        style={{ gap: spacing.xs, minHeight: spacing.xxl, outlineWidth: 0 }}
+      >
+        <Text variant="heading">{question}</Text>
+        {message ? <Text color="muted">{message}</Text> : null}
+      </View>
+      {children}
+      <ErrorBanner error={confirm.error} />
+      <Button variant={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={confirm.run} />
+      <Button label={cancelLabel ?? t('common.goBack')} onPress={onCancel} />
+    </Card>
+  );
+}
+
+interface ConfirmButtonProps extends Omit<ConfirmationProps, 'onCancel'> {
+  label: string;
+  accessibilityLabel?: string;
+  variant?: ButtonVariant;
+  icon?: IconSource;
+}
+
+/** A button that is replaced by a `Confirmation` when pressed. */
+export function ConfirmButton({
+  label,
+  accessibilityLabel,
+  variant,
+  icon,
+  onConfirm,
+  ...props
+}: ConfirmButtonProps) {
+  const [status, setStatus] = useState<'closed' | 'open' | 'cancelled'>('closed');
+  const buttonRef = useRef<View>(null);
+  useEffect(() => {
+    if (status === 'cancelled') buttonRef.current?.focus();
+  }, [status]);
+
+  async function confirmAndClose() {
+    await onConfirm();
+    setStatus('closed');
+  }
+
+  if (status === 'open') {
+    return <Confirmation {...props} onConfirm={confirmAndClose} onCancel={() => setStatus('cancelled')} />;
+  }
+  return (
+    <Button
+      ref={buttonRef}
+      label={label}
+      accessibilityLabel={accessibilityLabel}
+      variant={variant ?? (props.danger ? 'danger' : 'outline')}
+      icon={icon}
+      onPress={() => setStatus('open')}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useI18n } from '../i18n/use-i18n';
+import { Confirmation } from './confirmation';
+import { spacing, useColors } from './theme';
+
+/**
+ * Asks before the user leaves a screen with unsaved input. `router.replace` and `router.dismissTo` are
+ * never intercepted, so use one of them to leave after saving.
+ */
+export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
+  const { t, direction } = useI18n();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (action.type === 'REPLACE' || action.type === 'POP_TO') navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  if (!blockedAction) return null;
+  const close = () => setBlockedAction(null);
+  return (
+    <Modal transparent aria-label={t('common.discard.question')} onRequestClose={close}>
+      <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.backdrop}>
+        <View dir={direction} style={styles.dialog}>
+          <Confirmation
+            danger
+            question={t('common.discard.question')}
+            message={t('common.discard.message')}
+            confirmLabel={t('common.discard.confirm')}
+            cancelLabel={t('common.discard.cancel')}
+            onConfirm={() => navigation.dispatch(blockedAction)}
+            onCancel={close}
+          />
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: { width: '100%', maxWidth: 420 },
+});

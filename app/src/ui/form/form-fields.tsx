@@ -1,0 +1,81 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Checkbox, type CheckboxProps } from '../checkbox';
+import { MultiSelectChips, SingleSelectChips, type MultiSelectChipsProps } from '../chips';
+import { DayField, TimeField, type DayFieldProps, type TimeFieldProps } from '../picker-fields';
+import { RadioGroup, type RadioGroupProps } from '../radio-group';
+import { Stepper, type StepperProps } from '../stepper';
+import { TextField, type TextFieldProps } from '../text-field';
+
+interface Binding<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
+}
+
+type BoundProps<Props, Input extends FieldValues, Output> = Binding<Input, Output> &
+  Omit<Props, 'value' | 'onChange' | 'error'>;
+
+/** Returns the `value`, `onChange` and `error` props that every input takes, and the ref to focus. */
+function useBinding<Input extends FieldValues, Output>({ control, name }: Binding<Input, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  return [
+    { value: field.value, onChange: field.onChange, error: fieldState.error?.message },
+    field.ref,
+  ] as const;
+}
+
+export function FormTextField<Input extends FieldValues, Output>(
+  props: BoundProps<TextFieldProps, Input, Output>,
+) {
+  const { control, name, ...fieldProps } = props;
+  const [binding, ref] = useBinding({ control, name });
+  return <TextField {...fieldProps} {...binding} value={binding.value ?? ''} ref={ref} />;
+}
+
+export function FormCheckbox<Input extends FieldValues, Output>(
+  props: BoundProps<CheckboxProps, Input, Output>,
+) {
+  const [binding] = useBinding(props);
+  return <Checkbox {...props} {...binding} value={binding.value ?? false} />;
+}
+
+export function FormRadioGroup<Input extends FieldValues, Output>(
+  props: BoundProps<RadioGroupProps<string | number>, Input, Output>,
+) {
+  const [binding] = useBinding(props);
+  return <RadioGroup {...props} {...binding} />;
+}
+
+export function FormSingleSelectChips<Input extends FieldValues, Output>(
+  props: BoundProps<RadioGroupProps<string | number>, Input, Output>,
+) {
+  const [binding] = useBinding(props);
+  return <SingleSelectChips {...props} {...binding} />;
+}
+
+export function FormMultiSelectChips<Input extends FieldValues, Output>(
+  props: BoundProps<MultiSelectChipsProps<string | number>, Input, Output>,
+) {
+  const [binding] = useBinding(props);
+  return <MultiSelectChips {...props} {...binding} value={binding.value ?? []} />;
+}
+
+export function FormStepper<Input extends FieldValues, Output>(
+  props: BoundProps<StepperProps, Input, Output>,
+) {
+  const [binding] = useBinding(props);
+  return <Stepper {...props} {...binding} value={binding.value ?? props.min ?? 0} />;
+}
+
+export function FormDayField<Input extends FieldValues, Output>(
+  props: BoundProps<DayFieldProps, Input, Output>,
+) {
+  const [binding] = useBinding(props);
+  return <DayField {...props} {...binding} />;
+}
+
+export function FormTimeField<Input extends FieldValues, Output>(
+  props: BoundProps<TimeFieldProps, Input, Output>,
+) {
+  const [binding] = useBinding(props);
+  return <TimeField {...props} {...binding} />;
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { spacing, useColors, type Spacing } from './theme';
+
+interface StackProps extends ViewProps {
+  gap?: Spacing;
+  align?: ViewStyle['alignItems'];
+  /** Takes the remaining space of the parent. */
+  grow?: boolean;
+}
+
+export function Stack({ gap = 'md', align, grow = false, style, ...props }: StackProps) {
+  return <View {...props} style={[{ gap: spacing[gap], alignItems: align }, grow && { flex: 1 }, style]} />;
+}
+
+interface RowProps extends StackProps {
+  justify?: ViewStyle['justifyContent'];
+  wrap?: boolean;
+}
+
+export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style, ...props }: RowProps) {
+  return (
+    <Stack
+      {...props}
+      gap={gap}
+      align={align}
+      style={[{ flexDirection: 'row', justifyContent: justify, flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
+}
+
+/** A child of `<Row wrap>` that shares the line, and moves to its own when it would be under `minWidth`. */
+export function Column({ minWidth = 140, children }: { minWidth?: number; children: ReactNode }) {
+  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>{children}</View>;
+}
+
+export function Divider() {
+  const colors = useColors();
+  return <View style={{ height: 1, backgroundColor: colors.line }} />;
+}

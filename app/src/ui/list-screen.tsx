@@ -1,0 +1,112 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useI18n } from '../i18n/use-i18n';
+import { ErrorBanner } from './banner';
+import { Button } from './button';
+import { Stack } from './layout';
+import {
+  getColumnStyle,
+  ScreenFrame,
+  useIsFooterFixed,
+  useRefreshControl,
+  type ScreenFrameProps,
+} from './screen-frame';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { ErrorState, LoadingState } from './states';
+import { Text } from './text';
+import { spacing } from './theme';
+
+/** The result of `useApiList`. */
+interface PagedList<Item> {
+  /** Undefined until the first page has loaded. */
+  data: unknown;
+  items: readonly Item[];
+  error: unknown;
+  refresh: () => unknown;
+  hasMore?: boolean;
+  loadMore?: () => void;
+  isLoadingMore?: boolean;
+  loadMoreError?: unknown;
+}
+
+interface ListScreenProps<Item> extends ScreenFrameProps, ScreenHeaderProps {
+  list: PagedList<Item>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** A heading appears wherever this value differs from the previous item's. */
+  getHeading?: (item: Item) => string;
+  /** An `EmptyState`. */
+  empty: ReactNode;
+  /** Content after the last page. */
+  end?: ReactNode;
+  /** Content above the list, such as filters. */
+  children?: ReactNode;
+}
+
+/** A screen that pages through `list` and mounts only the items near the viewport. */
+export function ListScreen<Item>(props: ListScreenProps<Item>) {
+  const { list, getKey, renderItem, getHeading, empty, end, children, ...screenProps } = props;
+  const { data, items, error, refresh, hasMore, loadMore, isLoadingMore, loadMoreError } = list;
+  const { t } = useI18n();
+  const refreshControl = useRefreshControl(refresh);
+  const isFooterFixed = useIsFooterFixed();
+
+  function renderRow({ item, index }: { item: Item; index: number }) {
+    const previousItem = items[index - 1];
+    const heading = getHeading?.(item);
+    const isFirstOfGroup = previousItem === undefined || getHeading?.(previousItem) !== heading;
+    return (
+      <Stack style={styles.row}>
+        {heading && isFirstOfGroup ? (
+          <Text variant="heading" headingLevel={2} style={styles.heading}>
+            {heading}
+          </Text>
+        ) : null}
+        {renderItem(item)}
+      </Stack>
+    );
+  }
+
+  function renderStatus() {
+    if (!data) return error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />;
+    if (!hasMore) return items.length === 0 ? empty : end;
+    if (loadMoreError) return <ErrorBanner error={loadMoreError} onRetry={loadMore} />;
+    return <Button label={t('common.showMore')} busy={isLoadingMore} onPress={loadMore} />;
+  }
+
+  return (
+    <ScreenFrame {...screenProps}>
+      <FlatList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderRow}
+        initialNumToRender={6}
+        windowSize={7}
+        onEndReached={loadMoreError ? undefined : loadMore}
+        // Lets a keyboard scroll a list that contains no control.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[getColumnStyle(screenProps.wide), styles.content]}
+        ListHeaderComponent={
+          <Stack gap="lg">
+            <ScreenHeader {...screenProps} />
+            {children}
+          </Stack>
+        }
+        ListFooterComponent={
+          <Stack style={styles.row}>
+            {renderStatus()}
+            {!isFooterFixed && screenProps.footer}
+          </Stack>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  row: { paddingTop: spacing.md },
+  heading: { paddingTop: spacing.sm },
+});

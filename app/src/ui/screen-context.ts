@@ -1,0 +1,11 @@
+import { createContext, type ReactNode } from 'react';
+
+/** What the surrounding layout contributes to each screen inside it. */
+export interface ScreenSlots {
+  /** 'tab' has no back button and ends above the tab bar. 'pane' is the detail beside a list. */
+  placement: 'stack' | 'tab' | 'pane';
+  headerActions?: ReactNode;
+  banner?: ReactNode;
+}
+
+export const ScreenContext = createContext<ScreenSlots>({ placement: 'stack' });

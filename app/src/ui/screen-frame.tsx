@@ -1,0 +1,103 @@
+import { useFocusEffect, type Href } from 'expo-router';
+import { use, useCallback, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../device/use-device';
+import { Stack } from './layout';
+import { ScreenContext } from './screen-context';
+import { BackButton } from './screen-header';
+import { sizes, spacing, useColors } from './theme';
+import { useAction } from './use-action';
+
+const MAX_FONT_SCALE_FOR_FIXED_FOOTER = 1.4;
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 560;
+
+export interface ScreenFrameProps {
+  title: string;
+  /** Where Back leads when a deep link opened the screen. `null` removes the button. */
+  backHref?: Href | null;
+  /** Replaces Back's navigation, for a step inside one route. */
+  onBack?: () => void;
+  /** The bottom bar: a summary or a blocking reason, and the filled button. */
+  footer?: ReactNode;
+  /** Uses a laptop's width instead of a readable column. */
+  wide?: boolean;
+}
+
+export function getColumnStyle(wide = false): ViewStyle {
+  return {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: wide ? sizes.wideWidth : sizes.readableWidth,
+    paddingHorizontal: spacing.lg,
+  };
+}
+
+/** A fixed footer would cover most of a short window or of very large text, so there it scrolls. */
+export function useIsFooterFixed(): boolean {
+  const { fontScale, height } = useWindowDimensions();
+  return fontScale <= MAX_FONT_SCALE_FOR_FIXED_FOOTER && height >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+}
+
+export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
+  const colors = useColors();
+  const refresh = useAction(() => onRefresh?.());
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={refresh.isPending}
+      onRefresh={() => void refresh.run()}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}
+
+/** The parts of a screen that do not scroll: safe areas, keyboard avoidance, Back and the bottom bar. */
+export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
+  const { title, backHref = '/', onBack, footer, wide, children } = props;
+  const { placement } = use(ScreenContext);
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFooterFixed = useIsFooterFixed();
+  const hasBackButton = placement === 'stack' ? backHref !== null || onBack : placement === 'tab' && onBack;
+  const columnStyle = getColumnStyle(wide);
+  const { setTitle } = useDevice();
+  useFocusEffect(useCallback(() => setTitle(title), [setTitle, title]));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
+      <View
+        role={placement === 'pane' ? 'region' : 'main'}
+        aria-label={placement === 'pane' ? title : undefined}
+        style={{
+          flex: 1,
+          paddingTop: insets.top + spacing.sm,
+          paddingBottom: placement === 'tab' ? 0 : insets.bottom,
+          paddingHorizontal: Math.max(insets.left, insets.right),
+        }}
+      >
+        {hasBackButton && (
+          <View style={columnStyle}>
+            <BackButton fallbackHref={backHref ?? '/'} onPress={onBack} />
+          </View>
+        )}
+        {children}
+        {footer && isFooterFixed ? (
+          <View style={{ borderTopWidth: 1, borderColor: colors.line, paddingVertical: spacing.md }}>
+            <Stack gap="sm" style={columnStyle}>
+              {footer}
+            </Stack>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Stack } from './layout';
+import {
+  getColumnStyle,
+  ScreenFrame,
+  useIsFooterFixed,
+  useRefreshControl,
+  type ScreenFrameProps,
+} from './screen-frame';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { spacing } from './theme';
+
+interface ScreenProps extends ScreenFrameProps, ScreenHeaderProps {
+  /** Enables pull to refresh. */
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+/** A scrolling screen. Use `ListScreen` for a list of unbounded length. */
+export function Screen({ onRefresh, scrollRef, children, ...props }: ScreenProps) {
+  const refreshControl = useRefreshControl(onRefresh);
+  const isFooterFixed = useIsFooterFixed();
+  return (
+    <ScreenFrame {...props}>
+      <ScrollView
+        ref={scrollRef}
+        // Lets a keyboard scroll a screen that contains no control.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[getColumnStyle(props.wide), styles.content]}
+      >
+        <ScreenHeader {...props} />
+        {children}
+        {props.footer && !isFooterFixed ? <Stack gap="sm">{props.footer}</Stack> : null}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+});

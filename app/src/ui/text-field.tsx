@@ -1,0 +1,54 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useI18n } from '../i18n/use-i18n';
+import { Field, useInputBoxStyle, type FieldProps } from './field';
+import { useTextStyle } from './text';
+import { spacing, useColors } from './theme';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
+  value: string;
+  onChange: (value: string) => void;
+  /** 'ltr' for phone numbers, e-mail addresses, postcodes and codes. */
+  direction?: 'auto' | 'ltr';
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  onChange,
+  direction = 'auto',
+  style,
+  ...props
+}: TextFieldProps) {
+  const { direction: layoutDirection } = useI18n();
+  const colors = useColors();
+  const textStyle = useTextStyle('body', false);
+  const boxStyle = useInputBoxStyle(Boolean(error));
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        // An empty value has no direction of its own, so the caret follows the interface.
+        dir={direction === 'auto' && props.value === '' ? layoutDirection : direction}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
+        onChangeText={onChange}
+        {...props}
+        style={[
+          textStyle,
+          boxStyle,
+          { padding: spacing.md, color: colors.text },
+          props.multiline && styles.multiline,
+          props.readOnly && { backgroundColor: colors.sunken },
+          style,
+        ]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ multiline: { minHeight: 132, textAlignVertical: 'top' } });
