@@ -3,8 +3,10 @@ import { createContext, use } from 'react';
 import type { Device } from '../device/device';
 import { createApi } from './api';
 import { ApiError } from './api-error';
+import { createCheckInQueue } from './check-in-queue';
 import { createClock } from './clock';
 import { createLocalePreference } from './locale-preference';
+import { createPersistedCache } from './persisted-cache';
 import { createSession } from './session';
 import { createTransport } from './transport';
 
@@ -18,6 +20,15 @@ export function createDataClient(device: Device) {
   const transport = createTransport(device, clock, locale);
   const session = createSession(device, transport);
   const api = createApi(device.serverUrl, session.sendRequest);
+  const { isOnline } = transport;
+  const persistedCache = createPersistedCache(device.storage, session.user, clock);
+  const checkInQueue = createCheckInQueue({
+    api,
+    clock,
+    isOnline,
+    storage: device.storage,
+    user: session.user,
+  });
 
   session.user.subscribe(() => {
     const user = session.user.get();
@@ -42,7 +53,31 @@ export function createDataClient(device: Device) {
     void synchronizeUser();
   }
 
-  return { api, clock, session, locale, isOnline: transport.isOnline, selectLocale, synchronizeUser };
+  /** Sends whatever was done offline. Makes no request if there is nothing to send. */
+  function sendPendingWrites(): void {
+    void session.revokeIfNeeded();
+    void checkInQueue.flush();
+    if (localePreference.isUnsaved.get()) void synchronizeUser();
+  }
+
+  function synchronize(): void {
+    sendPendingWrites();
+    if (!localePreference.isUnsaved.get()) void synchronizeUser();
+  }
+
+  return {
+    api,
+    checkInQueue,
+    clock,
+    isOnline,
+    locale,
+    persistedCache,
+    session,
+    selectLocale,
+    sendPendingWrites,
+    synchronize,
+    synchronizeUser,
+  };
 }
 
 export const DataClientContext = createContext<DataClient | null>(null);

@@ -4,6 +4,7 @@ import { useObservable } from '../device/store';
 import type { ApiError } from './api-error';
 import { useDataClient } from './data-client';
 import { fetchQuery, serializeQueryKey, type QueryData, type QueryParams, type QueryPath } from './query-key';
+import { useQueryCache } from './use-query-cache';
 
 export type QueryOptions = Pick<SWRConfiguration, 'keepPreviousData'> & { refreshInterval?: number };
 
@@ -22,11 +23,11 @@ export function useCachedQuery<Data>(
   fetchData: (key: string) => Promise<Data>,
   options?: QueryOptions,
 ): Query<Data> {
-  const { data, error, isValidating, mutate } = useSWR<Data, ApiError, string | null>(
-    key,
-    fetchData,
-    options,
-  );
+  const { reconcileTasks } = useQueryCache();
+  const { data, error, isValidating, mutate } = useSWR<Data, ApiError, string | null>(key, fetchData, {
+    ...options,
+    onSuccess: (freshData, freshKey) => reconcileTasks(freshKey, freshData),
+  });
   const refresh = useCallback(async () => {
     await mutate();
   }, [mutate]);

@@ -23,11 +23,7 @@ export function createStore<Value>(initialValue: Value): Store<Value> {
 }
 
 /** A store that is saved as JSON under `key` and shared between browser tabs. */
-export function createPersistedStore<Value>(
-  storage: KeyValueStorage,
-  key: string,
-  defaultValue: Value,
-): Store<Value> {
+export function createPersistedStore<Value>(storage: KeyValueStorage, key: string, defaultValue: Value) {
   function readValue(): Value {
     const json = storage.get(key);
     return json === null ? defaultValue : (JSON.parse(json) as Value);
@@ -37,14 +33,19 @@ export function createPersistedStore<Value>(
   storage.subscribe((changedKey) => {
     if (changedKey === key) store.set(readValue());
   });
-  return {
-    ...store,
-    set(value) {
-      if (value === null) storage.remove(key);
-      else storage.set(key, JSON.stringify(value));
-      store.set(value);
-    },
-  };
+
+  function set(value: Value): void {
+    if (value === null) storage.remove(key);
+    else storage.set(key, JSON.stringify(value));
+    store.set(value);
+  }
+
+  /** Reads from storage first, because another tab's write may not have been reported yet. */
+  function update(getNextValue: (value: Value) => Value): void {
+    set(getNextValue(readValue()));
+  }
+
+  return { ...store, set, update };
 }
 
 export function useObservable<Value>(observable: Observable<Value>): Value {
