@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const offline: Translation<typeof en.offline, 'ar'> = {
   banner: 'لا يوجد اتصال. هذه آخر معلومات محفوظة.',
-  retry: 'إعادة المحاولة',
+  signedOutBanner: 'لا يوجد اتصال. يلزم الاتصال لتسجيل الدخول.',
   savedOnPhone: 'محفوظ على هذا الهاتف',
   savedOnPhoneHint: 'سنرسله عند عودة الاتصال.',
   startRejected: 'تعذّر تسجيل وقت البدء ({{time}})',

@@ -1,6 +1,6 @@
 export const offline = {
   banner: 'No connection. You are seeing what was last saved.',
-  retry: 'Try again',
+  signedOutBanner: 'No connection. You need one to sign in.',
   savedOnPhone: 'Saved on this phone',
   savedOnPhoneHint: 'We will send it when you are back online.',
   startRejected: 'Your start ({{time}}) could not be recorded',

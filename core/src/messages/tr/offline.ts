@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const offline: Translation<typeof en.offline, 'tr'> = {
   banner: 'Bağlantı yok. En son kaydedilen bilgileri görüyorsunuz.',
-  retry: 'Tekrar dene',
+  signedOutBanner: 'Bağlantı yok. Giriş yapmak için bağlantı gerekiyor.',
   savedOnPhone: 'Bu telefona kaydedildi',
   savedOnPhoneHint: 'Bağlantınız geri geldiğinde göndereceğiz.',
   startRejected: 'Başlangıcınız ({{time}}) kaydedilemedi',
