@@ -7,9 +7,12 @@ import '@formatjs/intl-pluralrules/locale-data/ar.js';
 
 import { registerRootComponent } from 'expo';
 import { ctx } from 'expo-router/_ctx';
+import * as SplashScreen from 'expo-splash-screen';
 import { App } from '../src/app';
 import { createPhoneDevice } from '../src/device/phone/phone-device';
 
+void SplashScreen.preventAutoHideAsync();
+
 const device = createPhoneDevice();
 
-registerRootComponent(() => <App device={device} context={ctx} />);
+registerRootComponent(() => <App device={device} context={ctx} onReady={SplashScreen.hide} />);

@@ -9,6 +9,15 @@ import { I18nProvider } from './i18n/i18n-provider';
 
 interface AppProps extends Pick<ComponentProps<typeof ExpoRoot>, 'context' | 'location'> {
   device: Device;
+  /** Called once the catalog has loaded and the router has mounted. */
+  onReady?: () => void;
+}
+
+function Router({ onReady, ...routerProps }: Omit<AppProps, 'device'>) {
+  useEffect(() => {
+    onReady?.();
+  }, [onReady]);
+  return <ExpoRoot {...routerProps} />;
 }
 
 export function App({ device, ...routerProps }: AppProps) {
@@ -21,7 +30,7 @@ export function App({ device, ...routerProps }: AppProps) {
     <DeviceContext value={device}>
       <DataProvider client={client}>
         <I18nProvider locale={locale} onLocaleChange={client.selectLocale}>
-          <ExpoRoot {...routerProps} />
+          <Router {...routerProps} />
         </I18nProvider>
       </DataProvider>
     </DeviceContext>
