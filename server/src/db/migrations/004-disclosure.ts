@@ -1,0 +1,88 @@
+export const disclosureMigration = `
+-- Names are copied in, because an entry must outlive the accounts that it mentions.
+create table audit_entries (
+  id bigint generated always as identity primary key,
+  kind text not null,
+  actor_id uuid references users on delete set null,
+  actor_name text,
+  subject_id uuid references users on delete set null,
+  subject_name text,
+  task_id uuid references tasks on delete set null,
+  details jsonb not null default '{}',
+  -- Set on disclosures, which are recorded once per viewer, task, kind and London day.
+  disclosure_day date,
+  created_at timestamptz not null
+);
+create unique index audit_entries_task on audit_entries (task_id, actor_id, kind, disclosure_day);
+create index audit_entries_actor on audit_entries (actor_id);
+create index audit_entries_subject on audit_entries (subject_id) where subject_id is not null;
+
+-- The only reader of task_private. Returns the fields that viewer_id may see at now_at, or null,
+-- and records each disclosure of a home address or a recipient's phone number.
+create function read_task_private(target_id uuid, viewer_id uuid, now_at timestamptz) returns json
+language plpgsql as $$
+declare
+  access record;
+  secret task_private;
+  today date;
+  shows_phone boolean;
+begin
+  select
+    tasks.at_home, tasks.needs_pair, users.display_name, signups.slot_start, signups.slot_end,
+    users.role = 'coordinator' or (users.role = 'organiser' and tasks.organiser_id = users.id) is true as manages
+  into access
+  from tasks
+  join users on users.id = viewer_id and not users.suspended
+  left join signups on signups.task_id = tasks.id and signups.user_id = users.id
+    and signups.status in ('confirmed', 'started', 'finished')
+    and tasks.status <> 'cancelled'
+    and now_at < signups.slot_end + interval '24 hours'
+    and (not tasks.needs_dbs or (
+      users.dbs_verified
+      and greatest(now_at, signups.slot_end - interval '1 millisecond')
+        < (users.dbs_expiry + 1)::timestamp at time zone 'Europe/London'
+      and (not tasks.at_home or users.dbs_covers in ('adults', 'both'))
+      and (not tasks.children or users.dbs_covers in ('children', 'both'))
+    ))
+  where tasks.id = target_id;
+  if not found or not (access.manages or access.slot_start is not null) then
+    return null;
+  end if;
+
+  select * into secret from task_private where task_id = target_id;
+  today := now_at at time zone 'Europe/London';
+  shows_phone := access.manages or today between
+    (access.slot_start at time zone 'Europe/London')::date
+    and ((access.slot_end - interval '1 millisecond') at time zone 'Europe/London')::date;
+
+  if access.at_home or (shows_phone and secret.recipient_phone is not null) then
+    insert into audit_entries (kind, actor_id, actor_name, task_id, disclosure_day, created_at)
+    select disclosure.kind, viewer_id, access.display_name, target_id, today, now_at
+    from (values
+      ('address_shown', access.at_home and coalesce(secret.address, secret.postcode) is not null),
+      ('phone_shown', shows_phone and secret.recipient_phone is not null)
+    ) as disclosure (kind, is_shown)
+    where disclosure.is_shown
+    on conflict do nothing;
+  end if;
+
+  return json_strip_nulls(json_build_object(
+    'addressPrivate', secret.address,
+    'postcodePrivate', secret.postcode,
+    'recipientNamePrivate', secret.recipient_name,
+    'visitNotesPrivate', secret.visit_notes,
+    'organiserContactPrivate', secret.organiser_contact,
+    'recipientPhonePrivate', case when shows_phone then secret.recipient_phone end,
+    'phoneExpiresAt', case when shows_phone and secret.recipient_phone is not null
+      then to_instant((today + 1)::timestamp at time zone 'Europe/London') end,
+    'privateExpiresAt',
+      to_instant(case when access.manages then greatest(now_at, access.slot_end) else access.slot_end end + interval '24 hours'),
+    'partnerNamesPrivate', case when access.needs_pair and access.slot_start is not null then (
+      select json_agg(users.display_name order by signups.sequence)
+      from signups join users on users.id = signups.user_id
+      where signups.task_id = target_id and signups.user_id <> viewer_id
+        and signups.status in ('confirmed', 'started', 'finished')
+    ) end
+  ));
+end $$;
+`;

@@ -1,0 +1,52 @@
+import type { Category } from '@volunteer/core/categories';
+import type { Language, Locale } from '@volunteer/core/locales';
+import type { Role } from '@volunteer/core/roles';
+import type { Me } from '@volunteer/core/schemas/account';
+import type { DbsCoverage } from '@volunteer/core/signups/eligibility';
+import type { Availability } from '@volunteer/core/tasks/availability';
+import type { Instant } from '@volunteer/core/time/instant';
+import type { Day } from '@volunteer/core/time/london';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+
+interface UsersTable {
+  id: Generated<string>;
+  contactEmail: string | null;
+  contactPhone: string | null;
+  role: Generated<Role>;
+  locale: Locale;
+  displayName: string | null;
+  searchName: string | null;
+  postcode: string | null;
+  areaName: string | null;
+  areaLat: number | null;
+  areaLng: number | null;
+  radiusKm: Generated<Me['radiusKm']>;
+  languages: Generated<Language[]>;
+  interests: Generated<Category[]>;
+  availability: Generated<Availability>;
+  availabilityMask: Generated<number>;
+  alertPreference: Generated<Me['alertPreference']>;
+  profileComplete: GeneratedAlways<boolean>;
+  privacyAgreedAt: Instant | null;
+  dbsVerified: Generated<boolean>;
+  dbsExpiry: Day | null;
+  dbsCovers: DbsCoverage | null;
+  dbsVerifiedBy: string | null;
+  dbsVerifiedAt: Instant | null;
+  suspended: Generated<boolean>;
+  suspensionReason: string | null;
+  createdAt: Instant;
+}
+export type UserRow = Selectable<UsersTable>;
+
+interface SessionsTable {
+  id: Generated<string>;
+  userId: string;
+  createdAt: Instant;
+  expiresAt: Instant;
+}
+
+export interface AccountsTables {
+  users: UsersTable;
+  sessions: SessionsTable;
+}

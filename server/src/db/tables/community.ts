@@ -1,0 +1,3 @@
+export interface CommunityTables {
+  installation: { purpose: string };
+}

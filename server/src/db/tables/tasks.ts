@@ -1,0 +1,75 @@
+import type { Category } from '@volunteer/core/categories';
+import type { Language, Locale } from '@volunteer/core/locales';
+import type { SafetyFlags } from '@volunteer/core/tasks/flags';
+import type { TaskStatus } from '@volunteer/core/tasks/status';
+import type { Instant } from '@volunteer/core/time/instant';
+import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
+
+type Translations = Generated<Partial<Record<Locale, string>>>;
+
+interface TasksTable extends SafetyFlags {
+  id: Generated<string>;
+  organiserId: string | null;
+  leadId: string | null;
+  seriesId: string | null;
+  version: Generated<number>;
+  /** A trigger switches between `open` and `full`. */
+  status: TaskStatus;
+  title: string;
+  titleTranslations: Translations;
+  description: string;
+  descriptionTranslations: Translations;
+  category: Category;
+  languages: Language[];
+  startsAt: Instant;
+  endsAt: Instant;
+  joinDeadlineAt: Instant;
+  flexible: boolean;
+  minMinutes: number | null;
+  windowMask: number;
+  slotMasks: number[] | null;
+  capacity: number;
+  areaPostcode: string;
+  areaName: string;
+  areaLat: number;
+  areaLng: number;
+  dropOff: string | null;
+  pairWarnedAt: Instant | null;
+  createdAt: Instant;
+  updatedAt: Instant;
+  occupiedCount: GeneratedAlways<number>;
+  itemsRemaining: GeneratedAlways<number>;
+  placesLeft: GeneratedAlways<number>;
+  needsLead: GeneratedAlways<boolean>;
+  goingAhead: GeneratedAlways<boolean>;
+}
+export type TaskRow = Selectable<TasksTable>;
+
+/** Selecting it yields `never`: the only reader is the SQL function `read_task_private`. */
+type WriteOnlyText = ColumnType<never, string | null, string | null>;
+
+interface TaskPrivateTable {
+  taskId: string;
+  postcode: WriteOnlyText;
+  address: WriteOnlyText;
+  recipientName: WriteOnlyText;
+  recipientPhone: WriteOnlyText;
+  visitNotes: WriteOnlyText;
+  organiserContact: WriteOnlyText;
+}
+
+interface ItemNeedsTable {
+  id: Generated<string>;
+  taskId: string;
+  position: number;
+  name: string;
+  nameTranslations: Translations;
+  quantityNeeded: number;
+  quantityPledged: GeneratedAlways<number>;
+}
+
+export interface TasksTables {
+  tasks: TasksTable;
+  taskPrivate: TaskPrivateTable;
+  itemNeeds: ItemNeedsTable;
+}

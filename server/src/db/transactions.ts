@@ -1,0 +1,79 @@
+// Locks are always taken in one order, which rules out deadlocks:
+//   1. the global advisory lock: shared, or exclusive to change more than one existing task;
+//   2. the task's row;
+//   3. user rows, in id order.
+import type { Instant } from '@volunteer/core/time/instant';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { ApiError } from '../http/api-error';
+import type { Database } from './database';
+import type { TaskRow } from './tables/tasks';
+
+const GLOBAL_LOCK_KEY = sql.lit(20270108);
+
+/** Inside a transaction, query only through its `db`: waiting for a second connection can exhaust the pool. */
+export interface Transaction {
+  db: Database;
+  now: Instant;
+  /** Null for the sweep and server commands. */
+  actorId: string | null;
+  /** Published to the event streams after the commit. */
+  changedTaskIds: Set<string>;
+}
+
+export type TransactionContext = Pick<Context, 'db' | 'now' | 'viewer' | 'changePublisher'>;
+
+async function runTransaction<Result>(
+  context: TransactionContext,
+  work: (tx: Transaction) => Promise<Result>,
+) {
+  const changedTaskIds = new Set<string>();
+  const actorId = context.viewer?.id ?? null;
+  const result = await context.db
+    .transaction()
+    .execute((db) => work({ db, now: context.now, actorId, changedTaskIds }));
+  context.changePublisher.publish(changedTaskIds);
+  return result;
+}
+
+/** For writes that change no existing task, signup or pledge. */
+export function withTransaction<Result>(
+  context: TransactionContext,
+  work: (tx: Transaction) => Promise<Result>,
+) {
+  return runTransaction(context, async (tx) => {
+    await sql`select pg_advisory_xact_lock_shared(${GLOBAL_LOCK_KEY})`.execute(tx.db);
+    return work(tx);
+  });
+}
+
+/** For writes to one task and its signups and pledges. */
+export function withTaskLock<Result>(
+  context: TransactionContext,
+  taskId: string,
+  work: (tx: Transaction, task: TaskRow) => Promise<Result>,
+) {
+  return withTransaction(context, async (tx) => work(tx, await lockTask(tx, taskId)));
+}
+
+/** For rare writes that span tasks, such as a suspension. Every other write waits, so keep `work` short. */
+export function withGlobalLock<Result>(
+  context: TransactionContext,
+  work: (tx: Transaction) => Promise<Result>,
+) {
+  return runTransaction(context, async (tx) => {
+    await sql`select pg_advisory_xact_lock(${GLOBAL_LOCK_KEY})`.execute(tx.db);
+    return work(tx);
+  });
+}
+
+/** Locks and returns the current row. A second task may be locked only inside `withGlobalLock`. */
+export function lockTask(tx: Transaction, taskId: string): Promise<TaskRow> {
+  tx.changedTaskIds.add(taskId);
+  return tx.db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', '=', taskId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+}
