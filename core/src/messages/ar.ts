@@ -5,7 +5,7 @@ import { dates } from './ar/dates';
 import { map } from './ar/map';
 import { myTasks } from './ar/my-tasks';
 import { notifications, notificationsErrors } from './ar/notifications';
-import { offline } from './ar/offline';
+import { offline, offlineErrors } from './ar/offline';
 import { outreach, outreachErrors, outreachNotices } from './ar/outreach';
 import { people, peopleErrors, peopleNotices } from './ar/people';
 import { posting, postingErrors, postingNotices } from './ar/posting';
@@ -39,6 +39,7 @@ export const ar = {
     ...accountErrors,
     ...communityErrors,
     ...notificationsErrors,
+    ...offlineErrors,
     ...outreachErrors,
     ...peopleErrors,
     ...postingErrors,

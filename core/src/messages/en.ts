@@ -5,7 +5,7 @@ import { dates } from './en/dates';
 import { map } from './en/map';
 import { myTasks } from './en/my-tasks';
 import { notifications, notificationsErrors } from './en/notifications';
-import { offline } from './en/offline';
+import { offline, offlineErrors } from './en/offline';
 import { outreach, outreachErrors, outreachNotices } from './en/outreach';
 import { people, peopleErrors, peopleNotices } from './en/people';
 import { posting, postingErrors, postingNotices } from './en/posting';
@@ -39,6 +39,7 @@ export const en = {
     ...accountErrors,
     ...communityErrors,
     ...notificationsErrors,
+    ...offlineErrors,
     ...outreachErrors,
     ...peopleErrors,
     ...postingErrors,

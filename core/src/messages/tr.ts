@@ -5,7 +5,7 @@ import { dates } from './tr/dates';
 import { map } from './tr/map';
 import { myTasks } from './tr/my-tasks';
 import { notifications, notificationsErrors } from './tr/notifications';
-import { offline } from './tr/offline';
+import { offline, offlineErrors } from './tr/offline';
 import { outreach, outreachErrors, outreachNotices } from './tr/outreach';
 import { people, peopleErrors, peopleNotices } from './tr/people';
 import { posting, postingErrors, postingNotices } from './tr/posting';
@@ -39,6 +39,7 @@ export const tr = {
     ...accountErrors,
     ...communityErrors,
     ...notificationsErrors,
+    ...offlineErrors,
     ...outreachErrors,
     ...peopleErrors,
     ...postingErrors,

@@ -1,0 +1,3 @@
+export interface Notifier {
+  send(message: { to: string; title: string; body: string; data: { signupId?: string } }): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import type { Api } from '../http/api';
+
+export function registerMapRoutes(_api: Api): void {}

@@ -1,0 +1,40 @@
+import type { MyTasks } from '@volunteer/core/schemas/my-tasks';
+import { sql } from 'kysely';
+import type { ViewerContext } from '../context';
+import { selectRow, toJsonArray } from '../db/json';
+import { selectCardColumns, type Reader } from '../tasks/task-columns';
+import { selectTodayTasks } from '../tasks/today';
+import { selectHistory, selectMyTasks, toHistoryPage } from './select-my-tasks';
+
+function selectPledgedTasks(reader: Reader, isFirstPage: boolean) {
+  return toJsonArray(sql`
+    select ${selectCardColumns(reader)}, tasks.drop_off as "dropOff",
+      json_agg(json_build_object(
+        'itemId', item_needs.id, 'quantity', pledges.quantity,
+        'name', localize(item_needs.name, item_needs.name_translations, ${reader.locale})
+      ) order by item_needs.position) as "myPledges"
+    from pledges
+    join item_needs on item_needs.id = pledges.item_need_id
+    join tasks on tasks.id = pledges.task_id
+    where ${isFirstPage} and pledges.user_id = ${reader.viewer.id} and tasks.ends_at > ${reader.now}
+    group by tasks.id order by tasks.starts_at`);
+}
+
+export async function getMyTasks(context: ViewerContext, cursor?: string): Promise<MyTasks> {
+  const isFirstPage = !cursor;
+  const isPending = sql`signups.status = 'pending'`;
+  const isUpcoming = sql`(signups.status = 'started' or (signups.status = 'confirmed' and signups.slot_end >= ${context.now}))`;
+
+  const { items, ...lists } = await selectRow(
+    context.db,
+    sql<Omit<MyTasks, 'nextCursor'>>`
+    select
+      ${selectHistory(context, sql`not (${isPending} or ${isUpcoming})`, cursor)} as items,
+      ${selectMyTasks(context, sql`${isFirstPage} and ${isUpcoming}`)} as upcoming,
+      ${selectMyTasks(context, sql`${isFirstPage} and ${isPending}`)} as pending,
+      ${selectPledgedTasks(context, isFirstPage)} as pledged,
+      ${isFirstPage ? selectTodayTasks(context) : sql`'[]'::json`} as today
+  `,
+  );
+  return { ...lists, ...toHistoryPage(items) };
+}

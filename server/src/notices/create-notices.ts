@@ -1,0 +1,69 @@
+import type { NoticeKind, NoticeParams } from '@volunteer/core/notices';
+import { sql } from 'kysely';
+import type { SignupRow } from '../db/tables/signups';
+import type { TaskRow } from '../db/tables/tasks';
+import type { Transaction } from '../db/transactions';
+
+export interface NewNotice {
+  /** Null, as for a guest or a deleted account, skips the notice. */
+  userId: string | null;
+  kind: NoticeKind;
+  params?: NoticeParams;
+  taskId?: string | null;
+  signupId?: string | null;
+}
+
+/** Writes to the inbox, which is also the delivery outbox. Nobody is notified of their own action. */
+export async function createNotices(tx: Transaction, notices: NewNotice[]): Promise<void> {
+  const rows = notices.filter(({ userId }) => userId !== null && userId !== tx.actorId);
+  if (rows.length === 0) return;
+  await sql`
+    insert into notices (user_id, kind, params, task_id, signup_id, created_at)
+    select "userId", kind, coalesce(params, '{}'), "taskId", "signupId", ${tx.now}
+    from jsonb_to_recordset(${JSON.stringify(rows)})
+      as notice ("userId" uuid, kind text, params jsonb, "taskId" uuid, "signupId" uuid)
+  `.execute(tx.db);
+}
+
+/** Notifies the volunteer of each signup, naming their own slot. */
+export function notifyVolunteers(tx: Transaction, signups: SignupRow[], kind: NoticeKind): Promise<void> {
+  return createNotices(
+    tx,
+    signups.map(({ id, userId, taskId, slotStart, slotEnd }) => ({
+      userId,
+      kind,
+      taskId,
+      signupId: id,
+      params: { startsAt: slotStart, endsAt: slotEnd },
+    })),
+  );
+}
+
+export function notifyOrganiser(
+  tx: Transaction,
+  task: Pick<TaskRow, 'id' | 'organiserId' | 'startsAt' | 'endsAt' | 'atHome'>,
+  kind: NoticeKind,
+): Promise<void> {
+  // A request changes nothing for the recipient until it is approved.
+  const phoneRecipient = task.atHome && kind !== 'signup_requested';
+  const params = { startsAt: task.startsAt, endsAt: task.endsAt, phoneRecipient };
+  return createNotices(tx, [{ userId: task.organiserId, kind, taskId: task.id, params }]);
+}
+
+export async function notifyCoordinators(
+  tx: Transaction,
+  notice: Omit<NewNotice, 'userId'>,
+  excludedIds: (string | null)[] = [],
+): Promise<void> {
+  const coordinators = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', sql.lit('coordinator'))
+    .where('suspended', '=', false)
+    .execute();
+  const recipients = coordinators.filter(({ id }) => !excludedIds.includes(id));
+  await createNotices(
+    tx,
+    recipients.map(({ id }) => ({ ...notice, userId: id })),
+  );
+}

@@ -1,0 +1,3 @@
+import type { Context } from '../context';
+
+export const reminderSweepSteps: ((context: Context) => Promise<void>)[] = [];

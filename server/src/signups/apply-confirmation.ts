@@ -1,0 +1,19 @@
+import type { VolunteerFacts } from '@volunteer/core/signups/eligibility';
+import type { SignupRow } from '../db/tables/signups';
+import type { TaskRow } from '../db/tables/tasks';
+import type { Transaction } from '../db/transactions';
+import { warnNearChildrenLimit } from '../safeguarding/signup-hooks';
+import { notifyIfPairMade } from './pairs';
+import { scheduleReminders } from './schedule-reminders';
+
+/** The consequences of confirming `signup`, whether on joining or by approval. */
+export async function applyConfirmation(
+  tx: Transaction,
+  task: TaskRow,
+  signup: SignupRow,
+  volunteer: VolunteerFacts,
+): Promise<void> {
+  await scheduleReminders(tx, [signup]);
+  if (task.needsPair) await notifyIfPairMade(tx, task);
+  if (task.children) await warnNearChildrenLimit(tx, signup, volunteer);
+}

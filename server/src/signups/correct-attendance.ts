@@ -1,0 +1,32 @@
+import type { AttendanceRecord } from '@volunteer/core/schemas/signups';
+import type { Task } from '@volunteer/core/schemas/tasks';
+import { decideAttendanceRecord } from '@volunteer/core/signups/attendance';
+import { occupiesCapacity } from '@volunteer/core/signups/status';
+import { recordAuditEntry } from '../audit/record-audit-entry';
+import type { ViewerContext } from '../context';
+import { assertAllowed } from '../http/api-error';
+import { getTask } from '../tasks/get-task';
+import { notifyVacancy } from './pairs';
+import { saveAttendance } from './save-attendance';
+import { withSignupLock } from './with-signup-lock';
+
+export async function correctAttendance(
+  context: ViewerContext,
+  signupId: string,
+  record: AttendanceRecord,
+): Promise<Task> {
+  const taskId = await withSignupLock(context, signupId, async (tx, task, signup) => {
+    const decision = decideAttendanceRecord(signup, record, tx.now);
+    assertAllowed(decision);
+
+    await saveAttendance(tx, task, signup, { ...record, status: decision.status });
+    if (occupiesCapacity(signup) && decision.status === 'no_show') await notifyVacancy(tx, task, 1);
+    await recordAuditEntry(tx, {
+      kind: 'attendance_corrected',
+      subjectId: signup.userId,
+      taskId: task.id,
+      details: { ...record, previousStartedAt: signup.startedAt, previousFinishedAt: signup.finishedAt },
+    });
+  });
+  return getTask(context, taskId);
+}

@@ -1,0 +1,50 @@
+import type { NoticeKind } from '@volunteer/core/notices';
+import { occupiesCapacity, type CancelReason } from '@volunteer/core/signups/status';
+import { sql } from 'kysely';
+import type { SignupRow } from '../db/tables/signups';
+import type { TaskRow } from '../db/tables/tasks';
+import type { Transaction } from '../db/transactions';
+import { notifyVolunteers } from '../notices/create-notices';
+import { notifyVacancy } from './pairs';
+import { deleteReminders } from './schedule-reminders';
+
+type EndReason = CancelReason | 'declined';
+
+const VOLUNTEER_NOTICES: Record<EndReason, NoticeKind | null> = {
+  withdrawn: null,
+  cannot_come: null,
+  declined: 'signup_declined',
+  lapsed: 'signup_lapsed',
+  removed: 'signup_removed',
+  rescheduled: 'signup_rescheduled',
+  ineligible: 'signup_ineligible',
+  called_off: 'task_called_off',
+  task_cancelled: 'task_cancelled',
+};
+
+/**
+ * The one way to cancel or decline unfinished `signups` of a locked `task`, whatever the cause. It frees
+ * their capacity, deletes their reminders, handles a broken pair and notifies everyone affected.
+ */
+export async function endSignups(
+  tx: Transaction,
+  task: TaskRow,
+  signups: SignupRow[],
+  reason: EndReason,
+): Promise<void> {
+  if (signups.length === 0) return;
+
+  await tx.db
+    .updateTable('signups')
+    .set(reason === 'declined' ? { status: 'declined' } : { status: 'cancelled', cancelReason: reason })
+    .set({ cancelledAt: tx.now })
+    .where(sql<boolean>`id = any(${signups.map((signup) => signup.id)})`)
+    .execute();
+  await deleteReminders(tx, signups);
+
+  const noticeKind = VOLUNTEER_NOTICES[reason];
+  if (noticeKind) await notifyVolunteers(tx, signups, noticeKind);
+
+  const vacatedCount = signups.filter(occupiesCapacity).length;
+  if (vacatedCount > 0) await notifyVacancy(tx, task, vacatedCount);
+}

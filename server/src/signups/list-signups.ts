@@ -1,0 +1,14 @@
+import type { SignupStatus } from '@volunteer/core/signups/status';
+import { sql } from 'kysely';
+import type { SignupRow } from '../db/tables/signups';
+import type { Transaction } from '../db/transactions';
+
+export function listSignups(tx: Transaction, taskId: string, statuses: SignupStatus[]): Promise<SignupRow[]> {
+  return tx.db
+    .selectFrom('signups')
+    .selectAll()
+    .where('taskId', '=', taskId)
+    .where(sql<boolean>`status = any(${statuses})`)
+    .orderBy('sequence')
+    .execute();
+}

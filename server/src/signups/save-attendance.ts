@@ -1,0 +1,49 @@
+import { calculateDates } from '@volunteer/core/signups/dates';
+import { LIVE_STATUSES } from '@volunteer/core/signups/status';
+import type { SignupRow } from '../db/tables/signups';
+import type { TaskRow } from '../db/tables/tasks';
+import type { Transaction } from '../db/transactions';
+import { ApiError } from '../http/api-error';
+import { listSignups } from './list-signups';
+import { deleteReminders } from './schedule-reminders';
+
+interface Attendance extends Pick<SignupRow, 'startedAt' | 'finishedAt'> {
+  status: 'started' | 'finished' | 'no_show';
+  finishEstimated?: boolean;
+}
+
+/** A no-show frees capacity that may since have been taken. The work was done, so the task grows to fit. */
+async function restoreCapacity(tx: Transaction, task: TaskRow, signup: SignupRow): Promise<void> {
+  const liveSignups = await listSignups(tx, task.id, LIVE_STATUSES);
+  if (liveSignups.some(({ userId }) => userId !== null && userId === signup.userId))
+    throw new ApiError('already_joined');
+  if (task.placesLeft > 0) return;
+  await tx.db
+    .updateTable('tasks')
+    .set({ capacity: task.capacity + 1, version: task.version + 1 })
+    .where('id', '=', task.id)
+    .execute();
+}
+
+/** The one way to record attendance, for the volunteer, the organiser and the sweep. Amends any award. */
+export async function saveAttendance(
+  tx: Transaction,
+  task: TaskRow,
+  signup: SignupRow,
+  attendance: Attendance,
+): Promise<void> {
+  const { status, startedAt, finishedAt, finishEstimated = false } = attendance;
+  if (signup.status === 'no_show' && status !== 'no_show') await restoreCapacity(tx, task, signup);
+  if (signup.status === 'confirmed') await deleteReminders(tx, [signup]);
+
+  // `cancelledAt` marks when a signup stopped counting towards a pair.
+  const cancelledAt = status === 'no_show' ? (signup.cancelledAt ?? tx.now) : null;
+  await tx.db
+    .updateTable('signups')
+    .set({ status, startedAt, finishedAt, finishEstimated, cancelledAt })
+    .where('id', '=', signup.id)
+    .execute();
+
+  const amount = startedAt && finishedAt ? calculateDates(startedAt, finishedAt) : 0;
+  await tx.db.updateTable('dateAwards').set({ amount }).where('signupId', '=', signup.id).execute();
+}

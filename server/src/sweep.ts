@@ -1,0 +1,33 @@
+import type { Context } from './context';
+import { outreachSweepSteps } from './outreach/sweep';
+import { reminderSweepSteps } from './reminders/sweep';
+import { retentionSweepSteps } from './retention/sweep';
+import { safeguardingSweepSteps } from './safeguarding/sweep';
+import { signupSweepSteps } from './signups/sweep';
+import { callOffUnsafeTasks, completeTasks, warnIncompletePairs } from './tasks/sweep';
+
+// Order matters after an outage: a task is called off before its signups could raise alerts or become
+// no-shows, and alerts are raised before their signups are closed.
+const STEPS = [
+  callOffUnsafeTasks,
+  ...safeguardingSweepSteps,
+  ...signupSweepSteps,
+  completeTasks,
+  warnIncompletePairs,
+  ...reminderSweepSteps,
+  ...outreachSweepSteps,
+  ...retentionSweepSteps,
+];
+
+/**
+ * Applies everything that is due at `context.now`. Each step is idempotent and safe to run on several
+ * servers at once. A failing step does not stop the later ones.
+ */
+export async function runSweep(context: Context): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runStep of STEPS) {
+    await runStep(context).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0)
+    throw new AggregateError(errors, `${errors.length} sweep steps failed`, { cause: errors[0] });
+}

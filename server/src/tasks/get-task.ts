@@ -1,0 +1,69 @@
+import type { PrivateFields, Task } from '@volunteer/core/schemas/tasks';
+import { sql } from 'kysely';
+import { canManageTask } from '../access/permissions';
+import type { ViewerContext } from '../context';
+import { selectRow, toJsonArray } from '../db/json';
+import { ApiError } from '../http/api-error';
+import { selectLatestSignup, selectVolunteerFacts } from '../signups/volunteer-facts';
+import {
+  occupyingStatuses,
+  safeguardingColumns,
+  selectCardColumns,
+  selectPrivateFields,
+} from './task-columns';
+
+interface StoredTask extends Omit<Task, 'canManage'> {
+  organiserId: string | null;
+  privateFields: PrivateFields | null;
+}
+
+export async function getTask(context: ViewerContext, taskId: string): Promise<Task> {
+  const { db, viewer, locale } = context;
+  const row = await selectRow(
+    db,
+    sql<{ task: StoredTask }>`
+    select to_json(task) as task from (
+      select
+        ${selectCardColumns(context)}, ${safeguardingColumns},
+        tasks.version, tasks.languages, tasks.min_minutes as "minMinutes", tasks.drop_off as "dropOff",
+        tasks.series_id as "seriesId", tasks.organiser_id as "organiserId",
+        localize(tasks.description, tasks.description_translations, ${locale}) as description,
+        (
+          select json_build_object('displayName', display_name, 'role', role)
+          from users where users.id = tasks.organiser_id
+        ) as organiser,
+        (select display_name from users where users.id = tasks.lead_id) as "leadName",
+        ${toJsonArray(sql`
+          select item_needs.id, localize(name, name_translations, ${locale}) as name,
+            quantity_needed as "quantityNeeded", quantity_pledged as "quantityPledged",
+            coalesce(pledges.quantity, 0) as "myQuantity"
+          from item_needs
+          left join pledges on pledges.item_need_id = item_needs.id and pledges.user_id = ${viewer.id}
+          where item_needs.task_id = tasks.id order by position
+        `)} as items,
+        ${toJsonArray(sql`
+          select to_instant(slot_start) as "slotStart", to_instant(slot_end) as "slotEnd" from signups
+          where tasks.flexible and signups.task_id = tasks.id and signups.status in ${occupyingStatuses}
+          order by slot_start, slot_end
+        `)} as "occupiedSlots",
+        ${toJsonArray(sql`
+          select id, text, to_instant(created_at) as "createdAt" from announcements
+          where announcements.task_id = tasks.id order by created_at desc
+        `)} as announcements,
+        exists (select from waitlist_entries where task_id = tasks.id and user_id = ${viewer.id}) as "onWaitlist",
+        ${selectLatestSignup(viewer.id)} as "mySignup",
+        ${selectVolunteerFacts(viewer.id, locale)} as "myFacts",
+        ${selectPrivateFields(context)} as "privateFields"
+      from tasks where tasks.id = ${taskId}
+    ) as task
+  `,
+  );
+
+  const { privateFields, ...task } = row.task;
+  const canManage = canManageTask(viewer, task);
+  if (task.status === 'draft' && !canManage) throw new ApiError('not_found');
+
+  const isParticipant = task.myStatus !== null || task.items.some((item) => item.myQuantity > 0);
+  const announcements = canManage || isParticipant ? task.announcements : [];
+  return { ...task, ...privateFields, canManage, announcements };
+}
