@@ -1,0 +1,3 @@
+import type { Api } from '@volunteer/server/http/api';
+
+export function registerDevPage(_api: Api): void {}
