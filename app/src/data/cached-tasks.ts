@@ -36,8 +36,6 @@ export const removePrivateFields: TaskUpdate = (task) => omitFields(task, /(Priv
 
 export function removeExpiredFields(task: CachedTask, now: Instant): CachedTask {
   const hasExpired = (expiresAt?: Instant) => expiresAt !== undefined && !isBefore(now, expiresAt);
-  // A manager's copy is never persisted, and their access does not expire.
-  if (task.canManage) return task;
   if (hasExpired(task.privateExpiresAt)) return removePrivateFields(task);
   if (hasExpired(task.phoneExpiresAt)) return omitFields(task, /^(recipientPhonePrivate|phoneExpiresAt)$/);
   return task;

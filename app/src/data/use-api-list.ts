@@ -24,6 +24,7 @@ type ItemOf<Data> = Data extends { items: (infer Item)[] } ? Item : never;
 export interface PagedQuery<Data> extends Query<Data> {
   /** The items of every loaded page. */
   items: ItemOf<Data>[];
+  lastPage: Data | undefined;
   hasMore: boolean;
   loadMore: () => void;
   isLoadingMore: boolean;
@@ -86,6 +87,7 @@ export function useApiList<Path extends QueryPath>(
     ...query,
     data: pages?.[0] as QueryData<Path> | undefined,
     items: items as ItemOf<QueryData<Path>>[],
+    lastPage: pages?.at(-1) as QueryData<Path> | undefined,
     hasMore: Boolean(nextCursor),
     loadMore() {
       if (key && nextCursor && !isLoadingMore) void appendPage(key, nextCursor);

@@ -28,9 +28,15 @@ export function useCheckInQueue() {
 
   return {
     /** Succeeds once `checkIn` is sent, or saved to be sent later. */
-    enqueue: async (checkIn: CheckIn): Promise<{ ok: true } | { ok: false; error: ApiError }> => {
+    enqueue: async (
+      checkIn: CheckIn,
+    ): Promise<{ ok: true; isQueued: boolean } | { ok: false; error: ApiError }> => {
       const rejection = await checkInQueue.enqueue(checkIn);
-      return rejection ? { ok: false, error: new ApiError(rejection) } : { ok: true };
+      if (rejection) return { ok: false, error: new ApiError(rejection) };
+      return {
+        ok: true,
+        isQueued: checkInQueue.entries.get().some((entry) => isSameCheckIn(entry, checkIn)),
+      };
     },
     /** Returns `signup` as it will be once its queued entries are sent. */
     applyQueue: (signup: Signup): QueuedSignup =>

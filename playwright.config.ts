@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const CHROMIUM_LOCATIONS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+function findChromium(): string {
+  const directories = [...(process.env.PATH?.split(delimiter) ?? []), '/usr/bin', '/snap/bin'];
+  const pathCandidates = directories.flatMap((directory) =>
+    CHROMIUM_NAMES.map((name) => join(directory, name)),
+  );
+  const path = process.env.CHROMIUM_PATH ?? [...pathCandidates, ...CHROMIUM_LOCATIONS].find(existsSync);
+  if (!path) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
+  return path;
+}
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/support/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  // These only bound a failure. They are generous so that a loaded machine causes none.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    // A zone far from London exposes any dependence on the device's time zone.
+    timezoneId: 'Pacific/Auckland',
+    // Installing the worker downloads the whole app, so only the offline tests allow it.
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+});

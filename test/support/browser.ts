@@ -1,0 +1,84 @@
+import { fileURLToPath } from 'node:url';
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { createTestServer } from './test-server';
+
+export { expect };
+
+export const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
+
+/** Appends each uncaught exception and Content Security Policy violation in `context` to `errors`. */
+async function collectPageErrors(context, errors) {
+  context.on('weberror', (webError) => errors.push(webError.error().stack));
+  await context.addInitScript(() => {
+    document.addEventListener('securitypolicyviolation', (event) => {
+      throw new Error(`CSP directive ${event.violatedDirective} blocked ${event.blockedURI}`);
+    });
+  });
+}
+
+async function openAsPerson(page, person, path = '/') {
+  await page.request.post('/dev/people', {
+    data: { contact: person.contact, locale: person.locale },
+    headers: { 'x-refresh-token-transport': 'cookie' },
+    failOnStatusCode: true,
+  });
+  await page.goto(path);
+  return page;
+}
+
+export const test = base.extend({
+  /** Options for `createTestServer`. Set them for a file with `test.use`. */
+  serverOptions: [{}, { scope: 'worker', option: true }],
+
+  workerServer: [
+    async ({ serverOptions }, use) => {
+      const server = await createTestServer({ webDirectory: WEB_DIRECTORY, ...serverOptions });
+      await use({ ...server, origin: await server.listen() });
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** The test server, with an empty database and a reset clock. */
+  app: async ({ workerServer }, use) => {
+    await workerServer.reset();
+    await use(workerServer);
+  },
+
+  baseURL: ({ app }, use) => use(app.origin),
+
+  /** Fails the test unless it is empty at the end. */
+  pageErrors: [
+    async ({ context }, use) => {
+      const errors = [];
+      await collectPageErrors(context, errors);
+      await use(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** `openAs(person, path?)` opens `page` signed in as `person`, in that person's locale. */
+  openAs: ({ page }, use) => use((person, path) => openAsPerson(page, person, path)),
+
+  /** As `openAs`, in a separate browser profile. Resolves to its page. */
+  openOtherDeviceAs: async ({ browser, pageErrors }, use) => {
+    const contexts = [];
+    await use(async (person, path) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await collectPageErrors(context, pageErrors);
+      return openAsPerson(await context.newPage(), person, path);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+/** Asserts that axe finds no WCAG 2.2 A or AA violation on `page`. */
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(violations.map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }))).toEqual([]);
+}
