@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   name: settings.APP_NAME,
   slug: 'volunteer-tasks',
   version: settings.APP_VERSION,
-  scheme: settings.APP_ID ?? 'volunteer-tasks',
+  scheme: 'volunteer-tasks',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -63,7 +63,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleLocalizations: [...LOCALES] },
+    infoPlist: {
+      CFBundleLocalizations: [...LOCALES],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: settings.APP_ID,

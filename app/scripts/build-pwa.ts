@@ -2,6 +2,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import config from '../app.config';
 import { buildServiceWorker } from './build-service-worker';
+import { compressFiles } from './compress-files';
 
 const OUTPUT_DIRECTORY = 'dist';
 
@@ -26,6 +27,7 @@ async function buildPwa(): Promise<void> {
   await writeFile(`${OUTPUT_DIRECTORY}/index.html`, html.replace('</head>', `${links}</head>`));
 
   await buildServiceWorker(OUTPUT_DIRECTORY);
+  await compressFiles(OUTPUT_DIRECTORY);
 }
 
 void buildPwa();
