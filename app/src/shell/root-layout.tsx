@@ -1,11 +1,15 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
+import { OfflineBanner } from '../components/offline-banner';
 import { useSession } from '../data/use-session';
 import { useI18n } from '../i18n/use-i18n';
+import { ScreenContext, type ScreenSlots } from '../ui/screen-context';
 import { useColors, useIsWideLayout } from '../ui/theme';
 import { renderGuardedScreen } from './route-guard';
 import { SideBar } from './side-bar';
+
+const STACK_SLOTS: ScreenSlots = { placement: 'stack', banner: <OfflineBanner /> };
 
 export function RootLayout() {
   const { direction } = useI18n();
@@ -18,10 +22,12 @@ export function RootLayout() {
       <View dir={direction} style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.page }}>
         {isWide && user?.profileComplete && <SideBar user={user} />}
         <View style={{ flex: 1 }}>
-          <Stack
-            screenLayout={renderGuardedScreen}
-            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-          />
+          <ScreenContext value={STACK_SLOTS}>
+            <Stack
+              screenLayout={renderGuardedScreen}
+              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+            />
+          </ScreenContext>
         </View>
       </View>
     </LocaleProvider>

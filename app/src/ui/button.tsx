@@ -36,6 +36,8 @@ interface ButtonProps {
   dismissTo?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  /** For a button that shows and hides a panel. */
+  expanded?: boolean;
   ref?: Ref<View>;
 }
 
@@ -47,6 +49,7 @@ export function Button({
   onPress,
   busy = false,
   disabled = false,
+  expanded,
   ...props
 }: ButtonProps) {
   const colors = useColors();
@@ -72,6 +75,7 @@ export function Button({
     <Touchable
       {...props}
       aria-label={accessibilityLabel}
+      aria-expanded={expanded}
       aria-busy={isBusy}
       disabled={disabled}
       onPress={handlePress}

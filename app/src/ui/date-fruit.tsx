@@ -3,8 +3,8 @@ import Svg, { G, Path } from 'react-native-svg';
 import { useColors } from './theme';
 
 // An illustration: these colours read on both the light and the dark surfaces.
-const SKIN = '#9A4A1C';
-const SHADOW = '#6B2C0E';
+const SKIN = '#A8531F';
+const SHADOW = '#7A3410';
 const HIGHLIGHT = '#F0B981';
 const CAP = '#E0A030';
 
@@ -39,17 +39,16 @@ export function DateFruit({ size = 40 }: { size?: number }) {
   );
 }
 
-const OUTLINE_PATH =
-  'M0 0c2.3 0 3.5 1.8 3.5 4.5v4C3.5 11.2 2.3 13 0 13s-3.5-1.8-3.5-4.5v-4C-3.5 1.8-2.3 0 0 0ZM0 5v3';
-
-/** Two dates on their stalk, drawn to match the line icons. Pass it to `Icon`. */
+/** The same fruit, drawn to match the line icons. Pass it to `Icon`. */
 export function DateFruitIcon({ color, size }: { color: string; size: number }) {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
       <G stroke={color} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
-        <Path d="M8 8.5C8.8 5.5 11 3 15 2M12 3.3c2 1 3.5 2.9 4.2 5.2" />
-        <Path d={OUTLINE_PATH} transform="translate(8 8.5) rotate(16)" />
-        <Path d={OUTLINE_PATH} transform="translate(16.2 8.5) rotate(-14)" />
+        <Path d="M18 4C13 1.5 7 2.5 2 7.5M12.5 2.8 9.5 6.5M8 3.6 5.8 8M8 3.6 3.5 2.5" strokeWidth={1.7} />
+        <G transform="translate(14 14.5) rotate(24)">
+          <Path d="M0-8c3 0 4.6 2.4 4.6 6v4C4.6 5.6 3 8 0 8s-4.6-2.4-4.6-6v-4C-4.6-5.6-3-8 0-8Zm0 0v-3" />
+          <Path d="M.6-3.5c1 2.5-1.2 4 0 7" strokeWidth={1.5} />
+        </G>
       </G>
     </Svg>
   );

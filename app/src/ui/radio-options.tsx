@@ -39,6 +39,7 @@ export function RadioOptions<Value extends string | number>(props: RadioOptionsP
       {options.map((option) => (
         <Item key={option.value} value={String(option.value)} asChild>
           <Surface
+            aria-label={[option.label, option.hint].filter(Boolean).join(' ')}
             surfaceStyle={getOptionStyle(option.value === value)}
             // react-native-web treats the space bar as a press only on buttons.
             onKeyDown={(event) => {

@@ -1,4 +1,17 @@
 import type * as en from '../en/dates';
 import type { Translation } from '../translation';
 
-export const dates: Translation<typeof en.dates, 'ar'> = {};
+export const dates: Translation<typeof en.dates, 'ar'> = {
+  count_zero: 'لا تمرات',
+  count_one: 'تمرة واحدة',
+  count_two: 'تمرتان',
+  count_few: '{{count}} تمرات',
+  count_many: '{{count}} تمرة',
+  count_other: '{{count}} تمرة',
+  privateNote: 'شكرًا لك. لا يراها أحد سواك وسوى المنسّقين.',
+  explanation: 'التمر طريقتنا في الشكر: تمرة للحضور وتمرة عن كل ساعة كاملة، حتى خمس تمرات للمهمة.',
+  emptyTitle: 'لا تمرات بعد',
+  awaitingFeedback: 'بانتظار رأيك',
+  collect: 'تصلك تمراتك بعد إبداء رأيك',
+  statement: 'بيان تطوّعي',
+};

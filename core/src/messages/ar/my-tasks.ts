@@ -1,4 +1,53 @@
 import type * as en from '../en/my-tasks';
 import type { Translation } from '../translation';
 
-export const myTasks: Translation<typeof en.myTasks, 'ar'> = {};
+export const myTasks: Translation<typeof en.myTasks, 'ar'> = {
+  sections: {
+    upcoming: 'القادمة',
+    pending: 'قيد الموافقة',
+    pledged: 'أغراض سأحضرها',
+    past: 'السابقة',
+  },
+  empty: {
+    title: 'لا مهام لديك بعد',
+    message: 'يمكنك تولّي مهمة متى ناسبك ذلك، دون جدول أو التزام.',
+  },
+  calendar: 'عرض مهامي في تقويمي',
+  attendance: {
+    opensAt: 'يمكنك البدء من الساعة {{time}}',
+    start: 'بدأتُ',
+    startedAt: 'وقت البدء: {{time}}',
+    finish: 'انتهيتُ',
+    finishQuestion: 'هل انتهت المهمة؟',
+    finishConfirm: 'نعم، انتهيتُ',
+    finishCancel: 'ليس بعد',
+    thanks: 'شكرًا لك',
+    estimated: 'لم يصلنا وقت الانتهاء، فاعتمدنا الموعد المقرّر. يمكن للمنظّم تصحيحه.',
+    giveFeedback: 'إبداء رأيك في المهمة',
+    feedbackWaits: 'يمكنك إبداء رأيك عند عودة الاتصال.',
+    missed: 'لم يصلنا تسجيل حضور لهذه المهمة',
+    missedHint: 'في حال حضورك، يمكن للمنظّم تسجيله.',
+  },
+  feedback: {
+    title: 'كيف كانت المهمة؟',
+    rating: 'تقييمك',
+    ratings: {
+      '1': 'سيئة',
+      '2': 'دون المتوقع',
+      '3': 'مقبولة',
+      '4': 'جيدة',
+      '5': 'ممتازة',
+    },
+    ratingLabel: '{{rating}} من 5: {{description}}',
+    ratingRequired: 'يرجى اختيار تقييم من 1 إلى 5.',
+    text: 'هل من إضافة؟ (اختياري)',
+    textHint: 'يقرؤه المنسّقون فقط. عدد الأحرف: {{length}} من {{maximum}}.',
+    issue: 'لديّ مشكلة أريد الإبلاغ عنها',
+    issueHint: 'يصل البلاغ إلى المنسّقين، ولا يصل أبدًا إلى الشخص المعنيّ.',
+    emergency: 'إذا كان أحد في خطر الآن، يجب الاتصال بالرقم 999.',
+    send: 'إرسال',
+    concernSent: 'وصل بلاغك إلى المنسّقين.',
+    seeDates: 'عرض تمراتي',
+    sent: 'وصلنا رأيك.',
+  },
+};

@@ -1,4 +1,54 @@
 import type * as en from '../en/my-tasks';
 import type { Translation } from '../translation';
 
-export const myTasks: Translation<typeof en.myTasks, 'tr'> = {};
+export const myTasks: Translation<typeof en.myTasks, 'tr'> = {
+  sections: {
+    upcoming: 'Yaklaşanlar',
+    pending: 'Onay bekleyenler',
+    pledged: 'Getireceklerim',
+    past: 'Geçmiş',
+  },
+  empty: {
+    title: 'Henüz bir planınız yok',
+    message: 'Size uyduğunda bir görev alın. Nöbet listesi yok.',
+  },
+  calendar: 'Görevlerimi takvimimde göster',
+  attendance: {
+    opensAt: 'En erken başlama saati: {{time}}',
+    start: 'Başladım',
+    startedAt: 'Başlama saati: {{time}}',
+    finish: 'Bitirdim',
+    finishQuestion: 'Görev bitti mi?',
+    finishConfirm: 'Evet, bitirdim',
+    finishCancel: 'Henüz değil',
+    thanks: 'Teşekkürler',
+    estimated:
+      'Ne zaman bitirdiğiniz bize ulaşmadı, planlanan bitiş saatini yazdık. Organizatör düzeltebilir.',
+    giveFeedback: 'Nasıl geçtiğini anlatın',
+    feedbackWaits: 'İnternete bağlanınca nasıl geçtiğini anlatabilirsiniz.',
+    missed: 'Bu görev için başlama kaydı bize ulaşmadı',
+    missedHint: 'Geldiyseniz organizatör bunu kaydedebilir.',
+  },
+  feedback: {
+    title: 'Nasıl geçti?',
+    rating: 'Puanınız',
+    ratings: {
+      '1': 'Kötü',
+      '2': 'Pek iyi değil',
+      '3': 'Fena değil',
+      '4': 'İyi',
+      '5': 'Çok iyi',
+    },
+    ratingLabel: '5 üzerinden {{rating}}: {{description}}',
+    ratingRequired: '1 ile 5 arasında bir puan seçin.',
+    text: 'Eklemek istediğiniz var mı? (isteğe bağlı)',
+    textHint: 'Bunu yalnızca koordinatörler okur. {{length}}/{{maximum}} karakter.',
+    issue: 'Bildirmek istediğim bir sorun var',
+    issueHint: 'Koordinatörlere iletilir; ilgili kişiye asla gösterilmez.',
+    emergency: 'Biri şu an tehlikedeyse 999’u arayın.',
+    send: 'Gönder',
+    concernSent: 'Endişeniz koordinatörlere iletildi.',
+    seeDates: 'Hurmalarımı gör',
+    sent: 'Görüşünüz bize ulaştı.',
+  },
+};

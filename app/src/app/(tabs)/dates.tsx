@@ -1,0 +1,1 @@
+export { DatesScreen as default } from '../../features/dates/dates-screen';

@@ -1,0 +1,66 @@
+import { feedbackSchema, type Feedback } from '@volunteer/core/schemas/signups';
+import { MAX_FEEDBACK_LENGTH } from '@volunteer/core/signups/dates';
+import Phone from 'lucide-react-native/icons/phone';
+import { useController, useWatch } from 'react-hook-form';
+import { MoneyNotice } from '../../components/money-notice';
+import { useI18n } from '../../i18n/use-i18n';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { DiscardGuard } from '../../ui/discard-guard';
+import { FormError } from '../../ui/form/form-error';
+import { FormCheckbox, FormTextField } from '../../ui/form/form-fields';
+import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Screen } from '../../ui/screen';
+import { RatingField } from './rating-field';
+
+interface FeedbackFormProps {
+  taskTitle: string;
+  onSubmit: (feedback: Feedback) => unknown;
+}
+
+export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
+  const { t } = useI18n();
+  const { control, createSubmitHandler } = useSchemaForm(feedbackSchema, { text: '', issue: false });
+  const rating = useController({ control, name: 'rating' });
+  const { text, issue } = useWatch({ control });
+
+  return (
+    <Screen
+      title={t('myTasks.feedback.title')}
+      subtitle={taskTitle}
+      backHref="/my-tasks"
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            variant="filled"
+            label={t('myTasks.feedback.send')}
+            onPress={createSubmitHandler(onSubmit)}
+          />
+        </>
+      }
+    >
+      <RatingField
+        value={rating.field.value}
+        onChange={rating.field.onChange}
+        isInvalid={rating.fieldState.invalid}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="text"
+        label={t('myTasks.feedback.text')}
+        hint={t('myTasks.feedback.textHint', { length: text?.length ?? 0, maximum: MAX_FEEDBACK_LENGTH })}
+      />
+      <FormCheckbox
+        control={control}
+        name="issue"
+        label={t('myTasks.feedback.issue')}
+        hint={t('myTasks.feedback.issueHint')}
+      />
+      {issue && <Banner tone="danger" icon={Phone} message={t('myTasks.feedback.emergency')} />}
+      <MoneyNotice />
+      <DiscardGuard hasChanges={Boolean(text) || Boolean(issue)} />
+    </Screen>
+  );
+}

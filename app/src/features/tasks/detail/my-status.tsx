@@ -1,0 +1,43 @@
+import type { Translator } from '@volunteer/core/messages/translator';
+import type { MyTask } from '@volunteer/core/schemas/tasks';
+import { getCheckInOpensAt } from '@volunteer/core/signups/attendance';
+import { getLondonDay } from '@volunteer/core/time/london';
+import { AttendanceStep } from '../../../components/attendance-step';
+import { getSafetyWarning } from '../../../components/safety-warning';
+import { SIGNUP_STATUS_STYLES } from '../../../components/signup-status';
+import { useCheckInQueue } from '../../../data/use-check-in-queue';
+import { useNow } from '../../../data/use-now';
+import { useI18n } from '../../../i18n/use-i18n';
+import { Banner } from '../../../ui/banner';
+
+/** Returns null for the statuses that `AttendanceStep` describes. */
+function getStatusBanner(t: Translator, { status, cancelReason }: MyTask['mySignup']) {
+  const banner = { ...SIGNUP_STATUS_STYLES[status], title: t(`common.signupStatuses.${status}`) };
+  switch (status) {
+    case 'confirmed':
+      return { ...banner, title: t('tasks.status.confirmed'), message: t('tasks.status.confirmedMessage') };
+    case 'pending':
+    case 'declined':
+      return { ...banner, message: t(`tasks.status.${status}Message`) };
+    case 'cancelled':
+      return { ...banner, message: t(`tasks.cancelReasons.${cancelReason ?? 'withdrawn'}`) };
+    default:
+      return null;
+  }
+}
+
+export function MyStatus({ task }: { task: MyTask }) {
+  const { t } = useI18n();
+  const today = getLondonDay(useNow());
+  const mySignup = useCheckInQueue().applyQueue(task.mySignup);
+  const banner = getSafetyWarning(t, { ...task, mySignup }) ?? getStatusBanner(t, mySignup);
+  const hasAttendance =
+    !['pending', 'declined', 'cancelled'].includes(mySignup.status) &&
+    today >= getLondonDay(getCheckInOpensAt(mySignup));
+  return (
+    <>
+      {banner && <Banner {...banner} />}
+      {hasAttendance && <AttendanceStep task={task} />}
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import type { Task } from '@volunteer/core/schemas/tasks';
+import { occupiesCapacity } from '@volunteer/core/signups/status';
+import { isTaskActive } from '@volunteer/core/tasks/status';
+import { isolateText } from '@volunteer/core/text/bidi';
+import { formatDayAndTimeRange, formatTimeRange, spansMidnight } from '@volunteer/core/time/format';
+import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
+import Languages from 'lucide-react-native/icons/languages';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Phone from 'lucide-react-native/icons/phone';
+import User from 'lucide-react-native/icons/user';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
+import { AddressRow, PartnerRow, RecipientPhoneRow } from '../../../components/private-rows';
+import { describePlaces } from '../../../components/task-status-line';
+import { formatList } from '../../../i18n/format';
+import { useI18n } from '../../../i18n/use-i18n';
+import { Card } from '../../../ui/card';
+import { FactRow } from '../../../ui/fact-row';
+import { Text } from '../../../ui/text';
+
+function TimeRow({ task }: { task: Task }) {
+  const { t, locale } = useI18n();
+  const mySlot = task.flexible && task.myStatus ? task.mySignup : null;
+  const formatSlot = spansMidnight(task.startsAt, task.endsAt) ? formatDayAndTimeRange : formatTimeRange;
+  return (
+    <FactRow bold icon={Clock} text={formatDayAndTimeRange(task.startsAt, task.endsAt, locale)}>
+      {mySlot && (
+        <Text bold color="primary">
+          {t('tasks.hours.mine', { hours: formatSlot(mySlot.slotStart, mySlot.slotEnd, locale) })}
+        </Text>
+      )}
+    </FactRow>
+  );
+}
+
+function LocationRow({ task }: { task: Task }) {
+  const { t } = useI18n();
+  if (task.addressPrivate) return <AddressRow task={task} />;
+  const isConfirmed = task.mySignup !== null && occupiesCapacity(task.mySignup);
+  const hint = t(isConfirmed ? 'tasks.facts.addressUnavailable' : 'tasks.facts.addressHidden');
+  const needsAddress = task.capacity > 0 && isTaskActive(task);
+  return (
+    <FactRow icon={MapPin} text={task.areaName} direction="auto" hint={needsAddress ? hint : undefined} />
+  );
+}
+
+function RecipientRows({ task }: { task: Task }) {
+  const { t } = useI18n();
+  return (
+    <>
+      {task.recipientNamePrivate ? (
+        <FactRow
+          icon={House}
+          text={t('tasks.facts.visiting', { name: isolateText(task.recipientNamePrivate) })}
+        />
+      ) : null}
+      <RecipientPhoneRow task={task} />
+      {task.atHome && !task.recipientPhonePrivate && (
+        <FactRow icon={Phone} text={t('tasks.facts.phone')} hint={t('tasks.facts.phoneHidden')} />
+      )}
+      {task.visitNotesPrivate ? (
+        <FactRow
+          icon={NotebookPen}
+          text={task.visitNotesPrivate}
+          direction="auto"
+          hint={t('tasks.facts.visitNotes')}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function OrganiserRows({ task }: { task: Task }) {
+  const { t } = useI18n();
+  const { organiser, leadName, organiserContactPrivate: contact } = task;
+  const role = organiser ? t(`common.roles.${organiser.role}`) : undefined;
+  const isLedByOrganiser = leadName === organiser?.displayName;
+  return (
+    <>
+      {leadName ? (
+        <FactRow
+          icon={UserCheck}
+          text={t('tasks.facts.ledBy', { name: isolateText(leadName) })}
+          hint={isLedByOrganiser ? role : undefined}
+        />
+      ) : null}
+      {organiser?.displayName && !isLedByOrganiser ? (
+        <FactRow icon={User} text={organiser.displayName} direction="auto" hint={role} />
+      ) : null}
+      {contact ? (
+        <FactRow
+          icon={MessageCircle}
+          text={contact}
+          direction="ltr"
+          hint={t('tasks.facts.organiserContact')}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function TaskFacts({ task }: { task: Task }) {
+  const { t } = useI18n();
+  const pairHint = t(task.goingAhead ? 'tasks.facts.goingAhead' : 'tasks.facts.notGoingAhead');
+  const languageNames = task.languages.map((language) => t(`common.languages.${language}`));
+  return (
+    <Card>
+      <TimeRow task={task} />
+      <LocationRow task={task} />
+      <RecipientRows task={task} />
+      {task.capacity > 0 && isTaskActive(task) && (
+        <FactRow icon={Users} text={describePlaces(t, task)} hint={task.needsPair ? pairHint : undefined} />
+      )}
+      <PartnerRow task={task} />
+      <OrganiserRows task={task} />
+      {languageNames.length > 0 && (
+        <FactRow icon={Languages} text={formatList(t, languageNames)} hint={t('tasks.facts.languages')} />
+      )}
+    </Card>
+  );
+}

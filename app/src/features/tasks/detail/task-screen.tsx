@@ -1,0 +1,120 @@
+import type { Decision } from '@volunteer/core/errors';
+import type { Task } from '@volunteer/core/schemas/tasks';
+import { decideJoin, getJoinDeadline } from '@volunteer/core/signups/decide-join';
+import { isTaskActive } from '@volunteer/core/tasks/status';
+import { isBefore } from '@volunteer/core/time/instant';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { CategoryTile } from '../../../components/category-tile';
+import { MoneyNotice } from '../../../components/money-notice';
+import { useTask } from '../../../data/tasks';
+import { useNow } from '../../../data/use-now';
+import { useI18n } from '../../../i18n/use-i18n';
+import { Banner } from '../../../ui/banner';
+import { Divider, Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
+import { ErrorState, LoadingState } from '../../../ui/states';
+import { Text } from '../../../ui/text';
+import { CancelSignup } from './cancel-signup';
+import { HoursSection } from './hours-section';
+import { ItemsSection } from './items-section';
+import { JoinBar } from './join-bar';
+import { MyStatus } from './my-status';
+import { PledgeBar, PledgeOnlyButton } from './pledge-actions';
+import { TaskAnnouncements } from './task-announcements';
+import { TaskFacts } from './task-facts';
+import { TaskLinks } from './task-links';
+import { TaskRequirements } from './task-requirements';
+import { usePledgeChoice } from './use-pledge-choice';
+import { useSlotChoice } from './use-slot-choice';
+
+/** Chooses what the bottom bar offers. A blocked join keeps its bar, which gives the reason. */
+function getMainAction(
+  task: Task,
+  joinDecision: Decision,
+  hasChosenItems: boolean,
+): 'join' | 'pledge' | null {
+  if (!isTaskActive(task)) return null;
+  if (task.capacity === 0) return task.itemsRemaining > 0 ? 'pledge' : null;
+  if (joinDecision.ok || joinDecision.code !== 'already_joined') return 'join';
+  return hasChosenItems ? 'pledge' : null;
+}
+
+function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown }) {
+  const { t } = useI18n();
+  const now = useNow();
+  const slotChoice = useSlotChoice(task, now);
+  const pledgeChoice = usePledgeChoice(task, now);
+  const { mySignup, status } = task;
+  const decision = decideJoin({
+    task,
+    volunteer: task.myFacts,
+    latestSignup: mySignup,
+    requestedSlot: slotChoice.slot,
+    now,
+  });
+  const mainAction = getMainAction(task, decision, pledgeChoice.extraCount > 0);
+  const canChooseHours =
+    task.flexible && mainAction === 'join' && task.placesLeft > 0 && isBefore(now, getJoinDeadline(task));
+
+  // Joining and cancelling happen at the bottom of the screen, and their result appears at the top.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [mySignup?.status]);
+
+  return (
+    <Screen
+      title={task.title}
+      overline={
+        <Row gap="md">
+          <CategoryTile category={task.category} />
+          <Text color="muted">{t(`common.categories.${task.category}`)}</Text>
+        </Row>
+      }
+      scrollRef={scrollRef}
+      onRefresh={onRefresh}
+      footer={
+        mainAction === 'join' ? (
+          <JoinBar task={task} decision={decision} pledgeChoice={pledgeChoice} />
+        ) : (
+          mainAction === 'pledge' && <PledgeBar choice={pledgeChoice} />
+        )
+      }
+    >
+      {status !== 'open' && status !== 'full' && (
+        <Banner tone="neutral" message={t(`tasks.closed.${status}`)} />
+      )}
+      {mySignup && <MyStatus task={{ ...task, mySignup }} />}
+      <TaskFacts task={task} />
+      <TaskAnnouncements task={task} />
+      {task.description ? <Text align="natural">{task.description}</Text> : null}
+      <TaskRequirements task={task} />
+      {canChooseHours && <HoursSection task={task} choice={slotChoice} />}
+      {task.items.length > 0 && (
+        <ItemsSection task={task} choice={pledgeChoice}>
+          {mainAction === 'join' && <PledgeOnlyButton choice={pledgeChoice} />}
+        </ItemsSection>
+      )}
+      <MoneyNotice />
+      {mySignup && (
+        <CancelSignup signup={mySignup} hasPledges={task.items.some((item) => item.myQuantity > 0)} />
+      )}
+      <Divider />
+      <TaskLinks task={task} />
+    </Screen>
+  );
+}
+
+export function TaskScreen() {
+  const { t } = useI18n();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: task, error, refresh } = useTask(id);
+  if (task) return <TaskDetail key={task.id} task={task} onRefresh={refresh} />;
+  return (
+    <Screen title={t('tasks.task')}>
+      {error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}
+    </Screen>
+  );
+}

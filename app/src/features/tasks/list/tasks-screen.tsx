@@ -1,0 +1,84 @@
+import type { TaskFilter } from '@volunteer/core/schemas/tasks';
+import { getLater } from '@volunteer/core/time/instant';
+import { getLondonDay } from '@volunteer/core/time/london';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useState } from 'react';
+import { TaskCard } from '../../../components/task-card';
+import { getTaskStatusLine } from '../../../components/task-status-line';
+import { TodayCard } from '../../../components/today-card';
+import { useTaskList } from '../../../data/tasks';
+import { useNow } from '../../../data/use-now';
+import { formatRelativeDay } from '../../../i18n/format';
+import { useI18n } from '../../../i18n/use-i18n';
+import { Button } from '../../../ui/button';
+import { Row } from '../../../ui/layout';
+import { ListScreen } from '../../../ui/list-screen';
+import { EmptyState } from '../../../ui/states';
+import { Text } from '../../../ui/text';
+import { FilterPanel, FilterSummary } from './task-filters';
+
+export function TasksScreen() {
+  const { t, locale } = useI18n();
+  const now = useNow();
+  const today = getLondonDay(now);
+  const [filter, setFilter] = useState<TaskFilter>({});
+  const [isFilterPanelOpen, setIsFilterPanelOpen] = useState(false);
+  // The unfiltered list stays mounted, so the today card remains while a filtered list loads or fails.
+  const isFiltered = Object.values(filter).some(Boolean);
+  const unfilteredList = useTaskList({});
+  const filteredList = useTaskList(isFiltered ? filter : null);
+  const list = isFiltered ? filteredList : unfilteredList;
+  const moreCount = list.lastPage?.moreCount ?? 0;
+
+  const moreMessage = t('tasks.moreTasks', { count: moreCount });
+  const widenButton = <Button label={t('tasks.widen')} onPress={() => setFilter({ widen: true })} />;
+  const filterProps = { filter, today, onChange: setFilter };
+
+  return (
+    <ListScreen
+      title={t('common.navigation.tasks')}
+      list={list}
+      getKey={(task) => task.id}
+      // A task that began on an earlier day and is still open belongs under Today.
+      getHeading={(task) => formatRelativeDay(t, locale, getLondonDay(getLater(task.startsAt, now)), today)}
+      renderItem={(task) => <TaskCard task={task} statusLine={getTaskStatusLine(t, task)} />}
+      empty={
+        <EmptyState
+          icon={Sprout}
+          title={t('tasks.empty.title')}
+          message={moreCount > 0 ? moreMessage : t('tasks.empty.message')}
+        >
+          {(moreCount > 0 || !filter.widen) && widenButton}
+        </EmptyState>
+      }
+      end={
+        moreCount > 0 && (
+          <>
+            <Text color="muted" align="center">
+              {moreMessage}
+            </Text>
+            {widenButton}
+          </>
+        )
+      }
+    >
+      {unfilteredList.data?.today.map((task) => (
+        <TodayCard key={task.mySignup.id} task={task} />
+      ))}
+      <Row wrap>
+        <Button
+          icon={SlidersHorizontal}
+          label={t('tasks.filters.title')}
+          expanded={isFilterPanelOpen}
+          onPress={() => setIsFilterPanelOpen(!isFilterPanelOpen)}
+        />
+      </Row>
+      {isFilterPanelOpen ? (
+        <FilterPanel {...filterProps} onClose={() => setIsFilterPanelOpen(false)} />
+      ) : (
+        <FilterSummary {...filterProps} />
+      )}
+    </ListScreen>
+  );
+}
