@@ -1,4 +1,4 @@
-import 'react-native';
+import type { NativeSyntheticEvent } from 'react-native';
 
 // react-native-web forwards these props to the DOM. iOS and Android ignore them.
 declare module 'react-native' {
