@@ -6,6 +6,11 @@ import { selectCardColumns, type Reader } from '../tasks/task-columns';
 import { selectTodayTasks } from '../tasks/today';
 import { selectHistory, selectMyTasks, toHistoryPage } from './select-my-tasks';
 
+const isSuperseded = sql`(signups.status = 'cancelled' and exists (
+  select from signups as later
+  where later.task_id = signups.task_id and later.user_id = signups.user_id and later.sequence > signups.sequence
+))`;
+
 function selectPledgedTasks(reader: Reader, isFirstPage: boolean) {
   return toJsonArray(sql`
     select ${selectCardColumns(reader)}, tasks.drop_off as "dropOff",
@@ -29,7 +34,7 @@ export async function getMyTasks(context: ViewerContext, cursor?: string): Promi
     context.db,
     sql<Omit<MyTasks, 'nextCursor'>>`
     select
-      ${selectHistory(context, sql`not (${isPending} or ${isUpcoming})`, cursor)} as items,
+      ${selectHistory(context, sql`not (${isPending} or ${isUpcoming} or ${isSuperseded})`, cursor)} as items,
       ${selectMyTasks(context, sql`${isFirstPage} and ${isUpcoming}`)} as upcoming,
       ${selectMyTasks(context, sql`${isFirstPage} and ${isPending}`)} as pending,
       ${selectPledgedTasks(context, isFirstPage)} as pledged,

@@ -47,7 +47,9 @@ export function isListed(now: Instant, includeFull: boolean) {
 
 export function matchesFilter(viewer: Viewer, filter: TaskFilter, now: Instant) {
   const conditions: RawBuilder<unknown>[] = [];
-  if (!filter.widen && viewer.areaLat !== null) conditions.push(matchesProfile(viewer));
+  // Choosing a category outside one's interests would otherwise always give an empty list.
+  const interests = filter.category ? [] : viewer.interests;
+  if (!filter.widen && viewer.areaLat !== null) conditions.push(matchesProfile({ ...viewer, interests }));
   if (filter.fitsAvailability) conditions.push(fitsAvailability(viewer));
   if (filter.category) conditions.push(sql`tasks.category = ${filter.category}`);
   if (filter.areaPostcode) conditions.push(sql`tasks.area_postcode = ${filter.areaPostcode}`);

@@ -17,6 +17,12 @@ create unique index audit_entries_task on audit_entries (task_id, actor_id, kind
 create index audit_entries_actor on audit_entries (actor_id);
 create index audit_entries_subject on audit_entries (subject_id) where subject_id is not null;
 
+create function get_london_day(instant timestamptz) returns date language sql immutable
+  as $$ select (instant at time zone 'Europe/London')::date $$;
+
+create function get_london_day_end(day date) returns timestamptz language sql immutable
+  as $$ select (day + 1)::timestamp at time zone 'Europe/London' $$;
+
 -- The only reader of task_private. Returns the fields that viewer_id may see at now_at, or null,
 -- and records each disclosure of a home address or a recipient's phone number.
 create function read_task_private(target_id uuid, viewer_id uuid, now_at timestamptz) returns json
@@ -25,10 +31,13 @@ declare
   access record;
   secret task_private;
   today date;
+  expires_at timestamptz;
+  phone_expires_at timestamptz;
   shows_phone boolean;
 begin
   select
-    tasks.at_home, tasks.needs_pair, users.display_name, signups.slot_start, signups.slot_end,
+    tasks.at_home, tasks.needs_pair, tasks.needs_dbs, users.display_name, users.dbs_expiry,
+    signups.slot_start, signups.slot_end,
     users.role = 'coordinator' or (users.role = 'organiser' and tasks.organiser_id = users.id) is true as manages
   into access
   from tasks
@@ -36,11 +45,8 @@ begin
   left join signups on signups.task_id = tasks.id and signups.user_id = users.id
     and signups.status in ('confirmed', 'started', 'finished')
     and tasks.status <> 'cancelled'
-    and now_at < signups.slot_end + interval '24 hours'
     and (not tasks.needs_dbs or (
       users.dbs_verified
-      and greatest(now_at, signups.slot_end - interval '1 millisecond')
-        < (users.dbs_expiry + 1)::timestamp at time zone 'Europe/London'
       and (not tasks.at_home or users.dbs_covers in ('adults', 'both'))
       and (not tasks.children or users.dbs_covers in ('children', 'both'))
     ))
@@ -49,12 +55,24 @@ begin
     return null;
   end if;
 
-  select * into secret from task_private where task_id = target_id;
-  today := now_at at time zone 'Europe/London';
-  shows_phone := access.manages or today between
-    (access.slot_start at time zone 'Europe/London')::date
-    and ((access.slot_end - interval '1 millisecond') at time zone 'Europe/London')::date;
+  today := get_london_day(now_at);
+  if access.manages then
+    expires_at := greatest(now_at, access.slot_end) + interval '24 hours';
+    phone_expires_at := expires_at;
+    shows_phone := true;
+  else
+    expires_at := least(
+      access.slot_end + interval '24 hours',
+      case when access.needs_dbs then get_london_day_end(access.dbs_expiry) end
+    );
+    phone_expires_at := get_london_day_end(get_london_day(access.slot_end - interval '1 millisecond'));
+    shows_phone := today >= get_london_day(access.slot_start) and now_at < phone_expires_at;
+  end if;
+  if now_at >= expires_at then
+    return null;
+  end if;
 
+  select * into secret from task_private where task_id = target_id;
   if access.at_home or (shows_phone and secret.recipient_phone is not null) then
     insert into audit_entries (kind, actor_id, actor_name, task_id, disclosure_day, created_at)
     select disclosure.kind, viewer_id, access.display_name, target_id, today, now_at
@@ -74,9 +92,8 @@ begin
     'organiserContactPrivate', secret.organiser_contact,
     'recipientPhonePrivate', case when shows_phone then secret.recipient_phone end,
     'phoneExpiresAt', case when shows_phone and secret.recipient_phone is not null
-      then to_instant((today + 1)::timestamp at time zone 'Europe/London') end,
-    'privateExpiresAt',
-      to_instant(case when access.manages then greatest(now_at, access.slot_end) else access.slot_end end + interval '24 hours'),
+      then to_instant(phone_expires_at) end,
+    'privateExpiresAt', to_instant(expires_at),
     'partnerNamesPrivate', case when access.needs_pair and access.slot_start is not null then (
       select json_agg(users.display_name order by signups.sequence)
       from signups join users on users.id = signups.user_id

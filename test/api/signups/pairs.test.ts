@@ -1,0 +1,124 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { atTime, createSignup, createTask, HOME_TASK, joinTask, readTask } from '../../support/task-fixtures';
+import { useTestServer } from '../../support/use-test-server';
+
+const app = useTestServer();
+let organiser, first, second, task, firstUrl;
+
+beforeEach(async () => {
+  organiser = await app.createPerson({ role: 'organiser' });
+  first = await app.createPerson({ dbs: {} });
+  second = await app.createPerson({ dbs: {}, displayName: 'Zeynep' });
+  task = await createTask(organiser, HOME_TASK);
+  firstUrl = await createSignup(first, task);
+});
+
+async function listPairNotices(person) {
+  return (await app.listNoticeKinds(person)).filter((kind) => kind.startsWith('pair_'));
+}
+
+test('a volunteer without a DBS check cannot join a home task', async () => {
+  await expect(joinTask(await app.createPerson(), task)).rejects.toMatchObject({ code: 'dbs_required' });
+});
+
+describe('with one volunteer', () => {
+  test('the task is not going ahead', async () => {
+    expect(await readTask(first, task)).toMatchObject({ goingAhead: false, myStatus: 'confirmed' });
+  });
+
+  test('they cannot start', async () => {
+    app.clock.setNow(atTime('09:45'));
+
+    await expect(first.post(`${firstUrl}/start`)).rejects.toMatchObject({ code: 'pair_incomplete' });
+  });
+
+  test('they and the organiser are warned once, 24 hours before', async () => {
+    await app.advanceTo(atTime('09:59', '2027-06-11'));
+    expect(await listPairNotices(first)).toEqual([]);
+
+    await app.advanceTo(atTime('10:00', '2027-06-11'));
+    await app.advanceTo(atTime('10:01', '2027-06-11'));
+    expect(await listPairNotices(first)).toEqual(['pair_incomplete']);
+    expect(await listPairNotices(organiser)).toEqual(['pair_needed']);
+  });
+
+  test.each([
+    ['at the start', '10:00'],
+    ['after an outage', '18:00'],
+  ])('the task is called off %s, with no no-show', async (_name, time) => {
+    await app.advanceTo(atTime(time));
+
+    expect(await readTask(first, task)).toMatchObject({
+      status: 'cancelled',
+      mySignup: { status: 'cancelled', cancelReason: 'called_off' },
+    });
+  });
+
+  test('calling off reminds the organiser to phone the neighbour', async () => {
+    await app.advanceTo(atTime('10:00'));
+
+    const { items } = await organiser.get('/api/me/notices');
+
+    expect(items).toMatchObject([
+      { kind: 'task_called_off', body: expect.stringContaining('phone the neighbour') },
+    ]);
+  });
+});
+
+describe('with two volunteers', () => {
+  let secondUrl;
+
+  beforeEach(async () => {
+    secondUrl = await createSignup(second, task);
+  });
+
+  test('the task is going ahead and each sees the other’s name', async () => {
+    expect(await readTask(first, task)).toMatchObject({ goingAhead: true, partnerNamesPrivate: ['Zeynep'] });
+  });
+
+  test('a cancellation tells the other volunteer and the organiser at once', async () => {
+    await second.post(`${secondUrl}/cancel`);
+
+    expect(await listPairNotices(first)).toEqual(['pair_made', 'pair_broken']);
+    expect(await listPairNotices(organiser)).toEqual(['pair_made', 'pair_needed']);
+  });
+
+  test('a break mid-visit tells the other volunteer to leave', async () => {
+    app.clock.setNow(atTime('10:00'));
+    await first.post(`${firstUrl}/start`);
+    app.clock.setNow(atTime('10:05'));
+
+    await second.post(`${secondUrl}/cancel`);
+
+    expect(await listPairNotices(first)).toEqual(['pair_made', 'pair_broken_mid_visit']);
+  });
+
+  describe('when one cannot come after the start', () => {
+    beforeEach(async () => {
+      app.clock.setNow(atTime('10:10'));
+      await second.post(`${secondUrl}/cancel`);
+      await app.advanceTo(atTime('10:20'));
+    });
+
+    test('a start queued before the break is accepted', async () => {
+      expect(await first.post(`${firstUrl}/start`, { at: atTime('10:05') })).toMatchObject({
+        myStatus: 'started',
+      });
+    });
+
+    test('a start queued after the break is rejected', async () => {
+      await expect(first.post(`${firstUrl}/start`, { at: atTime('10:15') })).rejects.toMatchObject({
+        code: 'pair_incomplete',
+      });
+    });
+
+    test('the other is not recorded as a no-show', async () => {
+      await app.advanceTo(atTime('14:00'));
+
+      expect((await readTask(first, task)).mySignup).toMatchObject({
+        status: 'cancelled',
+        cancelReason: 'called_off',
+      });
+    });
+  });
+});
