@@ -82,3 +82,5 @@ export async function createDevServer({
   }
   return { server, services, clock, messages, close };
 }
+
+export type DevServer = Awaited<ReturnType<typeof createDevServer>>;

@@ -31,16 +31,17 @@ async function startDevServer(): Promise<void> {
   } = process.env;
 
   await prepareDatabase(DATABASE_URL);
-  const { server, services } = await createDevServer({
+  const devServer = await createDevServer({
     environment: { ...process.env, PORT, HOST, PUBLIC_URL, DATABASE_URL },
     onMessage({ to, code }) {
       if (code) console.log(`Sign-in code for ${to}: ${code}`);
     },
   });
+  const { server, services } = devServer;
   await assertDatabasePurpose(services.db, 'development');
   await migrateDatabase(services.db);
   await claimDatabase(services.db, 'development');
-  if (!options.empty) await seedSampleCommunity(services);
+  if (!options.empty) await seedSampleCommunity(devServer);
 
   if (!options['server-only']) await proxyExpoDevServer(server);
   await startWorker(services);
