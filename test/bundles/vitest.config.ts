@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/bundles/*.test.ts'],
+    testTimeout: 120_000,
+    // Exporting three platforms with an empty Metro cache takes minutes.
+    hookTimeout: 900_000,
+  },
+});

@@ -1,0 +1,43 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+// These ship ES modules or JSX, which Jest must compile.
+const COMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@rn-primitives',
+  'lucide-react-native',
+];
+
+function createProject(platform, { watchPlugins, ...preset }) {
+  const babelOptions = {
+    presets: ['expo/internal/babel-preset'],
+    // Metro implements import() itself. Jest needs it compiled to require().
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    ...preset,
+    rootDir: `${import.meta.dirname}/../..`,
+    roots: ['<rootDir>/test/phone'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/phone/server-environment.cjs',
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', babelOptions],
+      '\\.mjs$': ['babel-jest', babelOptions],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${COMPILED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+export default {
+  projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
+  maxWorkers: 2,
+  // The first test of a run includes compiling React Native.
+  testTimeout: 240_000,
+};

@@ -1,0 +1,16 @@
+const { TestEnvironment } = require('jest-environment-node');
+const { tsImport } = require('tsx/esm/api');
+
+/** Exposes the real server and Node's fetch, which both run outside Jest's module sandbox. */
+module.exports = class ServerEnvironment extends TestEnvironment {
+  customExportConditions = ['require', 'react-native'];
+
+  async setup() {
+    await super.setup();
+    this.global.nodeFetch = fetch;
+    this.global.createTestServer = async () => {
+      const { createTestServer } = await tsImport('../support/test-server.ts', __filename);
+      return createTestServer();
+    };
+  }
+};
