@@ -24,7 +24,7 @@ function getPermission(route: { url?: string; config?: { permission?: Permission
   return route.config.permission;
 }
 
-function getBearerToken(request: FastifyRequest): string {
+export function getBearerToken(request: FastifyRequest): string {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
