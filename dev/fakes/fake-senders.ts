@@ -1,11 +1,9 @@
 import type { CodeSender } from '@volunteer/server/auth/code-sender';
-import type { Notifier } from '@volunteer/server/delivery/notifier';
+import { CHANNELS, type Message, type Notifier } from '@volunteer/server/delivery/notifier';
 
-export interface SentMessage {
+export interface SentMessage extends Partial<Message> {
   to: string;
   code?: string;
-  title?: string;
-  body?: string;
 }
 
 export function createFakeCodeSender(recordMessage: (message: SentMessage) => void): CodeSender {
@@ -20,9 +18,11 @@ export function createFakeCodeSender(recordMessage: (message: SentMessage) => vo
 
 export function createFakeNotifier(recordMessage: (message: SentMessage) => void): Notifier {
   return {
+    channels: CHANNELS,
     send(message) {
       recordMessage(message);
-      return Promise.resolve();
+      return Promise.resolve({});
     },
+    getReceipts: () => Promise.resolve([]),
   };
 }

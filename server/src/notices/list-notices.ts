@@ -1,0 +1,32 @@
+import { renderNotice } from '@volunteer/core/notices';
+import { noticeIdSchema, type Notice } from '@volunteer/core/schemas/notices';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { ViewerContext } from '../context';
+import { PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
+import { getNoticePath } from './notice-policy';
+
+const cursorKeySchema = z.tuple([noticeIdSchema]);
+
+/** Lists the viewer's notices, newest first. */
+export async function listNotices({ db, viewer, locale }: ViewerContext, cursor?: string) {
+  const [beforeId] = parseCursor(cursor, cursorKeySchema) ?? [Number.MAX_SAFE_INTEGER];
+  const rows = await db
+    .selectFrom('notices')
+    .leftJoin('tasks', 'tasks.id', 'notices.taskId')
+    .select(['notices.id', 'kind', 'params', 'taskId', 'notices.createdAt', 'readAt'])
+    .select(sql<string | null>`localize(tasks.title, tasks.title_translations, ${locale})`.as('taskTitle'))
+    .where('userId', '=', viewer.id)
+    .where('notices.id', '<', beforeId)
+    .orderBy('notices.id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+
+  const notices = rows.map((row): Notice => ({
+    ...row,
+    ...renderNotice(row, locale),
+    // A suspended account cannot open the screens that notices link to.
+    path: viewer.suspended ? null : getNoticePath(row),
+  }));
+  return toPage(notices, (notice) => [notice.id]);
+}
