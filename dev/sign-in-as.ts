@@ -1,10 +1,13 @@
 import { parseContact } from '@volunteer/core/contacts';
 import { LOCALES } from '@volunteer/core/locales';
 import { ROLES } from '@volunteer/core/roles';
-import { meSchema, profileUpdateSchema, type ProfileUpdate } from '@volunteer/core/schemas/account';
+import { profileUpdateSchema, type ProfileUpdate } from '@volunteer/core/schemas/account';
+import { credentialsSchema, type ClientDevice } from '@volunteer/core/schemas/auth';
 import { DAY_PARTS, WEEKDAYS } from '@volunteer/core/tasks/availability';
 import { updateProfile } from '@volunteer/server/account/update-profile';
+import { getClientDevice } from '@volunteer/server/auth/client-device';
 import { signIn } from '@volunteer/server/auth/sign-in';
+import { deliverCredentials } from '@volunteer/server/auth/token-transport';
 import type { Context } from '@volunteer/server/context';
 import type { Api } from '@volunteer/server/http/api';
 import { assertAllowed } from '@volunteer/server/http/api-error';
@@ -22,12 +25,16 @@ const DEFAULT_PROFILE: ProfileUpdate = {
 };
 
 /** Signs in without a code. A new person gets a complete profile, which the fields of `person` override. */
-export async function signInAs(context: Context, person: z.infer<typeof personSchema>) {
+export async function signInAs(
+  context: Context,
+  person: z.infer<typeof personSchema>,
+  device?: ClientDevice,
+) {
   const { contact, role, ...profile } = person;
   const parsed = parseContact(contact);
   assertAllowed(parsed);
 
-  const session = await signIn(context, parsed.contact, profile.locale ?? 'en');
+  const session = await signIn(context, { contact: parsed.contact, locale: profile.locale, device });
   const { id, profileComplete } = session.user;
   if (role) await context.db.updateTable('users').set({ role }).where('id', '=', id).execute();
   const user = await updateProfile(context, id, {
@@ -44,9 +51,13 @@ export function registerSignInAsRoute(api: Api): void {
       config: { permission: 'public' },
       schema: {
         body: personSchema,
-        response: { 200: z.object({ accessToken: z.string(), user: meSchema }) },
+        response: { 200: credentialsSchema },
       },
     },
-    ({ publicContext, body }) => signInAs(publicContext, body),
+    async (request, reply) => {
+      const context = request.publicContext;
+      const credentials = await signInAs(context, request.body, getClientDevice(request));
+      return deliverCredentials(reply, context.settings, credentials);
+    },
   );
 }

@@ -1,28 +1,42 @@
+import { SESSION_LIFETIME_DAYS } from '@volunteer/core/accounts/retention';
 import type { Contact } from '@volunteer/core/contacts';
-import type { Locale } from '@volunteer/core/locales';
+import { DEFAULT_LOCALE, type Locale } from '@volunteer/core/locales';
+import type { ClientDevice } from '@volunteer/core/schemas/auth';
 import { addMinutes, DAY } from '@volunteer/core/time/instant';
-import { getMe } from '../account/get-me';
 import type { Context } from '../context';
+import { CONTACT_COLUMNS } from '../db/tables/accounts';
+import { withTransaction } from '../db/transactions';
+import { issueCredentials, type Credentials } from './credentials';
 
-const SESSION_LIFETIME_MINUTES = 90 * DAY;
+interface SignInRequest {
+  contact: Contact;
+  /** If omitted, an existing account keeps its locale. */
+  locale?: Locale;
+  device?: ClientDevice;
+}
 
-/** Starts a session for the account of `contact`, creating the account if there is none. */
-export async function signIn(context: Context, contact: Contact, locale: Locale) {
-  const { db, now } = context;
-  const column = contact.channel === 'email' ? 'contactEmail' : 'contactPhone';
-  const user = await db
-    .insertInto('users')
-    .values({ [column]: contact.address, locale, createdAt: now })
-    .onConflict((conflict) => conflict.column(column).doUpdateSet({ locale }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const session = await db
-    .insertInto('sessions')
-    .values({ userId: user.id, createdAt: now, expiresAt: addMinutes(now, SESSION_LIFETIME_MINUTES) })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return {
-    accessToken: context.accessTokens.sign({ userId: user.id, sessionId: session.id }, now),
-    user: await getMe(db, user.id),
-  };
+/** Starts a session for the account of a verified `contact`, creating the account if there is none. */
+export async function signIn(
+  context: Context,
+  { contact, locale, device }: SignInRequest,
+): Promise<Credentials> {
+  const column = CONTACT_COLUMNS[contact.channel];
+  const session = await withTransaction(context, async (tx) => {
+    const user = await tx.db
+      .insertInto('users')
+      .values({ [column]: contact.address, locale: locale ?? DEFAULT_LOCALE, createdAt: tx.now })
+      .onConflict((conflict) =>
+        conflict.column(column).doUpdateSet((eb) => ({ locale: locale ?? eb.ref('users.locale') })),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow();
+
+    const expiresAt = addMinutes(tx.now, SESSION_LIFETIME_DAYS * DAY);
+    return tx.db
+      .insertInto('sessions')
+      .values({ ...device, userId: user.id, createdAt: tx.now, expiresAt })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+  return issueCredentials(context, session);
 }

@@ -36,8 +36,50 @@ create index users_dbs_verifier on users (dbs_verified_by) where dbs_verified_by
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
+  -- The latest refresh token, and the one that was exchanged for it.
+  generation int not null default 0,
+  exchanged_generation int,
+  platform text not null default 'unknown',
+  is_browser boolean not null default false,
   created_at timestamptz not null,
+  rotated_at timestamptz,
   expires_at timestamptz not null
 );
 create index sessions_user on sessions (user_id);
+create index sessions_expiry on sessions (expires_at);
+
+create table one_time_codes (
+  id uuid primary key,
+  channel text not null,
+  address text not null,
+  contact_hash text not null,
+  code_hash text not null,
+  -- Set if the code adds the contact to this account, and null if it signs in.
+  user_id uuid references users on delete cascade,
+  locale text not null,
+  attempt_count int not null default 0,
+  sent_at timestamptz not null
+);
+create index one_time_codes_contact on one_time_codes (contact_hash);
+
+create table code_counters (
+  contact_hash text primary key,
+  sent_count int not null default 0,
+  failure_count int not null default 0,
+  expires_at timestamptz not null
+);
+create index code_counters_expiry on code_counters (expires_at);
+
+-- The contacts of accounts that were deleted while suspended.
+create table suspended_contacts (
+  contact_hash text primary key,
+  deleted_at timestamptz not null
+);
+
+-- The columns are those that rate-limiter-flexible expects. expire is in epoch milliseconds.
+create table rate_limits (
+  key varchar(255) primary key,
+  points int not null default 0,
+  expire bigint
+);
 `;

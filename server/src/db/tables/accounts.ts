@@ -1,7 +1,9 @@
+import type { CodeChannel } from '@volunteer/core/accounts/codes';
 import type { Category } from '@volunteer/core/categories';
 import type { Language, Locale } from '@volunteer/core/locales';
 import type { Role } from '@volunteer/core/roles';
 import type { Me } from '@volunteer/core/schemas/account';
+import type { ClientDevice } from '@volunteer/core/schemas/auth';
 import type { DbsCoverage } from '@volunteer/core/signups/eligibility';
 import type { Availability } from '@volunteer/core/tasks/availability';
 import type { Instant } from '@volunteer/core/time/instant';
@@ -39,14 +41,46 @@ interface UsersTable {
 }
 export type UserRow = Selectable<UsersTable>;
 
+export const CONTACT_COLUMNS = { email: 'contactEmail', sms: 'contactPhone' } as const;
+
 interface SessionsTable {
   id: Generated<string>;
   userId: string;
+  generation: Generated<number>;
+  exchangedGeneration: number | null;
+  platform: Generated<ClientDevice['platform']>;
+  isBrowser: Generated<boolean>;
   createdAt: Instant;
+  rotatedAt: Instant | null;
+  expiresAt: Instant;
+}
+export type SessionRow = Selectable<SessionsTable>;
+
+export interface OneTimeCodesTable {
+  /** The `requestId` of the API. */
+  id: string;
+  channel: CodeChannel;
+  address: string;
+  contactHash: string;
+  codeHash: string;
+  userId: string | null;
+  locale: Locale;
+  attemptCount: Generated<number>;
+  sentAt: Instant;
+}
+
+interface CodeCountersTable {
+  contactHash: string;
+  sentCount: Generated<number>;
+  failureCount: Generated<number>;
   expiresAt: Instant;
 }
 
 export interface AccountsTables {
   users: UsersTable;
   sessions: SessionsTable;
+  oneTimeCodes: OneTimeCodesTable;
+  codeCounters: CodeCountersTable;
+  suspendedContacts: { contactHash: string; deletedAt: Instant };
+  rateLimits: { key: string; points: number; expire: number | null };
 }
