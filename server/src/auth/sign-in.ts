@@ -1,10 +1,10 @@
 import { SESSION_LIFETIME_DAYS } from '@volunteer/core/accounts/retention';
 import type { Contact } from '@volunteer/core/contacts';
-import { DEFAULT_LOCALE, type Locale } from '@volunteer/core/locales';
+import type { Locale } from '@volunteer/core/locales';
 import type { ClientDevice } from '@volunteer/core/schemas/auth';
 import { addMinutes, DAY } from '@volunteer/core/time/instant';
+import { findOrCreateUser } from '../account/find-or-create-user';
 import type { Context } from '../context';
-import { CONTACT_COLUMNS } from '../db/tables/accounts';
 import { withTransaction } from '../db/transactions';
 import { issueCredentials, type Credentials } from './credentials';
 
@@ -20,21 +20,12 @@ export async function signIn(
   context: Context,
   { contact, locale, device }: SignInRequest,
 ): Promise<Credentials> {
-  const column = CONTACT_COLUMNS[contact.channel];
   const session = await withTransaction(context, async (tx) => {
-    const user = await tx.db
-      .insertInto('users')
-      .values({ [column]: contact.address, locale: locale ?? DEFAULT_LOCALE, createdAt: tx.now })
-      .onConflict((conflict) =>
-        conflict.column(column).doUpdateSet((eb) => ({ locale: locale ?? eb.ref('users.locale') })),
-      )
-      .returning('id')
-      .executeTakeFirstOrThrow();
-
+    const userId = await findOrCreateUser(tx, contact, locale);
     const expiresAt = addMinutes(tx.now, SESSION_LIFETIME_DAYS * DAY);
     return tx.db
       .insertInto('sessions')
-      .values({ ...device, userId: user.id, createdAt: tx.now, expiresAt })
+      .values({ ...device, userId, createdAt: tx.now, expiresAt })
       .returningAll()
       .executeTakeFirstOrThrow();
   });

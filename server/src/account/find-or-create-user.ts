@@ -1,0 +1,18 @@
+import type { Contact } from '@volunteer/core/contacts';
+import { DEFAULT_LOCALE, type Locale } from '@volunteer/core/locales';
+import { CONTACT_COLUMNS } from '../db/tables/accounts';
+import type { Transaction } from '../db/transactions';
+
+/** Returns the id of the account of `contact`. Without `locale`, an existing account keeps its own. */
+export async function findOrCreateUser(tx: Transaction, contact: Contact, locale?: Locale): Promise<string> {
+  const column = CONTACT_COLUMNS[contact.channel];
+  const user = await tx.db
+    .insertInto('users')
+    .values({ [column]: contact.address, locale: locale ?? DEFAULT_LOCALE, createdAt: tx.now })
+    .onConflict((conflict) =>
+      conflict.column(column).doUpdateSet((eb) => ({ locale: locale ?? eb.ref('users.locale') })),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return user.id;
+}
