@@ -1,4 +1,5 @@
-import type { AuditDetails, AuditKind } from '../db/tables/safeguarding';
+import type { AuditKind } from '@volunteer/core/safeguarding/audit';
+import type { AuditDetails } from '../db/tables/safeguarding';
 import type { Transaction } from '../db/transactions';
 
 interface NewAuditEntry {

@@ -14,6 +14,6 @@ export async function createConcern(
 ): Promise<void> {
   await tx.db
     .insertInto('concerns')
-    .values({ reporterId: tx.actorId, text, taskId, signupId, about, createdAt: tx.now })
+    .values({ source: 'feedback', reporterId: tx.actorId, text, taskId, signupId, about, createdAt: tx.now })
     .execute();
 }

@@ -1,11 +1,125 @@
 export const safeguardingMigration = `
+-- Names are copied in, because deleting an account must not erase a concern.
 create table concerns (
   id uuid primary key default gen_random_uuid(),
+  -- Chosen by the client, so that a retry finds the first attempt.
+  idempotency_key text,
+  source text not null check (source in ('app', 'feedback', 'phone')),
   reporter_id uuid references users on delete set null,
+  reporter_name text,
+  caller text,
   task_id uuid references tasks on delete set null,
   signup_id uuid references signups on delete set null,
   about text,
+  about_name text,
   text text not null,
+  status text not null default 'open' check (status in ('open', 'in_progress', 'closed')),
+  outcome text,
+  created_at timestamptz not null,
+  closed_at timestamptz,
+  unique (reporter_id, idempotency_key),
+  constraint closed_has_outcome check ((status = 'closed') = (outcome is not null and closed_at is not null))
+);
+create index concerns_created on concerns (created_at, id);
+create index concerns_unclosed on concerns (created_at, id) where status <> 'closed';
+create index concerns_task on concerns (task_id) where task_id is not null;
+create index concerns_signup on concerns (signup_id) where signup_id is not null;
+
+-- Everyone from whom a concern is hidden. name is null for someone who is only a possible subject.
+create table concern_subjects (
+  concern_id uuid not null references concerns on delete cascade,
+  user_id uuid references users on delete set null,
+  name text,
+  unique (concern_id, user_id)
+);
+create index concern_subjects_user on concern_subjects (user_id);
+
+create table concern_notes (
+  id bigint generated always as identity primary key,
+  concern_id uuid not null references concerns on delete cascade,
+  idempotency_key text,
+  author_id uuid references users on delete set null,
+  author_name text,
+  text text not null,
+  -- Set when the note records a change of status.
+  status text,
+  created_at timestamptz not null,
+  unique (concern_id, idempotency_key)
+);
+create index concern_notes_author on concern_notes (author_id);
+
+create table visit_alerts (
+  id bigint generated always as identity primary key,
+  task_id uuid not null references tasks on delete cascade,
+  -- Set only for the kind start_rejected.
+  signup_id uuid references signups on delete cascade,
+  kind text not null,
+  due_at timestamptz not null,
+  escalated_at timestamptz,
+  cleared_at timestamptz
+);
+create unique index visit_alerts_deadline on visit_alerts (task_id, kind, due_at) where signup_id is null;
+create unique index visit_alerts_rejection on visit_alerts (signup_id, due_at);
+create unique index visit_alerts_uncleared on visit_alerts (task_id, signup_id) where cleared_at is null;
+
+-- A check-out from a home, kept even when the signup is cancelled or closed and so cannot record it.
+create table visit_check_outs (
+  signup_id uuid primary key references signups on delete cascade
+);
+
+create table dbs_requests (
+  user_id uuid primary key references users on delete cascade,
+  task_id uuid references tasks on delete set null,
   created_at timestamptz not null
 );
+
+-- The next three tables record which warnings have been sent, so that none is sent twice.
+create table dbs_expiry_warnings (
+  user_id uuid not null references users on delete cascade,
+  expiry date not null,
+  threshold_days int not null,
+  primary key (user_id, expiry, threshold_days)
+);
+
+create table children_limit_warnings (
+  signup_id uuid primary key references signups on delete cascade
+);
+
+create table lead_warnings (
+  lead_id uuid not null references users on delete cascade,
+  series_or_task_id uuid not null,
+  primary key (lead_id, series_or_task_id)
+);
+
+create table safeguarding_contacts (
+  position int primary key,
+  name text not null,
+  title text not null,
+  phone text not null,
+  email text not null
+);
+
+create index users_search on users (search_name, id);
+create index users_dbs_expiry on users (dbs_expiry) where dbs_verified;
+create index tasks_at_home on tasks (ends_at) where at_home;
+create index signups_no_show on signups (slot_end) where status = 'no_show';
+
+-- Discloses no field. Returns null once retention has erased the postcode.
+create function has_private_postcode(target_id uuid, candidate text) returns boolean language sql stable
+  as $$ select postcode = candidate from task_private where task_id = target_id $$;
+
+-- A nested trigger is a foreign key action: an id set to null, or a cascade from a deleted concern.
+create function enforce_append_only() returns trigger language plpgsql as $$
+begin
+  if pg_trigger_depth() > 1 or (tg_op = 'DELETE' and current_setting('app.retention', true) = 'on') then
+    return coalesce(new, old);
+  end if;
+  raise exception '% on % is not allowed: the table is append-only', tg_op, tg_table_name;
+end $$;
+create trigger append_only before update on audit_entries
+  for each row execute function enforce_append_only();
+create trigger append_only before update on concern_notes
+  for each row execute function enforce_append_only();
+create trigger no_truncate before truncate on audit_entries execute function enforce_append_only();
+create trigger no_truncate before truncate on concern_notes execute function enforce_append_only();
 `;

@@ -1,15 +1,9 @@
+import type { AuditKind } from '@volunteer/core/safeguarding/audit';
+import type { ConcernSource, ConcernStatus, ConcernSubjectKind } from '@volunteer/core/safeguarding/concerns';
+import type { VisitAlertKind } from '@volunteer/core/safeguarding/visit-alerts';
 import type { Instant } from '@volunteer/core/time/instant';
 import type { Day } from '@volunteer/core/time/london';
 import type { Generated, GeneratedAlways } from 'kysely';
-
-export type AuditKind =
-  | 'role_changed'
-  | 'dbs_changed'
-  | 'suspended'
-  | 'restored'
-  | 'attendance_corrected'
-  | 'address_shown'
-  | 'phone_shown';
 
 export type AuditDetails = Record<string, string | number | boolean | null>;
 
@@ -28,15 +22,56 @@ interface AuditEntriesTable {
 
 interface ConcernsTable {
   id: Generated<string>;
+  idempotencyKey: string | null;
+  source: ConcernSource;
+  /** For the source `phone`, the coordinator who logged the call. */
   reporterId: string | null;
+  reporterName: string | null;
+  caller: string | null;
   taskId: string | null;
+  /** Set when the feedback of this signup raised the concern. */
   signupId: string | null;
-  about: string | null;
+  about: ConcernSubjectKind | null;
+  /** As the reporter typed it. */
+  aboutName: string | null;
   text: string;
+  status: Generated<ConcernStatus>;
+  outcome: string | null;
   createdAt: Instant;
+  closedAt: Instant | null;
+}
+
+interface ConcernNotesTable {
+  id: GeneratedAlways<number>;
+  concernId: string;
+  idempotencyKey: string | null;
+  authorId: string | null;
+  authorName: string | null;
+  text: string;
+  status: ConcernStatus | null;
+  createdAt: Instant;
+}
+
+interface VisitAlertsTable {
+  id: GeneratedAlways<number>;
+  taskId: string;
+  signupId: string | null;
+  kind: VisitAlertKind;
+  dueAt: Instant;
+  escalatedAt: Instant | null;
+  clearedAt: Instant | null;
 }
 
 export interface SafeguardingTables {
   auditEntries: AuditEntriesTable;
   concerns: ConcernsTable;
+  concernSubjects: { concernId: string; userId: string | null; name: string | null };
+  concernNotes: ConcernNotesTable;
+  visitAlerts: VisitAlertsTable;
+  visitCheckOuts: { signupId: string };
+  dbsRequests: { userId: string; taskId: string | null; createdAt: Instant };
+  dbsExpiryWarnings: { userId: string; expiry: Day; thresholdDays: number };
+  childrenLimitWarnings: { signupId: string };
+  leadWarnings: { leadId: string; seriesOrTaskId: string };
+  safeguardingContacts: { position: number; name: string; title: string; phone: string; email: string };
 }

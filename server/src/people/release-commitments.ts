@@ -1,0 +1,45 @@
+import { UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
+import type { SignupRow } from '../db/tables/signups';
+import { lockTask, type Transaction } from '../db/transactions';
+import { withdrawPledges } from '../pledges/save-pledges';
+import { endSignups } from '../signups/end-signups';
+import { transferTasks } from './transfer-tasks';
+
+/** Lists the future and under-way signups of `userId`, latest first. */
+export function listUpcomingSignups(tx: Transaction, userId: string): Promise<SignupRow[]> {
+  return tx.db
+    .selectFrom('signups')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('slotEnd', '>', tx.now)
+    .where('status', 'in', UNFINISHED_STATUSES)
+    .orderBy('slotEnd', 'desc')
+    .execute();
+}
+
+/** Frees everything that others rely on `userId` for, and notifies them. Call inside `withGlobalLock`. */
+export async function releaseCommitments(
+  tx: Transaction,
+  userId: string,
+  reason: 'suspended' | 'deleted',
+): Promise<void> {
+  // First, so that the notices of vacancies go to the new organiser.
+  await transferTasks(tx, userId);
+
+  for (const signup of await listUpcomingSignups(tx, userId)) {
+    const task = await lockTask(tx, signup.taskId);
+    await endSignups(tx, task, [signup], reason === 'suspended' ? 'ineligible' : 'withdrawn');
+  }
+
+  const pledgedTasks = await tx.db
+    .selectFrom('pledges')
+    .innerJoin('tasks', 'tasks.id', 'pledges.taskId')
+    .select('tasks.id')
+    .distinct()
+    .where('pledges.userId', '=', userId)
+    .where('tasks.endsAt', '>', tx.now)
+    .execute();
+  for (const { id } of pledgedTasks) await withdrawPledges(tx, await lockTask(tx, id), userId);
+
+  await tx.db.deleteFrom('waitlistEntries').where('userId', '=', userId).execute();
+}
