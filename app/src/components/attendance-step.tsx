@@ -62,9 +62,10 @@ function FinishStep({ startedAt, onFinish }: { startedAt: string; onFinish: () =
   );
 }
 
-function FeedbackStep({ taskId, isQueued }: { taskId: string; isQueued: boolean }) {
+function FeedbackStep({ task, isQueued }: { task: MyTask; isQueued: boolean }) {
   const { t } = useI18n();
-  const hint = isQueued ? t('myTasks.attendance.feedbackWaits') : undefined;
+  const estimateHint = task.mySignup.finishEstimated ? t('myTasks.attendance.estimated') : undefined;
+  const hint = isQueued ? t('myTasks.attendance.feedbackWaits') : estimateHint;
   return (
     <>
       <FactRow bold icon={Heart} text={t('myTasks.attendance.thanks')} hint={hint} />
@@ -72,7 +73,7 @@ function FeedbackStep({ taskId, isQueued }: { taskId: string; isQueued: boolean 
         <Button
           variant="filled"
           label={t('myTasks.attendance.giveFeedback')}
-          href={`/tasks/${taskId}/feedback`}
+          href={`/tasks/${task.id}/feedback`}
         />
       )}
     </>
@@ -104,7 +105,7 @@ export function AttendanceStep({ task }: { task: MyTask }) {
       )}
       {status === 'finished' &&
         (datesAwarded === null ? (
-          <FeedbackStep taskId={task.id} isQueued={isQueued} />
+          <FeedbackStep task={task} isQueued={isQueued} />
         ) : (
           <DatesCard count={datesAwarded} />
         ))}

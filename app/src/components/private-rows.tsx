@@ -1,8 +1,8 @@
 import type { PrivateFields } from '@volunteer/core/schemas/tasks';
 import { isolateText } from '@volunteer/core/text/bidi';
+import Handshake from 'lucide-react-native/icons/handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
-import Users from 'lucide-react-native/icons/users';
 import { useDevice } from '../device/use-device';
 import { formatList } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
@@ -34,5 +34,5 @@ export function PartnerRow({ task }: { task: PrivateFields }) {
   const { t } = useI18n();
   if (!task.partnerNamesPrivate?.length) return null;
   const names = formatList(t, task.partnerNamesPrivate.map(isolateText));
-  return <FactRow icon={Users} text={t('tasks.facts.partners', { names })} />;
+  return <FactRow icon={Handshake} text={t('tasks.facts.partners', { names })} />;
 }

@@ -1,7 +1,13 @@
 import type { TaskCard as TaskCardData } from '@volunteer/core/schemas/tasks';
 import type { SafetyFlags } from '@volunteer/core/tasks/flags';
 import { isolateText } from '@volunteer/core/text/bidi';
-import { formatDayAndTimeRange, formatTimeRange, spansMidnight } from '@volunteer/core/time/format';
+import {
+  formatDay,
+  formatDayAndTimeRange,
+  formatTimeRange,
+  spansMidnight,
+} from '@volunteer/core/time/format';
+import { getLondonDay } from '@volunteer/core/time/london';
 import type { Href } from 'expo-router';
 import { formatList } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
@@ -36,15 +42,18 @@ interface TaskCardProps {
 
 export function TaskCard({ task, statusLine, showDay = false, href, onPress, selected }: TaskCardProps) {
   const { t, locale } = useI18n();
-  const time =
-    showDay || spansMidnight(task.startsAt, task.endsAt)
-      ? formatDayAndTimeRange(task.startsAt, task.endsAt, locale)
-      : formatTimeRange(task.startsAt, task.endsAt);
-  const timeLine = task.flexible ? `${time} · ${t('common.chooseHours')}` : time;
+  const { startsAt, endsAt } = task;
+  const isOvernight = spansMidnight(startsAt, endsAt);
+  // Each part wraps as a whole, so that a line never breaks inside the time range.
+  const timeParts = [
+    showDay && !isOvernight && formatDay(getLondonDay(startsAt), locale),
+    isOvernight ? formatDayAndTimeRange(startsAt, endsAt, locale) : formatTimeRange(startsAt, endsAt),
+    task.flexible && t('common.chooseHours'),
+  ].filter((part) => typeof part === 'string');
   const categoryLine = `${t(`common.categories.${task.category}`)} · ${isolateText(task.areaName)}`;
   const accessibilityLabel = formatList(t, [
     task.title,
-    timeLine,
+    ...timeParts,
     categoryLine,
     ...listTaskTags(task).map(({ flag }) => t(`common.tags.${flag}`)),
     ...(statusLine ? [statusLine.text] : []),
@@ -60,7 +69,13 @@ export function TaskCard({ task, statusLine, showDay = false, href, onPress, sel
       <Row gap="md" align="flex-start">
         <CategoryTile category={task.category} />
         <Stack gap="none" grow>
-          <Text bold>{timeLine}</Text>
+          <Row wrap style={{ rowGap: 0 }}>
+            {timeParts.map((part) => (
+              <Text key={part} bold>
+                {part}
+              </Text>
+            ))}
+          </Row>
           <Text variant="heading" direction="auto">
             {task.title}
           </Text>

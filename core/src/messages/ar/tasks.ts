@@ -23,6 +23,16 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
     widen: 'خارج تفضيلات ملفي',
     widenHint: 'مهام أبعد، واهتمامات ولغات أخرى، ومهام اكتمل عددها. لن يتغيّر ملفك.',
     clear: 'مسح التصفية',
+    categories: {
+      quran: 'القرآن',
+      hall_cleaning: 'التنظيف',
+      children_science: 'العلوم',
+      children_outdoor: 'النزهات',
+      bazaar_cooking: 'الطبخ',
+      stall: 'الكشك',
+      student_breakfast: 'الفطور',
+      neighbour_help: 'الجيران',
+    },
   },
   empty: {
     title: 'لا توجد مهام مناسبة الآن',
@@ -125,7 +135,7 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
   },
   items: {
     title: 'أغراض مطلوبة',
-    remaining: 'ما زلنا نحتاج إلى {{remaining}} من {{needed}}',
+    remaining: 'المتبقي: {{remaining}} من {{needed}}',
     covered: 'لدينا ما يكفي، شكرًا',
     mine: 'الكمية التي عليك إحضارها: {{quantity}}',
     howManyMore: 'كم الكمية الإضافية؟',

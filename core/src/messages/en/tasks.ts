@@ -20,6 +20,16 @@ export const tasks = {
     widen: 'Beyond my profile',
     widenHint: 'Further away, other interests and languages, and full tasks. Your profile stays as it is.',
     clear: 'Clear filters',
+    categories: {
+      quran: 'Quran',
+      hall_cleaning: 'Cleaning',
+      children_science: 'Science',
+      children_outdoor: 'Outdoors',
+      bazaar_cooking: 'Cooking',
+      stall: 'Stall',
+      student_breakfast: 'Breakfast',
+      neighbour_help: 'Neighbours',
+    },
   },
   empty: {
     title: 'No tasks fit right now',

@@ -23,6 +23,16 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
     widen: 'Profilimin dışındakiler de',
     widenHint: 'Daha uzaktakiler, başka ilgi alanları ve diller, dolu görevler. Profiliniz değişmez.',
     clear: 'Filtreleri temizle',
+    categories: {
+      quran: 'Kur’an',
+      hall_cleaning: 'Temizlik',
+      children_science: 'Bilim',
+      children_outdoor: 'Açık hava',
+      bazaar_cooking: 'Yemek',
+      stall: 'Stant',
+      student_breakfast: 'Kahvaltı',
+      neighbour_help: 'Komşular',
+    },
   },
   empty: {
     title: 'Şu an size uyan görev yok',

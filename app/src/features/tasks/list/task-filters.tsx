@@ -77,7 +77,7 @@ export function FilterPanel({ filter, today, onChange, onClose }: FilterProps & 
   const { t } = useI18n();
   const categoryOptions = CATEGORIES.map((category) => ({
     value: category,
-    label: t(`common.categories.${category}`),
+    label: t(`tasks.filters.categories.${category}`),
     icon: CATEGORY_ICONS[category],
   }));
   return (
