@@ -1,8 +1,11 @@
+import type { Contact } from '@volunteer/core/contacts';
 import { addMinutes, DAY } from '@volunteer/core/time/instant';
 import type { Context } from '../context';
 import type { Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { computeKeyedHash } from './keyed-hash';
+
+type ResetContext = Pick<Context, 'db' | 'settings'>;
 
 export function hashContact(secret: string, address: string): string {
   return computeKeyedHash(secret, 'contact', address);
@@ -33,7 +36,7 @@ export async function lockCodeCounters({ db, now }: Transaction, contactHash: st
 }
 
 /** Lifts the daily caps on wrong codes and on sent codes for every contact of `userId`. */
-export async function resetCodeLimits({ db, settings }: Pick<Context, 'db' | 'settings'>, userId: string) {
+export async function resetCodeLimits({ db, settings }: ResetContext, userId: string) {
   const user = await db
     .selectFrom('users')
     .select(['contactEmail', 'contactPhone'])
@@ -43,4 +46,10 @@ export async function resetCodeLimits({ db, settings }: Pick<Context, 'db' | 'se
     .deleteFrom('codeCounters')
     .where('contactHash', 'in', hashUserContacts(settings.SECRET, user))
     .execute();
+}
+
+/** As `resetCodeLimits`, for a contact that need not have an account. */
+export async function resetContactCodeLimits({ db, settings }: ResetContext, contact: Contact) {
+  const contactHash = hashContact(settings.SECRET, contact.address);
+  await db.deleteFrom('codeCounters').where('contactHash', '=', contactHash).execute();
 }

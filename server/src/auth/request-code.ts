@@ -10,12 +10,10 @@ import { ApiError } from '../http/api-error';
 import { enforceAddressLimit } from './address-limits';
 import { hashContact, lockCodeCounters } from './code-counters';
 import { hashCode } from './code-hash';
-import { consumeRateLimit, refundRateLimit } from './rate-limits';
+import { consumeSmsBudget, refundSmsBudget } from './sms-budget';
 
 type NewCode = Insertable<OneTimeCodesTable>;
 type CodeMessage = Parameters<Context['codeSender']['sendCode']>[0];
-
-const SMS_BUDGET_KEY = 'all';
 
 function parseReachableContact({ codeSender, settings }: Context, text: string): Contact {
   const field = 'contact';
@@ -59,15 +57,13 @@ async function sendCode(context: Context, message: CodeMessage): Promise<void> {
 
 async function sendCodeWithinSmsBudget(context: Context, message: CodeMessage, ipAddress: string) {
   await enforceAddressLimit(context, 'smsRequest', ipAddress);
-  const budget = { name: 'sms-budget', points: context.settings.SMS_DAILY_BUDGET, durationSeconds: 86_400 };
-  if (!(await consumeRateLimit(context, budget, SMS_BUDGET_KEY))) {
-    context.logger.warn('SMS_DAILY_BUDGET is exhausted');
+  if (!(await consumeSmsBudget(context))) {
     throw new ApiError('sms_codes_unavailable', { field: 'contact', status: 429 });
   }
   try {
     await sendCode(context, message);
   } catch (error) {
-    await refundRateLimit(context, budget, SMS_BUDGET_KEY);
+    await refundSmsBudget(context);
     throw error;
   }
 }
