@@ -2,8 +2,13 @@ import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
-/** Each payload on this channel is the JSON object `{taskId, organiserId}`. */
+/** Each payload on this channel is a `TaskChange` as JSON. */
 export const TASK_CHANGES_CHANNEL = 'task_changes';
+
+export interface TaskChange {
+  taskId: string;
+  organiserId: string | null;
+}
 
 const BATCH_DELAY_MS = 25;
 
