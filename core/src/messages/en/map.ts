@@ -1,1 +1,13 @@
-export const map = {};
+export const map = {
+  label: 'Map of tasks',
+  taskCount_one: '{{count}} task',
+  taskCount_other: '{{count}} tasks',
+  pinLabel: '{{areaName}}, {{areaPostcode}}: {{tasks}}',
+  clusterLabel: '{{areaName}} and nearby: {{tasks}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  resetView: 'Whole area',
+  travelArea: 'Within {{radiusKm}} km of your postcode',
+  choosePostcode: 'Postcodes at this spot',
+  unavailable: 'We can’t show the map right now, so here are the same tasks as a list.',
+};
