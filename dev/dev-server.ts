@@ -19,6 +19,7 @@ import { registerSignInAsRoute } from './sign-in-as';
 const DEV_ENVIRONMENT = {
   SECRET: 'development-only-4f9Qz7XcK2mVb8LwT5nHy3RjD6pG',
   PUBLIC_URL: 'http://localhost:3000',
+  SMS_ALLOW_DRAMA_NUMBERS: 'true',
 };
 
 export interface DevServerOptions extends Partial<Pick<Dependencies, 'codeSender' | 'notifier' | 'logger'>> {

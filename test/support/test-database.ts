@@ -36,5 +36,6 @@ export async function clearDatabase(pool) {
     where (schemaname = 'public' and tablename not like 'kysely%')
       or (schemaname = 'pgboss' and tablename in ('job', 'archive'))
     order by tablename <> 'tasks'`);
-  await pool.query(rows.map((row) => row.statement).join(''));
+  // The setting permits deleting from the append-only tables.
+  await pool.query(`set local app.retention = 'on'; ${rows.map((row) => row.statement).join('')}`);
 }

@@ -1,4 +1,4 @@
-import { account, accountErrors } from './ar/account';
+import { account, accountErrors, accountNotices } from './ar/account';
 import { common } from './ar/common';
 import { community, communityErrors } from './ar/community';
 import { dates } from './ar/dates';
@@ -11,7 +11,7 @@ import { people, peopleErrors, peopleNotices } from './ar/people';
 import { posting, postingErrors, postingNotices } from './ar/posting';
 import { privacy } from './ar/privacy';
 import { reports, reportsErrors } from './ar/reports';
-import { roster, rosterErrors } from './ar/roster';
+import { roster, rosterErrors, rosterNotices } from './ar/roster';
 import { safeguarding, safeguardingErrors, safeguardingNotices } from './ar/safeguarding';
 import { signups, signupsErrors, signupsNotices } from './ar/signups';
 import { tasks } from './ar/tasks';
@@ -50,9 +50,11 @@ export const ar = {
     ...validationErrors,
   },
   notices: {
+    ...accountNotices,
     ...outreachNotices,
     ...peopleNotices,
     ...postingNotices,
+    ...rosterNotices,
     ...safeguardingNotices,
     ...signupsNotices,
   },

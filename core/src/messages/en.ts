@@ -1,4 +1,4 @@
-import { account, accountErrors } from './en/account';
+import { account, accountErrors, accountNotices } from './en/account';
 import { common } from './en/common';
 import { community, communityErrors } from './en/community';
 import { dates } from './en/dates';
@@ -11,7 +11,7 @@ import { people, peopleErrors, peopleNotices } from './en/people';
 import { posting, postingErrors, postingNotices } from './en/posting';
 import { privacy } from './en/privacy';
 import { reports, reportsErrors } from './en/reports';
-import { roster, rosterErrors } from './en/roster';
+import { roster, rosterErrors, rosterNotices } from './en/roster';
 import { safeguarding, safeguardingErrors, safeguardingNotices } from './en/safeguarding';
 import { signups, signupsErrors, signupsNotices } from './en/signups';
 import { tasks } from './en/tasks';
@@ -50,9 +50,11 @@ export const en = {
     ...validationErrors,
   },
   notices: {
+    ...accountNotices,
     ...outreachNotices,
     ...peopleNotices,
     ...postingNotices,
+    ...rosterNotices,
     ...safeguardingNotices,
     ...signupsNotices,
   },

@@ -1,4 +1,4 @@
-import { account, accountErrors } from './tr/account';
+import { account, accountErrors, accountNotices } from './tr/account';
 import { common } from './tr/common';
 import { community, communityErrors } from './tr/community';
 import { dates } from './tr/dates';
@@ -11,7 +11,7 @@ import { people, peopleErrors, peopleNotices } from './tr/people';
 import { posting, postingErrors, postingNotices } from './tr/posting';
 import { privacy } from './tr/privacy';
 import { reports, reportsErrors } from './tr/reports';
-import { roster, rosterErrors } from './tr/roster';
+import { roster, rosterErrors, rosterNotices } from './tr/roster';
 import { safeguarding, safeguardingErrors, safeguardingNotices } from './tr/safeguarding';
 import { signups, signupsErrors, signupsNotices } from './tr/signups';
 import { tasks } from './tr/tasks';
@@ -50,9 +50,11 @@ export const tr = {
     ...validationErrors,
   },
   notices: {
+    ...accountNotices,
     ...outreachNotices,
     ...peopleNotices,
     ...postingNotices,
+    ...rosterNotices,
     ...safeguardingNotices,
     ...signupsNotices,
   },

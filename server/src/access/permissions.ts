@@ -18,8 +18,8 @@ const REQUIREMENTS = {
   organiser: { role: 'organiser', needsProfile: true },
   coordinator: { role: 'coordinator' },
   ownSignup: { role: 'volunteer', isRelated: ownsSignup },
-  // A start that a suspended volunteer queued offline must reach the operation, which rejects it and raises the alert.
-  startOwnSignup: { role: 'volunteer', isRelated: ownsSignup, allowsSuspended: true },
+  // The operation rejects a suspended volunteer, but first raises or clears their home-visit alert.
+  reportAttendance: { role: 'volunteer', isRelated: ownsSignup, allowsSuspended: true },
   manageSignup: { role: 'organiser', isRelated: managesSignup },
   manageTask: { role: 'organiser', isRelated: managesTask },
 } satisfies Record<string, Requirement>;

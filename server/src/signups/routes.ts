@@ -43,7 +43,7 @@ export function registerSignupRoutes(api: Api): void {
   api.post(
     '/signups/:id/start',
     {
-      config: { permission: 'startOwnSignup' },
+      config: { permission: 'reportAttendance' },
       schema: { ...action, summary: 'Check in', body: attendanceEventSchema },
     },
     ({ context, params, body }) => startSignup(context, params.id, body.at),
@@ -52,7 +52,7 @@ export function registerSignupRoutes(api: Api): void {
   api.post(
     '/signups/:id/finish',
     {
-      config: { permission: 'ownSignup' },
+      config: { permission: 'reportAttendance' },
       schema: { ...action, summary: 'Check out', body: attendanceEventSchema },
     },
     ({ context, params, body }) => finishSignup(context, params.id, body.at),

@@ -1,4 +1,4 @@
-import type { Decision, Rejection } from '@volunteer/core/errors';
+import type { Decision } from '@volunteer/core/errors';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { decideStart } from '@volunteer/core/signups/attendance';
 import { decideEligibility } from '@volunteer/core/signups/eligibility';
@@ -7,13 +7,11 @@ import type { ViewerContext } from '../context';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
-import { ApiError } from '../http/api-error';
 import { alertRejectedStart } from '../safeguarding/signup-hooks';
-import { getTask } from '../tasks/get-task';
+import { applyAttendanceEvent } from './attendance-event';
 import { wasPairComplete } from './pairs';
 import { saveAttendance } from './save-attendance';
 import { lockVolunteer } from './volunteer-facts';
-import { withSignupLock } from './with-signup-lock';
 
 /** Evaluates the start against the pair as it stood at `at`, and the volunteer's eligibility now. */
 async function evaluateStart(
@@ -37,26 +35,15 @@ async function evaluateStart(
 }
 
 /** `queuedAt` is the device time of a start that was queued offline. */
-export async function startSignup(
-  context: ViewerContext,
-  signupId: string,
-  queuedAt?: Instant,
-): Promise<Task> {
+export function startSignup(context: ViewerContext, signupId: string, queuedAt?: Instant): Promise<Task> {
   const at = getEarlier(queuedAt ?? context.now, context.now);
-  let rejection: Rejection | undefined;
 
-  const taskId = await withSignupLock(context, signupId, async (tx, task, signup) => {
+  return applyAttendanceEvent(context, signupId, async (tx, task, signup) => {
     const decision = await evaluateStart(tx, task, signup, context.viewer.id, at);
-    if (!decision.ok) {
-      // The volunteer may be in the home regardless, so the alert must commit before the error is thrown.
-      rejection = decision;
-      if (queuedAt && task.atHome) await alertRejectedStart(tx, task, signup, at);
-    } else if (!decision.isReplay) {
+    if (decision.ok && !decision.isReplay) {
       await saveAttendance(tx, task, signup, { status: 'started', startedAt: at, finishedAt: null });
     }
+    if (!decision.ok && queuedAt && task.atHome) await alertRejectedStart(tx, task, signup, at);
+    return decision;
   });
-
-  if (context.viewer.suspended) throw new ApiError('account_suspended');
-  if (rejection) throw new ApiError(rejection.code, { params: rejection.params });
-  return getTask(context, taskId);
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_LOCALE, type Locale } from '@volunteer/core/locales';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { CHILDREN_PERIOD_DAYS, type VolunteerFacts } from '@volunteer/core/signups/eligibility';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { selectRow } from '../db/json';
 import type { Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
@@ -13,7 +13,7 @@ const commitmentMargin = sql.raw(
 );
 
 /** `VolunteerFacts` of `userId`, with the commitments that matter to the row of `tasks` in scope. */
-export function selectVolunteerFacts(userId: string, locale: Locale) {
+export function selectVolunteerFacts(userId: string | Expression<unknown>, locale: Locale) {
   return sql`(
     select json_build_object(
       'suspended', users.suspended,

@@ -50,6 +50,8 @@ create index tasks_active on tasks (starts_at, id) include (
   ends_at, join_deadline_at, area_lat, area_lng, window_mask, capacity, items_remaining,
   status, category, languages, slot_masks
 ) where status in ('open', 'full');
+create index tasks_ended on tasks (starts_at, id) where status in ('done', 'cancelled');
+create index tasks_drafts on tasks (starts_at, id) where status = 'draft';
 create index tasks_organiser on tasks (organiser_id, starts_at);
 create index tasks_lead on tasks (lead_id) where lead_id is not null;
 create index tasks_series on tasks (series_id, starts_at) where series_id is not null;

@@ -22,6 +22,7 @@ create unique index signups_live on signups (user_id, task_id)
   where status in ('pending', 'confirmed', 'started', 'finished');
 create index signups_task on signups (task_id, user_id);
 create index signups_user on signups (user_id, slot_end);
+create index signups_pending on signups (slot_start, id) where status = 'pending';
 create index signups_unfinished on signups (slot_start) where status in ('pending', 'confirmed', 'started');
 
 create function count_occupied() returns trigger language plpgsql as $$
