@@ -64,8 +64,19 @@ create table task_private (
   recipient_name text,
   recipient_phone text,
   visit_notes text,
-  organiser_contact text
+  organiser_contact text,
+  erased boolean not null default false
 );
+create index task_private_unerased on task_private (task_id) where not erased;
+
+-- Details entered after an erasure, as when an old draft is reused, must be erased in their turn.
+create function clear_erased_flag() returns trigger language plpgsql as $$
+begin
+  new.erased := false;
+  return new;
+end $$;
+create trigger clear_erased_flag before update on task_private
+  for each row when (old.erased) execute function clear_erased_flag();
 
 create table item_needs (
   id uuid primary key default gen_random_uuid(),

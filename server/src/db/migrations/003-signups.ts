@@ -23,6 +23,7 @@ create unique index signups_live on signups (user_id, task_id)
 create index signups_task on signups (task_id, user_id);
 create index signups_user on signups (user_id, slot_end);
 create index signups_pending on signups (slot_start, id) where status = 'pending';
+create index signups_guest on signups (slot_end) where guest_name is not null;
 create index signups_unfinished on signups (slot_start) where status in ('pending', 'confirmed', 'started');
 
 create function count_occupied() returns trigger language plpgsql as $$
@@ -99,5 +100,6 @@ create table notices (
 );
 create index notices_user on notices (user_id, id);
 create index notices_task on notices (task_id);
+create index notices_created on notices (created_at);
 create index notices_outbox on notices (id) where not dispatched;
 `;
