@@ -1,13 +1,38 @@
+import type { Impact } from '@volunteer/core/schemas/posting';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import type { ViewerContext } from '../context';
-import { withTaskLock } from '../db/transactions';
+import { ApiError } from '../http/api-error';
 import { endTask } from '../tasks/end-task';
 import { getTask } from '../tasks/get-task';
+import { listParticipants, summarizeImpact } from './impact';
+import { selectTasks, withSelectionLock } from './series';
 
-export async function cancelTask(context: ViewerContext, taskId: string): Promise<Task> {
-  await withTaskLock(context, taskId, async (tx, task) => {
-    if (isTaskActive(task)) await endTask(tx, task, 'task_cancelled');
+/** Cancelling a cancelled task changes nothing, so a retry is safe. */
+export async function cancelTask(
+  context: ViewerContext,
+  taskId: string,
+  includeLater?: boolean,
+): Promise<Task> {
+  await withSelectionLock(context, await selectTasks(context, taskId, includeLater), async (tx, tasks) => {
+    // A cancelled task is readable by everyone, so cancelling a draft would publish it.
+    if (tasks.some((task) => task.status === 'draft')) throw new ApiError('task_is_draft');
+    if (tasks.every((task) => task.status === 'done')) throw new ApiError('task_ended');
+    for (const task of tasks.filter(isTaskActive)) await endTask(tx, task, 'task_cancelled');
   });
   return getTask(context, taskId);
+}
+
+export async function previewCancellation(
+  context: ViewerContext,
+  taskId: string,
+  includeLater?: boolean,
+): Promise<Impact> {
+  const { laterIds } = await selectTasks(context, taskId, includeLater);
+  const taskIds = [taskId, ...laterIds];
+  const participants = await listParticipants(context.db, taskIds);
+  return summarizeImpact(
+    taskIds.length,
+    participants.map((participant) => ({ participant, outcome: 'cancelled' })),
+  );
 }

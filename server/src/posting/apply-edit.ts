@@ -1,0 +1,75 @@
+import type { ItemFields } from '@volunteer/core/schemas/posting';
+import { hasChangedTerms } from '@volunteer/core/tasks/recheck-signup';
+import { sql } from 'kysely';
+import type { TaskRow } from '../db/tables/tasks';
+import type { Transaction } from '../db/transactions';
+import { warnIfLeadUnchecked } from '../safeguarding/warn-unchecked-lead';
+import { listParticipants, type Effect } from './impact';
+import { notifyOfEdit } from './notify-of-edit';
+import type { EditPlan } from './plan-edit';
+import { recheckSignups } from './recheck-signups';
+import { toPrivateValues, toTaskValues } from './task-values';
+
+function getLeadId(previous: TaskRow, children: boolean): string | null {
+  if (!children) return null;
+  return previous.children ? previous.leadId : previous.organiserId;
+}
+
+async function saveItems(tx: Transaction, taskId: string, items: ItemFields[]): Promise<void> {
+  const keptIds = items.flatMap((item) => item.id ?? []);
+  await sql`delete from item_needs where task_id = ${taskId} and id <> all(${keptIds})`.execute(tx.db);
+  if (items.length === 0) return;
+  await tx.db
+    .insertInto('itemNeeds')
+    .values(items.map((item, position) => ({ ...item, position, taskId })))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((eb) => ({
+        position: eb.ref('excluded.position'),
+        name: eb.ref('excluded.name'),
+        nameTranslations: eb.ref('excluded.nameTranslations'),
+        quantityNeeded: eb.ref('excluded.quantityNeeded'),
+      })),
+    )
+    .execute();
+}
+
+async function saveTask(tx: Transaction, previous: TaskRow, { next, area, publishes }: EditPlan) {
+  const { id } = previous;
+  const hasNewStart = previous.startsAt !== next.startsAt;
+  await saveItems(tx, id, next.items);
+  await tx.db.updateTable('taskPrivate').set(toPrivateValues(next)).where('taskId', '=', id).execute();
+  if (hasNewStart)
+    await tx.db.updateTable('pledges').set({ reminded: false }).where('taskId', '=', id).execute();
+
+  return tx.db
+    .updateTable('tasks')
+    .set({
+      ...toTaskValues(next),
+      ...area,
+      status: publishes ? 'open' : previous.status,
+      leadId: getLeadId(previous, next.children),
+      pairWarnedAt: hasNewStart ? null : previous.pairWarnedAt,
+      version: previous.version + 1,
+      updatedAt: tx.now,
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Applies a validated `plan` to the locked row `previous`, with all of its consequences. */
+export async function applyEdit(tx: Transaction, previous: TaskRow, plan: EditPlan): Promise<Effect[]> {
+  const participants = await listParticipants(tx.db, [previous.id]);
+  const task = await saveTask(tx, previous, plan);
+  await warnIfLeadUnchecked(tx, task);
+
+  const cancelledIds = hasChangedTerms(previous, task) ? await recheckSignups(tx, previous, task) : [];
+  const cancelled = participants.filter(({ signupId }) => signupId && cancelledIds.includes(signupId));
+  const remaining = participants.filter((participant) => !cancelled.includes(participant));
+  const notified = await notifyOfEdit(tx, { previous, task, plan, participants: remaining });
+
+  return [
+    ...cancelled.map((participant) => ({ participant, outcome: 'cancelled' as const })),
+    ...notified.map((participant) => ({ participant, outcome: 'notified' as const })),
+  ];
+}
