@@ -1,9 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { use, useImperativeHandle, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Confirmation } from './confirmation';
+import { BackInterceptorContext } from './screen-context';
 import { spacing, useColors } from './theme';
 
 /**
@@ -14,15 +15,21 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const { t, direction } = useI18n();
   const colors = useColors();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [blockedNavigation, setBlockedNavigation] = useState<{ resume: () => void } | null>(null);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (action.type === 'REPLACE' || action.type === 'POP_TO') navigation.dispatch(action);
-    else setBlockedAction(action);
+    else setBlockedNavigation({ resume: () => navigation.dispatch(action) });
   });
 
-  if (!blockedAction) return null;
-  const close = () => setBlockedAction(null);
+  // After a deep link there is no history, so Back replaces the screen, which the hook above lets through.
+  useImperativeHandle(use(BackInterceptorContext), () => (goBack: () => void) => {
+    if (hasChanges && !navigation.canGoBack()) setBlockedNavigation({ resume: goBack });
+    else goBack();
+  });
+
+  if (!blockedNavigation) return null;
+  const close = () => setBlockedNavigation(null);
   return (
     <Modal transparent aria-label={t('common.discard.question')} onRequestClose={close}>
       <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.backdrop}>
@@ -33,7 +40,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
             message={t('common.discard.message')}
             confirmLabel={t('common.discard.confirm')}
             cancelLabel={t('common.discard.cancel')}
-            onConfirm={() => navigation.dispatch(blockedAction)}
+            onConfirm={blockedNavigation.resume}
             onCancel={close}
           />
         </View>

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, type RefObject } from 'react';
 
 /** What the surrounding layout contributes to each screen inside it. */
 export interface ScreenSlots {
@@ -9,3 +9,8 @@ export interface ScreenSlots {
 }
 
 export const ScreenContext = createContext<ScreenSlots>({ placement: 'stack' });
+
+/** Receives the navigation that Back would perform, and calls it once the user agrees. */
+export type BackInterceptor = (goBack: () => void) => void;
+
+export const BackInterceptorContext = createContext<RefObject<BackInterceptor | null> | null>(null);

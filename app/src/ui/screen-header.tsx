@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
-import { ScreenContext } from './screen-context';
+import { BackInterceptorContext, ScreenContext } from './screen-context';
 import { Text } from './text';
 import { spacing } from './theme';
 import { Touchable } from './touchable';
@@ -19,8 +19,10 @@ export function useGoBack(fallbackHref: Href): () => void {
 export function BackButton({ fallbackHref, onPress }: { fallbackHref: Href; onPress?: () => void }) {
   const { t } = useI18n();
   const goBack = useGoBack(fallbackHref);
+  const interceptorRef = use(BackInterceptorContext);
+  const requestBack = () => (interceptorRef?.current ? interceptorRef.current(goBack) : goBack());
   return (
-    <Touchable onPress={onPress ?? goBack} style={styles.backButton}>
+    <Touchable onPress={onPress ?? requestBack} style={styles.backButton}>
       <Icon icon={ArrowLeft} color="primary" mirrored />
       <Text bold color="primary">
         {t('common.back')}

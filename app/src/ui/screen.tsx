@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Stack } from './layout';
+import { BackInterceptorContext, type BackInterceptor } from './screen-context';
 import {
   getColumnStyle,
   ScreenFrame,
@@ -22,21 +23,24 @@ interface ScreenProps extends ScreenFrameProps, ScreenHeaderProps {
 export function Screen({ onRefresh, scrollRef, children, ...props }: ScreenProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const isFooterFixed = useIsFooterFixed();
+  const backInterceptorRef = useRef<BackInterceptor>(null);
   return (
-    <ScreenFrame {...props}>
-      <ScrollView
-        ref={scrollRef}
-        // Lets a keyboard scroll a screen that contains no control.
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={[getColumnStyle(props.wide), styles.content]}
-      >
-        <ScreenHeader {...props} />
-        {children}
-        {props.footer && !isFooterFixed ? <Stack gap="sm">{props.footer}</Stack> : null}
-      </ScrollView>
-    </ScreenFrame>
+    <BackInterceptorContext value={backInterceptorRef}>
+      <ScreenFrame {...props}>
+        <ScrollView
+          ref={scrollRef}
+          // Lets a keyboard scroll a screen that contains no control.
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[getColumnStyle(props.wide), styles.content]}
+        >
+          <ScreenHeader {...props} />
+          {children}
+          {props.footer && !isFooterFixed ? <Stack gap="sm">{props.footer}</Stack> : null}
+        </ScrollView>
+      </ScreenFrame>
+    </BackInterceptorContext>
   );
 }
 
