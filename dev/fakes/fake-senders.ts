@@ -1,5 +1,6 @@
+import { CHANNELS } from '@volunteer/core/schemas/delivery';
 import type { CodeSender } from '@volunteer/server/auth/code-sender';
-import { CHANNELS, type Message, type Notifier } from '@volunteer/server/delivery/notifier';
+import type { Message, Notifier } from '@volunteer/server/delivery/notifier';
 
 export interface SentMessage extends Partial<Message> {
   to: string;

@@ -1,4 +1,4 @@
-import type { Channel } from './notifier';
+import type { Channel } from '@volunteer/core/schemas/delivery';
 
 /** One notice on its way to one address. It is also the job payload, so it holds no personal data. */
 export interface Delivery {

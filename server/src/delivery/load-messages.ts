@@ -1,12 +1,13 @@
 import type { Locale } from '@volunteer/core/locales';
 import { renderNotice, type NoticeKind, type NoticeParams } from '@volunteer/core/notices';
+import type { Channel } from '@volunteer/core/schemas/delivery';
 import { addMinutes, DAY, getMinutesBetween, isBefore, type Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { getNoticePath } from '../notices/notice-policy';
 import { getReminderExpiry } from '../reminders/reminder-expiry';
 import type { Delivery } from './delivery';
-import type { Channel, Message, WebPushKeys } from './notifier';
+import type { Message, WebPushKeys } from './notifier';
 import { isSilent } from './urgency';
 
 interface MessageRow {

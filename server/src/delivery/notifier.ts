@@ -1,8 +1,7 @@
 import type { Locale } from '@volunteer/core/locales';
+import type { Channel } from '@volunteer/core/schemas/delivery';
 import type { DeliveryError } from './delivery-error';
 
-export const CHANNELS = ['expo', 'web', 'email', 'sms'] as const;
-export type Channel = (typeof CHANNELS)[number];
 export type PushChannel = Extract<Channel, 'expo' | 'web'>;
 
 export interface WebPushKeys {

@@ -1,6 +1,8 @@
+import { consumeSmsBudget, refundSmsBudget } from '../auth/sms-budget';
 import type { Context } from '../context';
 import type { Delivery } from './delivery';
-import { toDeliveryError, type DeliveryError } from './delivery-error';
+import { DeliveryError, toDeliveryError } from './delivery-error';
+import { recordSuccess } from './delivery-status';
 import { loadMessages } from './load-messages';
 import type { Message, SendResult } from './notifier';
 import { recordFailures } from './record-failures';
@@ -10,24 +12,40 @@ interface Attempt {
   canRetry: boolean;
 }
 
-interface Outcome extends SendResult {
+/** Neither field is set if there was nothing to send. */
+interface Outcome {
+  sent?: SendResult;
   error?: DeliveryError;
+}
+
+async function sendWithinSmsBudget(context: Context, message: Message): Promise<SendResult> {
+  if (!(await consumeSmsBudget(context))) throw new DeliveryError('permanent', 'SMS_DAILY_BUDGET exhausted');
+  try {
+    return await context.notifier.send(message);
+  } catch (error) {
+    await refundSmsBudget(context);
+    throw error;
+  }
 }
 
 async function sendMessage(context: Context, message: Message | undefined): Promise<Outcome> {
   if (!message) return {};
   try {
-    return await context.notifier.send(message);
+    if (message.channel === 'sms') return { sent: await sendWithinSmsBudget(context, message) };
+    return { sent: await context.notifier.send(message) };
   } catch (error) {
     return { error: toDeliveryError(error) };
   }
 }
 
-async function saveTickets({ db, now }: Context, results: (Attempt & Outcome)[]): Promise<void> {
-  const tickets = results.flatMap(({ ticketId, delivery: { noticeId, deviceId } }) =>
-    ticketId && deviceId ? [{ id: ticketId, noticeId, deviceId, sentAt: now }] : [],
+async function recordSuccesses(context: Context, results: (Attempt & Outcome)[]): Promise<void> {
+  const tickets = results.flatMap(({ sent, delivery: { noticeId, deviceId } }) =>
+    sent?.ticketId && deviceId ? [{ id: sent.ticketId, noticeId, deviceId, sentAt: context.now }] : [],
   );
-  if (tickets.length > 0) await db.insertInto('pushTickets').values(tickets).execute();
+  if (tickets.length > 0) await context.db.insertInto('pushTickets').values(tickets).execute();
+
+  const channels = new Set(results.filter(({ sent }) => sent).map(({ delivery }) => delivery.channel));
+  for (const channel of channels) await recordSuccess(context, channel);
 }
 
 function needsRetry({ error, canRetry }: Attempt & Outcome): boolean {
@@ -45,7 +63,7 @@ export async function sendDeliveries<Job extends Attempt>(context: Context, atte
 
   const finalResults = results.filter((result) => !needsRetry(result));
   const failures = finalResults.flatMap(({ delivery, error }) => (error ? [{ ...delivery, error }] : []));
-  await saveTickets(context, finalResults);
+  await recordSuccesses(context, finalResults);
   await recordFailures(context, failures);
   return results.filter(needsRetry);
 }

@@ -25,8 +25,8 @@ export async function listNotices({ db, viewer, locale }: ViewerContext, cursor?
   const notices = rows.map((row): Notice => ({
     ...row,
     ...renderNotice(row, locale),
-    // A suspended account cannot open the screens that notices link to.
-    path: viewer.suspended ? null : getNoticePath(row),
+    // A suspended account cannot open a task.
+    path: viewer.suspended && row.taskId ? null : getNoticePath(row),
   }));
   return toPage(notices, (notice) => [notice.id]);
 }

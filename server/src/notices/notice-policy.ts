@@ -23,6 +23,28 @@ const NOTICE_POLICIES: Partial<Record<NoticeKind, NoticePolicy>> = {
   pair_broken_mid_visit: { alwaysAudible: true },
   task_cancelled: { smsFallback: true },
   task_called_off: { smsFallback: true },
+
+  visit_no_check_in: { alwaysAudible: true },
+  visit_partner_missing: { alwaysAudible: true },
+  visit_no_check_out: { alwaysAudible: true },
+  visit_overdue: { alwaysAudible: true, path: '/organise/:id' },
+  visit_escalated: { alwaysAudible: true, path: '/organise/:id' },
+  visit_start_rejected: { alwaysAudible: true, path: '/organise/:id' },
+  lead_vacant: { path: '/organise/:id' },
+  lead_unchecked: { path: '/organise/:id' },
+  tasks_inherited: { path: '/organise' },
+  concern_raised: { path: '/coordinate/concerns' },
+  concern_needs_contact: { path: '/safeguarding' },
+  children_limit_near: { path: '/coordinate' },
+
+  dbs_renewal_due: { path: '/coordinate' },
+  dbs_requested: { path: '/coordinate' },
+  dbs_recorded: { path: '/settings' },
+  dbs_removed: { path: '/settings' },
+  dbs_expiring: { path: '/settings' },
+  role_changed: { path: '/settings' },
+  account_paused: { path: '/settings' },
+  account_restored: { path: '/settings' },
 };
 
 export function getNoticePolicy(kind: NoticeKind): NoticePolicy {

@@ -29,6 +29,11 @@ create table delivery_failures (
 create index delivery_failures_time on delivery_failures (failed_at);
 create index delivery_failures_device on delivery_failures (device_id, notice_id) where device_id is not null;
 
+create table channel_activity (
+  channel text primary key,
+  last_sent_at timestamptz not null
+);
+
 create table sweep_heartbeat (
   singleton boolean primary key default true check (singleton),
   completed_at timestamptz not null

@@ -1,6 +1,7 @@
+import type { Channel } from '@volunteer/core/schemas/delivery';
 import type { Instant } from '@volunteer/core/time/instant';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { Channel, PushChannel, WebPushKeys } from '../../delivery/notifier';
+import type { PushChannel, WebPushKeys } from '../../delivery/notifier';
 
 interface PushDevicesTable {
   id: Generated<string>;
@@ -25,5 +26,6 @@ export interface DeliveryTables {
   /** Expo tickets whose receipts have not been read yet. */
   pushTickets: { id: string; noticeId: number; deviceId: string; sentAt: Instant };
   deliveryFailures: DeliveryFailuresTable;
+  channelActivity: { channel: Channel; lastSentAt: Instant };
   sweepHeartbeat: { singleton: Generated<boolean>; completedAt: Instant };
 }
