@@ -14,7 +14,6 @@ export const notifications = {
   hints: {
     granted:
       'We remind you the day before a task and two hours before. From 22:00 to 07:00 they are silent, unless they can’t wait.',
-    phoneSettings: 'You can allow them in your phone’s settings.',
     browserSettings: 'To allow them, tap the symbol beside this site’s address in your browser.',
     homeScreen: 'On an iPhone or iPad, tap Share, then “Add to Home Screen”, and open the app from there.',
     emailFallback: 'Your reminders and messages come by e-mail, and are in your Inbox here.',

@@ -17,7 +17,6 @@ export const notifications: Translation<typeof en.notifications, 'tr'> = {
   hints: {
     granted:
       'Görevden bir gün önce ve iki saat önce hatırlatırız. Acil olmayan bildirimler 22:00 ile 07:00 arasında sessiz gelir.',
-    phoneSettings: 'Telefonunuzun ayarlarından izin verebilirsiniz.',
     browserSettings: 'İzin vermek için tarayıcınızda bu sitenin adresinin yanındaki simgeye dokunun.',
     homeScreen:
       'iPhone veya iPad’de Paylaş’a, ardından “Ana Ekrana Ekle”ye dokunun ve uygulamayı oradan açın.',
