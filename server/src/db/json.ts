@@ -2,11 +2,14 @@ import { sql, type RawBuilder } from 'kysely';
 import { ApiError } from '../http/api-error';
 import type { Database } from './database';
 
-/** Returns the first row of `query`, and throws `not_found` if there is none. */
+/** Throws `not_found` if `rows` is empty. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  if (rows[0] === undefined) throw new ApiError('not_found');
+  return rows[0];
+}
+
 export async function selectRow<Row>(db: Database, query: RawBuilder<Row>): Promise<Row> {
-  const [row] = (await query.execute(db)).rows;
-  if (row === undefined) throw new ApiError('not_found');
-  return row;
+  return getFirstRow((await query.execute(db)).rows);
 }
 
 /** Aggregates the rows of `query` into a JSON array, so that one statement can return a whole screen. */

@@ -3,13 +3,18 @@
 //   2. the task's row;
 //   3. user rows, in id order.
 import type { Instant } from '@volunteer/core/time/instant';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type { Context } from '../context';
-import { ApiError } from '../http/api-error';
 import type { Database } from './database';
+import { getFirstRow } from './json';
+import { precompileQuery } from './precompile';
 import type { TaskRow } from './tables/tasks';
 
-const GLOBAL_LOCK_KEY = sql.lit(20270108);
+const GLOBAL_LOCK_KEY = 1;
+const BEGIN_SHARED = CompiledQuery.raw(`begin; select pg_advisory_xact_lock_shared(${GLOBAL_LOCK_KEY})`);
+const BEGIN_EXCLUSIVE = CompiledQuery.raw(`begin; select pg_advisory_xact_lock(${GLOBAL_LOCK_KEY})`);
+const COMMIT = CompiledQuery.raw('commit');
+const ROLLBACK = CompiledQuery.raw('rollback');
 
 /** Inside a transaction, query only through its `db`: waiting for a second connection can exhaust the pool. */
 export interface Transaction {
@@ -23,28 +28,30 @@ export interface Transaction {
 
 export type TransactionContext = Pick<Context, 'db' | 'now' | 'viewer' | 'changePublisher'>;
 
-async function runTransaction<Result>(
-  context: TransactionContext,
-  work: (tx: Transaction) => Promise<Result>,
-) {
+type Work<Result> = (tx: Transaction) => Promise<Result>;
+
+/** Kysely's own transactions would spend one round trip on BEGIN and another on the lock. */
+async function runTransaction<Result>(context: TransactionContext, begin: CompiledQuery, work: Work<Result>) {
   const changedTaskIds = new Set<string>();
   const actorId = context.viewer?.id ?? null;
-  const result = await context.db
-    .transaction()
-    .execute((db) => work({ db, now: context.now, actorId, changedTaskIds }));
-  context.changePublisher.publish(changedTaskIds);
-  return result;
+
+  return context.db.connection().execute(async (db) => {
+    try {
+      await db.executeQuery(begin);
+      const result = await work({ db, now: context.now, actorId, changedTaskIds });
+      await db.executeQuery(COMMIT);
+      context.changePublisher.publish(changedTaskIds);
+      return result;
+    } catch (error) {
+      await db.executeQuery(ROLLBACK);
+      throw error;
+    }
+  });
 }
 
 /** For writes that change no existing task, signup or pledge. */
-export function withTransaction<Result>(
-  context: TransactionContext,
-  work: (tx: Transaction) => Promise<Result>,
-) {
-  return runTransaction(context, async (tx) => {
-    await sql`select pg_advisory_xact_lock_shared(${GLOBAL_LOCK_KEY})`.execute(tx.db);
-    return work(tx);
-  });
+export function withTransaction<Result>(context: TransactionContext, work: Work<Result>) {
+  return runTransaction(context, BEGIN_SHARED, work);
 }
 
 /** For writes to one task and its signups and pledges. */
@@ -57,23 +64,17 @@ export function withTaskLock<Result>(
 }
 
 /** For rare writes that span tasks, such as a suspension. Every other write waits, so keep `work` short. */
-export function withGlobalLock<Result>(
-  context: TransactionContext,
-  work: (tx: Transaction) => Promise<Result>,
-) {
-  return runTransaction(context, async (tx) => {
-    await sql`select pg_advisory_xact_lock(${GLOBAL_LOCK_KEY})`.execute(tx.db);
-    return work(tx);
-  });
+export function withGlobalLock<Result>(context: TransactionContext, work: Work<Result>) {
+  return runTransaction(context, BEGIN_EXCLUSIVE, work);
 }
 
+const lockTaskRow = precompileQuery(
+  { taskId: 'uuid' },
+  ({ taskId }) => sql<TaskRow>`select * from tasks where id = ${taskId} for no key update`,
+);
+
 /** Locks and returns the current row. A second task may be locked only inside `withGlobalLock`. */
-export function lockTask(tx: Transaction, taskId: string): Promise<TaskRow> {
+export async function lockTask(tx: Transaction, taskId: string): Promise<TaskRow> {
   tx.changedTaskIds.add(taskId);
-  return tx.db
-    .selectFrom('tasks')
-    .selectAll()
-    .where('id', '=', taskId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+  return getFirstRow(await lockTaskRow(tx.db, { taskId }));
 }

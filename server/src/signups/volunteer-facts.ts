@@ -1,10 +1,10 @@
 import { DEFAULT_LOCALE, type Locale } from '@volunteer/core/locales';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { CHILDREN_PERIOD_DAYS, type VolunteerFacts } from '@volunteer/core/signups/eligibility';
-import { sql, type Expression } from 'kysely';
-import { selectRow } from '../db/json';
+import { sql } from 'kysely';
+import { getFirstRow } from '../db/json';
+import { precompileQuery, type SqlValue } from '../db/precompile';
 import type { Transaction } from '../db/transactions';
-import { ApiError } from '../http/api-error';
 import { liveStatuses, signupObject } from '../tasks/task-columns';
 
 /** For a children's task, commitments this far on either side count towards the limit on days. */
@@ -13,7 +13,7 @@ const commitmentMargin = sql.raw(
 );
 
 /** `VolunteerFacts` of `userId`, with the commitments that matter to the row of `tasks` in scope. */
-export function selectVolunteerFacts(userId: string | Expression<unknown>, locale: Locale) {
+export function selectVolunteerFacts(userId: SqlValue<string>, locale: SqlValue<Locale>) {
   return sql`(
     select json_build_object(
       'suspended', users.suspended,
@@ -35,7 +35,7 @@ export function selectVolunteerFacts(userId: string | Expression<unknown>, local
 }
 
 /** The most recent signup of `userId` for the row of `tasks` in scope. */
-export function selectLatestSignup(userId: string) {
+export function selectLatestSignup(userId: SqlValue<string>) {
   return sql`(
     select ${signupObject} from signups where signups.task_id = tasks.id and signups.user_id = ${userId}
     order by signups.sequence desc limit 1
@@ -47,6 +47,18 @@ interface LockedVolunteer {
   latestSignup: Task['mySignup'];
 }
 
+const lockUserRow = precompileQuery(
+  { userId: 'uuid' },
+  ({ userId }) => sql`select id from users where id = ${userId} for no key update`,
+);
+
+const selectLockedVolunteer = precompileQuery(
+  { taskId: 'uuid', userId: 'uuid', locale: 'text' },
+  ({ taskId, userId, locale }) => sql<LockedVolunteer>`
+    select ${selectVolunteerFacts(userId, locale)} as volunteer, ${selectLatestSignup(userId)} as latest_signup
+    from tasks where tasks.id = ${taskId}`,
+);
+
 /**
  * Locks the user's row and returns their facts for `taskId`. The lock stops concurrent signups on two
  * tasks from each missing the other in the checks on overlaps and days with children.
@@ -57,18 +69,7 @@ export async function lockVolunteer(
   userId: string,
   locale = DEFAULT_LOCALE,
 ): Promise<LockedVolunteer> {
-  await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
-
-  return selectRow(
-    tx.db,
-    sql<LockedVolunteer>`
-    select ${selectVolunteerFacts(userId, locale)} as volunteer, ${selectLatestSignup(userId)} as latest_signup
-    from tasks where tasks.id = ${taskId}
-  `,
-  );
+  getFirstRow(await lockUserRow(tx.db, { userId }));
+  // A separate statement, because one that waits for a lock does not see what was committed meanwhile.
+  return getFirstRow(await selectLockedVolunteer(tx.db, { taskId, userId, locale }));
 }

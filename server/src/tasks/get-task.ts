@@ -2,7 +2,8 @@ import type { PrivateFields, Task } from '@volunteer/core/schemas/tasks';
 import { sql } from 'kysely';
 import { canManageTask } from '../access/permissions';
 import type { ViewerContext } from '../context';
-import { selectRow, toJsonArray } from '../db/json';
+import { getFirstRow, toJsonArray } from '../db/json';
+import { precompileQuery } from '../db/precompile';
 import { ApiError } from '../http/api-error';
 import { selectLatestSignup, selectVolunteerFacts } from '../signups/volunteer-facts';
 import {
@@ -17,14 +18,14 @@ interface StoredTask extends Omit<Task, 'canManage'> {
   privateFields: PrivateFields | null;
 }
 
-export async function getTask(context: ViewerContext, taskId: string): Promise<Task> {
-  const { db, viewer, locale } = context;
-  const row = await selectRow(
-    db,
-    sql<{ task: StoredTask }>`
+const selectTask = precompileQuery(
+  { taskId: 'uuid', viewerId: 'uuid', locale: 'text', now: 'timestamptz' },
+  ({ taskId, viewerId, locale, now }) => {
+    const reader = { viewer: { id: viewerId }, locale, now };
+    return sql<{ task: StoredTask }>`
     select to_json(task) as task from (
       select
-        ${selectCardColumns(context)}, ${safeguardingColumns},
+        ${selectCardColumns(reader)}, ${safeguardingColumns},
         tasks.version, tasks.languages, tasks.min_minutes as "minMinutes", tasks.drop_off as "dropOff",
         tasks.series_id as "seriesId", tasks.organiser_id as "organiserId",
         localize(tasks.description, tasks.description_translations, ${locale}) as description,
@@ -38,7 +39,7 @@ export async function getTask(context: ViewerContext, taskId: string): Promise<T
             quantity_needed as "quantityNeeded", quantity_pledged as "quantityPledged",
             coalesce(pledges.quantity, 0) as "myQuantity"
           from item_needs
-          left join pledges on pledges.item_need_id = item_needs.id and pledges.user_id = ${viewer.id}
+          left join pledges on pledges.item_need_id = item_needs.id and pledges.user_id = ${viewerId}
           where item_needs.task_id = tasks.id order by position
         `)} as items,
         ${toJsonArray(sql`
@@ -50,15 +51,17 @@ export async function getTask(context: ViewerContext, taskId: string): Promise<T
           select id, text, to_instant(created_at) as "createdAt" from announcements
           where announcements.task_id = tasks.id order by created_at desc
         `)} as announcements,
-        exists (select from waitlist_entries where task_id = tasks.id and user_id = ${viewer.id}) as "onWaitlist",
-        ${selectLatestSignup(viewer.id)} as "mySignup",
-        ${selectVolunteerFacts(viewer.id, locale)} as "myFacts",
-        ${selectPrivateFields(context)} as "privateFields"
+        exists (select from waitlist_entries where task_id = tasks.id and user_id = ${viewerId}) as "onWaitlist",
+        ${selectLatestSignup(viewerId)} as "mySignup",
+        ${selectVolunteerFacts(viewerId, locale)} as "myFacts",
+        ${selectPrivateFields(reader)} as "privateFields"
       from tasks where tasks.id = ${taskId}
-    ) as task
-  `,
-  );
+    ) as task`;
+  },
+);
 
+export async function getTask({ db, viewer, locale, now }: ViewerContext, taskId: string): Promise<Task> {
+  const row = getFirstRow(await selectTask(db, { taskId, viewerId: viewer.id, locale, now }));
   const { privateFields, ...task } = row.task;
   const canManage = canManageTask(viewer, task);
   if (task.status === 'draft' && !canManage) throw new ApiError('not_found');

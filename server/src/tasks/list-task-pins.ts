@@ -1,19 +1,21 @@
 import type { TaskFilter, TaskPin } from '@volunteer/core/schemas/tasks';
+import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
-import { matchesFilter } from './matching';
+import { precompileQuery } from '../db/precompile';
+import { FILTER_PARAMETERS, getFilterValues, matchesFilter } from './matching';
+
+const selectPins = precompileQuery(
+  FILTER_PARAMETERS,
+  (filter) => sql<TaskPin>`
+    select area_postcode, area_name, area_lat, area_lng, count(*) as task_count
+    from tasks where ${matchesFilter(filter)}
+    group by area_postcode, area_name, area_lat, area_lng`,
+);
 
 /** Returns one pin per location, with the number of matching tasks there. */
 export async function listTaskPins(
   { db, viewer, now }: ViewerContext,
   filter: TaskFilter,
 ): Promise<{ items: TaskPin[] }> {
-  const areaColumns = ['areaPostcode', 'areaName', 'areaLat', 'areaLng'] as const;
-  const items = await db
-    .selectFrom('tasks')
-    .select(areaColumns)
-    .select(({ fn }) => fn.countAll<number>().as('taskCount'))
-    .where(matchesFilter(viewer, filter, now))
-    .groupBy(areaColumns)
-    .execute();
-  return { items };
+  return { items: await selectPins(db, getFilterValues(viewer, filter, now)) };
 }

@@ -1,37 +1,48 @@
 import type { TaskCard, TaskList, TaskListQuery } from '@volunteer/core/schemas/tasks';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
-import { selectRow, toJsonArray } from '../db/json';
+import { getFirstRow, toJsonArray } from '../db/json';
+import { precompileQuery } from '../db/precompile';
 import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
-import { isListed, matchesFilter } from './matching';
+import { FILTER_PARAMETERS, getFilterValues, isListed, matchesFilter } from './matching';
 import { selectCardColumns } from './task-columns';
 import { selectTodayTasks } from './today';
 
-type ListRow = Pick<TaskList, 'today' | 'moreCount'> & { cards: TaskCard[] };
+const LOWEST_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
-export async function listTasks(context: ViewerContext, query: TaskListQuery): Promise<TaskList> {
-  const { db, viewer, now } = context;
-  const after = parseCursor(query.cursor, instantAndIdKey);
-  const isMatch = matchesFilter(viewer, query, now);
-  const isAfterCursor = after ? sql`(tasks.starts_at, tasks.id) > (${after[0]}, ${after[1]})` : sql`true`;
+const selectTaskList = precompileQuery(
+  { ...FILTER_PARAMETERS, viewerId: 'uuid', locale: 'text', cursorAt: 'timestamptz', cursorId: 'uuid' },
+  ({ viewerId, locale, cursorAt, cursorId, ...filter }) => {
+    const reader = { viewer: { id: viewerId }, locale, now: filter.now };
+    // `page` reads only the covering index. The table is read for the matching rows alone.
+    return sql<Pick<TaskList, 'today' | 'moreCount'> & { cards: TaskCard[] }>`
+      with page as materialized (
+        select tasks.id from tasks
+        where ${matchesFilter(filter)} and (tasks.starts_at, tasks.id) > (${cursorAt}, ${cursorId})
+        order by tasks.starts_at, tasks.id limit ${sql.lit(PAGE_SIZE + 1)}
+      )
+      select
+        ${toJsonArray(sql`
+          select ${selectCardColumns(reader)} from page join tasks using (id) order by tasks.starts_at, tasks.id
+        `)} as cards,
+        case when isfinite(${cursorAt}) then '[]' else ${selectTodayTasks(reader)} end as today,
+        case when (select count(*) from page) <= ${sql.lit(PAGE_SIZE)} then
+          (select count(*) from tasks where ${isListed(filter.now, sql`true`)})
+          - (select count(*) from page)
+          - case when isfinite(${cursorAt}) then (
+            select count(*) from tasks
+            where ${matchesFilter(filter)} and (tasks.starts_at, tasks.id) <= (${cursorAt}, ${cursorId})
+          ) else 0 end
+        end as more_count`;
+  },
+);
 
-  // `page` reads only the covering index. The table is read for the matching rows alone.
-  const { cards, today, moreCount } = await selectRow(
-    db,
-    sql<ListRow>`
-    with page as materialized (
-      select tasks.id from tasks where ${isMatch} and ${isAfterCursor}
-      order by tasks.starts_at, tasks.id limit ${sql.lit(PAGE_SIZE + 1)}
-    )
-    select
-      ${toJsonArray(sql`
-        select ${selectCardColumns(context)} from page join tasks using (id) order by tasks.starts_at, tasks.id
-      `)} as cards,
-      ${after ? sql`'[]'::json` : selectTodayTasks(context)} as today,
-      case when (select count(*) from page) <= ${sql.lit(PAGE_SIZE)} then (
-        select count(*) from tasks where ${isListed(now, true)} and not ${isMatch}
-      ) end as more_count
-  `,
-  );
+export async function listTasks(
+  { db, viewer, locale, now }: ViewerContext,
+  query: TaskListQuery,
+): Promise<TaskList> {
+  const [cursorAt, cursorId] = parseCursor(query.cursor, instantAndIdKey) ?? LOWEST_KEY;
+  const values = { ...getFilterValues(viewer, query, now), viewerId: viewer.id, locale, cursorAt, cursorId };
+  const { cards, today, moreCount } = getFirstRow(await selectTaskList(db, values));
   return { ...toPage(cards, (card) => [card.startsAt, card.id]), today, moreCount };
 }

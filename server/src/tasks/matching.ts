@@ -1,32 +1,35 @@
 // The matching rules as SQL conditions. Each expects the table `tasks` in scope.
+import { LANGUAGES } from '@volunteer/core/locales';
 import type { TaskFilter } from '@volunteer/core/schemas/tasks';
 import type { Instant } from '@volunteer/core/time/instant';
 import { getDayEnd, getDayStart } from '@volunteer/core/time/london';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Viewer } from '../access/viewer';
+import type { SqlValue } from '../db/precompile';
 import { isActiveTask } from './task-columns';
 
 const KM_PER_DEGREE = sql.raw('111.2::float8');
+const UNLIMITED_RADIUS_KM = 40_000;
+const ALWAYS_AVAILABLE_MASK = -1;
 
-/** Values, to find tasks for one person, or column references, to find people for one task. */
-type Profile = {
-  [Field in 'areaLat' | 'areaLng' | 'radiusKm' | 'interests' | 'languages' | 'availabilityMask']:
-    Viewer[Field] | Expression<unknown>;
-};
+/** Parameters, to find tasks for one person, or columns of `users`, to find people for one task. */
+type Profile = Record<'areaLat' | 'areaLng' | 'radiusKm' | 'interests' | 'languages', Expression<unknown>>;
 
 /** A flat-earth distance is accurate to a few metres across a city. */
 export function matchesProfile({ areaLat, areaLng, radiusKm, interests, languages }: Profile) {
-  const northing = sql`(tasks.area_lat - ${areaLat})`;
-  // The subqueries are evaluated once per person instead of once per task.
-  const easting = sql`((tasks.area_lng - ${areaLng}) * (select cosd(${areaLat})))`;
+  const radius = sql`(${radiusKm} / ${KM_PER_DEGREE})`;
+  const lngScale = sql`cosd(${areaLat})`;
+  // The bounding box is implied by the distance, but an index can test it without reading the row.
   return sql<boolean>`(
-    ${northing} * ${northing} + ${easting} * ${easting} <= (select (${radiusKm} / ${KM_PER_DEGREE}) ^ 2)
-    and (cardinality(${interests}::text[]) = 0 or tasks.category = any(${interests}))
+    tasks.area_lat between ${areaLat} - ${radius} and ${areaLat} + ${radius}
+    and tasks.area_lng between ${areaLng} - ${radius} / ${lngScale} and ${areaLng} + ${radius} / ${lngScale}
+    and (tasks.area_lat - ${areaLat}) ^ 2 + ((tasks.area_lng - ${areaLng}) * ${lngScale}) ^ 2 <= ${radius} ^ 2
+    and (cardinality(${interests}) = 0 or tasks.category = any(${interests}))
     and (cardinality(tasks.languages) = 0 or tasks.languages && ${languages})
   )`;
 }
 
-export function fitsAvailability({ availabilityMask }: Pick<Profile, 'availabilityMask'>) {
+export function fitsAvailability(availabilityMask: Expression<unknown>) {
   return sql<boolean>`(
     tasks.window_mask & ${availabilityMask} = tasks.window_mask
     or (tasks.slot_masks is not null and has_subset_mask(tasks.slot_masks, ${availabilityMask}))
@@ -34,30 +37,52 @@ export function fitsAvailability({ availabilityMask }: Pick<Profile, 'availabili
 }
 
 /** The task can still be joined or pledged to. With `includeFull`, or could be if a signup were cancelled. */
-export function isListed(now: Instant, includeFull: boolean) {
-  const hasCapacity = includeFull
-    ? sql`tasks.capacity > 0`
-    : sql`tasks.capacity > 0 and tasks.status = 'open'`;
+export function isListed(now: SqlValue<Instant>, includeFull: SqlValue<boolean>) {
   return sql<boolean>`(
-    ${isActiveTask} and (
-      (${hasCapacity} and tasks.join_deadline_at > ${now}) or (tasks.items_remaining > 0 and tasks.ends_at > ${now})
-    )
+    ${isActiveTask} and tasks.listed_until > ${now}
+    and (${includeFull} or tasks.status = 'open' or tasks.items_remaining > 0)
   )`;
 }
 
-export function matchesFilter(viewer: Viewer, filter: TaskFilter, now: Instant) {
-  const conditions: RawBuilder<unknown>[] = [];
-  // Choosing a category outside one's interests would otherwise always give an empty list.
-  const interests = filter.category ? [] : viewer.interests;
-  if (!filter.widen && viewer.areaLat !== null) conditions.push(matchesProfile({ ...viewer, interests }));
-  if (filter.fitsAvailability) conditions.push(fitsAvailability(viewer));
-  if (filter.category) conditions.push(sql`tasks.category = ${filter.category}`);
-  if (filter.areaPostcode) conditions.push(sql`tasks.area_postcode = ${filter.areaPostcode}`);
-  if (filter.day) {
-    conditions.push(
-      sql`tasks.starts_at < ${getDayEnd(filter.day)} and tasks.ends_at > ${getDayStart(filter.day)}`,
-    );
-  }
-  conditions.push(isListed(now, filter.widen === true));
-  return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
+export const FILTER_PARAMETERS = {
+  now: 'timestamptz',
+  areaLat: 'float8',
+  areaLng: 'float8',
+  radiusKm: 'int',
+  interests: 'text[]',
+  languages: 'text[]',
+  availabilityMask: 'int',
+  areaPostcode: 'text',
+  dayStartsAt: 'timestamptz',
+  dayEndsAt: 'timestamptz',
+  includeFull: 'boolean',
+} as const;
+
+/** A condition that is switched off gets a value that everything meets, so one statement serves every filter. */
+export function getFilterValues(viewer: Viewer, filter: TaskFilter, now: Instant) {
+  const { widen = false, day, category } = filter;
+  const profileInterests = widen ? [] : viewer.interests;
+  return {
+    now,
+    areaLat: viewer.areaLat ?? 0,
+    areaLng: viewer.areaLng ?? 0,
+    radiusKm: widen || viewer.areaLat === null ? UNLIMITED_RADIUS_KM : viewer.radiusKm,
+    // Choosing a category outside one's interests would otherwise always give an empty list.
+    interests: category ? [category] : profileInterests,
+    languages: widen ? LANGUAGES : viewer.languages,
+    availabilityMask: filter.fitsAvailability ? viewer.availabilityMask : ALWAYS_AVAILABLE_MASK,
+    areaPostcode: filter.areaPostcode ?? null,
+    dayStartsAt: day ? getDayStart(day) : '-infinity',
+    dayEndsAt: day ? getDayEnd(day) : 'infinity',
+    includeFull: widen,
+  };
+}
+
+export function matchesFilter(filter: Record<keyof typeof FILTER_PARAMETERS, Expression<unknown>>) {
+  return sql<boolean>`(
+    ${matchesProfile(filter)} and ${fitsAvailability(filter.availabilityMask)}
+    and ${isListed(filter.now, filter.includeFull)}
+    and tasks.starts_at < ${filter.dayEndsAt} and tasks.ends_at > ${filter.dayStartsAt}
+    and (${filter.areaPostcode} is null or tasks.area_postcode = ${filter.areaPostcode})
+  )`;
 }

@@ -1,9 +1,16 @@
 // SQL fragments for the JSON that task replies share. Each expects the table `tasks` in scope.
+import type { Locale } from '@volunteer/core/locales';
 import { LIVE_STATUSES, OCCUPYING_STATUSES } from '@volunteer/core/signups/status';
+import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
-import type { ViewerContext } from '../context';
+import type { SqlValue } from '../db/precompile';
 
-export type Reader = Pick<ViewerContext, 'viewer' | 'locale' | 'now'>;
+/** A request's context, or the corresponding parameters of a precompiled query. */
+export interface Reader {
+  viewer: { id: SqlValue<string> };
+  locale: SqlValue<Locale>;
+  now: SqlValue<Instant>;
+}
 
 function toSqlList(values: string[]) {
   return sql.raw(`('${values.join("', '")}')`);

@@ -1,6 +1,4 @@
 import { CLOSE_AFTER_MINUTES } from '@volunteer/core/signups/attendance';
-import { addMinutes, DAY, getEarlier } from '@volunteer/core/time/instant';
-import { getDayStart, getLondonDay } from '@volunteer/core/time/london';
 import { sql } from 'kysely';
 import {
   safeguardingColumns,
@@ -14,7 +12,10 @@ import {
 export function selectTodayTasks(reader: Reader) {
   const { viewer, now } = reader;
   // A slot that ended just before midnight still needs its finish button.
-  const endedAfter = getEarlier(getDayStart(getLondonDay(now)), addMinutes(now, -CLOSE_AFTER_MINUTES));
+  const endedAfter = sql`least(
+    get_london_day_end(get_london_day(${now}) - 1),
+    ${now}::timestamptz - make_interval(mins => ${sql.lit(CLOSE_AFTER_MINUTES)})
+  )`;
   return sql`(
     select coalesce(
       jsonb_agg(to_jsonb(task) || coalesce(${selectPrivateFields(reader)}::jsonb, '{}') order by signups.slot_start),
@@ -27,6 +28,6 @@ export function selectTodayTasks(reader: Reader) {
     ) as task
     where signups.user_id = ${viewer.id}
       and signups.status in ('confirmed', 'started', 'finished', 'no_show')
-      and signups.slot_end > ${endedAfter} and signups.slot_start <= ${addMinutes(now, DAY)}
+      and signups.slot_end > ${endedAfter} and signups.slot_start <= ${now}::timestamptz + interval '24 hours'
   )`;
 }

@@ -35,6 +35,9 @@ create table tasks (
   pair_warned_at timestamptz,
   created_at timestamptz not null,
   updated_at timestamptz not null,
+  listed_until timestamptz generated always as (
+    greatest(case when capacity > 0 then join_deadline_at end, case when items_remaining > 0 then ends_at end)
+  ) stored,
   places_left int generated always as (capacity - occupied_count) stored,
   needs_lead boolean generated always as (children and lead_id is null and status in ('open', 'full')) stored,
   going_ahead boolean generated always as (
@@ -46,10 +49,10 @@ create table tasks (
   constraint pair_is_fixed_and_for_two check (not needs_pair or (capacity >= 2 and not flexible))
 ) with (fillfactor = 90);
 -- Covers every matching condition and omits the counts, so that a signup does not rewrite its entry.
-create index tasks_active on tasks (starts_at, id) include (
-  ends_at, join_deadline_at, area_lat, area_lng, window_mask, capacity, items_remaining,
-  status, category, languages, slot_masks
+create index tasks_active on tasks (starts_at, id, area_lat, area_lng) include (
+  ends_at, listed_until, window_mask, items_remaining, status, category, area_postcode, languages, slot_masks
 ) where status in ('open', 'full');
+create index tasks_listed on tasks (listed_until) where status in ('open', 'full');
 create index tasks_ended on tasks (starts_at, id) where status in ('done', 'cancelled');
 create index tasks_drafts on tasks (starts_at, id) where status = 'draft';
 create index tasks_organiser on tasks (organiser_id, starts_at);

@@ -39,6 +39,8 @@ interface TasksTable extends SafetyFlags {
   updatedAt: Instant;
   occupiedCount: GeneratedAlways<number>;
   itemsRemaining: GeneratedAlways<number>;
+  /** When the widened list stops showing the task. Null if it has no capacity and needs no items. */
+  listedUntil: GeneratedAlways<Instant | null>;
   placesLeft: GeneratedAlways<number>;
   needsLead: GeneratedAlways<boolean>;
   goingAhead: GeneratedAlways<boolean>;
