@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { CommandError } from '../command-error';
 import type { Database } from './database';
 
 /**
@@ -18,12 +20,12 @@ export async function assertDatabasePurpose(
   db: Database,
   purpose: 'production' | 'development',
 ): Promise<void> {
-  const tables = await db.introspection.getTables();
-  if (!tables.some((table) => table.name === 'installation')) return;
+  const { rows } = await sql`select where to_regclass('installation') is not null`.execute(db);
+  if (rows.length === 0) return;
 
   const installation = await db.selectFrom('installation').select('purpose').executeTakeFirst();
   if (installation && installation.purpose !== purpose) {
-    throw new Error(
+    throw new CommandError(
       `DATABASE_URL names a database used for ${installation.purpose}. Set it to a separate database for ${purpose}.`,
     );
   }

@@ -2,12 +2,16 @@ import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-/** Connection exception, insufficient resources and operator intervention. */
-const UNAVAILABLE_CLASSES = ['08', '53', '57'];
+/**
+ * SQLSTATE prefixes: connection exception, insufficient resources, operator intervention (which includes
+ * the statement timeout) and the idle-in-transaction timeout.
+ */
+const UNAVAILABLE_STATES = /^(08|53|57|25P03)/;
 
-/** pg reports a lost connection or a timeout as a plain `Error`, identifiable only by its message. */
-const CONNECTION_FAILURE =
-  /Connection terminated|not queryable|timeout exceeded when trying to connect|Query read timeout/;
+/** pg reports a lost connection or a full queue as a plain `Error`, identifiable only by its message. */
+const CONNECTION_FAILURE = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+
+export class DatabaseConnectionError extends Error {}
 
 /** A row that the request refers to was deleted while the request ran. */
 export function isConcurrentChange(error: Error): boolean {
@@ -15,7 +19,8 @@ export function isConcurrentChange(error: Error): boolean {
 }
 
 export function isDatabaseUnavailable(error: Error): boolean {
-  if (error instanceof pg.DatabaseError) return UNAVAILABLE_CLASSES.includes(error.code?.slice(0, 2) ?? '');
-  const isSocketError = 'syscall' in error || error instanceof AggregateError;
-  return isSocketError || CONNECTION_FAILURE.test(error.message);
+  if (error instanceof pg.DatabaseError) return UNAVAILABLE_STATES.test(error.code ?? '');
+  return (
+    error instanceof DatabaseConnectionError || 'syscall' in error || CONNECTION_FAILURE.test(error.message)
+  );
 }

@@ -1,4 +1,5 @@
 import { Migrator, sql } from 'kysely';
+import { CommandError } from '../command-error';
 import type { Database } from './database';
 import { accountsMigration } from './migrations/001-accounts';
 import { tasksMigration } from './migrations/002-tasks';
@@ -9,6 +10,7 @@ import { deliveryMigration } from './migrations/006-delivery';
 import { safeguardingMigration } from './migrations/007-safeguarding';
 import { outreachMigration } from './migrations/008-outreach';
 import { communityMigration } from './migrations/009-community';
+import { reportsMigration } from './migrations/010-reports';
 
 // A released migration never changes: append a new one.
 const MIGRATION_SCRIPTS = {
@@ -21,6 +23,7 @@ const MIGRATION_SCRIPTS = {
   '007-safeguarding': safeguardingMigration,
   '008-outreach': outreachMigration,
   '009-community': communityMigration,
+  '010-reports': reportsMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that makes concurrent starts safe. */
@@ -37,5 +40,5 @@ export async function migrateDatabase(db: Database): Promise<void> {
   );
   const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error('Database migration failed', { cause: error });
+  if (error) throw new CommandError('Database migration failed', { cause: error });
 }
