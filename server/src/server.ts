@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import fastify from 'fastify';
+import fastify, { LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerAccessControl } from './access/access-control';
+import { registerAppLinkRoutes } from './app-links/routes';
 import type { Services } from './context';
 import type { Api } from './http/api';
 import { ApiError } from './http/api-error';
@@ -9,33 +12,66 @@ import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
+import type { Settings } from './settings';
+import { registerRateLimit } from './web/rate-limit';
+import { registerRequestLog } from './web/request-log';
+import { registerApiSecurityHeaders } from './web/security-headers';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    settings: Settings;
+  }
+}
 
 const MAX_BODY_BYTES = 128 * 1024;
+/** The time allowed to receive a request. It does not limit a response, such as an event stream. */
+const REQUEST_TIMEOUT_MS = 30_000;
+/** A smaller reply fits in about one packet as it is. */
+const COMPRESSION_THRESHOLD_BYTES = 2048;
+
+async function registerApi(api: Api, services: Services): Promise<void> {
+  await api.register(compress, {
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  registerApiSecurityHeaders(api, services.settings);
+  registerRateLimit(api, services);
+  registerAccessControl(api, services);
+  await registerRoutes(api, services);
+  api.all('/*', { config: { permission: 'public' }, schema: { hide: true } }, () => {
+    throw new ApiError('not_found');
+  });
+}
 
 /** Builds the API. The entry point adds the web app and starts listening. */
 export async function createServer(services: Services): Promise<Api> {
+  const { settings, logger } = services;
   const server = fastify({
-    loggerInstance: services.logger,
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
+  server.decorate('settings', settings);
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
+  server.addHook('onRequest', (request, reply, done) => {
+    void reply.header('x-request-id', request.id);
+    done();
+  });
   server.addHook('onClose', () => services.changePublisher.flush());
+  if (settings.LOG_REQUESTS) registerRequestLog(server);
+
   await server.register(cookie);
   await registerOpenApi(server);
-
-  await server.register(
-    async (api: Api) => {
-      registerAccessControl(api, services);
-      await registerRoutes(api, services);
-      api.all('/*', { config: { permission: 'public' }, schema: { hide: true } }, () => {
-        throw new ApiError('not_found');
-      });
-    },
-    { prefix: '/api' },
-  );
+  await server.register((api: Api) => registerApi(api, services), { prefix: '/api' });
+  registerAppLinkRoutes(server, settings);
   return server;
 }

@@ -1,16 +1,23 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
+import type { Services } from '../context';
 import type { Api } from '../http/api';
+import { ApiError } from '../http/api-error';
+import { getSweepStatus } from './sweep-status';
 
-export function registerHealthRoutes(api: Api): void {
+export function registerHealthRoutes(api: Api, { clock }: Services): void {
+  const startedAt = clock.getNow();
   api.get(
     '/health',
     {
       config: { permission: 'public' },
-      schema: { summary: 'Check the server', response: { 200: z.object({ status: z.literal('ok') }) } },
+      schema: {
+        summary: 'Check that the database answers and the sweep is running',
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
     },
     async ({ publicContext }) => {
-      await sql`select 1`.execute(publicContext.db);
+      const { isStalled } = await getSweepStatus(publicContext, startedAt);
+      if (isStalled) throw new ApiError('sweep_stalled', { status: 503 });
       return { status: 'ok' as const };
     },
   );

@@ -10,8 +10,10 @@ import { isStyleUrl } from './settings';
 async function registerTilesRoute(api: Api, filePath: string): Promise<string> {
   await api.register(async (scope: Api) => {
     await scope.register(fastifyStatic, { root: dirname(filePath), serve: false, maxAge: '30d' });
-    scope.get('/map/tiles', { config: { permission: 'public' }, schema: { hide: true } }, (_request, reply) =>
-      reply.sendFile(basename(filePath)),
+    scope.get(
+      '/map/tiles',
+      { config: { permission: 'public' }, schema: { hide: true }, compress: false },
+      (_request, reply) => reply.sendFile(basename(filePath)),
     );
   });
   // The version keeps a browser from mixing cached ranges of an older file with ranges of this one.
