@@ -1,0 +1,116 @@
+import { STREET_MAP_CREDIT } from '@volunteer/core/map-credit';
+import type { Community } from '@volunteer/core/schemas/community';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import Users from 'lucide-react-native/icons/users';
+import { useApiQuery } from '../../data/use-api-query';
+import { useDevice } from '../../device/use-device';
+import { useI18n } from '../../i18n/use-i18n';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { FactRow } from '../../ui/fact-row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { QueryView } from '../../ui/states';
+import { Text } from '../../ui/text';
+
+const POSTCODE_LICENCE = {
+  name: 'Open Government Licence v3.0',
+  url: 'https://www.nationalarchives.gov.uk/doc/open-government-licence/version/3/',
+};
+const STREET_MAP_LICENCE = { name: 'Open Database License', url: 'https://www.openstreetmap.org/copyright' };
+
+function CommunitySection({ name, contactEmail, contactPhone }: Community) {
+  const { t } = useI18n();
+  const device = useDevice();
+  if (!name) return null;
+  return (
+    <Section title={t('community.about.runBy')}>
+      <Card>
+        <FactRow bold icon={Users} text={name} direction="auto" />
+        {contactEmail ? (
+          <FactRow
+            icon={Mail}
+            text={contactEmail}
+            direction="ltr"
+            action={{
+              label: t('community.about.sendEmail'),
+              onPress: () => void device.openUrl(`mailto:${contactEmail}`),
+            }}
+          />
+        ) : null}
+        {contactPhone ? (
+          <FactRow
+            icon={Phone}
+            text={contactPhone}
+            direction="ltr"
+            action={{ label: t('community.about.call'), onPress: () => void device.dialPhone(contactPhone) }}
+          />
+        ) : null}
+      </Card>
+    </Section>
+  );
+}
+
+interface CreditsSectionProps {
+  title: string;
+  /** The licence prescribes this wording, so it is not translated. */
+  credits: string[];
+  licence: { name: string; url: string };
+}
+
+function CreditsSection({ title, credits, licence }: CreditsSectionProps) {
+  const device = useDevice();
+  return (
+    <Section title={title}>
+      <Card gap="sm">
+        {credits.map((credit) => (
+          <Text key={credit} lang="en" variant="small" align="natural">
+            {credit}
+          </Text>
+        ))}
+        <Button
+          variant="quiet"
+          icon={ExternalLink}
+          label={licence.name}
+          onPress={() => device.openUrl(licence.url)}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function AboutScreen() {
+  const { t } = useI18n();
+  const query = useApiQuery('/api/about', {});
+  return (
+    <Screen title={t('community.about.title')} backHref="/settings">
+      <Text>{t('community.about.summary')}</Text>
+      <QueryView query={query}>
+        {({ community, postcodeCredits, servesStreetMap }) => (
+          <>
+            <CommunitySection {...community} />
+            {postcodeCredits.length > 0 && (
+              <CreditsSection
+                title={t('community.about.postcodeData')}
+                credits={postcodeCredits}
+                licence={POSTCODE_LICENCE}
+              />
+            )}
+            {servesStreetMap && (
+              <CreditsSection
+                title={t('community.about.streetMap')}
+                credits={[STREET_MAP_CREDIT]}
+                licence={STREET_MAP_LICENCE}
+              />
+            )}
+            <Section title={t('community.about.software')}>
+              <Text>{t('community.about.softwareCredits')}</Text>
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
