@@ -1,13 +1,6 @@
 import type { TaskCard as TaskCardData } from '@volunteer/core/schemas/tasks';
 import type { SafetyFlags } from '@volunteer/core/tasks/flags';
 import { isolateText } from '@volunteer/core/text/bidi';
-import {
-  formatDay,
-  formatDayAndTimeRange,
-  formatTimeRange,
-  spansMidnight,
-} from '@volunteer/core/time/format';
-import { getLondonDay } from '@volunteer/core/time/london';
 import type { Href } from 'expo-router';
 import { formatList } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
@@ -18,6 +11,7 @@ import { Text } from '../ui/text';
 import { tones, type Tone } from '../ui/theme';
 import { CategoryTile } from './category-tile';
 import { listTaskTags, TaskTags } from './task-tags';
+import { listTimeParts } from './task-time';
 
 export interface StatusLine {
   text: string;
@@ -42,14 +36,8 @@ interface TaskCardProps {
 
 export function TaskCard({ task, statusLine, showDay = false, href, onPress, selected }: TaskCardProps) {
   const { t, locale } = useI18n();
-  const { startsAt, endsAt } = task;
-  const isOvernight = spansMidnight(startsAt, endsAt);
-  // Each part wraps as a whole, so that a line never breaks inside the time range.
-  const timeParts = [
-    showDay && !isOvernight && formatDay(getLondonDay(startsAt), locale),
-    isOvernight ? formatDayAndTimeRange(startsAt, endsAt, locale) : formatTimeRange(startsAt, endsAt),
-    task.flexible && t('common.chooseHours'),
-  ].filter((part) => typeof part === 'string');
+  const timeParts = listTimeParts(task, locale, showDay);
+  if (task.flexible) timeParts.push(t('common.chooseHours'));
   const categoryLine = `${t(`common.categories.${task.category}`)} · ${isolateText(task.areaName)}`;
   const accessibilityLabel = formatList(t, [
     task.title,

@@ -12,7 +12,7 @@ import { useDevice } from '../device/use-device';
 import { Stack } from './layout';
 import { ScreenContext } from './screen-context';
 import { BackButton } from './screen-header';
-import { sizes, spacing, useColors } from './theme';
+import { sizes, spacing, useColors, useIsWideLayout } from './theme';
 import { useAction } from './use-action';
 
 const MAX_FONT_SCALE_FOR_FIXED_FOOTER = 1.4;
@@ -67,6 +67,7 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFooterFixed = useIsFooterFixed();
+  const isWideLayout = useIsWideLayout();
   const hasBackButton = placement === 'stack' ? backHref !== null || onBack : placement === 'tab' && onBack;
   const columnStyle = getColumnStyle(wide);
   const { setTitle } = useDevice();
@@ -79,7 +80,7 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
         aria-label={placement === 'pane' ? title : undefined}
         style={{
           flex: 1,
-          paddingTop: insets.top + spacing.sm,
+          paddingTop: insets.top + (isWideLayout ? spacing.lg : spacing.sm),
           paddingBottom: placement === 'tab' ? 0 : insets.bottom,
           paddingHorizontal: Math.max(insets.left, insets.right),
         }}

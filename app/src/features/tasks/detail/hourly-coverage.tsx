@@ -50,7 +50,7 @@ export function HourlyCoverage({ task, choice }: { task: Task; choice: SlotChoic
 
   return (
     <Field label={t('tasks.hours.coverage')} hint={t('tasks.hours.coverageHint')}>
-      <Row wrap align="stretch">
+      <Row wrap gap="xs" align="stretch">
         {hours.map((hour) => {
           const isLeastCovered = leastCoveredPeriods.some((period) => hasOverlap(period, hour));
           const count = hour.volunteerCount;
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   hour: {
     flexGrow: 1,
     minWidth: '30%',
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderWidth: sizes.controlBorder,
     borderRadius: radius.control,
   },

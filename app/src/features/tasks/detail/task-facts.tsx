@@ -15,6 +15,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import { AddressRow, PartnerRow, RecipientPhoneRow } from '../../../components/private-rows';
 import { describePlaces } from '../../../components/task-status-line';
+import { listTimeParts } from '../../../components/task-time';
 import { formatList } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Card } from '../../../ui/card';
@@ -26,7 +27,7 @@ function TimeRow({ task }: { task: Task }) {
   const mySlot = task.flexible && task.myStatus ? task.mySignup : null;
   const formatSlot = spansMidnight(task.startsAt, task.endsAt) ? formatDayAndTimeRange : formatTimeRange;
   return (
-    <FactRow bold icon={Clock} text={formatDayAndTimeRange(task.startsAt, task.endsAt, locale)}>
+    <FactRow bold icon={Clock} text={listTimeParts(task, locale, true).join('\n')}>
       {mySlot && (
         <Text bold color="primary">
           {t('tasks.hours.mine', { hours: formatSlot(mySlot.slotStart, mySlot.slotEnd, locale) })}
