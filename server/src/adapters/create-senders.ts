@@ -1,4 +1,3 @@
-import type { Agent } from 'node:https';
 import { CODE_CHANNELS } from '@volunteer/core/accounts/codes';
 import { CHANNELS } from '@volunteer/core/schemas/delivery';
 import type { CodeSender } from '../auth/code-sender';
@@ -20,15 +19,17 @@ function requireSender<Sender>(sender: Sender | undefined): Sender {
 }
 
 /** Builds the production senders. A channel is configured if its settings are present. */
-export function createSenders(
-  { settings, db, clock, logger }: Pick<Dependencies, 'settings' | 'db' | 'clock' | 'logger'>,
-  { timeoutMs = SEND_TIMEOUT_MS, webPushAgent }: { timeoutMs?: number; webPushAgent?: Agent } = {},
-) {
+export function createSenders({
+  settings,
+  db,
+  clock,
+  logger,
+}: Pick<Dependencies, 'settings' | 'db' | 'clock' | 'logger'>) {
   const senders = {
-    expo: createExpoSender(settings, timeoutMs),
-    web: createWebPushSender(settings, timeoutMs, webPushAgent),
-    email: createSmtpSender(settings, timeoutMs),
-    sms: createTwilioSender(settings, timeoutMs),
+    expo: createExpoSender(settings, SEND_TIMEOUT_MS),
+    web: createWebPushSender(settings, SEND_TIMEOUT_MS),
+    email: createSmtpSender(settings, SEND_TIMEOUT_MS),
+    sms: createTwilioSender(settings, SEND_TIMEOUT_MS),
   };
 
   const codeSender: CodeSender = {

@@ -7,6 +7,9 @@ import type { Message, Notifier, Receipt } from '../delivery/notifier';
 import type { Settings } from '../settings';
 import type { Sender } from './sender';
 
+// The SDK repeats a request twice after a 429, doubling this delay. Expo's limit is per second.
+const RATE_LIMIT_DELAY_MS = 400;
+
 const FAILURE_KINDS: Partial<Record<string, FailureKind>> = {
   DeviceNotRegistered: 'unregistered',
   MessageRateExceeded: 'transient',
@@ -51,9 +54,11 @@ export function createExpoSender(
     headersTimeout: timeoutMs,
     bodyTimeout: timeoutMs,
   });
-  // The SDK repeats a request twice after a 429, doubling this delay.
-  const retryMinTimeout = timeoutMs / 8;
-  const expo = new Expo({ accessToken: settings.EXPO_ACCESS_TOKEN, httpAgent: pool, retryMinTimeout });
+  const expo = new Expo({
+    accessToken: settings.EXPO_ACCESS_TOKEN,
+    httpAgent: pool,
+    retryMinTimeout: RATE_LIMIT_DELAY_MS,
+  });
 
   async function sendBatch(messages: readonly Message[]): Promise<(ExpoPushTicket | DeliveryError)[]> {
     try {
