@@ -1,5 +1,4 @@
 import type { NoticeKind, NoticeParams } from '@volunteer/core/notices';
-import { DAY } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -8,7 +7,7 @@ import { withTransaction } from '../db/transactions';
 import { getNoticePolicy } from '../notices/notice-policy';
 import type { Delivery } from './delivery';
 import type { PushChannel } from './notifier';
-import { hasSlotWithin } from './urgency';
+import { qualifiesForSms } from './urgency';
 import { selectWorkingDevices } from './working-devices';
 
 const BATCH_SIZE = 1000;
@@ -35,8 +34,8 @@ function chooseChannels({ notifier, now }: Context, notice: PendingNotice): Omit
   if (notice.devices.length > 0) return notice.devices;
   if (notice.hasEmail && notifier.channels.includes('email')) return [{ channel: 'email' }];
 
-  const needsSms = getNoticePolicy(notice.kind).smsFallback && hasSlotWithin(notice.params, now, DAY);
-  return needsSms && notice.hasPhone && notifier.channels.includes('sms') ? [{ channel: 'sms' }] : [];
+  const canReceiveSms = notice.hasPhone && notifier.channels.includes('sms');
+  return canReceiveSms && qualifiesForSms(notice, now) ? [{ channel: 'sms' }] : [];
 }
 
 function createQueueEntries(context: Context, notice: PendingNotice): QueueEntry[] {

@@ -1,9 +1,9 @@
 import type { NoticeKind } from '@volunteer/core/notices';
 
 interface NoticePolicy {
-  /** A push sounds during quiet hours too. */
-  alwaysAudible?: true;
-  /** Reports a move or a cancellation, which reaches someone who has only a phone number by SMS. */
+  /** A safety alert: audible during quiet hours, and sent by SMS if there is no other channel. */
+  alert?: true;
+  /** Sent by SMS if there is no other channel and the slot is within 24 hours. */
   smsFallback?: true;
   /** The reader opted in, so an e-mail carries unsubscribe links. */
   optIn?: true;
@@ -20,21 +20,31 @@ const NOTICE_POLICIES: Partial<Record<NoticeKind, NoticePolicy>> = {
   vacancy: { path: '/organise/:id' },
   pledge_reduced: { path: '/organise/:id' },
   pair_needed: { path: '/organise/:id' },
-  pair_broken_mid_visit: { alwaysAudible: true },
+  pair_broken: { smsFallback: true },
+  pair_broken_mid_visit: { alert: true },
+
   task_cancelled: { smsFallback: true },
   task_called_off: { smsFallback: true },
+  task_time_changed: { smsFallback: true },
+  task_area_changed: { smsFallback: true },
+  task_address_changed: { smsFallback: true },
+  task_changed: { smsFallback: true },
+  drop_off_changed: { smsFallback: true },
+  task_assigned: { path: '/organise/:id' },
+  task_assigned_without_lead: { path: '/organise/:id' },
 
-  visit_no_check_in: { alwaysAudible: true },
-  visit_partner_missing: { alwaysAudible: true },
-  visit_no_check_out: { alwaysAudible: true },
-  visit_overdue: { alwaysAudible: true, path: '/organise/:id' },
-  visit_escalated: { alwaysAudible: true, path: '/organise/:id' },
-  visit_start_rejected: { alwaysAudible: true, path: '/organise/:id' },
+  visit_no_check_in: { alert: true },
+  visit_partner_missing: { alert: true },
+  visit_no_check_out: { alert: true },
+  visit_overdue: { alert: true, path: '/organise/:id' },
+  visit_escalated: { alert: true, path: '/organise/:id' },
+  visit_start_rejected: { alert: true, path: '/organise/:id' },
   lead_vacant: { path: '/organise/:id' },
   lead_unchecked: { path: '/organise/:id' },
   tasks_inherited: { path: '/organise' },
   concern_raised: { path: '/coordinate/concerns' },
   concern_needs_contact: { path: '/safeguarding' },
+  suspended_contact_returned: { path: '/coordinate' },
   children_limit_near: { path: '/coordinate' },
 
   dbs_renewal_due: { path: '/coordinate' },

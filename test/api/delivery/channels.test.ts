@@ -118,6 +118,12 @@ describe('someone with only a phone number', () => {
     expect(await deliverNotices()).toEqual(['sms']);
   });
 
+  test('is texted a home-visit alert', async () => {
+    await insertNotices(app, [await app.createPerson({ contact: PHONE_NUMBER })], { kind: 'visit_overdue' });
+
+    expect(await deliverNotices(atTime('12:30'))).toEqual(['sms']);
+  });
+
   test('is not texted a reminder', async () => {
     await setUpSignup(atTime('07:00'));
 
