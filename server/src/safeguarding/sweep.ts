@@ -1,3 +1,10 @@
-import type { Context } from '../context';
+import { warnDbsExpiry } from '../people/warn-dbs-expiry';
+import { closeResolvedAlerts, escalateVisitAlerts } from './visits/escalate-visit-alerts';
+import { raiseVisitAlerts } from './visits/raise-visit-alerts';
 
-export const safeguardingSweepSteps: ((context: Context) => Promise<void>)[] = [];
+export const safeguardingSweepSteps = [
+  closeResolvedAlerts,
+  raiseVisitAlerts,
+  escalateVisitAlerts,
+  warnDbsExpiry,
+];

@@ -1,9 +1,118 @@
 import type * as en from '../en/people';
 import type { Translation } from '../translation';
 
-export const people: Translation<typeof en.people, 'tr'> = {};
+export const people: Translation<typeof en.people, 'tr'> = {
+  title: 'Kişiler',
+  personTitle: 'Kişi',
+  search: 'Ara',
+  searchHint: 'Adın bir kısmı ya da telefon numarasının veya e-posta adresinin tamamı',
+  group: 'Göster',
+  groups: {
+    all: 'Herkes',
+    organisers: 'Organizatörler',
+    dbs: 'DBS’si olanlar',
+    suspended: 'Askıdakiler',
+  },
+  emptyTitle: 'Kimse bulunamadı',
+  emptyMessage: 'Daha az harfle ya da adı başka bir alfabeyle yazmayı deneyin.',
+  placeholder: 'Ayrıntılarını görmek için bir kişi seçin.',
+  unnamed: 'Henüz adı yok',
+  deleted: 'Hesap silindi',
+  paused: 'Askıya alındı',
+  joined: 'Katıldığı gün: {{day}}',
+  appLanguage: 'Uygulama dili: {{language}}',
+  call: 'Ara',
+  sendEmail: 'E-posta gönder',
+  concerns: 'Bu kişiyle ilgili endişeler',
+  auditLink: 'Denetim kaydındaki işlemleri',
+  dbs: {
+    title: 'DBS kontrolü',
+    statuses: {
+      none: 'Kayıtlı kontrol yok',
+      valid: 'DBS geçerli',
+      expiring: 'DBS’nin süresi doluyor',
+      expired: 'DBS’nin süresi doldu',
+    },
+    covers: 'Kimleri kapsıyor?',
+    coverages: {
+      adults: 'Yetişkinler',
+      children: 'Çocuklar',
+      both: 'Yetişkinler ve çocuklar',
+    },
+    coversHint: 'Gelişmiş (enhanced) kontrol olmalı. Çocuklar için yasaklılar listesini de içermeli.',
+    expiry: 'Geçerli olduğu son gün',
+    expiryHint: 'Gün, ay ve yıl; örneğin 31.01.2030. Birçok topluluk üç yılda bir yeniler.',
+    validThrough: 'Son geçerlilik günü: {{day}}',
+    alreadyExpired: '{{day}} geçtiği için bu kontrolün süresi dolmuş sayılacak.',
+    verifiedBy: 'Kaydeden: {{name}}, {{day}}',
+    record: 'DBS kontrolü kaydet',
+    update: 'Kontrolü güncelle',
+    save: 'Kontrolü kaydet',
+    saved: 'DBS kaydı güncellendi.',
+    noCopies: 'Belgeyi kendiniz görün. Kopyasını almayın, içeriğini not etmeyin.',
+    remove: 'Kontrolü kaldır',
+    removeQuestion: 'Bu DBS kontrolü kaldırılsın mı?',
+    removeConfirm: 'Evet, kaldır',
+    lostPlaces: 'Şu yerler iptal edilecek',
+    own: 'Kontrolünüzü başka bir koordinatör kaydetmeli. Tek koordinatör sizseniz sunucuyu yöneten kişiye başvurun.',
+    requested: '{{day}} günü DBS kontrolü hakkında bilgi istedi',
+    requestedFor: '“{{title}}” görevine yardım etmek istiyor.',
+    requestHint: 'İletişime geçip nasıl başvuracağını anlatın.',
+    dismissRequest: 'Yanıtlandı olarak işaretle',
+    ask: 'DBS kontrolü hakkında bilgi iste',
+    asked: 'DBS kontrolü hakkında bilgi istediniz. Bir koordinatör size ulaşacak.',
+  },
+  account: {
+    title: 'Rol ve hesap',
+    role: 'Rol',
+    roleHints: {
+      volunteer: 'Görev alır.',
+      organiser: 'Ayrıca görev yayımlar ve gönüllülerini onaylar.',
+      coordinator: 'Ayrıca herkesin bilgilerini, tüm ev adreslerini ve endişeleri görür.',
+    },
+    changeRole: 'Rolü değiştir',
+    roleQuestion: '{{name}} hangi rolde olsun?',
+    saveRole: 'Rolü kaydet',
+    roleSaved: 'Rol kaydedildi.',
+    demotionWarning:
+      'Görevleri bir koordinatöre geçecek; yönettiği çocuk görevlerine yeni bir sorumlu gerekecek.',
+    suspend: 'Hesabı askıya al',
+    suspendQuestion: '{{name}} adlı kişinin hesabı askıya alınsın mı?',
+    suspendMessage:
+      'Yaklaşan görevlerdeki yerleri ve getirecekleri hemen iptal edilir; düzenlediği görevler size geçer. Diğer gönüllülere ve organizatörlere nedeni söylenmez.',
+    suspendConfirm: 'Evet, askıya al',
+    reason: 'Neden (isteğe bağlı)',
+    reasonHint: 'Bunu kendisi okuyacak. Bir endişeden veya bildiren kişiden söz etmeyin.',
+    isSuspended: 'Bu hesap askıya alındı',
+    noReason: 'Neden belirtilmedi.',
+    restore: 'Hesabı yeniden etkinleştir',
+    restoreQuestion: '{{name}} yeniden görev alabilsin mi?',
+    restoreMessage: 'İptal edilen yerler ve devredilen görevler geri gelmez.',
+    restoreConfirm: 'Evet, etkinleştir',
+    restored: 'Hesap yeniden etkin.',
+    unlock: 'Giriş kilidini aç',
+    unlockQuestion: '{{name}} için giriş kilidi açılsın mı?',
+    unlockMessage:
+      'Çok fazla yanlış kod, girişi bir günlüğüne kilitler. Yalnızca isteyen kişiden eminseniz açın.',
+    unlockConfirm: 'Evet, kilidi aç',
+    unlocked: 'Giriş kilidi açıldı. Şimdi yeni bir kod isteyebilir.',
+  },
+  history: {
+    title: 'Hurmalar ve geçmiş',
+    privacy: 'Bunu yalnızca kendisi ve koordinatörler görebilir.',
+    finished: 'Tamamlanan görev: {{total}}',
+    noShows: 'Başlama kaydı olmayan: {{total}}',
+    empty: 'Henüz görev yok',
+  },
+};
 
-export const peopleErrors: Translation<typeof en.peopleErrors, 'tr'> = {};
+export const peopleErrors: Translation<typeof en.peopleErrors, 'tr'> = {
+  last_coordinator: 'Topluluğun en az bir koordinatörü olmalı. Önce başka birini koordinatör yapın.',
+  self_verification: 'Kendi DBS kontrolünüzü kaydedemezsiniz. Başka bir koordinatöre başvurun.',
+  day_unreadable: 'Günü, ayı ve yılı yazın; örneğin 31.01.2030.',
+  day_needs_full_year: 'Yılı dört rakamla yazın; örneğin 2030.',
+  day_nonexistent: 'Böyle bir gün yok. Önce günü, sonra ayı yazın.',
+};
 
 export const peopleNotices: Translation<typeof en.peopleNotices, 'tr'> = {
   tasks_inherited: {

@@ -2,8 +2,8 @@ export const safeguardingMigration = `
 -- Names are copied in, because deleting an account must not erase a concern.
 create table concerns (
   id uuid primary key default gen_random_uuid(),
-  -- Chosen by the client, so that a retry finds the first attempt.
-  idempotency_key text,
+  -- A hash of the input, by which a retry finds the first attempt.
+  request_hash text,
   source text not null check (source in ('app', 'feedback', 'phone')),
   reporter_id uuid references users on delete set null,
   reporter_name text,
@@ -17,9 +17,9 @@ create table concerns (
   outcome text,
   created_at timestamptz not null,
   closed_at timestamptz,
-  unique (reporter_id, idempotency_key),
   constraint closed_has_outcome check ((status = 'closed') = (outcome is not null and closed_at is not null))
 );
+create index concerns_reporter on concerns (reporter_id, created_at);
 create index concerns_created on concerns (created_at, id);
 create index concerns_unclosed on concerns (created_at, id) where status <> 'closed';
 create index concerns_task on concerns (task_id) where task_id is not null;
@@ -37,15 +37,16 @@ create index concern_subjects_user on concern_subjects (user_id);
 create table concern_notes (
   id bigint generated always as identity primary key,
   concern_id uuid not null references concerns on delete cascade,
-  idempotency_key text,
   author_id uuid references users on delete set null,
   author_name text,
   text text not null,
   -- Set when the note records a change of status.
   status text,
-  created_at timestamptz not null,
-  unique (concern_id, idempotency_key)
+  -- Set when the note records that a subject was added.
+  subject_name text,
+  created_at timestamptz not null
 );
+create index concern_notes_concern on concern_notes (concern_id, id);
 create index concern_notes_author on concern_notes (author_id);
 
 create table visit_alerts (
@@ -99,9 +100,13 @@ create table safeguarding_contacts (
   email text not null
 );
 
-create index users_search on users (search_name, id);
+create index users_search on users (search_name, id) where search_name is not null;
 create index users_dbs_expiry on users (dbs_expiry) where dbs_verified;
 create index tasks_at_home on tasks (ends_at) where at_home;
+create index tasks_at_home_area on tasks (area_postcode, starts_at) where at_home;
+create index feedback_created on feedback (created_at, signup_id);
+create index audit_entries_created on audit_entries (created_at);
+create index audit_entries_changes on audit_entries (id) where disclosure_day is null;
 create index signups_no_show on signups (slot_end) where status = 'no_show';
 
 -- Discloses no field. Returns null once retention has erased the postcode.
@@ -116,9 +121,9 @@ begin
   end if;
   raise exception '% on % is not allowed: the table is append-only', tg_op, tg_table_name;
 end $$;
-create trigger append_only before update on audit_entries
+create trigger append_only before update or delete on audit_entries
   for each row execute function enforce_append_only();
-create trigger append_only before update on concern_notes
+create trigger append_only before update or delete on concern_notes
   for each row execute function enforce_append_only();
 create trigger no_truncate before truncate on audit_entries execute function enforce_append_only();
 create trigger no_truncate before truncate on concern_notes execute function enforce_append_only();

@@ -22,7 +22,7 @@ interface AuditEntriesTable {
 
 interface ConcernsTable {
   id: Generated<string>;
-  idempotencyKey: string | null;
+  requestHash: string | null;
   source: ConcernSource;
   /** For the source `phone`, the coordinator who logged the call. */
   reporterId: string | null;
@@ -44,11 +44,11 @@ interface ConcernsTable {
 interface ConcernNotesTable {
   id: GeneratedAlways<number>;
   concernId: string;
-  idempotencyKey: string | null;
   authorId: string | null;
   authorName: string | null;
   text: string;
   status: ConcernStatus | null;
+  subjectName: string | null;
   createdAt: Instant;
 }
 

@@ -1,0 +1,46 @@
+import type { Disclosures } from '@volunteer/core/schemas/audit';
+import { sql } from 'kysely';
+import type { ViewerContext } from '../context';
+import { toPage } from '../http/pagination';
+import { pageNewestFirst } from '../http/page-newest-first';
+import { selectTaskTitle } from '../tasks/task-title';
+
+/** A home task's public area is its sector ("LS6 2") or, if that is small, its district ("LS6"). */
+function selectVisitsInSector({ db, locale }: ViewerContext, sector: string) {
+  const [district = sector] = sector.split(' ');
+  return db
+    .selectFrom('tasks')
+    .select(['id', 'startsAt', selectTaskTitle(locale).as('title')])
+    .where(sql<boolean>`at_home`)
+    .where('areaPostcode', 'in', [sector, district]);
+}
+
+/** Lists the home tasks at the full `postcode`, and everyone who was shown their private details. */
+export async function searchDisclosures(context: ViewerContext, postcode: string): Promise<Disclosures> {
+  const sector = postcode.slice(0, -2);
+  const visits = await selectVisitsInSector(context, sector)
+    .where(sql<boolean>`has_private_postcode(tasks.id, ${postcode})`)
+    .orderBy('startsAt', 'desc')
+    .execute();
+
+  // Entries of deleted accounts have no id, so they are grouped by name.
+  const { rows: viewers } = await sql<Disclosures['viewers'][number]>`
+    select actor_id as id, (array_agg(actor_name order by id desc))[1] as name,
+      bool_or(kind = 'phone_shown') as saw_phone,
+      min(created_at) as first_shown_at, max(created_at) as last_shown_at
+    from audit_entries
+    where task_id = any(${visits.map((visit) => visit.id)}) and disclosure_day is not null
+    group by actor_id, case when actor_id is null then actor_name end
+    order by last_shown_at desc, name
+  `.execute(context.db);
+  return { sector, visits, viewers };
+}
+
+/** Lists the home tasks in `sector` whose full postcode retention has erased. */
+export async function listErasedVisits(context: ViewerContext, sector: string, cursor?: string) {
+  const query = selectVisitsInSector(context, sector).where(
+    sql<boolean>`has_private_postcode(tasks.id, '') is null`,
+  );
+  const visits = await pageNewestFirst(query, ['startsAt', 'id'], cursor);
+  return toPage(visits, (visit) => [visit.startsAt, visit.id]);
+}

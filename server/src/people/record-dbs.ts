@@ -1,0 +1,71 @@
+import { DEFAULT_LOCALE } from '@volunteer/core/locales';
+import { listIneligibleCommitments } from '@volunteer/core/safeguarding/dbs';
+import type { DbsUpdate } from '@volunteer/core/schemas/people';
+import type { DbsRecord } from '@volunteer/core/signups/eligibility';
+import { recordAuditEntry } from '../audit/record-audit-entry';
+import { lockTask, withGlobalLock, type Transaction, type TransactionContext } from '../db/transactions';
+import { ApiError } from '../http/api-error';
+import { createNotices } from '../notices/create-notices';
+import { warnIfLeadUnchecked } from '../safeguarding/warn-unchecked-lead';
+import { endSignups } from '../signups/end-signups';
+import { isActiveTask } from '../tasks/task-columns';
+import { dismissDbsRequest } from './dbs-requests';
+import { lockPerson } from './lock-person';
+import { listCommitments } from './select-history';
+
+function toDbsRecord(update: DbsUpdate): DbsRecord {
+  return update.verified
+    ? { dbsVerified: true, dbsExpiry: update.expiry, dbsCovers: update.covers }
+    : { dbsVerified: false, dbsExpiry: null, dbsCovers: null };
+}
+
+async function cancelIneligibleSignups(tx: Transaction, userId: string, record: DbsRecord): Promise<void> {
+  const commitments = await listCommitments(tx, userId, DEFAULT_LOCALE);
+  for (const { id, taskId } of listIneligibleCommitments(record, commitments, tx.now)) {
+    const task = await lockTask(tx, taskId);
+    const signups = await tx.db.selectFrom('signups').selectAll().where('id', '=', id).execute();
+    await endSignups(tx, task, signups, 'ineligible');
+  }
+}
+
+async function recheckLedTasks(tx: Transaction, userId: string): Promise<void> {
+  await tx.db.deleteFrom('leadWarnings').where('leadId', '=', userId).execute();
+  const tasks = await tx.db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('leadId', '=', userId)
+    .where(isActiveTask)
+    .orderBy('startsAt')
+    .execute();
+  for (const task of tasks) await warnIfLeadUnchecked(tx, task);
+}
+
+/** `context.viewer` is null for the server command that verifies a sole coordinator. */
+export function recordDbs(context: TransactionContext, userId: string, update: DbsUpdate): Promise<void> {
+  return withGlobalLock(context, async (tx) => {
+    const { id, dbsExpiry, dbsCovers } = await lockPerson(tx, userId);
+    if (update.verified && id === tx.actorId) throw new ApiError('self_verification', { status: 403 });
+
+    const record = toDbsRecord(update);
+    if (record.dbsExpiry === dbsExpiry && record.dbsCovers === dbsCovers) return;
+
+    const verification = update.verified
+      ? { dbsVerifiedBy: tx.actorId, dbsVerifiedAt: tx.now }
+      : { dbsVerifiedBy: null, dbsVerifiedAt: null };
+    await tx.db
+      .updateTable('users')
+      .set({ ...record, ...verification })
+      .where('id', '=', id)
+      .execute();
+    await recordAuditEntry(tx, { kind: 'dbs_changed', subjectId: id, details: update });
+
+    if (update.verified) {
+      await dismissDbsRequest(tx.db, id);
+      await createNotices(tx, [{ userId: id, kind: 'dbs_recorded', params: { day: update.expiry } }]);
+    } else {
+      await createNotices(tx, [{ userId: id, kind: 'dbs_removed' }]);
+    }
+    await cancelIneligibleSignups(tx, id, record);
+    await recheckLedTasks(tx, id);
+  });
+}

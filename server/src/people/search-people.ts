@@ -1,0 +1,47 @@
+import { parseContact } from '@volunteer/core/contacts';
+import { idSchema } from '@volunteer/core/schemas/fields';
+import type { PeopleQuery } from '@volunteer/core/schemas/people';
+import { toSearchKey } from '@volunteer/core/text/normalize';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../db/database';
+import { PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
+
+const nameAndIdKey = z.tuple([z.string().regex(/^[^\0]*$/), idSchema]);
+
+const GROUP_CONDITIONS = {
+  all: sql<boolean>`true`,
+  organisers: sql<boolean>`role <> 'volunteer'`,
+  dbs: sql<boolean>`dbs_verified`,
+  suspended: sql<boolean>`suspended`,
+};
+
+/** A whole phone number or e-mail address finds its account. Otherwise the name must contain every word. */
+function matchesSearch(search: string) {
+  const parsed = parseContact(search);
+  if (parsed.ok) {
+    const { address } = parsed.contact;
+    return sql<boolean>`(contact_email = ${address} or contact_phone = ${address})`;
+  }
+  const words = toSearchKey(search).split(' ');
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql<boolean>`search_name is not null and search_name like all(${patterns})`;
+}
+
+export async function searchPeople(db: Database, { search = '', group = 'all', cursor }: PeopleQuery) {
+  const after = parseCursor(cursor, nameAndIdKey);
+  let query = db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'searchName', 'areaName', 'role', 'suspended'])
+    .select(['dbsVerified', 'dbsExpiry', 'dbsCovers'])
+    .where(matchesSearch(search))
+    .where(GROUP_CONDITIONS[group]);
+  if (after) query = query.where(sql<boolean>`(search_name, id) > (${after[0]}, ${after[1]})`);
+
+  const people = await query
+    .orderBy('searchName')
+    .orderBy('id')
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .execute();
+  return toPage(people, (person) => [person.searchName ?? '', person.id]);
+}

@@ -1,0 +1,50 @@
+import type { VisitAlertKind } from '@volunteer/core/safeguarding/visit-alerts';
+import { addMinutes, DAY, type Instant } from '@volunteer/core/time/instant';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { TaskRow } from '../../db/tables/tasks';
+import { withTaskLock, type Transaction } from '../../db/transactions';
+import { notifyOrganiser, notifyVolunteers } from '../../notices/create-notices';
+import { isVisitor, visitDeadlines } from './visit-deadlines';
+
+/** After an outage, visits that ended up to this long ago still raise their alerts. */
+const LOOKBACK_MINUTES = 7 * DAY;
+
+function selectUnraisedAlerts(now: Instant) {
+  return sql<{ taskId: string }>`
+    select tasks.id as task_id, deadline.kind, deadline.due_at
+    from tasks, lateral ${visitDeadlines} as deadline
+    where tasks.at_home and tasks.ends_at > ${addMinutes(now, -LOOKBACK_MINUTES)} and tasks.starts_at <= ${now}
+      and deadline.due_at <= ${now}
+      and not exists (
+        select from visit_alerts
+        where visit_alerts.task_id = tasks.id and visit_alerts.signup_id is null
+          and visit_alerts.kind = deadline.kind and visit_alerts.due_at = deadline.due_at
+      )`;
+}
+
+async function raiseTaskAlerts(tx: Transaction, task: TaskRow): Promise<void> {
+  const { rows: newAlerts } = await sql<{ kind: Exclude<VisitAlertKind, 'start_rejected'> }>`
+    insert into visit_alerts (task_id, kind, due_at)
+    select * from (${selectUnraisedAlerts(tx.now)}) as alert where alert.task_id = ${task.id}
+    returning kind
+  `.execute(tx.db);
+  if (newAlerts.length === 0) return;
+
+  const visitors = await tx.db
+    .selectFrom('signups')
+    .innerJoin('tasks', 'tasks.id', 'signups.taskId')
+    .selectAll('signups')
+    .where('tasks.id', '=', task.id)
+    .where(isVisitor)
+    .execute();
+  for (const { kind } of newAlerts) await notifyVolunteers(tx, visitors, `visit_${kind}`);
+  await notifyOrganiser(tx, task, 'visit_overdue');
+}
+
+export async function raiseVisitAlerts(context: Context): Promise<void> {
+  const { rows } = await selectUnraisedAlerts(context.now).execute(context.db);
+  for (const taskId of new Set(rows.map((row) => row.taskId))) {
+    await withTaskLock(context, taskId, raiseTaskAlerts);
+  }
+}

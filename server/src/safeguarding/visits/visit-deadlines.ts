@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import { wasPairComplete } from '../../signups/pairs';
+
+const checkInDueAt = sql`tasks.starts_at + interval '30 minutes'`;
+const partnerDueAt = sql`tasks.starts_at + interval '15 minutes'`;
+const checkOutDueAt = sql`tasks.ends_at + interval '30 minutes'`;
+
+// Ignores the status: a removal, a suspension or the automatic close does not show that anyone has left.
+const isInHome = sql`(
+  signups.started_at is not null and (signups.finished_at is null or signups.finish_estimated)
+  and not exists (select from visit_check_outs where visit_check_outs.signup_id = signups.id)
+)`;
+
+// Once the check-in is overdue, only the volunteer's own "I can't come" counts as hearing from them.
+const wasExpected = sql`(
+  signups.confirmed_at is not null and (signups.cancelled_at is null or signups.cancelled_at >= ${checkInDueAt})
+  and signups.cancel_reason is distinct from 'cannot_come'
+)`;
+
+/**
+ * A subquery of `(kind, due_at)`: the check-ins and check-outs that the home task in scope still awaits.
+ * An alert is raised when its deadline passes, and stays open for as long as its row is returned here.
+ */
+export const visitDeadlines = sql`(
+  select deadline.kind, deadline.due_at
+  from (
+    select count(signups.started_at) as check_in_count, min(signups.started_at) as first_check_in_at,
+      bool_or(${isInHome}) as is_anyone_in_home, bool_or(${wasExpected}) as is_anyone_expected
+    from signups where signups.task_id = tasks.id
+  ) as visit,
+  lateral (values
+    ('no_check_in', ${checkInDueAt},
+      check_in_count = 0 and is_anyone_expected and ${wasPairComplete(sql`tasks.starts_at`)}),
+    ('partner_missing', greatest(${partnerDueAt}, first_check_in_at), check_in_count = 1 and is_anyone_in_home),
+    ('no_check_out', ${checkOutDueAt}, is_anyone_in_home)
+  ) as deadline (kind, due_at, is_armed)
+  where deadline.is_armed
+)`;
+
+/** Expects the table `visit_alerts` in scope. */
+export const isAlertOpen = sql<boolean>`(
+  visit_alerts.cleared_at is null and (
+    visit_alerts.kind = 'start_rejected' or exists (
+      select from tasks, lateral ${visitDeadlines} as deadline
+      where tasks.id = visit_alerts.task_id
+        and deadline.kind = visit_alerts.kind and deadline.due_at = visit_alerts.due_at
+    )
+  )
+)`;
+
+/** Whether the row of `signups` in scope is, or may be, at the home of the row of `tasks` in scope. */
+export const isVisitor = sql<boolean>`(signups.started_at is not null or ${wasExpected})`;

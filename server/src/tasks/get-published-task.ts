@@ -1,0 +1,12 @@
+import type { Database } from '../db/database';
+import { ApiError } from '../http/api-error';
+
+/** Throws `not_found` for a draft too, because drafts are private. */
+export function getPublishedTask(db: Database, taskId: string) {
+  return db
+    .selectFrom('tasks')
+    .select(['id', 'organiserId', 'leadId'])
+    .where('id', '=', taskId)
+    .where('status', '<>', 'draft')
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+}
