@@ -166,7 +166,6 @@ const venueSchema = z.object({
   areaPostcode: z.string(),
   areaName: z.string(),
   addressPrivate: z.string().nullable(),
-  dropOff: z.string().nullable(),
 });
 export type Venue = z.infer<typeof venueSchema>;
 

@@ -39,6 +39,11 @@ export function toHours({ startsAt, endsAt }: TimeRange): Hours {
   return { ...hours, endDay: endDay === getImpliedEndDay(hours) ? null : endDay };
 }
 
+/** Wraps around midnight. */
+export function addMinutesToTime(time: TimeOfDay, minutes: number): TimeOfDay {
+  return addMinutes(`2000-01-01T${time}:00Z`, minutes).slice(11, 16);
+}
+
 export function moveHours(hours: Hours, day: Day): Hours {
   return { ...hours, day, endDay: hours.endDay && addDays(hours.endDay, getDaysBetween(hours.day, day)) };
 }

@@ -1,10 +1,16 @@
 import type { Decision } from '../errors';
 import type { Occurrence, TaskFields } from '../schemas/posting';
 import type { Instant } from '../time/instant';
-import { addDays, type Day } from '../time/london';
+import { addDays, getDaysBetween, type Day } from '../time/london';
 import { decideTimeRange, moveHours, toHours, type Hours, type TimeRange } from './hours';
 import { MAX_REPEAT_DAYS } from './limits';
 import { listPublishingIssues, listScheduleIssues } from './task-issues';
+
+/** Returns the first day after both `sourceDay` and `today` that is a whole number of intervals from `sourceDay`. */
+export function getNextRepeatDay(sourceDay: Day, intervalDays: number, today: Day): Day {
+  const elapsedIntervals = Math.max(0, Math.floor(getDaysBetween(sourceDay, today) / intervalDays));
+  return addDays(sourceDay, (elapsedIntervals + 1) * intervalDays);
+}
 
 export function getLastRepeatDay(firstDay: Day): Day {
   return addDays(firstDay, MAX_REPEAT_DAYS - 1);

@@ -21,7 +21,7 @@ export async function listRecentVenues(context: ViewerContext): Promise<{ items:
     ), venues as (
       select id from latest order by updated_at desc limit ${sql.lit(MAX_VENUE_COUNT)}
     )
-    select area_postcode, area_name, drop_off, ${selectPrivateFields(context)} ->> 'addressPrivate' as address_private
+    select area_postcode, area_name, ${selectPrivateFields(context)} ->> 'addressPrivate' as address_private
     from venues join tasks using (id) order by updated_at desc, area_postcode
   `.execute(context.db);
   return { items: rows };

@@ -8,7 +8,6 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     views: { upcoming: 'القادمة', drafts: 'المسودات', past: 'السابقة' },
     everyone: 'عرض مهام جميع المنظّمين',
     approvals: 'الموافقات',
-    noApprovals: 'لا أحد ينتظر',
     pending_zero: 'لا أحد ينتظر الرد',
     pending_one: 'شخص واحد ينتظر الرد',
     pending_two: 'شخصان ينتظران الرد',

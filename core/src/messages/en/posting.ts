@@ -5,7 +5,6 @@ export const posting = {
     views: { upcoming: 'Upcoming', drafts: 'Drafts', past: 'Past' },
     everyone: 'Show every organiser’s tasks',
     approvals: 'Approvals',
-    noApprovals: 'Nobody is waiting',
     pending_one: '{{count}} person is waiting for an answer',
     pending_other: '{{count}} people are waiting for an answer',
     filled: 'Places filled: {{filled}} of {{capacity}}',

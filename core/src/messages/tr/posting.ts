@@ -8,7 +8,6 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     views: { upcoming: 'Yaklaşan', drafts: 'Taslaklar', past: 'Geçmiş' },
     everyone: 'Tüm organizatörlerin görevlerini göster',
     approvals: 'Onaylar',
-    noApprovals: 'Bekleyen kimse yok',
     pending_one: '{{count}} kişi yanıt bekliyor',
     pending_other: '{{count}} kişi yanıt bekliyor',
     filled: 'Dolan yer: {{filled}} / {{capacity}}',

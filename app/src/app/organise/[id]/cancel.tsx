@@ -1,0 +1,1 @@
+export { CancelTaskScreen as default } from '../../../features/posting/lazy-screens';

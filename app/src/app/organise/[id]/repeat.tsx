@@ -1,0 +1,1 @@
+export { RepeatTaskScreen as default } from '../../../features/posting/lazy-screens';

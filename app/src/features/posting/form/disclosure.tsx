@@ -1,0 +1,34 @@
+import type { TaskFormValues } from '@volunteer/core/schemas/task-form';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { get, useFormState, type FieldPath } from 'react-hook-form';
+import { Button } from '../../../ui/button';
+import { Stack } from '../../../ui/layout';
+import type { TaskForm } from './use-task-form';
+
+interface DisclosureProps {
+  form: TaskForm;
+  label: string;
+  /** The fields among `children`. An error on any of them expands the disclosure. */
+  fieldNames: FieldPath<TaskFormValues>[];
+  children: ReactNode;
+}
+
+export function Disclosure({ form, label, fieldNames, children }: DisclosureProps) {
+  const { errors } = useFormState({ control: form.control });
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!isExpanded && fieldNames.some((name) => get(errors, name))) setIsExpanded(true);
+  return (
+    <Stack gap="lg">
+      <Button
+        variant="quiet"
+        icon={isExpanded ? ChevronUp : ChevronDown}
+        label={label}
+        expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && children}
+    </Stack>
+  );
+}

@@ -1,0 +1,97 @@
+import { translateError } from '@volunteer/core/errors';
+import { formatDay, formatDayAndTimeRange } from '@volunteer/core/time/format';
+import type { Day } from '@volunteer/core/time/london';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useI18n } from '../../../i18n/use-i18n';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Checkbox } from '../../../ui/checkbox';
+import { Column, Divider, Row, Stack } from '../../../ui/layout';
+import { TimeField } from '../../../ui/picker-fields';
+import { Section } from '../../../ui/section';
+import type { PickedHours, PlannedDay, RepeatPlan } from './use-repeat-plan';
+
+export function PlannedDays({ plan }: { plan: RepeatPlan }) {
+  const { t, locale } = useI18n();
+  const [showsHours, setShowsHours] = useState(false);
+  const [editedDay, setEditedDay] = useState<Day | null>(null);
+  const laterDays = plan.period.days.filter((day) => editedDay !== null && day > editedDay);
+
+  function changeHours(day: Day, hours: PickedHours) {
+    plan.setHours([day], hours);
+    setEditedDay(day);
+  }
+
+  return (
+    <Section title={t('posting.repeat.days')} hint={t('posting.repeat.daysHint')}>
+      <Button
+        variant="quiet"
+        icon={Clock}
+        label={t('posting.repeat.ownHours')}
+        expanded={showsHours}
+        onPress={() => setShowsHours(!showsHours)}
+      />
+      <Card>
+        {plan.plannedDays.map((planned, index) => (
+          <Stack key={planned.day} role="group" aria-label={formatDay(planned.day, locale)}>
+            {index > 0 && <Divider />}
+            <DayCheckbox planned={planned} onChange={(value) => plan.setIncluded(planned.day, value)} />
+            {showsHours && planned.isIncluded && (
+              <HoursFields hours={planned} onChange={(hours) => changeHours(planned.day, hours)} />
+            )}
+            {planned.day === editedDay && planned.isIncluded && laterDays.length > 0 && (
+              <Button
+                variant="quiet"
+                icon={ArrowDown}
+                label={t('posting.repeat.applyToLater')}
+                onPress={() => plan.setHours(laterDays, planned)}
+              />
+            )}
+          </Stack>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function DayCheckbox({
+  planned,
+  onChange,
+}: {
+  planned: PlannedDay;
+  onChange: (isIncluded: boolean) => void;
+}) {
+  const { t, locale } = useI18n();
+  const { day, decision, isIncluded } = planned;
+  return (
+    <Checkbox
+      label={
+        decision.ok
+          ? formatDayAndTimeRange(decision.range.startsAt, decision.range.endsAt, locale)
+          : formatDay(day, locale)
+      }
+      value={isIncluded}
+      error={isIncluded && !decision.ok ? translateError(t, decision) : undefined}
+      onChange={onChange}
+    />
+  );
+}
+
+function HoursFields({ hours, onChange }: { hours: PickedHours; onChange: (hours: PickedHours) => void }) {
+  const { t } = useI18n();
+  return (
+    <Row wrap gap="md">
+      {(['startTime', 'endTime'] as const).map((field) => (
+        <Column key={field} minWidth={120}>
+          <TimeField
+            label={t(`posting.form.${field}`)}
+            value={hours[field]}
+            onChange={(time) => onChange({ ...hours, [field]: time })}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+}
