@@ -2,6 +2,7 @@ import type { Task } from '@volunteer/core/schemas/tasks';
 import { decideFinish } from '@volunteer/core/signups/attendance';
 import { getEarlier, type Instant } from '@volunteer/core/time/instant';
 import type { ViewerContext } from '../context';
+import { recordCheckOut } from '../safeguarding/signup-hooks';
 import { applyAttendanceEvent } from './attendance-event';
 import { saveAttendance } from './save-attendance';
 
@@ -10,6 +11,8 @@ export function finishSignup(context: ViewerContext, signupId: string, queuedAt?
   const { now } = context;
 
   return applyAttendanceEvent(context, signupId, async (tx, task, signup) => {
+    if (task.atHome) await recordCheckOut(tx, signup);
+
     const decision = decideFinish({ signup, at: getEarlier(queuedAt ?? now, now), now });
     if (decision.ok && !decision.isReplay) {
       const { finishedAt, finishEstimated } = decision;
