@@ -7,10 +7,8 @@ import { MAX_ZOOM, MIN_ZOOM } from '../map-geometry';
 import { MaplibreMarker } from './maplibre-marker';
 import { addTravelArea, createBaseStyle } from './maplibre-style';
 
-// Expo's bundler replaces this call with the URL of a separate bundle of the named module.
-declare const require: { unstable_resolveWorker: (modulePath: string) => string };
-
-setWorkerUrl(require.unstable_resolveWorker('maplibre-gl/dist/maplibre-gl-worker.mjs'));
+// scripts/copy-map-worker.ts puts this file in public/.
+setWorkerUrl('/maplibre-gl-worker.mjs');
 
 /** Throws if the browser has no WebGL. */
 function createMap(container: HTMLElement, { label, targetCamera }: MapProps): MapInstance {
