@@ -22,20 +22,21 @@ interface MessageRow {
   params: NoticeParams;
   taskId: string | null;
   signupId: string | null;
-  /** Null unless the signup is still confirmed for the start that the notice names. */
+  /** Null unless the signup is still confirmed. */
   confirmedSlotStart: Instant | null;
-  /** Null unless the reader still has something to bring at the start that the notice names. */
+  /** The task's start, if this is a pledge reminder and the reader still has something to bring. */
   pledgeDueAt: Instant | null;
 }
 
 /** Returns the instant from which the notice is not worth sending, or null if it no longer applies. */
 function getExpiry(row: MessageRow, now: Instant): Instant | null {
-  switch (row.kind) {
+  const { kind, params, confirmedSlotStart, pledgeDueAt } = row;
+  switch (kind) {
     case 'day_before':
     case 'two_hours':
-      return row.confirmedSlotStart && getReminderExpiry(row.kind, row.confirmedSlotStart);
+      return confirmedSlotStart === params.startsAt ? getReminderExpiry(kind, confirmedSlotStart) : null;
     case 'pledge_due':
-      return row.pledgeDueAt;
+      return pledgeDueAt === params.startsAt ? pledgeDueAt : null;
     default:
       return addMinutes(now, DAY);
   }
@@ -69,7 +70,6 @@ export async function loadMessages(
   context: Context,
   deliveries: Delivery[],
 ): Promise<(Message | undefined)[]> {
-  const noticeStart = sql`(notices.params ->> 'startsAt')::timestamptz`;
   const { rows } = await sql<MessageRow>`
     select delivery.position - 1 as delivery_index, delivery.channel, delivery.notice_id,
       case delivery.channel
@@ -78,14 +78,12 @@ export async function loadMessages(
       push_devices.keys, users.locale,
       notices.user_id, notices.kind, notices.params, notices.task_id, notices.signup_id,
       (
-        select slot_start from signups
-        where signups.id = notices.signup_id and status = 'confirmed' and slot_start = ${noticeStart}
+        select case when status = 'confirmed' then slot_start end from signups where id = notices.signup_id
       ) as confirmed_slot_start,
-      (
+      case when notices.kind = 'pledge_due' then (
         select min(tasks.starts_at) from pledges join tasks on tasks.id = pledges.task_id
-        where pledges.user_id = notices.user_id and pledges.task_id = notices.task_id
-          and not pledges.received and tasks.starts_at = ${noticeStart}
-      ) as pledge_due_at
+        where pledges.user_id = notices.user_id and pledges.task_id = notices.task_id and not pledges.received
+      ) end as pledge_due_at
     from unnest(
       ${deliveries.map((delivery) => delivery.noticeId)}::bigint[],
       ${deliveries.map((delivery) => delivery.channel)}::text[],

@@ -44,7 +44,7 @@ const NOTICE_POLICIES: Partial<Record<NoticeKind, NoticePolicy>> = {
   tasks_inherited: { path: '/organise' },
   concern_raised: { path: '/coordinate/concerns' },
   concern_needs_contact: { path: '/safeguarding' },
-  suspended_contact_returned: { path: '/coordinate' },
+  suspended_contact_returned: { path: '/coordinate/audit' },
   children_limit_near: { path: '/coordinate' },
 
   dbs_renewal_due: { path: '/coordinate' },
