@@ -21,17 +21,21 @@ import {
 import { taskCardSchema } from './tasks';
 
 /** Checks only the length. The app never messages this number, so an unallocated range does no harm. */
-function toE164(text: string): string | undefined {
+function formatPhoneNumber(text: string): string | undefined {
   const phone = parsePhoneNumberFromString(normalizeTypedInput(text), {
     defaultCountry: 'GB',
     extract: false,
   });
-  return phone?.isPossible() && !phone.ext ? phone.number : undefined;
+  if (!phone?.isPossible() || phone.ext) return undefined;
+  return phone.countryCallingCode === '44' ? phone.formatNational() : phone.formatInternational();
 }
 
 const recipientPhoneSchema = createTextSchema(40)
-  .refine((text) => text === '' || toE164(text) !== undefined, withErrorCode('invalid_recipient_phone'))
-  .overwrite((text) => toE164(text) ?? text);
+  .refine(
+    (text) => text === '' || formatPhoneNumber(text) !== undefined,
+    withErrorCode('invalid_recipient_phone'),
+  )
+  .overwrite((text) => formatPhoneNumber(text) ?? text);
 
 export const itemFieldsSchema = z.object({
   /** Identifies an existing item in an edit. Without it, an item is identified by its name. */

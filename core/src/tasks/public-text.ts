@@ -5,12 +5,14 @@ import { toSearchKey } from '../text/normalize';
 // The patterns match the output of `toSearchKey`: lower case, ASCII digits and single spaces.
 const DASHES = String.raw`\-\u2010-\u2015\u2212`;
 
+const INVISIBLE_CHARACTER = /\p{Format}/gu;
+
 const DATE_OR_TIME = new RegExp(
   [
     String.raw`\b[0-3]?\d[./-][01]?\d[./-]20\d\d\b`,
     String.raw`\b[0-3]?\d/[01]?\d(?:/\d\d)?\b`,
     String.raw`\b20\d\d-\d\d-\d\d\b`,
-    String.raw`\b[0-2]?\d[.:][0-5]\d\b`,
+    String.raw`(?<!\d\.?)[0-2]?\d[.:][0-5]\d(?!\.?\d)`,
   ].join('|'),
   'g',
 );
@@ -45,7 +47,7 @@ const POSTCODE = new RegExp(
 
 /** Rejects public `text` of a home task if it contains a phone number or a full postcode. */
 export function decidePublicText(text: string): Decision {
-  const searchKey = toSearchKey(text).replace(DATE_OR_TIME, '#');
+  const searchKey = toSearchKey(text).replace(INVISIBLE_CHARACTER, '').replace(DATE_OR_TIME, '#');
 
   const phoneNumber = PHONE_NUMBER.exec(searchKey)?.[0];
   if (phoneNumber) return createRejection('phone_in_public_text', { text: isolateLeftToRight(phoneNumber) });
