@@ -3,6 +3,8 @@ import type { SafetyFlags } from '../tasks/flags';
 import { isTaskActive, type TaskStatus } from '../tasks/status';
 import { decideSlot, type Slot, type TaskWindow } from './slot';
 
+export const MAX_GUEST_NAME_LENGTH = 60;
+
 type SafeguardingFlags = Omit<SafetyFlags, 'needsApproval'>;
 
 interface GuestTask extends SafeguardingFlags, Omit<TaskWindow, 'minMinutes'> {

@@ -1,3 +1,55 @@
-export const reports = {};
+export const reports = {
+  title: 'Report',
+  subtitle: 'Totals for trustees and funders. It names nobody.',
+  documentTitle: 'Volunteering report',
+  print: 'Print',
+  downloadCsv: 'Download CSV',
+  period: 'Period',
+  periods: {
+    last12Months: 'Last 12 months',
+    thisMonth: 'This month',
+    thisYear: 'This year',
+    lastYear: 'Last year',
+    custom: 'Choose days',
+  },
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  periodRange: '{{firstDay}} to {{lastDay}}',
+  grouping: 'Grouped by',
+  group: 'Group',
+  month: 'Month',
+  category: 'Category',
+  total: 'Total',
+  chartMetric: 'Show in the charts',
+  byMonth: '{{metric}} by month',
+  byCategory: '{{metric}} by category',
+  metrics: {
+    personCount: 'People',
+    minutesWorked: 'Hours',
+    filledTaskCount: 'Tasks filled',
+    unfilledTaskCount: 'Tasks unfilled',
+    cancelledTaskCount: 'Tasks cancelled',
+    quantityNeeded: 'Items asked for',
+    quantityPledged: 'Items promised',
+  },
+  method:
+    'Hours run from check-in to check-out. Someone who helped several times counts once in each total, and a guest counts each time. A task and its items count once it is over. It is filled if someone came for every place or, when it asked only for items, if all were promised.',
+  empty: { title: 'Nothing in this period', message: 'Tasks count once they are over. Try a longer period.' },
+  statement: {
+    title: 'My hours',
+    subtitle: 'A private record of your volunteering, to print for a college or an employer.',
+    documentTitle: 'Statement of volunteering',
+    taskCount_one: '{{count}} task',
+    taskCount_other: '{{count}} tasks',
+    listsTasks: 'List each task when printing',
+    listsTasksHint: 'Untick to print only the total.',
+    day: 'Day',
+    task: 'Task',
+    duration: 'Time given',
+    estimatedDuration: '{{duration}} (estimated)',
+    method:
+      'Times run from check-in to check-out, as recorded by the volunteer or the organiser. Without a check-out, the planned finish is used and marked as estimated.',
+  },
+};
 
-export const reportsErrors = {};
+export const reportsErrors = { period_reversed: 'The last day is before the first day.' };

@@ -1,6 +1,60 @@
 import type * as en from '../en/reports';
 import type { Translation } from '../translation';
 
-export const reports: Translation<typeof en.reports, 'tr'> = {};
+export const reports: Translation<typeof en.reports, 'tr'> = {
+  title: 'Rapor',
+  subtitle: 'Mütevelliler ve destekçiler için toplamlar. Kimsenin adı geçmez.',
+  documentTitle: 'Gönüllülük raporu',
+  print: 'Yazdır',
+  downloadCsv: 'CSV indir',
+  period: 'Dönem',
+  periods: {
+    last12Months: 'Son 12 ay',
+    thisMonth: 'Bu ay',
+    thisYear: 'Bu yıl',
+    lastYear: 'Geçen yıl',
+    custom: 'Gün seç',
+  },
+  firstDay: 'İlk gün',
+  lastDay: 'Son gün',
+  periodRange: '{{firstDay}} – {{lastDay}}',
+  grouping: 'Gruplama',
+  group: 'Grup',
+  month: 'Ay',
+  category: 'Kategori',
+  total: 'Toplam',
+  chartMetric: 'Grafiklerde göster',
+  byMonth: 'Aylara göre: {{metric}}',
+  byCategory: 'Kategorilere göre: {{metric}}',
+  metrics: {
+    personCount: 'Kişi',
+    minutesWorked: 'Saat',
+    filledTaskCount: 'Dolan görev',
+    unfilledTaskCount: 'Dolmayan görev',
+    cancelledTaskCount: 'İptal edilen görev',
+    quantityNeeded: 'İstenen malzeme',
+    quantityPledged: 'Söz verilen malzeme',
+  },
+  method:
+    'Saatler gelişten ayrılışa kadar sayılır. Birkaç kez yardım eden biri her toplamda bir kez, misafirler ise her gelişlerinde sayılır. Bir görev ve malzemeleri, görev bitince sayılır. Her yer için biri geldiyse ya da yalnızca malzeme istenip hepsine söz verildiyse görev dolmuş sayılır.',
+  empty: { title: 'Bu dönemde kayıt yok', message: 'Görevler bitince sayılır. Daha uzun bir dönem deneyin.' },
+  statement: {
+    title: 'Saatlerim',
+    subtitle: 'Gönüllülüğünüzün size özel kaydı. Okul veya işveren için yazdırabilirsiniz.',
+    documentTitle: 'Gönüllülük dökümü',
+    taskCount_one: '{{count}} görev',
+    taskCount_other: '{{count}} görev',
+    listsTasks: 'Yazdırırken her görevi listele',
+    listsTasksHint: 'Yalnızca toplamı yazdırmak için işareti kaldırın.',
+    day: 'Gün',
+    task: 'Görev',
+    duration: 'Ayrılan süre',
+    estimatedDuration: '{{duration}} (tahminî)',
+    method:
+      'Süreler, gönüllünün veya organizatörün kaydettiği gelişten ayrılışa kadar sayılır. Ayrılış kaydı yoksa planlanan bitiş kullanılır ve tahminî olarak belirtilir.',
+  },
+};
 
-export const reportsErrors: Translation<typeof en.reportsErrors, 'tr'> = {};
+export const reportsErrors: Translation<typeof en.reportsErrors, 'tr'> = {
+  period_reversed: 'Son gün, ilk günden önce.',
+};

@@ -1,0 +1,20 @@
+import type { Period, Statement, StatementEntry } from '@volunteer/core/schemas/reports';
+import { sql } from 'kysely';
+import type { ViewerContext } from '../context';
+import { isWorkInPeriod, minutesWorked } from './work-columns';
+
+/** The viewer's own finished work, newest first. */
+export async function getStatement(
+  { db, viewer, locale }: ViewerContext,
+  period: Period,
+): Promise<Statement> {
+  const { rows: entries } = await sql<StatementEntry>`
+    select signups.id, localize(tasks.title, tasks.title_translations, ${locale}) as title,
+      (signups.slot_start at time zone 'Europe/London')::date as day,
+      ${minutesWorked} as minutes_worked, signups.finish_estimated
+    from signups join tasks on tasks.id = signups.task_id
+    where signups.user_id = ${viewer.id} and ${isWorkInPeriod(period)}
+    order by signups.started_at desc
+  `.execute(db);
+  return { ...period, entries, minutesWorked: entries.reduce((sum, entry) => sum + entry.minutesWorked, 0) };
+}
