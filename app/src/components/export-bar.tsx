@@ -1,0 +1,42 @@
+import Download from 'lucide-react-native/icons/download';
+import Printer from 'lucide-react-native/icons/printer';
+import { useDownload } from '../data/use-download';
+import { useDevice } from '../device/use-device';
+import { useI18n } from '../i18n/use-i18n';
+import { ErrorBanner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { Column, Row } from '../ui/layout';
+import { useAction } from '../ui/use-action';
+import { renderPrintDocument, type PrintDocument } from './print-document';
+
+interface ExportBarProps {
+  createDocument: () => PrintDocument;
+  csv?: { path: string; fileName: string };
+}
+
+/** A screen's footer with Print and, if `csv` is given, Download CSV. */
+export function ExportBar({ createDocument, csv }: ExportBarProps) {
+  const { t, locale } = useI18n();
+  const { printHtml } = useDevice();
+  const print = useAction(() => printHtml(renderPrintDocument(createDocument(), locale)));
+  const download = useDownload();
+  return (
+    <>
+      <ErrorBanner error={print.error ?? download.error} />
+      <Row wrap>
+        <Column minWidth={130}>
+          <Button variant="filled" icon={Printer} label={t('reports.print')} onPress={print.run} />
+        </Column>
+        {csv && (
+          <Column minWidth={195}>
+            <Button
+              icon={Download}
+              label={t('reports.downloadCsv')}
+              onPress={() => download.run(csv.path, csv.fileName)}
+            />
+          </Column>
+        )}
+      </Row>
+    </>
+  );
+}

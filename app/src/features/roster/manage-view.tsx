@@ -1,0 +1,75 @@
+import type { RosterTask } from '@volunteer/core/schemas/roster';
+import { isTaskActive } from '@volunteer/core/tasks/status';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useSession } from '../../data/use-session';
+import { useI18n } from '../../i18n/use-i18n';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { PrivateDetails } from './private-details';
+
+export function ManageView({ task }: { task: RosterTask }) {
+  const { t } = useI18n();
+  const isCoordinator = useSession().user?.role === 'coordinator';
+  const { id } = task;
+  const isActive = isTaskActive(task);
+  const isDraft = task.status === 'draft';
+  const needsHelp = isActive && (task.placesLeft > 0 || task.itemsRemaining > 0);
+
+  return (
+    <>
+      <PrivateDetails taskId={id} />
+      {!isDraft && (
+        <Section title={t('roster.manage.volunteers')}>
+          {isActive && <ListRow icon={Share2} title={t('roster.manage.share')} href={`/tasks/${id}/share`} />}
+          {needsHelp && (
+            <ListRow icon={HandHeart} title={t('roster.manage.ask')} href={`/organise/${id}/ask`} />
+          )}
+          {isActive && (
+            <ListRow icon={Megaphone} title={t('roster.manage.announce')} href={`/organise/${id}/announce`} />
+          )}
+          <ListRow icon={Printer} title={t('roster.register.link')} href={`/organise/${id}/register`} />
+        </Section>
+      )}
+      <Section title={t('roster.manage.task')}>
+        {isActive && <ListRow icon={Pencil} title={t('roster.manage.edit')} href={`/organise/${id}/edit`} />}
+        <ListRow icon={Repeat} title={t('roster.manage.repeat')} href={`/organise/${id}/repeat`} />
+        <ListRow icon={Copy} title={t('roster.manage.copy')} href={`/organise/new?from=${id}`} />
+        <ListRow icon={FileText} title={t('roster.manage.preview')} href={`/tasks/${id}`} />
+        {isCoordinator && (isActive || isDraft) && (
+          <ListRow
+            icon={ArrowRightLeft}
+            title={t('roster.handOver.title')}
+            href={`/organise/${id}/hand-over`}
+          />
+        )}
+        {(isActive || isDraft) && (
+          <ListRow
+            danger
+            icon={CircleX}
+            title={t(isDraft ? 'roster.manage.discard' : 'roster.manage.cancel')}
+            href={`/organise/${id}/cancel`}
+          />
+        )}
+      </Section>
+      {!isDraft && (
+        <Section title={t('roster.manage.safeguarding')}>
+          <ListRow icon={Flag} title={t('common.raiseConcern')} href={`/concerns/new?taskId=${id}`} />
+          {isCoordinator && task.atHome && (
+            <ListRow icon={Eye} title={t('roster.manage.audit')} href={`/coordinate/audit?taskId=${id}`} />
+          )}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { isOnRegister, sortByName } from '@volunteer/core/reports/register-table';
+import type { RosterEntry, RosterTask } from '@volunteer/core/schemas/roster';
+import { toSearchKey } from '@volunteer/core/text/normalize';
+import { useState } from 'react';
+import { useI18n } from '../../../i18n/use-i18n';
+import { useAnsweredRequests } from './use-answered-requests';
+
+export interface PeopleRow {
+  group: 'requests' | 'expected' | 'ended';
+  groupSize: number;
+  task: RosterTask;
+  entry: RosterEntry;
+}
+
+export type PeopleList = ReturnType<typeof usePeopleList>;
+
+/** Groups, sorts and filters `entries`. A check-in never moves a row, so the next tap lands where it was aimed. */
+export function usePeopleList(task: RosterTask | undefined, entries: RosterEntry[]) {
+  const { locale } = useI18n();
+  const [search, setSearch] = useState('');
+  // Those who had arrived when the filter was turned on, or null while it is off.
+  const [hiddenIds, setHiddenIds] = useState<string[] | null>(null);
+  const { requests, recordAnswer } = useAnsweredRequests(
+    entries.filter(({ status }) => status === 'pending'),
+  );
+
+  function createRows(group: PeopleRow['group'], groupEntries: RosterEntry[]): PeopleRow[] {
+    const searchKey = toSearchKey(search);
+    const matches = groupEntries.filter(
+      ({ id, displayName }) => !hiddenIds?.includes(id) && toSearchKey(displayName ?? '').includes(searchKey),
+    );
+    return task ? matches.map((entry) => ({ group, groupSize: matches.length, task, entry })) : [];
+  }
+
+  function setHidesArrived(hidesArrived: boolean): void {
+    setHiddenIds(
+      hidesArrived ? entries.filter(({ startedAt }) => startedAt !== null).map(({ id }) => id) : null,
+    );
+  }
+
+  const sortedEntries = sortByName(entries, locale);
+  const endedEntries = sortedEntries.filter(({ status }) => status === 'cancelled' || status === 'declined');
+  const rows = [
+    ...createRows('requests', requests),
+    ...createRows('expected', sortedEntries.filter(isOnRegister)),
+    ...createRows('ended', endedEntries),
+  ];
+  return { rows, recordAnswer, search, setSearch, hidesArrived: hiddenIds !== null, setHidesArrived };
+}

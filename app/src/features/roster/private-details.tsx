@@ -1,0 +1,73 @@
+import type { Task } from '@volunteer/core/schemas/tasks';
+import { isolateText } from '@volunteer/core/text/bidi';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import User from 'lucide-react-native/icons/user';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { AddressRow, RecipientPhoneRow } from '../../components/private-rows';
+import { TaskTags } from '../../components/task-tags';
+import { useTask } from '../../data/tasks';
+import { useI18n } from '../../i18n/use-i18n';
+import { Card } from '../../ui/card';
+import { FactRow } from '../../ui/fact-row';
+import { Section } from '../../ui/section';
+import { QueryView } from '../../ui/states';
+
+function DetailsCard({ task }: { task: Task }) {
+  const { t } = useI18n();
+  const { recipientNamePrivate, visitNotesPrivate, organiserContactPrivate, leadName } = task;
+  const organiserName = task.organiser?.displayName;
+  return (
+    <Card>
+      {task.addressPrivate ? (
+        <AddressRow task={task} />
+      ) : (
+        <FactRow icon={MapPin} text={task.areaName} direction="auto" />
+      )}
+      {recipientNamePrivate ? (
+        <FactRow
+          icon={House}
+          text={recipientNamePrivate}
+          direction="auto"
+          hint={t('roster.manage.recipient')}
+        />
+      ) : null}
+      <RecipientPhoneRow task={task} />
+      {visitNotesPrivate ? (
+        <FactRow
+          icon={NotebookPen}
+          text={visitNotesPrivate}
+          direction="auto"
+          hint={t('tasks.facts.visitNotes')}
+        />
+      ) : null}
+      {organiserName ? (
+        <FactRow icon={User} text={t('roster.manage.organiser', { name: isolateText(organiserName) })} />
+      ) : null}
+      {leadName ? (
+        <FactRow icon={UserCheck} text={t('tasks.facts.ledBy', { name: isolateText(leadName) })} />
+      ) : null}
+      {organiserContactPrivate ? (
+        <FactRow
+          icon={MessageCircle}
+          text={organiserContactPrivate}
+          direction="ltr"
+          hint={t('tasks.facts.organiserContact')}
+        />
+      ) : null}
+      <TaskTags task={task} />
+    </Card>
+  );
+}
+
+/** Fetched apart from the roster, so that the audit trail lists only those who opened the address. */
+export function PrivateDetails({ taskId }: { taskId: string }) {
+  const { t } = useI18n();
+  return (
+    <Section title={t('roster.manage.details')}>
+      <QueryView query={useTask(taskId)}>{(task) => <DetailsCard task={task} />}</QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  createPledgeTable,
+  createRegisterTable,
+  isOnRegister,
+  sortByName,
+} from '@volunteer/core/reports/register-table';
+import type { Roster, RosterEntry } from '@volunteer/core/schemas/roster';
+import { formatDayAndTimeRange } from '@volunteer/core/time/format';
+import { getLondonDay } from '@volunteer/core/time/london';
+import { useLocalSearchParams } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import Users from 'lucide-react-native/icons/users';
+import { CATEGORY_ICONS } from '../../components/category-tile';
+import { ExportBar } from '../../components/export-bar';
+import type { PrintDocument, PrintSection } from '../../components/print-document';
+import { useRoster } from '../../data/roster';
+import { useI18n, type I18n } from '../../i18n/use-i18n';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { FactRow } from '../../ui/fact-row';
+import { ListScreen } from '../../ui/list-screen';
+import { EmptyState } from '../../ui/states';
+import { EntrySummary } from './people/entry-summary';
+
+function createRegisterDocument(
+  { t, locale }: I18n,
+  { task, itemNeeds }: Roster,
+  entries: RosterEntry[],
+): PrintDocument {
+  const sections: PrintSection[] = [];
+  if (task.capacity > 0)
+    sections.push({
+      heading: t('roster.register.title'),
+      table: createRegisterTable(t, locale, task, entries),
+    });
+  if (itemNeeds.length > 0)
+    sections.push({ heading: t('roster.summary.pledged'), table: createPledgeTable(t, locale, itemNeeds) });
+  return {
+    title: task.title,
+    subtitles: [formatDayAndTimeRange(task.startsAt, task.endsAt, locale)],
+    sections,
+    footnote: t('roster.register.privacy'),
+  };
+}
+
+export function RegisterScreen() {
+  const i18n = useI18n();
+  const { t, locale } = i18n;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const list = useRoster(id);
+  const { data: roster, items: entries } = list;
+  const task = roster?.task;
+  const rows = task ? sortByName(entries.filter(isOnRegister), locale).map((entry) => ({ task, entry })) : [];
+
+  return (
+    <ListScreen
+      title={t('roster.register.title')}
+      backHref={`/organise/${id}`}
+      list={{ ...list, items: rows }}
+      getKey={({ entry }) => entry.id}
+      renderItem={(row) => (
+        <Card>
+          <EntrySummary {...row} />
+        </Card>
+      )}
+      empty={
+        task?.capacity !== 0 && (
+          <EmptyState icon={Users} title={t('roster.empty.title')} message={t('roster.empty.message')} />
+        )
+      }
+      footer={
+        roster &&
+        !list.hasMore && (
+          <ExportBar
+            createDocument={() => createRegisterDocument(i18n, roster, entries)}
+            csv={{
+              path: `/api/tasks/${roster.task.id}/register.csv`,
+              fileName: `register-${getLondonDay(roster.task.startsAt)}.csv`,
+            }}
+          />
+        )
+      }
+    >
+      {task && (
+        <FactRow
+          bold
+          icon={CATEGORY_ICONS[task.category]}
+          text={task.title}
+          direction="auto"
+          hint={formatDayAndTimeRange(task.startsAt, task.endsAt, locale)}
+        />
+      )}
+      <Banner announced={false} icon={Lock} message={t('roster.register.privacy')} />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Roster } from '@volunteer/core/schemas/roster';
+import { formatDayAndTimeRange } from '@volunteer/core/time/format';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useRoster } from '../../data/roster';
+import { useI18n } from '../../i18n/use-i18n';
+import { ListScreen } from '../../ui/list-screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { CoverageView } from './coverage-view';
+import { ItemsView } from './items-view';
+import { ManageView } from './manage-view';
+import { PeopleEmptyState, PeopleTools } from './people/people-tools';
+import { RequestCard } from './people/request-card';
+import { EntryCard } from './people/entry-card';
+import { usePeopleList, type PeopleRow } from './people/use-people-list';
+import { RosterSummary } from './roster-summary';
+import { TaskBanners } from './task-banners';
+
+type RosterView = 'people' | 'hours' | 'items' | 'manage';
+
+function listViews({ task, itemNeeds }: Roster): RosterView[] {
+  if (task.status === 'draft') return ['manage'];
+  const views: RosterView[] = [];
+  if (task.capacity > 0) views.push('people');
+  if (task.capacity > 0 && task.flexible) views.push('hours');
+  if (itemNeeds.length > 0) views.push('items');
+  return [...views, 'manage'];
+}
+
+function TaskRoster({ taskId }: { taskId: string }) {
+  const { t, locale } = useI18n();
+  const list = useRoster(taskId);
+  const { data: roster, items: entries } = list;
+  const people = usePeopleList(roster?.task, entries);
+  const [selectedView, setSelectedView] = useState<RosterView>();
+  const views = roster ? listViews(roster) : [];
+  const view = views.find((candidate) => candidate === selectedView) ?? views[0];
+
+  function renderRow({ group, task, entry }: PeopleRow) {
+    if (group !== 'requests') return <EntryCard task={task} entry={entry} />;
+    return (
+      <RequestCard task={task} entry={entry} onAnswer={(status) => people.recordAnswer(entry, status)} />
+    );
+  }
+
+  return (
+    <ListScreen
+      title={roster?.task.title ?? t('roster.task')}
+      subtitle={roster && formatDayAndTimeRange(roster.task.startsAt, roster.task.endsAt, locale)}
+      backHref="/organise"
+      list={{ ...list, items: view === 'people' ? people.rows : [] }}
+      getKey={({ group, entry }) => `${group}:${entry.id}`}
+      getHeading={({ group, groupSize }) => t(`roster.groups.${group}`, { number: groupSize })}
+      renderItem={renderRow}
+      empty={
+        roster && view === 'people' && <PeopleEmptyState task={roster.task} isFiltered={entries.length > 0} />
+      }
+    >
+      {roster && (
+        <>
+          <TaskBanners task={roster.task} />
+          <RosterSummary roster={roster} entries={entries} />
+          {views.length > 1 && (
+            <SegmentedControl
+              label={t('roster.views.label')}
+              options={views.map((value) => ({ value, label: t(`roster.views.${value}`) }))}
+              value={view}
+              onChange={setSelectedView}
+            />
+          )}
+          {view === 'people' && (
+            <PeopleTools task={roster.task} entryCount={entries.length} people={people} />
+          )}
+          {view === 'hours' && <CoverageView task={roster.task} entries={entries} />}
+          {view === 'items' && <ItemsView taskId={taskId} itemNeeds={roster.itemNeeds} />}
+          {view === 'manage' && <ManageView task={roster.task} />}
+        </>
+      )}
+    </ListScreen>
+  );
+}
+
+export function RosterScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <TaskRoster key={id} taskId={id} />;
+}

@@ -1,0 +1,48 @@
+import { isOnRegister } from '@volunteer/core/reports/register-table';
+import type { Roster, RosterEntry } from '@volunteer/core/schemas/roster';
+import { useNow } from '../../data/use-now';
+import { useI18n } from '../../i18n/use-i18n';
+import { Card } from '../../ui/card';
+import { hasCheckInOpened } from './check-in';
+import { ProgressRow } from './progress-row';
+
+const MAX_RATING = 5;
+
+export function RosterSummary({ roster, entries }: { roster: Roster; entries: RosterEntry[] }) {
+  const { t } = useI18n();
+  const now = useNow();
+  const { task, itemNeeds, averageRating } = roster;
+  if (task.status === 'draft' || task.status === 'cancelled') return null;
+
+  const expectedEntries = entries.filter(isOnRegister);
+  const arrivedCount = expectedEntries.filter((entry) => entry.startedAt !== null).length;
+  const quantityNeeded = itemNeeds.reduce((sum, need) => sum + need.quantityNeeded, 0);
+  return (
+    <Card accessibilityLabel={t('roster.summary.label')}>
+      {task.capacity > 0 && (
+        <ProgressRow
+          label={t('roster.summary.places')}
+          value={task.capacity - task.placesLeft}
+          total={task.capacity}
+        />
+      )}
+      {expectedEntries.length > 0 && hasCheckInOpened(task, now) && (
+        <ProgressRow
+          label={t('roster.summary.arrived')}
+          value={arrivedCount}
+          total={expectedEntries.length}
+        />
+      )}
+      {quantityNeeded > 0 && (
+        <ProgressRow
+          label={t('roster.summary.pledged')}
+          value={quantityNeeded - task.itemsRemaining}
+          total={quantityNeeded}
+        />
+      )}
+      {averageRating !== null && (
+        <ProgressRow label={t('roster.summary.rating')} value={averageRating} total={MAX_RATING} />
+      )}
+    </Card>
+  );
+}

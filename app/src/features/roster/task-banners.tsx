@@ -1,0 +1,41 @@
+import type { RosterTask } from '@volunteer/core/schemas/roster';
+import { isTaskActive } from '@volunteer/core/tasks/status';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useAcceptLead } from '../../data/roster';
+import { useI18n } from '../../i18n/use-i18n';
+import { Banner, ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+
+function LeadBanner({ task }: { task: RosterTask }) {
+  const { t } = useI18n();
+  const [hasAccepted, setHasAccepted] = useState(false);
+  const acceptLead = useAcceptLead(task.id, () => setHasAccepted(true));
+
+  if (!task.needsLead) return hasAccepted && <Banner tone="success" message={t('roster.lead.accepted')} />;
+  return (
+    <Banner tone="danger" title={t('roster.lead.title')} message={t('roster.lead.message')}>
+      <ErrorBanner error={acceptLead.error} />
+      <Button variant="filled" label={t('roster.lead.accept')} onPress={acceptLead.run} />
+    </Banner>
+  );
+}
+
+/** Whatever stops the task from going ahead as planned. */
+export function TaskBanners({ task }: { task: RosterTask }) {
+  const { t } = useI18n();
+  const { id, status } = task;
+  return (
+    <>
+      {status !== 'open' && status !== 'full' && (
+        <Banner tone="neutral" message={t(`tasks.closed.${status}`)}>
+          {status === 'draft' && (
+            <Button variant="filled" label={t('roster.manage.publish')} href={`/organise/${id}/edit`} />
+          )}
+        </Banner>
+      )}
+      <LeadBanner task={task} />
+      {isTaskActive(task) && !task.goingAhead && <Banner icon={Users} message={t('roster.pairIncomplete')} />}
+    </>
+  );
+}
