@@ -7,7 +7,9 @@ import { getDaysBetween, type Day } from '../time/london';
 export const DBS_WARNING_DAYS = [60, 30, 7];
 export const FIRST_DBS_WARNING_DAYS = Math.max(...DBS_WARNING_DAYS);
 
-export type DbsStatus = 'none' | 'valid' | 'expiring' | 'expired';
+export const NO_DBS_RECORD: DbsRecord = { dbsVerified: false, dbsExpiry: null, dbsCovers: null };
+
+type DbsStatus = 'none' | 'valid' | 'expiring' | 'expired';
 
 export function getDbsStatus({ dbsVerified, dbsExpiry }: DbsRecord, today: Day): DbsStatus {
   if (!dbsVerified || dbsExpiry === null) return 'none';

@@ -1,5 +1,5 @@
 import { DEFAULT_LOCALE } from '@volunteer/core/locales';
-import { listIneligibleCommitments } from '@volunteer/core/safeguarding/dbs';
+import { listIneligibleCommitments, NO_DBS_RECORD } from '@volunteer/core/safeguarding/dbs';
 import type { DbsUpdate } from '@volunteer/core/schemas/people';
 import type { DbsRecord } from '@volunteer/core/signups/eligibility';
 import { recordAuditEntry } from '../audit/record-audit-entry';
@@ -16,7 +16,7 @@ import { listCommitments } from './select-history';
 function toDbsRecord(update: DbsUpdate): DbsRecord {
   return update.verified
     ? { dbsVerified: true, dbsExpiry: update.expiry, dbsCovers: update.covers }
-    : { dbsVerified: false, dbsExpiry: null, dbsCovers: null };
+    : NO_DBS_RECORD;
 }
 
 async function cancelIneligibleSignups(tx: Transaction, userId: string, record: DbsRecord): Promise<void> {

@@ -21,6 +21,7 @@ export const people: Translation<typeof en.people, 'ar'> = {
   paused: 'موقوف',
   joined: 'يوم الانضمام: {{day}}',
   appLanguage: 'لغة التطبيق: {{language}}',
+  speaks: 'اللغات: {{languages}}',
   call: 'اتصال',
   sendEmail: 'إرسال بريد إلكتروني',
   concerns: 'بلاغات عن هذا الشخص',

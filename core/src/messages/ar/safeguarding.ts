@@ -139,6 +139,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     logger: 'متلقّي المكالمة',
     subject: 'البلاغ عن هذا الشخص، وهو محجوب عنه.',
     addSubject: 'تحديد من يتعلق به البلاغ',
+    addAnotherSubject: 'يتعلق بشخص آخر أيضًا',
     addSubjectMessage: 'سيُدرج في صفحة ذلك الشخص ويُحجب عنه. لا يمكن التراجع عن ذلك.',
     outcome: 'النتيجة',
     notes: 'الملاحظات',
@@ -218,6 +219,7 @@ export const safeguardingErrors: Translation<typeof en.safeguardingErrors, 'ar'>
   contact_phone_unreadable: 'يُرجى كتابة رقم هاتف واحد بالأرقام.',
   contact_unreachable: 'يلزم رقم هاتف أو بريد إلكتروني.',
   concern_about_self: 'يُرجى الطلب من منسّق آخر أن يسجّل أن البلاغ عنك وأن يتولّى متابعته.',
+  person_required: 'يُرجى البحث عن الشخص ثم اختياره من القائمة.',
 };
 
 export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'ar'> = {

@@ -18,6 +18,7 @@ export const people = {
   paused: 'Paused',
   joined: 'Joined on {{day}}',
   appLanguage: 'Uses the app in {{language}}',
+  speaks: 'Speaks {{languages}}',
   call: 'Call',
   sendEmail: 'Send an e-mail',
   concerns: 'Concerns about this person',

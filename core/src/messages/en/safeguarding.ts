@@ -139,6 +139,7 @@ export const safeguarding = {
     logger: 'Took the call',
     subject: 'It is about them. They cannot see it.',
     addSubject: 'Say who it is about',
+    addAnotherSubject: 'It is also about someone else',
     addSubjectMessage: 'It will be listed on their page and hidden from them. This cannot be undone.',
     outcome: 'Outcome',
     notes: 'Notes',
@@ -220,6 +221,7 @@ export const safeguardingErrors = {
   contact_phone_unreadable: 'Enter one phone number, in digits.',
   contact_unreachable: 'Give a phone number or an e-mail address.',
   concern_about_self: 'Ask another coordinator to record that this is about you, and to take it on.',
+  person_required: 'Search for the person, then choose them from the list.',
 };
 
 export const safeguardingNotices = {

@@ -21,6 +21,7 @@ export const people: Translation<typeof en.people, 'tr'> = {
   paused: 'Askıya alındı',
   joined: 'Katıldığı gün: {{day}}',
   appLanguage: 'Uygulama dili: {{language}}',
+  speaks: 'Konuştuğu diller: {{languages}}',
   call: 'Ara',
   sendEmail: 'E-posta gönder',
   concerns: 'Bu kişiyle ilgili endişeler',

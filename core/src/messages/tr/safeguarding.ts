@@ -143,6 +143,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     logger: 'Aramayı alan',
     subject: 'Bu kişiyle ilgili. Kendisi göremez.',
     addSubject: 'Kiminle ilgili olduğunu belirt',
+    addAnotherSubject: 'Başka biriyle de ilgili',
     addSubjectMessage: 'Kişinin sayfasında listelenir ve ondan gizlenir. Bu işlem geri alınamaz.',
     outcome: 'Sonuç',
     notes: 'Notlar',
@@ -224,6 +225,7 @@ export const safeguardingErrors: Translation<typeof en.safeguardingErrors, 'tr'>
   contact_unreachable: 'Bir telefon numarası veya e-posta adresi yazın.',
   concern_about_self:
     'Bunun sizinle ilgili olduğunu kaydetmesini ve konuyu üstlenmesini başka bir koordinatörden isteyin.',
+  person_required: 'Kişiyi arayın, sonra listeden seçin.',
 };
 
 export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'tr'> = {

@@ -1,0 +1,1 @@
+export { RaiseConcernScreen as default } from '../../features/safeguarding/concerns/raise-concern-screen';

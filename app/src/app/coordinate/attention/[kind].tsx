@@ -1,0 +1,1 @@
+export { AttentionSectionScreen as default } from '../../../features/safeguarding/attention/attention-section-screen';

@@ -1,0 +1,1 @@
+export { EditContactsScreen as default } from '../../features/safeguarding/contacts/edit-contacts-screen';

@@ -1,0 +1,99 @@
+import {
+  phoneConcernInputSchema,
+  type ConcernInput,
+  type ConcernSubject,
+} from '@volunteer/core/schemas/concerns';
+import { formatDayAndTime } from '@volunteer/core/time/format';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useController, useWatch } from 'react-hook-form';
+import { ConcernSubjectField } from '../../../components/concern-subject-field';
+import { EmergencyBanner } from '../../../components/emergency-banner';
+import { useApiQuery } from '../../../data/use-api-query';
+import { useI18n } from '../../../i18n/use-i18n';
+import { Button } from '../../../ui/button';
+import { DiscardGuard } from '../../../ui/discard-guard';
+import { FactRow } from '../../../ui/fact-row';
+import { FormError } from '../../../ui/form/form-error';
+import { FormTextField } from '../../../ui/form/form-fields';
+import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Screen } from '../../../ui/screen';
+
+/** A suspended person cannot read the task, but their concern is still linked to it. */
+function TaskRow({ taskId }: { taskId: string }) {
+  const { locale } = useI18n();
+  const { data: task } = useApiQuery('/api/tasks/{id}', { path: { id: taskId } });
+  if (!task) return null;
+  return (
+    <FactRow
+      bold
+      icon={ClipboardList}
+      text={task.title}
+      direction="auto"
+      hint={formatDayAndTime(task.startsAt, locale)}
+    />
+  );
+}
+
+interface ConcernFormProps {
+  taskId?: string;
+  isCall: boolean;
+  onSubmit: (concern: ConcernInput) => unknown;
+}
+
+export function ConcernForm({ taskId, isCall, onSubmit }: ConcernFormProps) {
+  const { t } = useI18n();
+  const { control, setValue, createSubmitHandler } = useSchemaForm(phoneConcernInputSchema, {
+    taskId,
+    text: '',
+    caller: '',
+  });
+  const { text, caller, ...subject } = useWatch({ control });
+  const about = useController({ control, name: 'about' });
+
+  function setSubject(newSubject: Partial<ConcernSubject>) {
+    about.field.onChange(newSubject.about);
+    setValue('aboutPersonId', newSubject.aboutPersonId);
+    setValue('aboutName', newSubject.aboutName);
+  }
+
+  const footer = (
+    <>
+      <FormError control={control} />
+      <Button
+        variant="filled"
+        label={t(isCall ? 'safeguarding.raise.saveCall' : 'safeguarding.raise.send')}
+        onPress={createSubmitHandler(onSubmit)}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t(isCall ? 'safeguarding.raise.callTitle' : 'safeguarding.raise.title')}
+      subtitle={t(isCall ? 'safeguarding.raise.callSubtitle' : 'safeguarding.raise.subtitle')}
+      footer={footer}
+    >
+      <EmergencyBanner />
+      {taskId ? <TaskRow taskId={taskId} /> : null}
+      {isCall && (
+        <FormTextField
+          control={control}
+          name="caller"
+          label={t('safeguarding.raise.caller')}
+          hint={t('safeguarding.raise.callerHint')}
+          autoComplete="off"
+        />
+      )}
+      <ConcernSubjectField value={subject} onChange={setSubject} error={about.fieldState.error?.message} />
+      <FormTextField
+        multiline
+        control={control}
+        name="text"
+        label={t('safeguarding.raise.text')}
+        hint={t('safeguarding.raise.textHint')}
+      />
+      <Button variant="quiet" icon={LifeBuoy} label={t('safeguarding.contacts.title')} href="/safeguarding" />
+      <DiscardGuard hasChanges={Boolean(text || caller || subject.aboutName)} />
+    </Screen>
+  );
+}
