@@ -7,7 +7,7 @@ import { Card } from './card';
 import type { IconSource } from './icon';
 import { Text } from './text';
 import { spacing } from './theme';
-import { useAction } from './use-action';
+import { throwIfFailed, useAction } from './use-action';
 import { useAnnouncement } from './use-announcement';
 
 interface ConfirmationProps {
@@ -73,7 +73,7 @@ export function ConfirmButton({
   }, [status]);
 
   async function confirmAndClose() {
-    await onConfirm();
+    throwIfFailed(await onConfirm());
     setStatus('closed');
   }
 
