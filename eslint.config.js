@@ -31,7 +31,7 @@ const noSystemClock = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'test-results', 'app/src/data/api-types.d.ts']),
+  globalIgnores(['**/dist', '**/.expo', 'test-results', 'app/src/data/api-types.d.ts', 'app/public/*.mjs']),
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   {

@@ -41,9 +41,9 @@ async function startDevServer(): Promise<void> {
   await assertDatabasePurpose(services.db, 'development');
   await migrateDatabase(services.db);
   await claimDatabase(services.db, 'development');
-  if (!options.empty) await seedSampleCommunity(devServer);
 
   if (!options['server-only']) await proxyExpoDevServer(server);
+  if (!options.empty) await seedSampleCommunity(devServer);
   await startWorker(services);
   await server.listen({ host: HOST, port: services.settings.PORT });
 

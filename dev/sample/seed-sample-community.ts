@@ -51,28 +51,44 @@ function getStartsAt({ dayOffset, startTime }: SampleTask, now: Instant): Instan
   return toInstant(Math.ceil(Date.parse(now) / halfHourMs) * halfHourMs);
 }
 
+async function joinTask(dev: DevServer, task: Task, name: SampleName, index: number) {
+  const { mySignup } = await sendAs(dev, name, 'POST', `/api/tasks/${task.id}/signups`, {
+    slotStart: addMinutes(task.startsAt, index * HOUR),
+    slotEnd: addMinutes(task.startsAt, (index + 2) * HOUR),
+    pledges: task.items.slice(index, index + 1).map((item) => ({ itemId: item.id, quantity: 2 })),
+  });
+  if (!mySignup) throw new Error(`Seeding created no signup for ${name} on task ${task.id}`);
+  return { ...mySignup, name };
+}
+
 async function seedTask(dev: DevServer, sample: SampleTask, now: Instant): Promise<void> {
   const startsAt = getStartsAt(sample, now);
   const endsAt = addMinutes(startsAt, sample.minutes);
   const isPast = sample.dayOffset < 0;
-  const postedAt = addMinutes(isPast ? startsAt : now, -HOUR);
-  dev.clock.setNow(postedAt);
+
+  dev.clock.setNow(addMinutes(isPast ? startsAt : now, -HOUR));
   const task = await sendAs(dev, sample.organiser, 'POST', '/api/tasks', { ...sample, startsAt, endsAt });
+  const signups = await Promise.all(
+    (sample.volunteers ?? []).map((name, index) => joinTask(dev, task, name, index)),
+  );
+  if (!isPast) return;
 
-  for (const [index, name] of (sample.volunteers ?? []).entries()) {
-    dev.clock.setNow(postedAt);
-    const { mySignup } = await sendAs(dev, name, 'POST', `/api/tasks/${task.id}/signups`, {
-      slotStart: addMinutes(startsAt, index * HOUR),
-      slotEnd: addMinutes(startsAt, (index + 2) * HOUR),
-      pledges: task.items.slice(index, index + 1).map((item) => ({ itemId: item.id, quantity: 2 })),
-    });
-    if (!isPast || !mySignup) continue;
-
-    dev.clock.setNow(endsAt);
-    await sendAs(dev, name, 'POST', `/api/signups/${mySignup.id}/start`, { at: mySignup.slotStart });
-    await sendAs(dev, name, 'POST', `/api/signups/${mySignup.id}/finish`, { at: mySignup.slotEnd });
-    await sendAs(dev, name, 'POST', `/api/signups/${mySignup.id}/feedback`, { rating: 5 - (index % 2) });
+  dev.clock.setNow(endsAt);
+  for (const [index, { id, name, slotStart, slotEnd }] of signups.entries()) {
+    await sendAs(dev, name, 'POST', `/api/signups/${id}/start`, { at: slotStart });
+    await sendAs(dev, name, 'POST', `/api/signups/${id}/finish`, { at: slotEnd });
+    await sendAs(dev, name, 'POST', `/api/signups/${id}/feedback`, { rating: 5 - (index % 2) });
   }
+}
+
+async function seedSafeguarding(dev: DevServer): Promise<void> {
+  const contact = { name: 'Fatima Noor', title: 'Safeguarding trustee', phone: '07700 900789', email: '' };
+  await sendAs(dev, 'maryam', 'PUT', '/api/safeguarding/contacts', { contacts: [contact] });
+  await sendAs(dev, 'ismail', 'PUT', '/api/me/dbs-request');
+  await sendAs(dev, 'zeynep', 'POST', '/api/concerns', {
+    about: 'neighbour',
+    text: 'The house we shopped for last week was very cold. The boiler may be broken.',
+  });
 }
 
 /** Fills the database with a community in Leeds, dated from the clock. Does nothing if it has any account. */
@@ -84,6 +100,7 @@ export async function seedSampleCommunity(dev: DevServer): Promise<void> {
   dev.clock.setNow(addMinutes(now, -60 * DAY));
   await seedPeople(dev, now);
   for (const sample of SAMPLE_TASKS) await seedTask(dev, sample, now);
+  await seedSafeguarding(dev);
   await db.deleteFrom('sessions').execute();
   await sendRequest(dev, ['PUT', '/dev/clock', { now: toInstant(Date.now()) }]);
 }
