@@ -1,6 +1,7 @@
 import type { Cache, State } from 'swr';
 import type { KeyValueStorage, Observable } from '../device/device';
 import { createPersistedStore } from '../device/store';
+import { ApiError } from './api-error';
 import { mapTasks, removeExpiredFields, removePrivateFields, type TaskUpdate } from './cached-tasks';
 import type { Clock } from './clock';
 import { parseQueryKey, type QueryPath } from './query-key';
@@ -48,6 +49,11 @@ function evictEntries(entries: PersistedEntry[], addedEntry: PersistedEntry, pat
 const removeUnboundedFields: TaskUpdate = (task) =>
   task.privateExpiresAt && !task.canManage ? task : removePrivateFields(task);
 
+/** SWR keeps the last data after an error, but a response such as 403 or 404 invalidates it. */
+function getValidData(state: State<unknown> | undefined): unknown {
+  return state?.error instanceof ApiError && !state.error.isTransient ? undefined : state?.data;
+}
+
 /** An SWR cache that writes the signed-in user's own screens through to `storage`, newest first. */
 export function createPersistedCache(
   storage: KeyValueStorage,
@@ -91,9 +97,9 @@ export function createPersistedCache(
     get: (key) => states.get(key),
     delete: (key) => void states.delete(key),
     set(key, state) {
-      const hasNewData = state.data !== states.get(key)?.data;
+      const previousData = getValidData(states.get(key));
       states.set(key, state);
-      if (hasNewData) persistEntry(key, state.data);
+      if (getValidData(state) !== previousData) persistEntry(key, getValidData(state));
     },
   };
 

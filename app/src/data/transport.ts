@@ -30,6 +30,7 @@ export interface Transport {
 export function createTransport(device: Device, clock: Clock, locale: Observable<Locale>): Transport {
   const isOnline = createStore(device.hasNetwork.get());
   device.hasNetwork.subscribe(() => isOnline.set(device.hasNetwork.get()));
+  let failureCount = 0;
 
   async function fetchResponse(request: ApiRequest<unknown>, timeoutSignal: AbortSignal): Promise<Response> {
     const { method, path, headers, body, signal } = request;
@@ -55,14 +56,22 @@ export function createTransport(device: Device, clock: Clock, locale: Observable
   const sendRequest: SendRequest = async (request) => {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+    const initialFailureCount = failureCount;
     try {
       const response = await fetchResponse(request, timeout.signal);
-      isOnline.set(true);
-      if (!response.ok) throw new ApiError((await response.json()) as Problem);
-      return await request.readResponse(response);
+      const result = response.ok
+        ? await request.readResponse(response)
+        : new ApiError((await response.json()) as Problem);
+      // Going online refetches every query, so a concurrent request that always fails would cause a loop.
+      if (failureCount === initialFailureCount) isOnline.set(true);
+      if (result instanceof ApiError) throw result;
+      return result;
     } catch (error) {
       if (error instanceof ApiError) throw error;
-      if (!request.signal?.aborted) isOnline.set(false);
+      if (!request.signal?.aborted) {
+        failureCount += 1;
+        isOnline.set(false);
+      }
       const code = timeout.signal.aborted ? 'connection_timeout' : 'connection_required';
       throw new ApiError({ status: 0, code }, { cause: error });
     } finally {
