@@ -1,6 +1,7 @@
 /// <reference lib="webworker" />
 import { PrecacheController, PrecacheRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { registerPushEvents } from './push-events';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -38,3 +39,5 @@ registerRoute(
   ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
   async ({ request }) => (await caches.match(request)) ?? fetch(request),
 );
+
+registerPushEvents(self);

@@ -1,3 +1,4 @@
+import type { Me } from '@volunteer/core/schemas/account';
 import type { Cache, State } from 'swr';
 import type { KeyValueStorage, Observable } from '../device/device';
 import { createPersistedStore } from '../device/store';
@@ -20,6 +21,9 @@ const ENTRY_LIMITS: Partial<Record<QueryPath, number>> = {
   '/api/tasks/{id}': 40,
   '/api/me/tasks': 1,
   '/api/me/dates': 1,
+  '/api/me/notices': 1,
+  '/api/me/notices/unread': 1,
+  '/api/safeguarding/contacts': 1,
 };
 
 interface PersistedEntry {
@@ -55,11 +59,7 @@ function getValidData(state: State<unknown> | undefined): unknown {
 }
 
 /** An SWR cache that writes the signed-in user's own screens through to `storage`, newest first. */
-export function createPersistedCache(
-  storage: KeyValueStorage,
-  user: Observable<{ id: string } | null>,
-  clock: Clock,
-) {
+export function createPersistedCache(storage: KeyValueStorage, user: Observable<Me | null>, clock: Clock) {
   const entries = createPersistedStore<PersistedEntry[]>(storage, 'query-cache', []);
 
   function removeForeignEntries(): void {
@@ -78,6 +78,8 @@ export function createPersistedCache(
   function persistEntry(key: string, data: unknown): void {
     const { userId, path } = parseQueryKey(key);
     if (!(path in ENTRY_LIMITS) || userId !== user.get()?.id) return;
+    // The notices of organisers and coordinators are about other people.
+    if (path === '/api/me/notices' && user.get()?.role !== 'volunteer') return;
     const boundedData = Array.isArray(data) ? data.slice(0, MAX_PAGE_COUNT) : data;
     const entry = { version: FORMAT_VERSION, key, data: mapTasks(boundedData, removeUnboundedFields) };
     const isManagerView = (data as { canManage?: boolean } | undefined)?.canManage && !hasSignup(entry);

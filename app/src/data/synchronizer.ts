@@ -7,6 +7,7 @@ import { useDevice } from '../device/use-device';
 import { removeExpiredFields, removePrivateFields } from './cached-tasks';
 import { useDataClient } from './data-client';
 import { useApiList } from './use-api-list';
+import { useApiQuery } from './use-api-query';
 import { useQueryCache } from './use-query-cache';
 
 const TICK_INTERVAL_MS = 15_000;
@@ -35,7 +36,8 @@ export function Synchronizer(): null {
   const { unload } = useSWRConfig();
   const currentUser = useObservable(session.user);
 
-  // My tasks must be available offline even if its tab has never been opened.
+  // These must be available offline even if their screens have never been opened.
+  useApiQuery('/api/safeguarding/contacts', currentUser && {});
   useApiList('/api/me/tasks', currentUser?.profileComplete && !currentUser.suspended ? {} : null);
 
   function synchronizeAll(): void {

@@ -6,7 +6,9 @@ import { useDataClient } from './data-client';
 import { fetchQuery, serializeQueryKey, type QueryData, type QueryParams, type QueryPath } from './query-key';
 import { useQueryCache } from './use-query-cache';
 
-export type QueryOptions = Pick<SWRConfiguration, 'keepPreviousData'> & { refreshInterval?: number };
+export type QueryOptions = Pick<SWRConfiguration, 'keepPreviousData' | 'revalidateIfStale'> & {
+  refreshInterval?: number;
+};
 
 export interface Query<Data> {
   data: Data | undefined;

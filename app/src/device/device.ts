@@ -1,6 +1,8 @@
 import type { Locale } from '@volunteer/core/locales';
 import type { Day, TimeOfDay } from '@volunteer/core/time/london';
 import type { ComponentType } from 'react';
+import type { MapProps } from './map';
+import type { Push } from './push';
 
 export type Unsubscribe = () => void;
 
@@ -69,6 +71,8 @@ export interface Device {
   applyLocale: (locale: Locale) => void;
   /** Sets the title of the browser tab. */
   setTitle: (title: string) => void;
+  push: Push;
+  Map: ComponentType<MapProps>;
   DayPicker: ComponentType<DayPickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
   /** Opens the share sheet. A browser that has none copies `text` instead. */

@@ -1,7 +1,9 @@
 import { getDirection } from '@volunteer/core/locales';
 import type { Device, KeyValueStorage, Unsubscribe } from '../device';
 import { printHtml, saveFile, shareText } from './documents';
+import { BrowserMap } from './map';
 import { DayPicker, TimePicker } from './pickers';
+import { createBrowserPush } from './push';
 
 function subscribeToEvents(target: EventTarget, types: string[], listener: () => void): Unsubscribe {
   for (const type of types) target.addEventListener(type, listener);
@@ -51,6 +53,8 @@ export function createBrowserDevice(): Device {
     setTitle(title) {
       document.title = title;
     },
+    push: createBrowserPush(),
+    Map: BrowserMap,
     DayPicker,
     TimePicker,
     shareText,

@@ -8,7 +8,9 @@ import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform, Share } from 'react-native';
 import type { Device, FileContent, Observable } from '../device';
 import { createStore } from '../store';
+import { PhoneMap } from './map';
 import { DayPicker, TimePicker } from './pickers';
+import { createPhonePush } from './push';
 import { createEncryptedStorage, secrets } from './storage';
 import { applyTextDirection } from './text-direction';
 
@@ -57,6 +59,8 @@ export function createPhoneDevice(): Device {
     languageCodes: getLocales().flatMap((locale) => locale.languageCode ?? []),
     applyLocale: (locale) => applyTextDirection(storage, locale),
     setTitle: () => undefined,
+    push: createPhonePush(),
+    Map: PhoneMap,
     DayPicker,
     TimePicker,
     async shareText(message) {
