@@ -1,8 +1,9 @@
 import type { Me } from '@volunteer/core/schemas/account';
 import type { Database } from '../db/database';
+import type { UserRow } from '../db/tables/accounts';
 import { ApiError } from '../http/api-error';
 
-export async function getMe(db: Database, userId: string): Promise<Me> {
+export async function getMe(db: Database, userId: string): Promise<Me & UserRow> {
   const user = await db
     .selectFrom('users')
     .selectAll()

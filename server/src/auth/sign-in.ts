@@ -4,7 +4,9 @@ import type { Locale } from '@volunteer/core/locales';
 import type { ClientDevice } from '@volunteer/core/schemas/auth';
 import { addMinutes, DAY } from '@volunteer/core/time/instant';
 import { findOrCreateUser } from '../account/find-or-create-user';
+import { reportReturningContact } from '../account/suspended-contacts';
 import type { Context } from '../context';
+import { CONTACT_COLUMNS } from '../db/tables/accounts';
 import { withTransaction } from '../db/transactions';
 import { issueCredentials, type Credentials } from './credentials';
 
@@ -21,7 +23,14 @@ export async function signIn(
   { contact, locale, device }: SignInRequest,
 ): Promise<Credentials> {
   const session = await withTransaction(context, async (tx) => {
+    const existingUser = await tx.db
+      .selectFrom('users')
+      .select('id')
+      .where(CONTACT_COLUMNS[contact.channel], '=', contact.address)
+      .executeTakeFirst();
     const userId = await findOrCreateUser(tx, contact, locale);
+    if (!existingUser) await reportReturningContact(tx, context.settings.SECRET, { userId, contact });
+
     const expiresAt = addMinutes(tx.now, SESSION_LIFETIME_DAYS * DAY);
     return tx.db
       .insertInto('sessions')
