@@ -33,6 +33,17 @@ export function normalizeCode(text: string): string {
   return normalizeTypedInput(text).replace(/\D/g, '');
 }
 
+/**
+ * Returns the code field's value after an edit to `text`. Digits added after a complete code start a new
+ * one, so that a wrong code need not be deleted first.
+ */
+export function applyCodeInput(currentCode: string, text: string): string {
+  const digits = normalizeCode(text);
+  const isAppended =
+    currentCode.length === CODE_LENGTH && digits !== currentCode && digits.startsWith(currentCode);
+  return (isAppended ? digits.slice(CODE_LENGTH) : digits).slice(0, CODE_LENGTH);
+}
+
 export function isCodeExpired(sentAt: Instant, now: Instant): boolean {
   return !isBefore(now, addMinutes(sentAt, CODE_LIFETIME_MINUTES));
 }

@@ -13,4 +13,6 @@ export const RETENTION = {
   safeguardingYears: 6,
   /** The contact hashes of an account that was deleted while suspended. */
   contactHashDays: 365,
+  /** The operator enforces this one, by rotating backups. */
+  backupDays: 30,
 } as const;

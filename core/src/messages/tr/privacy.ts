@@ -1,4 +1,119 @@
 import type * as en from '../en/privacy';
 import type { Translation } from '../translation';
 
-export const privacy: Translation<typeof en.privacy, 'tr'> = {};
+export const privacy: Translation<typeof en.privacy, 'tr'> = {
+  title: 'Gizlilik bildirimi',
+  days_one: '{{count}} gün',
+  days_other: '{{count}} gün',
+  years_one: '{{count}} yıl',
+  years_other: '{{count}} yıl',
+  download: 'Verilerimi indir',
+  downloaded: 'Dosyanız hazır. Kişisel bilgiler içerdiği için güvenli bir yerde saklayın.',
+  summary: {
+    noAdverts: 'Reklam yoktur ve verilerinizi asla satmayız.',
+    noTracking: 'Konumunuzu asla takip etmeyiz.',
+    control: 'İstediğiniz zaman verilerinizi indirebilir ya da hesabınızı silebilirsiniz.',
+  },
+  headings: {
+    stored: 'Neleri saklarız',
+    purposes: 'Neden saklarız',
+    readers: 'Kimler görebilir',
+    retention: 'Ne kadar saklarız',
+    rights: 'Haklarınız',
+  },
+  stored: {
+    profile:
+      'Profiliniz: cep numarası ya da e-posta adresi, ad, posta kodu ve haritadaki noktası, gidebileceğiniz mesafe, diller, müsait zamanlar, ilgi alanları, rol ve ayarlar.',
+    activity:
+      'Gönüllülüğünüz: aldığınız, yer beklediğiniz ya da düzenlediğiniz görevler, getirecekleriniz, başlama ve bitirme saatleri, geri bildirimler, kazandığınız hurmalar ve size gönderdiğimiz mesajlar.',
+    safeguarding:
+      'Güvenlik kayıtları: DBS kontrolünüz ya da talebiniz olup olmadığı, kapsamı ve bitişi; belgenin kendisi asla saklanmaz. Ayrıca endişeler, ev ziyareti uyarıları, hesabın askıya alınması, rol, DBS ve katılım değişiklikleri ile ev adresi ya da telefonun kime gösterildiğinin kaydı.',
+    devices:
+      'Cihazlarınız: cihazın türü, son kullanım zamanı ve bildirim adresi. Cihazınız da oturumunuzu (tarayıcıda tek bir çerez) ve çevrimdışı kullanım için profilinizle görevlerinizin bir kopyasını saklar.',
+    others:
+      'Hesabı olmayanlar: yardım almayı kabul eden komşunun adı, adresi, telefonu ve ziyaret notları; misafir yardımcının adı; telefonla endişe bildiren kişinin bilgileri.',
+  },
+  purposes: {
+    matching:
+      'Giriş yapmanızı sağlamak, size uygun görevleri bulmak ve hatırlatmak için. Hukuki dayanak, gönüllülüğü yürütmedeki meşru menfaatimizdir.',
+    religion: 'Bazı ilgi alanları ve görevler dininizi belli edebilir. Bunları açık rızanızla saklarız.',
+    safety:
+      'Güvenlik kayıtları çocukları ve risk altındaki yetişkinleri korur. Uygulama DBS kurallarını kendiliğinden uygular; bir ret olursa koordinatör nedenini açıklayabilir.',
+  },
+  readers: {
+    volunteers:
+      'Diğer gönüllüler adınızı yalnızca onlarla eşleştiğinizde ya da görevi siz düzenliyor veya yönetiyorsanız görür.',
+    organisers:
+      'Görevinizin organizatörü adınızı, saatlerinizi, getireceklerinizi, katılımınızı ve göreve uygun olup olmadığınızı görür. İletişim bilgilerinizi, posta kodunuzu, DBS ayrıntılarınızı ve hurmalarınızı görmez.',
+    coordinators:
+      'Koordinatörler adınızı, iletişim bilgilerinizi, geçmişinizi, geri bildirimlerinizi, hurmalarınızı ve güvenlik kayıtlarını görür. Destekçilere verilen raporlarda yalnızca toplamlar bulunur.',
+    providers:
+      'Bu hizmeti barındıran, e-posta, kısa mesaj ve bildirimleri ileten ya da haritayı veya takviminizi sağlayan şirketler, bunun için gereken verileri işler. Bazıları Birleşik Krallık dışındadır.',
+    authorities: 'Biri risk altındaysa ya da yasa gerektiriyorsa polise veya belediyeye bilgi verebiliriz.',
+  },
+  retention: {
+    profile: 'Profiliniz ve gönüllülük kayıtlarınız: hesabınızı silene kadar.',
+    codes:
+      'Giriş kodu: {{codePeriod}}. İletişim bilginizin ve internet adresinizin okunamaz hâliyle tutulan deneme sayıları: bir gün.',
+    sessions: 'Giriş yapılmış cihaz: çıkış yapana kadar ya da son kullanımdan sonra {{sessionPeriod}}.',
+    notices: 'Mesajlarınız: {{noticePeriod}}.',
+    others:
+      'Komşunun bilgileri: görevden sonra {{recipientPeriod}}. Misafirin adı: görevden sonra {{guestPeriod}}. O görevle ilgili açık bir endişe varsa ikisi de saklanır.',
+    safeguarding:
+      'Endişe: kapandıktan sonra {{safeguardingPeriod}}. Güvenlik kaydı: {{safeguardingPeriod}}. Hesabınızı silseniz de ikisinde adınız kalır.',
+    contactHashes:
+      'Hesabınızı askıdayken silerseniz, iletişim bilgilerinizin okunamaz hâli: {{contactHashPeriod}}.',
+    backups: 'Yedekler: en fazla {{backupPeriod}}.',
+  },
+  rights: {
+    selfService:
+      'Ayarlar’dan profilinizi düzeltebilir, verilerinizi indirebilir ve hesabınızı silebilirsiniz.',
+    agreement:
+      'Rızanızı geri almak için profilinizdeki işareti kaldırın. Adınızın geçmiş görevlerden de çıkması için hesabınızı silin.',
+    requests:
+      'Verilerinizin kullanımına itiraz edebilir, kısıtlanmasını ya da indirilen dosyada olmayan güvenlik kayıtlarını isteyebilirsiniz. Bir ay içinde yanıt veririz.',
+  },
+  controller: {
+    title: 'Sorular ve şikâyetler',
+    message:
+      'Verilerinizden bu hizmeti yürüten topluluk sorumludur. Bize ulaşın ya da bir koordinatörle konuşun.',
+    email: 'E-posta gönder',
+    call: 'Ara',
+    complaints:
+      'Şikâyetinizi aldığımızı 30 gün içinde bildiririz. Birleşik Krallık veri koruma kurumuna (ICO) da şikâyette bulunabilirsiniz.',
+    regulator: 'ICO’nun sitesini aç',
+  },
+  deletion: {
+    title: 'Hesabımı sil',
+    subtitle: 'Hemen gerçekleşir ve geri alınamaz.',
+    removedTitle: 'Ne olur',
+    removed: {
+      commitments:
+        'Yaklaşan görevlerdeki yerleriniz ve getirme sözleriniz iptal edilir, etkilenenlere haber verilir. Düzenlediğiniz görevler bir koordinatöre geçer.',
+      profile:
+        'Profilinizi, iletişim bilgilerinizi, cihazlarınızı, mesajlarınızı ve geri bildirim yorumlarınızı siler, her yerde oturumunuzu kapatırız.',
+    },
+    keptTitle: 'Ne kalır',
+    kept: {
+      totals:
+        'Geçmiş saatleriniz, puanlarınız ve hurmalarınız, sizinle bağlantısı olmadan topluluğun toplamlarında kalır.',
+      safeguarding:
+        'Endişelerde ve güvenlik kaydında adınız {{safeguardingPeriod}} kalır; iletişim bilgileriniz kalmaz. Endişelerde bu süre kapanışla başlar.',
+      contactHashes:
+        'Hesap askıdaysa iletişim bilgilerinin okunamaz hâlini {{contactHashPeriod}} saklar, yeniden kullanılırsa koordinatörlere bildiririz.',
+      backups: 'Yedeklerdeki kopyalar {{backupPeriod}} içinde silinir.',
+    },
+    signInHint: 'Hesabın size ait olduğunu bilmemiz için önce giriş yapın.',
+    signIn: 'Devam etmek için giriş yap',
+    question: 'Hesabınız kalıcı olarak silinsin mi?',
+    message: 'Silinecek hesap: {{contact}}',
+    confirm: 'Evet, hesabımı sil',
+    keep: 'Hesabım kalsın',
+    search: 'Yeni koordinatörü adıyla arayın',
+    successor: 'Koordinatörlüğü kim devralacak?',
+    nobodyFound: 'Kimse bulunamadı. Başka bir yazımı deneyin.',
+    deletedTitle: 'Hesap silindi',
+    deleted:
+      'Hesabınız silindi ve oturumunuz kapatıldı. Yardımlarınız için teşekkür ederiz. Kapımız her zaman açık.',
+  },
+};
