@@ -5,6 +5,8 @@ import { createTextSchema, idSchema, instantSchema, localeSchema, withErrorCode 
 
 export const signInOptionsSchema = z.object({ channels: z.array(z.enum(CODE_CHANNELS)) });
 
+export const channelParamsSchema = z.object({ channel: z.enum(CODE_CHANNELS) });
+
 export const codeRequestSchema = z.object({
   contact: createTextSchema(300).min(1),
   locale: localeSchema.optional(),
