@@ -7,7 +7,9 @@ import type { Delivery } from './delivery';
 import type { QueueEntry } from './dispatch-notices';
 import type { WorkerTiming } from './worker-timing';
 
-const RETRY_LIMIT = 3;
+const SEND_RETRY_LIMIT = 3;
+// pg-boss counts an expiry as a retry. The margin reruns a job whose worker was killed during its last attempt.
+const JOB_RETRY_LIMIT = SEND_RETRY_LIMIT + 3;
 const COMPLETED_JOB_RETENTION_SECONDS = 3600;
 
 export interface DeliveryJob {
@@ -36,7 +38,7 @@ export async function startDeliveryQueue({ pool, logger }: Services, timing: Wor
       name: delivery.channel,
       data: delivery,
       priority,
-      retryLimit: RETRY_LIMIT,
+      retryLimit: JOB_RETRY_LIMIT,
       retryDelay: timing.retryDelaySeconds,
       retryBackoff: true,
       expireInSeconds: timing.jobExpirySeconds,
@@ -51,7 +53,11 @@ export async function startDeliveryQueue({ pool, logger }: Services, timing: Wor
 
   async function fetchJobs(channel: Channel, batchSize: number): Promise<DeliveryJob[]> {
     const jobs = await boss.fetch<Delivery>(channel, { batchSize, includeMetadata: true });
-    return jobs.map((job) => ({ id: job.id, delivery: job.data, canRetry: job.retryCount < job.retryLimit }));
+    return jobs.map((job) => ({
+      id: job.id,
+      delivery: job.data,
+      canRetry: job.retryCount < SEND_RETRY_LIMIT,
+    }));
   }
 
   /** Schedules a retry of each of `retryJobs`, and completes the rest of `jobs`. */

@@ -105,6 +105,24 @@ describe('retries', () => {
     expect(listRecipients()).not.toContain(volunteer.contact);
   });
 
+  test('a reminder is dropped if its task moves before the retry', async () => {
+    const organiser = await app.createPerson({ role: 'organiser' });
+    const task = await createTask(organiser);
+    await createSignup(await app.createPerson(), task);
+    const send = vi
+      .fn(app.services.notifier.send)
+      .mockRejectedValueOnce(new DeliveryError('transient', 'HTTP 503'));
+    app.clock.setNow(atTime('08:00'));
+    await startTestWorker({ send });
+    await waitForJob('retry');
+
+    await organiser.patch(`/api/tasks/${task.id}`, { version: task.version, startsAt: atTime('11:00') });
+    await skipRetryDelay();
+    await app.advanceTo(app.clock.getNow());
+
+    expect(app.messages.map(({ title }) => title)).toEqual(['Your task has a new time']);
+  });
+
   test('a recipient that does not answer delays no later one', async () => {
     const [silentPerson, laterPerson] = [await app.createPerson(), await app.createPerson()];
     let finishSend;
