@@ -1,18 +1,34 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useDataClient } from './data-client';
 import { useApiList } from './use-api-list';
 import { useApiQuery } from './use-api-query';
 import { useQueryCache } from './use-query-cache';
+import { useSession } from './use-session';
 
-const UNREAD_REFRESH_INTERVAL_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
 export function useNotices() {
   return useApiList('/api/me/notices', {});
 }
 
+/** Reads the count that `useNoticePolling` keeps current. */
 export function useUnreadCount(): number {
-  const { data } = useApiQuery('/api/me/notices/unread', {}, { refreshInterval: UNREAD_REFRESH_INTERVAL_MS });
-  return data?.unreadCount ?? 0;
+  return useApiQuery('/api/me/notices/unread', {}, { revalidateIfStale: false }).data?.unreadCount ?? 0;
+}
+
+/** Polls the unread count. A new notice means that something has changed, so every query is refetched. */
+export function useNoticePolling(): void {
+  const { user } = useSession();
+  const { revalidateQueries } = useQueryCache();
+  const query = useApiQuery('/api/me/notices/unread', user && {}, { refreshInterval: POLL_INTERVAL_MS });
+  const count = query.data?.unreadCount;
+  const previousCount = useRef(Infinity);
+
+  useEffect(() => {
+    if (count === undefined) return;
+    if (count > previousCount.current) void revalidateQueries();
+    previousCount.current = count;
+  }, [count, revalidateQueries]);
 }
 
 /** Returns a function that marks the notices up to and including `throughId` as read. */
