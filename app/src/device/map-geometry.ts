@@ -41,6 +41,14 @@ export function getSpan({ center, zoom }: Camera, size: Size) {
   };
 }
 
+export function isInView(position: Position, camera: Camera, size: Size): boolean {
+  const { latSpan, lngSpan } = getSpan(camera, size);
+  return (
+    Math.abs(position.lat - camera.center.lat) <= latSpan / 2 &&
+    Math.abs(position.lng - camera.center.lng) <= lngSpan / 2
+  );
+}
+
 /** Returns the zoom at which `lngSpan` degrees cover `width` pixels. */
 export function getZoom(lngSpan: number, width: number): number {
   return Math.log2((360 * width) / (WORLD_PIXELS * lngSpan));

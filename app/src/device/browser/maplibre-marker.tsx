@@ -27,7 +27,7 @@ export function MaplibreMarker({ map, marker }: { map: MapInstance; marker: MapM
   useLayoutEffect(() => {
     const instance = new Marker({ element }).setLngLat({ lat, lng }).addTo(map);
     return () => {
-      // A cluster disappears when it is expanded. Keyboard focus stays in the map.
+      // Keyboard focus stays in the map when the focused marker leaves the view.
       if (element.contains(document.activeElement)) map.getCanvas().focus({ preventScroll: true });
       instance.remove();
     };

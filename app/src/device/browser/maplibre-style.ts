@@ -52,7 +52,7 @@ function createStreetLayers(colors: MapColors): LayerSpecification[] {
       type: 'line',
       paint: { 'line-color': colors.info, 'line-opacity': 0.3, 'line-width': 1.5 },
     },
-    createRoadLayer('minor-roads', ['minor'], colors.line, 3),
+    { ...createRoadLayer('minor-roads', ['minor'], colors.line, 3), minzoom: 12 },
     createRoadLayer('secondary-roads', ['secondary', 'tertiary'], colors.line, 6),
     createRoadLayer('main-roads', ['motorway', 'trunk', 'primary'], colors.line, 10),
     {
