@@ -1,4 +1,5 @@
 import fastifyStatic from '@fastify/static';
+import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
 import { registerWebSecurityHeaders } from './security-headers';
@@ -9,7 +10,15 @@ const HASHED_ASSET_PATH = /^\/(_expo|assets)\//;
 /** No route of the app ends in a file extension. */
 const FILE_PATH = /^[^?]*\.\w+(\?|$)/;
 
-/** Serves the exported web app from `directory`. A path that names no file is a deep link. */
+/** A 404 here lets an operator confirm that this is not the dev server. */
+const DEV_PATH = /^\/dev\b/;
+
+function isDeepLink({ method, url }: FastifyRequest): boolean {
+  const isExcluded = [HASHED_ASSET_PATH, FILE_PATH, DEV_PATH].some((pattern) => pattern.test(url));
+  return ['GET', 'HEAD'].includes(method) && !isExcluded;
+}
+
+/** Serves the exported web app from `directory`. A deep link gets `index.html`. */
 export async function serveWebApp(server: Api, directory: string): Promise<void> {
   await server.register(async (scope: Api) => {
     registerWebSecurityHeaders(scope, server.settings);
@@ -20,8 +29,7 @@ export async function serveWebApp(server: Api, directory: string): Promise<void>
     await scope.register(fastifyStatic, { root: directory, preCompressed: true, cacheControl: false });
 
     scope.setNotFoundHandler((request, reply) => {
-      const isFile = FILE_PATH.test(request.url) || HASHED_ASSET_PATH.test(request.url);
-      if (isFile || !['GET', 'HEAD'].includes(request.method)) throw new ApiError('not_found');
+      if (!isDeepLink(request)) throw new ApiError('not_found');
       return reply.sendFile('index.html');
     });
   });
