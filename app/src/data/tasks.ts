@@ -1,5 +1,6 @@
 import type { Feedback, JoinRequest } from '@volunteer/core/schemas/signups';
 import type { Task, TaskFilter } from '@volunteer/core/schemas/tasks';
+import { useRequestPushPermissionOnce } from './push';
 import { useApiList } from './use-api-list';
 import { useApiMutation } from './use-api-mutation';
 import { useApiQuery } from './use-api-query';
@@ -42,10 +43,20 @@ function useStoreTask() {
   return (task: Task) => setQueryData('/api/tasks/{id}', { path: { id: task.id } }, task);
 }
 
+/** The first signup or pledge is when reminders become useful, so that is when permission is requested. */
+function useCommitmentHandler() {
+  const storeTask = useStoreTask();
+  const requestPushPermissionOnce = useRequestPushPermissionOnce();
+  return (task: Task) => {
+    storeTask(task);
+    requestPushPermissionOnce();
+  };
+}
+
 export function useJoinTask(id: string) {
   return useApiMutation(
     (api, body: JoinRequest) => api.POST('/api/tasks/{id}/signups', { params: { path: { id } }, body }),
-    { onSuccess: useStoreTask() },
+    { onSuccess: useCommitmentHandler() },
   );
 }
 
@@ -53,7 +64,7 @@ export function useSetPledge(id: string) {
   return useApiMutation(
     (api, { itemId, quantity }: Pledge) =>
       api.PUT('/api/tasks/{id}/pledges/{itemId}', { params: { path: { id, itemId } }, body: { quantity } }),
-    { onSuccess: useStoreTask() },
+    { onSuccess: useCommitmentHandler() },
   );
 }
 

@@ -2,6 +2,7 @@ import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { OfflineBanner } from '../components/offline-banner';
+import { PushSynchronizer } from '../data/push-synchronizer';
 import { useSession } from '../data/use-session';
 import { useI18n } from '../i18n/use-i18n';
 import { ScreenContext, type ScreenSlots } from '../ui/screen-context';
@@ -19,6 +20,7 @@ export function RootLayout() {
   return (
     <LocaleProvider direction={direction}>
       <StatusBar style="auto" />
+      <PushSynchronizer />
       <View dir={direction} style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.page }}>
         {isWide && user?.profileComplete && <SideBar user={user} />}
         <View style={{ flex: 1 }}>

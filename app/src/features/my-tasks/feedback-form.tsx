@@ -1,16 +1,16 @@
-import { feedbackSchema, type Feedback } from '@volunteer/core/schemas/signups';
+import { feedbackFormSchema } from '@volunteer/core/schemas/feedback-form';
+import type { Feedback } from '@volunteer/core/schemas/signups';
 import { MAX_FEEDBACK_LENGTH } from '@volunteer/core/signups/dates';
-import Phone from 'lucide-react-native/icons/phone';
 import { useController, useWatch } from 'react-hook-form';
 import { MoneyNotice } from '../../components/money-notice';
 import { useI18n } from '../../i18n/use-i18n';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { FormError } from '../../ui/form/form-error';
 import { FormCheckbox, FormTextField } from '../../ui/form/form-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
+import { ConcernFields } from './concern-fields';
 import { RatingField } from './rating-field';
 
 interface FeedbackFormProps {
@@ -20,7 +20,7 @@ interface FeedbackFormProps {
 
 export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
   const { t } = useI18n();
-  const { control, createSubmitHandler } = useSchemaForm(feedbackSchema, { text: '', issue: false });
+  const { control, createSubmitHandler } = useSchemaForm(feedbackFormSchema, { text: '', issue: false });
   const rating = useController({ control, name: 'rating' });
   const { text, issue } = useWatch({ control });
 
@@ -58,7 +58,7 @@ export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
         label={t('myTasks.feedback.issue')}
         hint={t('myTasks.feedback.issueHint')}
       />
-      {issue && <Banner tone="danger" icon={Phone} message={t('myTasks.feedback.emergency')} />}
+      {issue && <ConcernFields control={control} />}
       <MoneyNotice />
       <DiscardGuard hasChanges={Boolean(text) || Boolean(issue)} />
     </Screen>

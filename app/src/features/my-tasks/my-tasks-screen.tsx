@@ -4,6 +4,7 @@ import { isolateText } from '@volunteer/core/text/bidi';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Package from 'lucide-react-native/icons/package';
+import { NotificationBanner } from '../../components/notification-banner';
 import { SignupCard } from '../../components/signup-card';
 import { TaskCard } from '../../components/task-card';
 import { TodayCard } from '../../components/today-card';
@@ -75,6 +76,7 @@ export function MyTasksScreen() {
       {today.map((task) => (
         <TodayCard key={task.mySignup.id} task={task} />
       ))}
+      <NotificationBanner />
     </ListScreen>
   );
 }

@@ -8,7 +8,6 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
     list: 'قائمة',
     map: 'خريطة',
   },
-  mapUnavailable: 'تعذّر عرض الخريطة الآن، وهذه قائمة المهام.',
   selectedArea: 'المهام في {{area}}',
   allAreas: 'عرض كل المناطق',
   filters: {

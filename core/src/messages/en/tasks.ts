@@ -5,7 +5,6 @@ export const tasks = {
     list: 'List',
     map: 'Map',
   },
-  mapUnavailable: 'The map cannot be shown just now, so here is the list.',
   selectedArea: 'Tasks in {{area}}',
   allAreas: 'Show all areas',
   filters: {

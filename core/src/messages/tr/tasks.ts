@@ -8,7 +8,6 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
     list: 'Liste',
     map: 'Harita',
   },
-  mapUnavailable: 'Harita şu an gösterilemiyor. Görevler aşağıdaki listede.',
   selectedArea: '{{area}} bölgesindeki görevler',
   allAreas: 'Tüm bölgeleri göster',
   filters: {

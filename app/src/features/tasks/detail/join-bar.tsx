@@ -2,6 +2,7 @@ import { translateError, type Decision } from '@volunteer/core/errors';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import type { Slot } from '@volunteer/core/signups/slot';
 import { formatDayAndTimeRange } from '@volunteer/core/time/format';
+import { DbsRequestButton } from '../../../components/dbs-request-button';
 import { useJoinTask } from '../../../data/tasks';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../../ui/banner';
@@ -25,6 +26,7 @@ export function JoinBar({ task, decision: joinDecision, pledgeChoice }: JoinBarP
     return (
       <>
         <Banner message={translateError(t, decision)} />
+        {decision.code.startsWith('dbs_') && <DbsRequestButton taskId={task.id} />}
         <Button variant="filled" label={t('tasks.join')} disabled />
       </>
     );

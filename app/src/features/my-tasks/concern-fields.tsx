@@ -1,0 +1,24 @@
+import type { Feedback } from '@volunteer/core/schemas/signups';
+import { useController, type Control } from 'react-hook-form';
+import { ConcernSubjectField } from '../../components/concern-subject-field';
+import { EmergencyBanner } from '../../components/emergency-banner';
+
+export function ConcernFields({ control }: { control: Control<Feedback, unknown, Feedback> }) {
+  const about = useController({ control, name: 'about' });
+  const personId = useController({ control, name: 'aboutPersonId' });
+  const name = useController({ control, name: 'aboutName' });
+  return (
+    <>
+      <EmergencyBanner />
+      <ConcernSubjectField
+        value={{ about: about.field.value, aboutPersonId: personId.field.value, aboutName: name.field.value }}
+        error={about.fieldState.error?.message}
+        onChange={(subject) => {
+          about.field.onChange(subject.about);
+          personId.field.onChange(subject.aboutPersonId);
+          name.field.onChange(subject.aboutName);
+        }}
+      />
+    </>
+  );
+}
