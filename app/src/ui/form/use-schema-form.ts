@@ -11,10 +11,13 @@ import {
   type Path,
   type Resolver,
 } from 'react-hook-form';
-import type { ZodType } from 'zod';
+import { config as configureZod, type ZodType } from 'zod';
 import { getErrorMessage, isCodedError } from '../../i18n/error-message';
 import { useI18n } from '../../i18n/use-i18n';
 import { throwIfFailed } from '../use-action';
+
+// By default zod compiles schemas with `new Function`, which the Content Security Policy forbids.
+configureZod({ jitless: true });
 
 // zodResolver keeps only zod's English message, so it cannot supply the code and params to translate.
 function createResolver<Input extends FieldValues, Output>(

@@ -1,4 +1,4 @@
-import type { TaskFilter } from '@volunteer/core/schemas/tasks';
+import type { TaskFilter, TaskPin } from '@volunteer/core/schemas/tasks';
 import { getLater } from '@volunteer/core/time/instant';
 import { getLondonDay } from '@volunteer/core/time/london';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -12,11 +12,15 @@ import { useNow } from '../../../data/use-now';
 import { formatRelativeDay } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
-import { Row } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { ListScreen } from '../../../ui/list-screen';
+import { SegmentedControl } from '../../../ui/segmented-control';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
+import { MapSection } from './map-section';
 import { FilterPanel, FilterSummary } from './task-filters';
+
+type TaskView = 'list' | 'map';
 
 export function TasksScreen() {
   const { t, locale } = useI18n();
@@ -24,16 +28,30 @@ export function TasksScreen() {
   const today = getLondonDay(now);
   const [filter, setFilter] = useState<TaskFilter>({});
   const [isFilterPanelOpen, setIsFilterPanelOpen] = useState(false);
+  const [view, setView] = useState<TaskView>('list');
+  const [selectedPin, setSelectedPin] = useState<TaskPin>();
+
+  const listFilter = { ...filter, areaPostcode: selectedPin?.areaPostcode };
   // The unfiltered list stays mounted, so the today card remains while a filtered list loads or fails.
-  const isFiltered = Object.values(filter).some(Boolean);
+  const isFiltered = Object.values(listFilter).some(Boolean);
   const unfilteredList = useTaskList({});
-  const filteredList = useTaskList(isFiltered ? filter : null);
+  const filteredList = useTaskList(isFiltered ? listFilter : null);
   const list = isFiltered ? filteredList : unfilteredList;
   const moreCount = list.lastPage?.moreCount ?? 0;
 
+  function changeFilter(newFilter: TaskFilter) {
+    setFilter(newFilter);
+    setSelectedPin(undefined);
+  }
+
+  function changeView(newView: TaskView) {
+    setView(newView);
+    setSelectedPin(undefined);
+  }
+
   const moreMessage = t('tasks.moreTasks', { count: moreCount });
-  const widenButton = <Button label={t('tasks.widen')} onPress={() => setFilter({ widen: true })} />;
-  const filterProps = { filter, today, onChange: setFilter };
+  const widenButton = <Button label={t('tasks.widen')} onPress={() => changeFilter({ widen: true })} />;
+  const filterProps = { filter, today, onChange: changeFilter };
 
   return (
     <ListScreen
@@ -67,6 +85,17 @@ export function TasksScreen() {
         <TodayCard key={task.mySignup.id} task={task} />
       ))}
       <Row wrap>
+        <Column>
+          <SegmentedControl
+            label={t('tasks.view.label')}
+            options={[
+              { value: 'list', label: t('tasks.view.list') },
+              { value: 'map', label: t('tasks.view.map') },
+            ]}
+            value={view}
+            onChange={changeView}
+          />
+        </Column>
         <Button
           icon={SlidersHorizontal}
           label={t('tasks.filters.title')}
@@ -79,6 +108,7 @@ export function TasksScreen() {
       ) : (
         <FilterSummary {...filterProps} />
       )}
+      {view === 'map' && <MapSection filter={filter} selectedPin={selectedPin} onSelect={setSelectedPin} />}
     </ListScreen>
   );
 }
