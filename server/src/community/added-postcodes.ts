@@ -10,10 +10,11 @@ export function listAddedPostcodes({ db }: Context): Promise<AddedPostcode[]> {
   return db
     .selectFrom('addedPostcodes')
     .select(COLUMNS)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('postcodes')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('postcodes')
             .select('postcodes.areaPostcode')
             .whereRef('postcodes.areaPostcode', '=', 'addedPostcodes.areaPostcode'),
         ),

@@ -1,4 +1,5 @@
-import type { Socket } from 'node:net';
+import assert from 'node:assert';
+import { Socket } from 'node:net';
 import { callbackify } from 'node:util';
 import { toInstant } from '@volunteer/core/time/instant';
 import pg from 'pg';
@@ -67,7 +68,9 @@ function createBasePool(config: pg.PoolConfig): pg.Pool {
 }
 
 function getSocket(client: pg.PoolClient): Socket {
-  return client.connection.stream as Socket;
+  const { stream } = client.connection;
+  assert(stream instanceof Socket);
+  return stream;
 }
 
 /** For requests and jobs. Every wait is bounded, so a checked-out client must not sit idle, as LISTEN does. */

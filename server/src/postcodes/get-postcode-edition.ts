@@ -5,7 +5,7 @@ export async function getPostcodeEdition(db: Database) {
   const edition = await db
     .selectFrom('postcodeEdition')
     .select(['version', 'postcodeCount', 'credits', 'loadedAt'])
-    .where(({ exists, selectFrom }) => exists(selectFrom('postcodes').select('areaPostcode')))
+    .where((eb) => eb.exists(eb.selectFrom('postcodes').select('areaPostcode')))
     .executeTakeFirst();
   return edition ?? null;
 }
