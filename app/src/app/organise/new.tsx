@@ -1,1 +1,1 @@
-export { NewTaskScreen as default } from '../../features/posting/lazy-screens';
+export { NewTaskScreen as default } from '../../features/posting/new-task-screen';

@@ -1,1 +1,1 @@
-export { CancelTaskScreen as default } from '../../../features/posting/lazy-screens';
+export { CancelTaskScreen as default } from '../../../features/posting/cancel-task-screen';

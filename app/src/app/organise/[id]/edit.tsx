@@ -1,1 +1,1 @@
-export { EditTaskScreen as default } from '../../../features/posting/lazy-screens';
+export { EditTaskScreen as default } from '../../../features/posting/edit-task-screen';

@@ -1,1 +1,1 @@
-export { RepeatTaskScreen as default } from '../../../features/posting/lazy-screens';
+export { RepeatTaskScreen as default } from '../../../features/posting/repeat/repeat-task-screen';
