@@ -1,0 +1,74 @@
+import { LOCALES } from '@volunteer/core/locales';
+import { expect, test } from '../support/browser';
+import { signInThroughScreens, submitProfile } from '../support/sign-in-steps';
+import { createTask } from '../support/task-fixtures';
+
+const getTitle = (page) => page.getByRole('heading', { level: 1 });
+
+test('a shared link survives sign-in and profile setup', async ({ app, page }) => {
+  const task = await createTask(await app.createPerson({ role: 'organiser' }));
+  await page.goto(`/tasks/${task.id}`);
+
+  await signInThroughScreens(app, page, 'amina@example.org');
+  await submitProfile(page);
+
+  await expect(getTitle(page)).toHaveText('Clean the hall');
+  await expect(page).toHaveURL(`/tasks/${task.id}`);
+});
+
+test('Back from a deep link opens Tasks', async ({ app, page, openAs }) => {
+  const task = await createTask(await app.createPerson({ role: 'organiser' }));
+  await openAs(await app.createPerson(), `/tasks/${task.id}`);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getTitle(page)).toHaveText('Tasks');
+});
+
+test('a volunteer who opens an organiser’s page is told why it is unavailable', async ({
+  app,
+  page,
+  openAs,
+}) => {
+  await openAs(await app.createPerson(), '/organise');
+
+  await expect(page.getByText('This page is for another role')).toBeVisible();
+});
+
+test('a suspended person sees the reason and can still raise a concern', async ({ app, page, openAs }) => {
+  const person = await app.createPerson();
+  const suspension = { suspended: true, suspensionReason: 'We are looking into a report.' };
+  await app.db.updateTable('users').set(suspension).where('id', '=', person.id).execute();
+  await openAs(person);
+  await expect(page.getByText(suspension.suspensionReason)).toBeVisible();
+
+  await page.getByRole('link', { name: 'Raise a concern' }).click();
+
+  await expect(getTitle(page)).toHaveText('Raise a concern');
+});
+
+test('the side bar opens a tab from a task on a laptop', async ({ app, page, openAs }) => {
+  await createTask(await app.createPerson({ role: 'organiser' }));
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAs(await app.createPerson());
+  await page.getByRole('link', { name: 'Clean the hall' }).click();
+  await expect(getTitle(page)).toHaveText('Clean the hall');
+
+  await page.getByRole('navigation').getByRole('link', { name: 'My dates' }).click();
+
+  await expect(getTitle(page)).toHaveText('My dates');
+});
+
+for (const locale of LOCALES) {
+  test(`five tabs fit on one line at 320 px in locale ${locale}`, async ({ app, page, openAs }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openAs(await app.createPerson({ role: 'organiser', locale }), '/dates');
+    const tabs = page.getByRole('navigation').getByRole('link');
+    await expect(getTitle(page)).toHaveCSS('font-family', /Rubik/);
+    await expect(tabs).toHaveCount(5);
+
+    const boxes = await Promise.all((await tabs.all()).map((tab) => tab.boundingBox()));
+
+    expect(new Set(boxes.map((box) => box.y)).size).toBe(1);
+  });
+}
