@@ -1,6 +1,7 @@
 import type { Translator } from '@volunteer/core/messages/translator';
 import type { MyTask } from '@volunteer/core/schemas/tasks';
 import { getCheckInOpensAt } from '@volunteer/core/signups/attendance';
+import { isAfter, type Instant } from '@volunteer/core/time/instant';
 import { getLondonDay } from '@volunteer/core/time/london';
 import { AttendanceStep } from '../../../components/attendance-step';
 import { getSafetyWarning } from '../../../components/safety-warning';
@@ -11,10 +12,11 @@ import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
 
 /** Returns null for the statuses that `AttendanceStep` describes. */
-function getStatusBanner(t: Translator, { status, cancelReason }: MyTask['mySignup']) {
+function getStatusBanner(t: Translator, { status, cancelReason, slotEnd }: MyTask['mySignup'], now: Instant) {
   const banner = { ...SIGNUP_STATUS_STYLES[status], title: t(`common.signupStatuses.${status}`) };
   switch (status) {
     case 'confirmed':
+      if (isAfter(now, slotEnd)) return null;
       return { ...banner, title: t('tasks.status.confirmed'), message: t('tasks.status.confirmedMessage') };
     case 'pending':
     case 'declined':
@@ -28,12 +30,12 @@ function getStatusBanner(t: Translator, { status, cancelReason }: MyTask['mySign
 
 export function MyStatus({ task }: { task: MyTask }) {
   const { t } = useI18n();
-  const today = getLondonDay(useNow());
+  const now = useNow();
   const mySignup = useCheckInQueue().applyQueue(task.mySignup);
-  const banner = getSafetyWarning(t, { ...task, mySignup }) ?? getStatusBanner(t, mySignup);
+  const banner = getSafetyWarning(t, { ...task, mySignup }) ?? getStatusBanner(t, mySignup, now);
   const hasAttendance =
     !['pending', 'declined', 'cancelled'].includes(mySignup.status) &&
-    today >= getLondonDay(getCheckInOpensAt(mySignup));
+    getLondonDay(now) >= getLondonDay(getCheckInOpensAt(mySignup));
   return (
     <>
       {banner && <Banner {...banner} />}

@@ -36,9 +36,11 @@ function getMainAction(
   hasChosenItems: boolean,
 ): 'join' | 'pledge' | null {
   if (!isTaskActive(task)) return null;
-  if (task.capacity === 0) return task.itemsRemaining > 0 ? 'pledge' : null;
-  if (joinDecision.ok || joinDecision.code !== 'already_joined') return 'join';
-  return hasChosenItems ? 'pledge' : null;
+  const rejectionCode = joinDecision.ok ? null : joinDecision.code;
+  if (rejectionCode === 'already_joined') return hasChosenItems ? 'pledge' : null;
+  const hasNoPlaces = rejectionCode === 'task_full' || rejectionCode === 'items_only';
+  if (hasNoPlaces && task.itemsRemaining > 0) return 'pledge';
+  return task.capacity > 0 ? 'join' : null;
 }
 
 function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown }) {
@@ -83,7 +85,7 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
         )
       }
     >
-      {status !== 'open' && status !== 'full' && (
+      {status !== 'open' && status !== 'full' && mySignup?.cancelReason !== 'task_cancelled' && (
         <Banner tone="neutral" message={t(`tasks.closed.${status}`)} />
       )}
       {mySignup && <MyStatus task={{ ...task, mySignup }} />}
