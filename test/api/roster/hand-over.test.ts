@@ -1,0 +1,128 @@
+import { PAGE_SIZE } from '@volunteer/server/http/pagination';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { CHILDREN_TASK, createTask, joinTask, readTask } from '../../support/task-fixtures';
+import { useTestServer } from '../../support/use-test-server';
+
+const app = useTestServer();
+let coordinator, organiser, successor;
+
+beforeEach(async () => {
+  coordinator = await app.createPerson({ role: 'coordinator', displayName: 'Zeynep' });
+  organiser = await app.createPerson({ role: 'organiser', displayName: 'Omar' });
+  successor = await app.createPerson({ role: 'organiser', displayName: 'İsmail' });
+});
+
+function handOverTask(task, person = successor) {
+  return coordinator.put(`/api/tasks/${task.id}/organiser`, { organiserId: person.id });
+}
+
+describe('handing a task over', () => {
+  test('moves the right to manage it', async () => {
+    const task = await createTask(organiser);
+
+    await handOverTask(task);
+
+    expect((await readTask(successor, task)).canManage).toBe(true);
+    expect((await readTask(organiser, task)).canManage).toBe(false);
+  });
+
+  test('notifies each organiser once, even when retried', async () => {
+    const task = await createTask(organiser);
+
+    await handOverTask(task);
+    await handOverTask(task);
+
+    expect(await app.listNoticeKinds(successor)).toEqual(['task_assigned']);
+    expect(await app.listNoticeKinds(organiser)).toEqual(['task_unassigned']);
+  });
+
+  test('removes the previous organiser’s contact', async () => {
+    const task = await createTask(organiser, { organiserContactPrivate: 'omar@example.org' });
+
+    await handOverTask(task);
+
+    expect(task.organiserContactPrivate).toBe('omar@example.org');
+    expect(await readTask(successor, task)).not.toHaveProperty('organiserContactPrivate');
+  });
+
+  test.each([
+    ['a volunteer', { role: 'volunteer' }],
+    ['a suspended organiser', { suspended: true }],
+  ])('to %s is rejected', async (_recipient, change) => {
+    await coordinator.patch(`/api/people/${successor.id}`, change);
+
+    await expect(handOverTask(await createTask(organiser))).rejects.toMatchObject({
+      code: 'organiser_not_active',
+    });
+  });
+});
+
+describe('the lead of a children’s task', () => {
+  let task;
+
+  beforeEach(async () => {
+    task = await createTask(organiser, CHILDREN_TASK);
+  });
+
+  test('is vacant after a hand-over, which blocks joining', async () => {
+    await handOverTask(task);
+
+    expect(await app.listNoticeKinds(successor)).toEqual(['task_assigned_without_lead']);
+    await expect(joinTask(await app.createPerson(), task)).rejects.toMatchObject({ code: 'lead_missing' });
+  });
+
+  test('reopens the task when accepted', async () => {
+    await handOverTask(task);
+
+    await successor.post(`/api/tasks/${task.id}/lead`);
+
+    expect(await joinTask(await app.createPerson(), task)).toMatchObject({
+      leadName: 'İsmail',
+      myStatus: 'pending',
+    });
+  });
+
+  test('is reported to coordinators when accepted without a DBS check', async () => {
+    await handOverTask(task);
+    const newCoordinator = await app.createPerson({ role: 'coordinator' });
+
+    await successor.post(`/api/tasks/${task.id}/lead`);
+
+    expect(await app.listNoticeKinds(newCoordinator)).toEqual(['lead_unchecked']);
+  });
+
+  test('cannot be taken from the current lead', async () => {
+    await expect(coordinator.post(`/api/tasks/${task.id}/lead`)).rejects.toMatchObject({
+      code: 'lead_not_needed',
+    });
+  });
+});
+
+describe('the list of organisers', () => {
+  const listNames = ({ items }) => items.map((person) => person.displayName);
+
+  test('leaves out volunteers and suspended organisers', async () => {
+    await app.createPerson();
+    await coordinator.patch(`/api/people/${organiser.id}`, { suspended: true });
+
+    expect(listNames(await coordinator.get('/api/organisers'))).toEqual(['İsmail', 'Zeynep']);
+  });
+
+  test('finds İsmail by "ismail"', async () => {
+    expect(listNames(await coordinator.get('/api/organisers?search=ismail'))).toEqual(['İsmail']);
+  });
+
+  test('continues by name on the next page', async () => {
+    await Promise.all(
+      Array.from({ length: PAGE_SIZE }, () => app.createPerson({ role: 'organiser', displayName: 'Ali' })),
+    );
+
+    const { nextCursor } = await coordinator.get('/api/organisers');
+
+    expect(listNames(await coordinator.get(`/api/organisers?cursor=${nextCursor}`))).toEqual([
+      'İsmail',
+      'Omar',
+      'Zeynep',
+    ]);
+  });
+});

@@ -1,0 +1,172 @@
+import { expect, expectAccessible, test } from '../support/browser';
+import { addGuest } from '../support/roster-fixtures';
+import {
+  atTime,
+  CHILDREN_TASK,
+  createTask,
+  FLEXIBLE_TASK,
+  ITEMS_TASK,
+  joinTask,
+} from '../support/task-fixtures';
+
+let organiser, volunteer;
+
+test.beforeEach(async ({ app }) => {
+  organiser = await app.createPerson({ role: 'organiser', displayName: 'Omar' });
+  volunteer = await app.createPerson({ displayName: 'Ayşe' });
+});
+
+function getCard(page, name) {
+  return page.getByRole('group', { name, exact: true });
+}
+
+test('Approval', async ({ page, openAs, openOtherDeviceAs }) => {
+  const task = await createTask(organiser, CHILDREN_TASK);
+  await openAs(volunteer, `/tasks/${task.id}`);
+  await page.getByRole('button', { name: 'I’ll do it' }).click();
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
+  await expect(page.getByText('1 Example Street')).toBeHidden();
+
+  const organiserPage = await openOtherDeviceAs(organiser, `/organise/${task.id}`);
+  await organiserPage.getByRole('button', { name: 'Approve Ayşe' }).click();
+  await expect(organiserPage.getByText('Approved. We have told them.')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('You’re confirmed')).toBeVisible();
+  await expect(page.getByText('1 Example Street')).toBeVisible();
+});
+
+test('an answered request keeps its position in the approval queue', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser, CHILDREN_TASK);
+  await joinTask(volunteer, task);
+  await joinTask(await app.createPerson({ displayName: 'Bilal' }), task);
+  await openAs(organiser, '/organise/approvals');
+
+  await page.getByRole('button', { name: 'Decline Bilal' }).click();
+  await page.getByRole('button', { name: 'Yes, decline' }).click();
+  await page.getByRole('button', { name: 'Approve Ayşe' }).click();
+  await joinTask(await app.createPerson({ displayName: 'Cem' }), task);
+
+  await expect(page.getByRole('group')).toHaveText([/Ayşe.*Approved\./, /Bilal.*Declined\./, /Cem.*Waiting/]);
+  await expectAccessible(page);
+});
+
+test('a signup appears through the event stream', async ({ page, openAs }) => {
+  const task = await createTask(organiser);
+  const streamResponse = page.waitForResponse('**/api/events');
+  await openAs(organiser, `/organise/${task.id}`);
+  await expect(page.getByText('Nobody has signed up')).toBeVisible();
+  await streamResponse;
+
+  await joinTask(volunteer, task);
+  await expect(getCard(page, 'Ayşe')).toBeVisible();
+  await addGuest(organiser, task, { name: 'Sam' });
+
+  // The timeout is shorter than the poll interval, so polling cannot satisfy it.
+  await expect(getCard(page, 'Sam')).toBeVisible({ timeout: 3000 });
+});
+
+test('a signup appears by polling while the event stream is down', async ({ page, openAs }) => {
+  const task = await createTask(organiser);
+  await page.clock.install();
+  // The request is never answered, as behind a proxy that buffers responses.
+  await page.route('**/api/events', () => undefined);
+  await openAs(organiser, `/organise/${task.id}`);
+  await expect(page.getByText('Nobody has signed up')).toBeVisible();
+
+  await joinTask(volunteer, task);
+  await page.clock.fastForward(5000);
+
+  await expect(getCard(page, 'Ayşe')).toBeVisible();
+});
+
+test('one tap checks a volunteer in', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser);
+  await joinTask(volunteer, task);
+  await app.advanceTo(atTime('10:04'));
+  await openAs(organiser, `/organise/${task.id}`);
+
+  await page.getByRole('button', { name: 'Check in: Ayşe' }).click();
+
+  await expect(getCard(page, 'Ayşe')).toContainText('Arrived 10:04');
+  await expect(getCard(page, 'At a glance')).toContainText(/Arrived\s*1 of 1/);
+});
+
+test('an organiser corrects a missing check-in in London time', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser);
+  await joinTask(volunteer, task);
+  await app.advanceTo(atTime('15:00'));
+  await openAs(organiser, `/organise/${task.id}`);
+
+  await page.getByRole('button', { name: 'No check-in recorded' }).click();
+  await page.getByLabel('Arrived at').fill('10:10');
+  await page.getByLabel('Left at').fill('11:40');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Save attendance' }).click();
+
+  await expect(getCard(page, 'Ayşe')).toContainText('Arrived 10:10, left 11:40');
+});
+
+test('an organiser removes a volunteer', async ({ page, openAs }) => {
+  const task = await createTask(organiser);
+  await joinTask(volunteer, task);
+  await openAs(organiser, `/organise/${task.id}`);
+
+  await page.getByRole('button', { name: 'Ayşe' }).click();
+  await page.getByRole('button', { name: 'Remove from this task' }).click();
+  await page.getByRole('button', { name: 'Yes, remove' }).click();
+
+  await expect(getCard(page, 'Ayşe')).toContainText('Removed by an organiser');
+});
+
+test('a walk-in adds to the coverage from the time of arrival', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser, FLEXIBLE_TASK);
+  await app.advanceTo(atTime('14:00'));
+  await openAs(organiser, `/organise/${task.id}`);
+
+  await page.getByRole('button', { name: 'Add a guest or walk-in' }).click();
+  await page.getByLabel('Guest’s name').fill('Sam');
+  await page.getByRole('button', { name: 'Add guest' }).click();
+  await expect(getCard(page, 'Sam')).toContainText('Arrived 14:00');
+  await page.getByRole('radio', { name: 'Hours' }).click();
+
+  await expect(page.getByText(/^(Nobody|1 person)$/)).toHaveText([
+    'Nobody',
+    'Nobody',
+    'Nobody',
+    'Nobody',
+    '1 person',
+    '1 person',
+  ]);
+});
+
+test('an organiser marks a pledge as received', async ({ page, openAs }) => {
+  const task = await createTask(organiser, { ...ITEMS_TASK, capacity: 0 });
+  await volunteer.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity: 2 });
+  await openAs(organiser, `/organise/${task.id}`);
+
+  await page.getByRole('checkbox', { name: 'Ayşe' }).click();
+
+  await expect(getCard(page, 'Trays of börek')).toContainText(/Received\s*2 of 2/);
+});
+
+test('a coordinator hands a children’s task over, and its new organiser accepts the lead', async ({
+  app,
+  page,
+  openAs,
+  openOtherDeviceAs,
+}) => {
+  const coordinator = await app.createPerson({ role: 'coordinator' });
+  const task = await createTask(coordinator, CHILDREN_TASK);
+  await openAs(coordinator, `/organise/${task.id}`);
+  await page.getByRole('radio', { name: 'Manage' }).click();
+  await page.getByRole('link', { name: 'Hand over' }).click();
+  await page.getByRole('button', { name: 'Omar' }).click();
+  await page.getByRole('button', { name: 'Yes, hand over' }).click();
+  await expect(page.getByText('now organises this task')).toBeVisible();
+
+  const organiserPage = await openOtherDeviceAs(organiser, `/organise/${task.id}`);
+  await organiserPage.getByRole('button', { name: 'I will lead it' }).click();
+
+  await expect(organiserPage.getByText('You are leading this activity')).toBeVisible();
+});
