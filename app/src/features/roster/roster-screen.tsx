@@ -2,10 +2,12 @@ import type { Roster } from '@volunteer/core/schemas/roster';
 import { formatDayAndTimeRange } from '@volunteer/core/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { OrganiserTaskList } from '../../components/organiser-task-list';
 import { useRoster } from '../../data/roster';
 import { useI18n } from '../../i18n/use-i18n';
 import { ListScreen } from '../../ui/list-screen';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { SplitView } from '../../ui/split-view';
 import { CoverageView } from './coverage-view';
 import { ItemsView } from './items-view';
 import { ManageView } from './manage-view';
@@ -82,5 +84,6 @@ function TaskRoster({ taskId }: { taskId: string }) {
 
 export function RosterScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <TaskRoster key={id} taskId={id} />;
+  const { t } = useI18n();
+  return <SplitView list={<OrganiserTaskList selectedId={id} />} detail={<TaskRoster key={id} taskId={id} />} placeholder={t('roster.task')} />;
 }
