@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from '../support/browser';
-import { addGuest } from '../support/roster-fixtures';
+import { addGuest, insertGuests } from '../support/roster-fixtures';
 import {
   atTime,
   CHILDREN_TASK,
@@ -105,6 +105,17 @@ test('an organiser corrects a missing check-in in London time', async ({ app, pa
   await page.getByRole('button', { name: 'Save attendance' }).click();
 
   await expect(getCard(page, 'Ayşe')).toContainText('Arrived 10:10, left 11:40');
+});
+
+test('search finds a name on the last page of a large roster', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser, { capacity: 600 });
+  await insertGuests(app, task, 550);
+  await joinTask(volunteer, task);
+  await openAs(organiser, `/organise/${task.id}`);
+
+  await page.getByLabel('Find a name').fill('ayse');
+
+  await expect(getCard(page, 'Ayşe')).toBeVisible();
 });
 
 test('an organiser removes a volunteer', async ({ page, openAs }) => {

@@ -11,6 +11,15 @@ export function addGuest(organiser, task, fields = {}) {
   return organiser.post(`/api/tasks/${task.id}/guests`, { id: randomUUID(), name: 'Sam Guest', ...fields });
 }
 
+/** Inserts `guestCount` guests with distinct names in one statement. */
+export function insertGuests(app, task, guestCount) {
+  return app.services.pool.query(
+    `insert into signups (task_id, guest_name, slot_start, slot_end, status, created_at)
+    select $1, 'Guest ' || index, $2, $3, 'confirmed', $2 from generate_series(1, $4) as index`,
+    [task.id, task.startsAt, task.endsAt, guestCount],
+  );
+}
+
 /** Posts a task of `minutes`, records that each of `volunteers` worked all of it, and advances until it is done. */
 export async function createDoneTask(
   app,

@@ -1,5 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
+import { useApiQuery } from '../data/use-api-query';
 import { useDownload } from '../data/use-download';
 import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
@@ -18,7 +19,8 @@ interface ExportBarProps {
 export function ExportBar({ createDocument, csv }: ExportBarProps) {
   const { t, locale } = useI18n();
   const { printHtml } = useDevice();
-  const print = useAction(() => printHtml(renderPrintDocument(createDocument(), locale)));
+  const communityName = useApiQuery('/api/community', {}).data?.name ?? '';
+  const print = useAction(() => printHtml(renderPrintDocument(createDocument(), communityName, locale)));
   const download = useDownload();
   return (
     <>

@@ -12,7 +12,7 @@ export interface PrintSection {
 /** Every string is plain text. */
 export interface PrintDocument {
   title: string;
-  subtitles: string[];
+  subtitle: string;
   sections: PrintSection[];
   footnote: string;
 }
@@ -28,7 +28,8 @@ const STYLES = `
   table { width: 100%; margin-top: 10pt; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   tr { break-inside: avoid; }
   th, td { padding: 5pt 6pt; border: 0.5pt solid #857565; text-align: start; overflow-wrap: break-word; }
-  th { border-bottom-width: 1.5pt; vertical-align: bottom; }
+  td { height: 15pt; }
+  th { min-width: 32pt; border-bottom-width: 1.5pt; vertical-align: bottom; }
   .chart td { padding: 1.5pt 0; padding-inline-end: 8pt; border: 0; white-space: nowrap; }
   .chart td:last-child { width: 60%; }
   .bar { border-top: 9pt solid #1b5e43; }
@@ -69,15 +70,17 @@ function renderSection({ heading, chart, table }: PrintSection, locale: Locale):
 }
 
 export function renderPrintDocument(
-  { title, subtitles, sections, footnote }: PrintDocument,
+  { title, subtitle, sections, footnote }: PrintDocument,
+  communityName: string,
   locale: Locale,
 ): string {
   return `<!doctype html>
     <html lang="${locale}" dir="${getDirection(locale)}">
       <head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${STYLES}</style></head>
       <body>
+        ${renderText('header', communityName)}
         ${renderText('h1', title)}
-        ${subtitles.map((subtitle) => renderText('p', subtitle)).join('')}
+        ${renderText('p', subtitle)}
         ${sections.map((section) => renderSection(section, locale)).join('')}
         ${renderText('footer', footnote)}
       </body>

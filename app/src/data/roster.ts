@@ -8,7 +8,8 @@ import { useQueryCache } from './use-query-cache';
 
 function useRefreshRoster(): () => Promise<void> {
   const { revalidateQueries } = useQueryCache();
-  return () => revalidateQueries(['/api/tasks/{id}/signups', '/api/tasks/{id}']);
+  return () =>
+    revalidateQueries(['/api/tasks/{id}/signups', '/api/tasks/{id}/visit-alerts', '/api/tasks/{id}']);
 }
 
 /** Loads every page, because the screens count, sort and search the whole roster, and keeps it live. */
@@ -17,7 +18,10 @@ export function useRoster(taskId: string) {
   useLiveUpdates(useRefreshRoster(), taskId);
 
   const loadNextPage = useEffectEvent(list.loadMore);
-  useEffect(() => loadNextPage(), [list.lastPage]);
+  const needsNextPage = list.hasMore && !list.isLoadingMore && !list.loadMoreError;
+  useEffect(() => {
+    if (needsNextPage) loadNextPage();
+  }, [needsNextPage]);
   return list;
 }
 

@@ -20,9 +20,9 @@ export interface ReportRow {
   totals: Totals;
 }
 
-/** Rounds to two decimal places, which keeps quarter hours exact. */
-export function toHours(minutes: number): number {
-  return Math.round((minutes / HOUR) * 100) / 100;
+/** Rounds to one decimal place, because two would read as minutes. */
+function toHours(minutes: number): number {
+  return Math.round((minutes / HOUR) * 10) / 10;
 }
 
 /** Returns the value that readers see, which for `minutesWorked` is in hours. */

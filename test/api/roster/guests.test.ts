@@ -55,7 +55,7 @@ describe('a guest', () => {
     const task = await createTask(organiser);
     await organiser.post(`/api/tasks/${task.id}/cancel`);
 
-    await expect(addGuest(organiser, task)).rejects.toMatchObject({ code: 'task_not_active' });
+    await expect(addGuest(organiser, task)).rejects.toMatchObject({ code: 'task_cancelled' });
   });
 
   test.each([
@@ -92,6 +92,20 @@ describe('a walk-in', () => {
     const roster = await addGuest(organiser, task, { arrived: true });
 
     expect(roster.items).toMatchObject([{ status: 'started', startedAt: atTime('10:20') }]);
+  });
+
+  test('can be recorded after the task is done', async () => {
+    const task = await createTask(organiser);
+    await app.advanceTo(atTime('18:00'));
+    const attendance = { startedAt: atTime('10:30'), finishedAt: atTime('12:00') };
+
+    const { items } = await addGuest(organiser, task);
+    await organiser.put(`/api/signups/${items[0].id}/attendance`, attendance);
+
+    expect(await readRoster(organiser, task)).toMatchObject({
+      task: { status: 'done' },
+      items: [attendance],
+    });
   });
 
   test('is not saved before check-in opens', async () => {

@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { addGuest } from '../../support/roster-fixtures';
+import { addGuest, insertGuests } from '../../support/roster-fixtures';
 import { atTime, createSignup, createTask, joinTask } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
@@ -78,11 +78,7 @@ describe('the register as CSV', () => {
 
   test('includes every page of a large roster', async () => {
     const task = await createTask(organiser, { capacity: 300 });
-    await app.services.pool.query(
-      `insert into signups (task_id, guest_name, slot_start, slot_end, status, created_at)
-      select $1, 'Guest ' || index, $2, $3, 'confirmed', $2 from generate_series(1, 300) as index`,
-      [task.id, task.startsAt, task.endsAt],
-    );
+    await insertGuests(app, task, 300);
 
     const names = (await readRegister(task)).map((row) => row.Name);
 

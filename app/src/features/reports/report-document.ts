@@ -31,7 +31,7 @@ export function createReportDocument(
   const metric = t(`reports.metrics.${chartMetric}`);
   return {
     title: t('reports.documentTitle'),
-    subtitles: [formatPeriod(t, locale, report)],
+    subtitle: formatPeriod(t, locale, report),
     sections: [
       { table: createTable('', [{ label: t('reports.total'), totals: report.totals }]) },
       createSection(t('reports.byMonth', { metric }), t('reports.month'), listMonthRows(report, locale)),

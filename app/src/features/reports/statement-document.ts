@@ -38,7 +38,7 @@ export function createStatementDocument(
   };
   return {
     title: t('reports.statement.documentTitle'),
-    subtitles: [formatPeriod(t, locale, statement)],
+    subtitle: formatPeriod(t, locale, statement),
     sections: listsTasks ? [{ table: totalTable }, { table: entryTable }] : [{ table: totalTable }],
     footnote: t('reports.statement.method'),
   };

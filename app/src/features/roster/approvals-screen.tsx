@@ -3,12 +3,14 @@ import { formatDayAndTimeRange } from '@volunteer/core/time/format';
 import { useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { CATEGORY_ICONS } from '../../components/category-tile';
+import { OrganiserTaskList } from '../../components/organiser-task-list';
 import { useApiList } from '../../data/use-api-list';
 import { useLiveUpdates } from '../../data/use-live-updates';
 import { useI18n } from '../../i18n/use-i18n';
 import { FactRow } from '../../ui/fact-row';
 import { Stack } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
+import { SplitView } from '../../ui/split-view';
 import { EmptyState } from '../../ui/states';
 import { RequestCard } from './people/request-card';
 import { useAnsweredRequests } from './people/use-answered-requests';
@@ -28,7 +30,7 @@ function TaskHeading({ task }: { task: RosterTask }) {
   );
 }
 
-export function ApprovalsScreen() {
+function ApprovalQueue() {
   const { t } = useI18n();
   const list = useApiList('/api/organise/approvals', {});
   useLiveUpdates(list.refresh);
@@ -61,6 +63,17 @@ export function ApprovalsScreen() {
           message={t('roster.approvals.emptyMessage')}
         />
       }
+    />
+  );
+}
+
+export function ApprovalsScreen() {
+  const { t } = useI18n();
+  return (
+    <SplitView
+      list={<OrganiserTaskList />}
+      detail={<ApprovalQueue />}
+      placeholder={t('roster.approvals.title')}
     />
   );
 }

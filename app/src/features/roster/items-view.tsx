@@ -23,7 +23,8 @@ function PledgeCheckbox({ taskId, pledge }: { taskId: string; pledge: RosterPled
 
   return (
     <Checkbox
-      label={t('roster.items.pledge', { name: isolateText(pledge.displayName), quantity: pledge.quantity })}
+      label={isolateText(pledge.displayName)}
+      hint={t('roster.items.quantity', { quantity: pledge.quantity })}
       error={setReceived.errorMessage}
       value={setReceived.isBusy ? requestedValue : pledge.received}
       onChange={handleChange}

@@ -62,7 +62,7 @@ function DetailsCard({ task }: { task: Task }) {
   );
 }
 
-/** Fetched apart from the roster, so that the audit trail lists only those who opened the address. */
+/** Reads the task itself, because a roster carries no private field. */
 export function PrivateDetails({ taskId }: { taskId: string }) {
   const { t } = useI18n();
   return (

@@ -1,10 +1,4 @@
-import {
-  createPledgeTable,
-  createRegisterTable,
-  isOnRegister,
-  sortByName,
-} from '@volunteer/core/reports/register-table';
-import type { Roster, RosterEntry } from '@volunteer/core/schemas/roster';
+import { isOnRegister, sortByName } from '@volunteer/core/reports/register-table';
 import { formatDayAndTimeRange } from '@volunteer/core/time/format';
 import { getLondonDay } from '@volunteer/core/time/london';
 import { useLocalSearchParams } from 'expo-router';
@@ -12,36 +6,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { CATEGORY_ICONS } from '../../components/category-tile';
 import { ExportBar } from '../../components/export-bar';
-import type { PrintDocument, PrintSection } from '../../components/print-document';
 import { useRoster } from '../../data/roster';
-import { useI18n, type I18n } from '../../i18n/use-i18n';
+import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { FactRow } from '../../ui/fact-row';
 import { ListScreen } from '../../ui/list-screen';
 import { EmptyState } from '../../ui/states';
 import { EntrySummary } from './people/entry-summary';
-
-function createRegisterDocument(
-  { t, locale }: I18n,
-  { task, itemNeeds }: Roster,
-  entries: RosterEntry[],
-): PrintDocument {
-  const sections: PrintSection[] = [];
-  if (task.capacity > 0)
-    sections.push({
-      heading: t('roster.register.title'),
-      table: createRegisterTable(t, locale, task, entries),
-    });
-  if (itemNeeds.length > 0)
-    sections.push({ heading: t('roster.summary.pledged'), table: createPledgeTable(t, locale, itemNeeds) });
-  return {
-    title: task.title,
-    subtitles: [formatDayAndTimeRange(task.startsAt, task.endsAt, locale)],
-    sections,
-    footnote: t('roster.register.privacy'),
-  };
-}
+import { createRegisterDocument } from './register-document';
 
 export function RegisterScreen() {
   const i18n = useI18n();

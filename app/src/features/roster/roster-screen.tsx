@@ -85,5 +85,11 @@ function TaskRoster({ taskId }: { taskId: string }) {
 export function RosterScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useI18n();
-  return <SplitView list={<OrganiserTaskList selectedId={id} />} detail={<TaskRoster key={id} taskId={id} />} placeholder={t('roster.task')} />;
+  return (
+    <SplitView
+      list={<OrganiserTaskList selectedId={id} />}
+      detail={<TaskRoster key={id} taskId={id} />}
+      placeholder={t('roster.task')}
+    />
+  );
 }

@@ -2,7 +2,10 @@ import type { RosterTask } from '@volunteer/core/schemas/roster';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { RecipientPhoneRow } from '../../components/private-rows';
+import { VisitAlertBanner } from '../../components/visit-alert-banner';
 import { useAcceptLead } from '../../data/roster';
+import { useTask } from '../../data/tasks';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -21,12 +24,24 @@ function LeadBanner({ task }: { task: RosterTask }) {
   );
 }
 
+/** Alerts and notices about a home task tell the organiser to phone the recipient, so the number is beside them. */
+function HomeVisitBanner({ taskId }: { taskId: string }) {
+  const { data: task } = useTask(taskId);
+  return (
+    <>
+      <VisitAlertBanner taskId={taskId} />
+      {task?.recipientPhonePrivate ? <RecipientPhoneRow task={task} /> : null}
+    </>
+  );
+}
+
 /** Whatever stops the task from going ahead as planned. */
 export function TaskBanners({ task }: { task: RosterTask }) {
   const { t } = useI18n();
   const { id, status } = task;
   return (
     <>
+      {task.atHome && <HomeVisitBanner taskId={id} />}
       {status !== 'open' && status !== 'full' && (
         <Banner tone="neutral" message={t(`tasks.closed.${status}`)}>
           {status === 'draft' && (

@@ -113,7 +113,7 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
     hint: 'يُرجى وضع علامة على كل غرض عند وصوله.',
     pledged: 'الموعود به',
     received: 'المستلَم',
-    pledge: '{{name}}: {{quantity}}',
+    quantity: 'الكمية: {{quantity}}',
     noPledges: 'لم يعرض أحد إحضار هذا.',
   },
   manage: {

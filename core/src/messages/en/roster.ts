@@ -107,7 +107,7 @@ export const roster = {
     hint: 'Tick each one as it arrives.',
     pledged: 'Promised',
     received: 'Received',
-    pledge: '{{name}}: {{quantity}}',
+    quantity: 'Bringing {{quantity}}',
     noPledges: 'Nobody has offered this.',
   },
   manage: {

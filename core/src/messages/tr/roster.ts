@@ -110,7 +110,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     hint: 'Gelenleri işaretleyin.',
     pledged: 'Söz verilen',
     received: 'Teslim alınan',
-    pledge: '{{name}}: {{quantity}}',
+    quantity: '{{quantity}} adet getiriyor',
     noPledges: 'Bunu getirmeyi üstlenen yok.',
   },
   manage: {

@@ -72,7 +72,7 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
   return (
     <Card accessibilityLabel={name}>
       <Row wrap>
-        <Column minWidth={160}>
+        <Column minWidth={150}>
           <Touchable
             aria-expanded={isOpen}
             onPress={() => setPanel(isOpen ? 'closed' : 'open')}
@@ -86,6 +86,7 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
         </Column>
         {quickAction && !isOpen && (
           <Button
+            variant={quickAction.name === 'leave' ? 'quiet' : 'outline'}
             label={t(`roster.attendance.${quickAction.name}`)}
             accessibilityLabel={t('roster.attendance.actionNamed', {
               action: t(`roster.attendance.${quickAction.name}`),

@@ -4,7 +4,7 @@ import { MAX_GUEST_NAME_LENGTH } from '@volunteer/core/signups/guests';
 import { SLOT_STEP_MINUTES } from '@volunteer/core/signups/slot';
 import { isolateText } from '@volunteer/core/text/bidi';
 import { spansMidnight } from '@volunteer/core/time/format';
-import { addMinutes, getEarlier, getLater, type Instant } from '@volunteer/core/time/instant';
+import { addMinutes, getEarlier, getLater, isAfter, type Instant } from '@volunteer/core/time/instant';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useAddGuest } from '../../../data/roster';
@@ -14,6 +14,7 @@ import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Checkbox } from '../../../ui/checkbox';
+import { DiscardGuard } from '../../../ui/discard-guard';
 import { Row } from '../../../ui/layout';
 import { TextField } from '../../../ui/text-field';
 import { truncateToMinute } from '../check-in';
@@ -25,7 +26,7 @@ function createGuest(name: string) {
 }
 
 function getDefaultSlotStart(task: RosterTask, now: Instant): Instant {
-  if (!task.flexible) return task.startsAt;
+  if (!task.flexible || isAfter(now, task.endsAt)) return task.startsAt;
   const latestStart = addMinutes(task.endsAt, -SLOT_STEP_MINUTES);
   return getLater(task.startsAt, getEarlier(truncateToMinute(now), latestStart));
 }
@@ -64,6 +65,7 @@ export function GuestForm({ task, onClose }: { task: RosterTask; onClose: () => 
 
   return (
     <Card accessibilityLabel={t('roster.guests.open')}>
+      <DiscardGuard hasChanges={guest.name !== ''} />
       <TextField
         autoFocus
         autoCapitalize="words"

@@ -30,7 +30,7 @@ export function PeopleTools({ task, entryCount, people }: PeopleToolsProps) {
   const { t } = useI18n();
   const now = useNow();
   const [isAddingGuest, setIsAddingGuest] = useState(false);
-  const acceptsGuests = allowsGuests(task) && isTaskActive(task);
+  const acceptsGuests = allowsGuests(task) && task.status !== 'cancelled';
 
   return (
     <>

@@ -57,7 +57,6 @@ function RequestActions({ task, entry, onAnswer }: RequestProps) {
   return (
     <>
       {blockingReason !== null && <Banner announced={false} message={blockingReason} />}
-      {!entry.eligible && <PersonLink entry={entry} />}
       <ErrorBanner error={approve.error} />
       <Row wrap>
         <Column minWidth={120}>
@@ -88,6 +87,7 @@ export function RequestCard(props: RequestProps) {
   return (
     <Card accessibilityLabel={getEntryName(t, entry)}>
       <EntrySummary task={task} entry={entry} />
+      <PersonLink entry={entry} />
       {entry.status === 'pending' && <RequestActions {...props} />}
       {entry.status === 'confirmed' && <Banner tone="success" message={t('roster.request.approved')} />}
       {entry.status === 'declined' && <Banner tone="neutral" message={t('roster.request.declined')} />}
