@@ -76,6 +76,7 @@ function selectSafeguarding(db: Database, userId: string) {
 function selectDevices(db: Database, userId: string) {
   const sessions = db.selectFrom('sessions').where('userId', '=', userId);
   return {
+    oneTimeCodes: db.selectFrom('oneTimeCodes').select(['address', 'sentAt']).where('userId', '=', userId),
     sessions: sessions.select(['platform', 'isBrowser', 'createdAt', 'rotatedAt', 'expiresAt']),
     pushDevices: sessions
       .innerJoin('pushDevices', 'sessionId', 'sessions.id')

@@ -1,10 +1,14 @@
 import { addMinutes } from '@volunteer/core/time/instant';
+import { pino } from 'pino';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { requestSignInCode, signInWithCode } from '../../support/code-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const SMS_BUDGET = 12;
-const app = useTestServer({ environment: { SMS_DAILY_BUDGET: String(SMS_BUDGET) } });
+const app = useTestServer({
+  environment: { SMS_DAILY_BUDGET: String(SMS_BUDGET) },
+  logger: pino({ level: 'silent' }),
+});
 
 afterEach(() => vi.restoreAllMocks());
 

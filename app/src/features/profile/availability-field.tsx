@@ -8,7 +8,7 @@ import {
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useI18n } from '../../i18n/use-i18n';
 import { MultiSelectChips, ToggleChip } from '../../ui/chips';
 import { Row, Stack } from '../../ui/layout';
@@ -25,7 +25,9 @@ interface AvailabilityFieldProps {
 }
 
 function AvailabilityGrid({ value, onChange }: AvailabilityFieldProps) {
-  const { t } = useI18n();
+  const { t, locale } = useI18n();
+  // Arabic has no short day names.
+  const dayColumnStyle = { width: locale === 'ar' ? '23%' : '17%' } as const;
 
   function setPeriod(weekday: Weekday, part: DayPart, isFree: boolean) {
     const otherParts = (value[weekday] ?? []).filter((entry) => entry !== part);
@@ -35,7 +37,7 @@ function AvailabilityGrid({ value, onChange }: AvailabilityFieldProps) {
   return (
     <Stack gap="xs" role="group" aria-label={t('account.profile.availability')}>
       <Row gap="xs" align="flex-end" aria-hidden>
-        <View style={styles.dayColumn} />
+        <View style={dayColumnStyle} />
         {DAY_PARTS.map((part) => (
           <Stack key={part} grow>
             <Text variant="small" color="muted" align="center">
@@ -46,7 +48,7 @@ function AvailabilityGrid({ value, onChange }: AvailabilityFieldProps) {
       </Row>
       {WEEKDAYS.map((weekday) => (
         <Row key={weekday} gap="xs">
-          <View aria-hidden style={styles.dayColumn}>
+          <View aria-hidden style={dayColumnStyle}>
             <Text variant="small">{t(`account.shortWeekdays.${weekday}`)}</Text>
           </View>
           {DAY_PARTS.map((part) => (
@@ -93,5 +95,3 @@ export function AvailabilityField(props: AvailabilityFieldProps) {
     <AvailabilityList {...props} />
   );
 }
-
-const styles = StyleSheet.create({ dayColumn: { width: '19%' } });
