@@ -11,6 +11,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { DownloadDataButton } from '../../components/download-data-button';
 import { LanguageSwitch } from '../../components/language-switch';
+import { NotificationStatus } from '../../components/notification-status';
 import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
@@ -67,11 +68,12 @@ export function SettingsScreen() {
           <LanguageSwitch />
         </Section>
 
-        {!user.suspended && (
-          <Section title={t('account.settings.reminders')}>
+        <Stack>
+          <NotificationStatus />
+          {!user.suspended && (
             <ListRow icon={CalendarDays} title={t('account.settings.calendar')} href="/calendar" />
-          </Section>
-        )}
+          )}
+        </Stack>
 
         <Section title={t('account.settings.safety')}>
           {!user.suspended && <DbsStatus record={user} />}

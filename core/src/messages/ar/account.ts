@@ -93,7 +93,6 @@ export const account: Translation<typeof en.account, 'ar'> = {
   settings: {
     editProfile: 'تعديل ملفي الشخصي',
     suspended: 'ما زال بإمكانك تقديم بلاغ أو تنزيل بياناتك أو حذف حسابك.',
-    reminders: 'التذكيرات',
     calendar: 'مهامي في تقويمي',
     safety: 'سلامة الجميع',
     safeguarding: 'مسؤولو الحماية',

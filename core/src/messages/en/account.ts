@@ -87,7 +87,6 @@ export const account = {
   settings: {
     editProfile: 'Edit my profile',
     suspended: 'You can still raise a concern, download your data or delete your account.',
-    reminders: 'Reminders',
     calendar: 'My tasks in my calendar',
     safety: 'Keeping everyone safe',
     safeguarding: 'Safeguarding contacts',

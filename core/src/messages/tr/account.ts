@@ -92,7 +92,6 @@ export const account: Translation<typeof en.account, 'tr'> = {
   settings: {
     editProfile: 'Profilimi düzenle',
     suspended: 'Yine de endişe bildirebilir, verilerinizi indirebilir ya da hesabınızı silebilirsiniz.',
-    reminders: 'Hatırlatmalar',
     calendar: 'Görevlerim takvimimde',
     safety: 'Herkesin güvenliği',
     safeguarding: 'Güvenlik sorumluları',
