@@ -1,7 +1,12 @@
-// Installing downloads every screen, which must not compete with the first screen's own requests.
-const REGISTRATION_DELAY_MS = 3000;
+export function isServedFromCache(): boolean {
+  return 'serviceWorker' in navigator && navigator.serviceWorker.controller !== null;
+}
 
-async function watchForReleases(): Promise<void> {
+/** Installs the service worker, and moves the page to each new release once that is safe. */
+export async function registerServiceWorker(): Promise<void> {
+  // The build adds the manifest and the worker together. Metro's own server has neither.
+  if (!('serviceWorker' in navigator) || !document.querySelector('link[rel=manifest]')) return;
+
   const { serviceWorker } = navigator;
   let controller = serviceWorker.controller;
   let isOutdated = false;
@@ -17,11 +22,4 @@ async function watchForReleases(): Promise<void> {
     // An outdated page keeps working, so it reloads only while hidden and with no form open.
     else if (isOutdated && !document.querySelector('input, textarea')) location.reload();
   });
-}
-
-export function registerServiceWorker(): void {
-  // The build adds the manifest and the worker together. Metro's own server has neither.
-  if (!('serviceWorker' in navigator) || !document.querySelector('link[rel=manifest]')) return;
-  // If registration fails, as it does in some private windows, the app still works online.
-  setTimeout(() => void watchForReleases().catch(() => undefined), REGISTRATION_DELAY_MS);
 }

@@ -1,0 +1,16 @@
+import { getDefaultConfig } from 'expo/metro-config';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
+
+// The web entry point needs the name of every route file without bundling it, and Metro's require.context
+// has no "weak" mode for that. After adding a route file, restart Metro.
+const routeFileLines = readdirSync(join(__dirname, 'src/app'), { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx'))
+  .map((file) => `  './${file.replaceAll(sep, '/')}',\n`)
+  .sort();
+writeFileSync(
+  join(__dirname, 'entry/route-files.js'),
+  `export const routeFiles = [\n${routeFileLines.join('')}];\n`,
+);
+
+export default getDefaultConfig(__dirname);
