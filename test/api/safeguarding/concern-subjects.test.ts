@@ -97,7 +97,6 @@ describe('a concern is hidden from a coordinator', () => {
   test('who may be the unnamed volunteer on the task', async () => {
     const task = await createTask(coordinator);
     await joinTask(subject, task);
-    await joinTask(await app.createPerson(), task);
 
     await expectHiddenOnlyFromSubject(await raiseConcern({ about: 'volunteer', taskId: task.id }));
     expect(await coordinator.get(`/api/people/${subject.id}`)).toMatchObject({ concerns: [] });

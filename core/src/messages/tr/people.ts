@@ -22,7 +22,7 @@ export const people: Translation<typeof en.people, 'tr'> = {
   joined: 'Katıldığı gün: {{day}}',
   appLanguage: 'Uygulama dili: {{language}}',
   speaks: 'Konuştuğu diller: {{languages}}',
-  call: 'Ara',
+  call: 'Telefon et',
   sendEmail: 'E-posta gönder',
   concerns: 'Bu kişiyle ilgili endişeler',
   auditLink: 'Denetim kaydındaki işlemleri',

@@ -8,7 +8,7 @@ import { ApiError } from '../../http/api-error';
 import { listCoordinators } from '../../people/list-coordinators';
 
 type Candidate = Pick<UserRow, 'id' | 'displayName' | 'searchName'>;
-type ConcernTask = Pick<TaskRow, 'id' | 'organiserId' | 'leadId'>;
+type ConcernTask = Pick<TaskRow, 'id' | 'organiserId' | 'leadId' | 'needsPair'>;
 
 /** `name` is null for a possible subject, on whose page the concern must not appear. */
 interface Subject {
@@ -65,7 +65,9 @@ export async function resolveSubjects(
 
   const roleHolders = await listRoleHolders(tx, about, task);
   const matches = aboutName ? filterByName(roleHolders, aboutName) : roleHolders;
-  if (matches.length === 1) return matches.map(toIdentifiedSubject);
+  // Outside a pair, an unnamed volunteer may be a helper who has no account.
+  const isUncertain = about === 'volunteer' && !aboutName && !task?.needsPair;
+  if (matches.length === 1 && !isUncertain) return matches.map(toIdentifiedSubject);
   // Hiding it from every coordinator would leave nobody to read it.
   if (about === 'coordinator' && roleHolders.length > 1) {
     throw new ApiError('concern_coordinator_required', { field: 'aboutPersonId' });

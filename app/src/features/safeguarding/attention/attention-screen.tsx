@@ -6,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useApiQuery } from '../../../data/use-api-query';
@@ -71,7 +72,19 @@ export function AttentionScreen() {
   const { t } = useI18n();
   const attention = useApiQuery('/api/attention', {}, { refreshInterval: REFRESH_INTERVAL_MS });
   return (
-    <Screen wide title={t('safeguarding.attention.title')} onRefresh={attention.refresh}>
+    <Screen
+      wide
+      title={t('safeguarding.attention.title')}
+      actions={
+        <Button
+          variant="quiet"
+          icon={Search}
+          label={t('safeguarding.attention.findPerson')}
+          href="/coordinate/people"
+        />
+      }
+      onRefresh={attention.refresh}
+    >
       <Row wrap gap="xl" align="flex-start">
         <Column minWidth={400}>
           <QueryView query={attention}>{(data) => <AttentionSections {...data} />}</QueryView>

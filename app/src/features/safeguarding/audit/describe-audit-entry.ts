@@ -47,9 +47,14 @@ export function describeAuditEntry(t: Translator, locale: Locale, entry: AuditEn
   const time = getLondonTime(createdAt);
 
   const lines = [
-    describeDetails(t, locale, entry),
-    taskTitle && taskStartsAt ? `${isolateText(taskTitle)} · ${formatDayOf(taskStartsAt, locale)}` : null,
     KINDS_WITHOUT_BYLINE.includes(kind) ? time : `${time} · ${t('safeguarding.audit.by', { name: actor })}`,
+    describeDetails(t, locale, entry),
+    taskTitle && taskStartsAt
+      ? t('safeguarding.audit.task', {
+          title: isolateText(taskTitle),
+          day: formatDayOf(taskStartsAt, locale),
+        })
+      : null,
   ];
   return {
     title: t(`safeguarding.audit.kinds.${kind}`, { replace: { actor, subject } }),
