@@ -108,3 +108,22 @@ test('a coordinator names a safeguarding contact', async ({ page, openAs }) => {
 
   await expect(page.getByRole('heading', { name: CONTACT.name })).toBeVisible();
 });
+
+test.describe('offline', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the safeguarding contacts are readable without having been opened', async ({
+    page,
+    context,
+    openAs,
+  }) => {
+    await coordinator.put('/api/safeguarding/contacts', { contacts: [CONTACT] });
+    await openAs(organiser, '/');
+    await page.evaluate(() => navigator.serviceWorker.ready);
+
+    await context.setOffline(true);
+    await page.goto('/safeguarding');
+
+    await expect(page.getByRole('button', { name: CONTACT.phone })).toBeVisible();
+  });
+});
