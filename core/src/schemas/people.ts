@@ -22,7 +22,7 @@ const typedDaySchema = createTextSchema(40)
     const result = parseDay(text);
     if (result.ok) return result.day;
     context.addIssue({ code: 'custom', message: result.code, params: { code: result.code } });
-    return z.NEVER;
+    return text;
   });
 
 export const dbsCheckSchema = z.object({

@@ -102,9 +102,11 @@ create table safeguarding_contacts (
 
 create index users_search on users (search_name, id) where search_name is not null;
 create index users_dbs_expiry on users (dbs_expiry) where dbs_verified;
+create index users_suspended on users (search_name, id) where suspended;
 create index tasks_at_home on tasks (ends_at) where at_home;
 create index tasks_at_home_area on tasks (area_postcode, starts_at) where at_home;
 create index feedback_created on feedback (created_at, signup_id);
+create index feedback_low on feedback (created_at, signup_id) where rating <= 2;
 create index audit_entries_created on audit_entries (created_at);
 create index audit_entries_changes on audit_entries (id) where disclosure_day is null;
 create index signups_no_show on signups (slot_end) where status = 'no_show';
