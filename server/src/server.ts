@@ -13,6 +13,7 @@ import { registerOpenApi } from './http/openapi';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
 import type { Settings } from './settings';
+import { registerJsonBodyParser } from './web/json-body';
 import { registerRateLimit } from './web/rate-limit';
 import { registerRequestLog } from './web/request-log';
 import { registerApiSecurityHeaders } from './web/security-headers';
@@ -59,6 +60,7 @@ export async function createServer(services: Services): Promise<Api> {
   }).withTypeProvider<ZodTypeProvider>();
 
   server.decorate('settings', settings);
+  registerJsonBodyParser(server);
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);

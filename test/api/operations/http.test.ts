@@ -52,6 +52,12 @@ describe('with default settings', () => {
     });
   });
 
+  test('an empty JSON body counts as no body', async () => {
+    const person = await app.createPerson();
+    const headers = { 'content-type': 'application/json' };
+    expect((await person.request('DELETE', '/api/me/push-device', undefined, headers)).status).toBe(200);
+  });
+
   test('a large API reply is compressed', async () => {
     const response = await app.server.inject({
       url: '/api/openapi.json',

@@ -1,11 +1,13 @@
 import { addMinutes } from '@volunteer/core/time/instant';
+import { pino } from 'pino';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { INVENTED_CREDIT, INVENTED_ROWS, loadInventedPostcodes } from '../../support/postcodes';
 import { createTask, HOME_TASK } from '../../support/task-fixtures';
 import { INITIAL_NOW } from '../../support/test-server';
 import { useTestServer } from '../../support/use-test-server';
 
-const app = useTestServer();
+// A stalled sweep is logged as an error.
+const app = useTestServer({ logger: pino({ enabled: false }) });
 let coordinator;
 
 beforeEach(async () => {
