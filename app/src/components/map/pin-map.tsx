@@ -99,7 +99,7 @@ export function PinMap({ pins, selectedPostcode, onSelect, ...mapProps }: PinMap
           onCreditsChange={setCredits}
         />
       </MapFrame>
-      <Row wrap gap="lg">
+      <Row wrap gap="lg" style={{ rowGap: 0 }}>
         <Button variant="quiet" icon={Plus} label={t('map.zoomIn')} onPress={() => changeZoom(1)} />
         <Button variant="quiet" icon={Minus} label={t('map.zoomOut')} onPress={() => changeZoom(-1)} />
         <Button variant="quiet" label={t('map.resetView')} onPress={showOverview} />
