@@ -69,6 +69,15 @@ test('the code screen survives a restart, and offers a resend after 60 seconds',
   expect(app.messages).toHaveLength(2);
 });
 
+test('going back to check the contact keeps the code that was sent', async ({ app, page }) => {
+  await page.goto('/sign-in');
+  await submitContact(page, 'amina@example.org');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await signInThroughScreens(app, page, 'amina@example.org');
+  await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+  expect(app.messages).toHaveLength(1);
+});
+
 test('an unreachable server gives "Can\'t send code, try again"', async ({ page }) => {
   await page.route('**/api/auth/code', (route) => route.abort());
   await page.goto('/sign-in');

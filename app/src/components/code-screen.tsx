@@ -95,7 +95,7 @@ export function CodeScreen({ sentCode, sendCode, verifyCode, onBack }: CodeScree
       <Text color="muted">{t(`account.code.missing.${channel}`)}</Text>
       {isResent && <Banner tone="success" message={t('account.code.resent')} />}
       <ErrorBanner error={sendCode.error} />
-      <ResendCodeButton sentAt={sentCode.sentAt} onPress={resendCode} />
+      <ResendCodeButton key={sentCode.requestId} sentAt={sentCode.sentAt} onPress={resendCode} />
     </Screen>
   );
 }

@@ -19,14 +19,17 @@ export interface ContactFormProps {
   initialContact?: string;
   /** The state of the request that `onSubmit` starts. */
   request: Pick<Mutation<never, unknown>, 'isBusy' | 'errorMessage' | 'clearError'>;
-  onSubmit: (contact: string) => void;
+  onSubmit: (contact: string) => unknown;
 }
 
 /** Only the server validates the contact, which keeps the phone number metadata out of the app. */
 export function ContactForm({ channel, initialContact = '', request, onSubmit }: ContactFormProps) {
   const { t } = useI18n();
   const [contact, setContact] = useState(initialContact);
-  const submitContact = () => onSubmit(normalizeTypedInput(contact));
+
+  function submitContact() {
+    if (!request.isBusy) onSubmit(normalizeTypedInput(contact));
+  }
 
   function handleChange(text: string) {
     setContact(text);

@@ -1,6 +1,6 @@
 import { createRejection, type Decision, type Rejection } from '../errors';
 import { normalizeTypedInput } from '../text/normalize';
-import { addMinutes, isAfter, isBefore, type Instant } from '../time/instant';
+import { addMinutes, isBefore, type Instant } from '../time/instant';
 
 export const CODE_CHANNELS = ['email', 'sms'] as const;
 export type CodeChannel = (typeof CODE_CHANNELS)[number];
@@ -49,7 +49,8 @@ export function isCodeExpired(sentAt: Instant, now: Instant): boolean {
 }
 
 export function getResendDelaySeconds(sentAt: Instant, now: Instant): number {
-  const elapsedMs = isAfter(now, sentAt) ? Date.parse(now) - Date.parse(sentAt) : 0;
+  // The absolute value keeps a clock that was set back from prolonging the wait indefinitely.
+  const elapsedMs = Math.abs(Date.parse(now) - Date.parse(sentAt));
   return Math.max(0, RESEND_INTERVAL_SECONDS - Math.floor(elapsedMs / 1000));
 }
 

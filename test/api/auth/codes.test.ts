@@ -136,6 +136,13 @@ describe('resending', () => {
     await expect(verifyCode(previous)).rejects.toMatchObject({ code: 'code_expired' });
   });
 
+  test('is not blocked by a clock that was set back', async () => {
+    await requestCode();
+    advanceMinutes(-DAY);
+    await requestCode();
+    expect(app.messages).toHaveLength(2);
+  });
+
   test('is allowed straight after signing in', async () => {
     await signInWithCode(app, CONTACT);
     await requestCode();

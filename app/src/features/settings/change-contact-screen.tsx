@@ -22,7 +22,7 @@ export function ChangeContactScreen({ channel, onSaved, onCancel }: ChangeContac
 
   function submitContact(typedContact: string) {
     setContact(typedContact);
-    if (!sendCode.isBusy) void sendCode.run(typedContact);
+    return sendCode.run(typedContact);
   }
 
   if (sentCode) {

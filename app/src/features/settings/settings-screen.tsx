@@ -78,7 +78,7 @@ export function SettingsScreen() {
         <Section title={t('account.settings.safety')}>
           {!user.suspended && <DbsStatus record={user} />}
           <ListRow icon={Flag} title={t('common.raiseConcern')} href="/concerns/new" />
-          <ListRow icon={Phone} title={t('account.settings.safeguarding')} href="/safeguarding" />
+          <ListRow icon={Phone} title={t('safeguarding.contacts.title')} href="/safeguarding" />
         </Section>
 
         <Section title={t('account.settings.signingIn')}>

@@ -9,7 +9,7 @@ import { WelcomeScreen } from './welcome-screen';
 
 export function SignInScreen() {
   const { signIn } = useSession();
-  const { sentCode, isCodeValid, setSentCode, removeStoredCode } = useStoredCode();
+  const { sentCode, setSentCode, removeStoredCode } = useStoredCode();
   const [isEditingContact, setIsEditingContact] = useState(false);
 
   const sendCode = useSendCode('/api/auth/code', (code) => {
@@ -21,10 +21,13 @@ export function SignInScreen() {
     revalidate: false,
   });
 
-  function submitContact(contact: string) {
-    // The user went back only to check the contact, so the code that they have still applies.
-    if (isCodeValid && sentCode?.contact === contact) setIsEditingContact(false);
-    else if (!sendCode.isBusy) void sendCode.run(contact);
+  async function submitContact(contact: string) {
+    const result = await sendCode.run(contact);
+    // The user went back only to check the contact, and the code that they have still applies.
+    if (!result.ok && result.error.code === 'resend_too_soon' && sentCode?.contact === contact) {
+      sendCode.clearError();
+      setIsEditingContact(false);
+    }
   }
 
   if (sentCode && !isEditingContact) {

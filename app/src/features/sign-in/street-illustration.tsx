@@ -1,5 +1,5 @@
 import { useColorScheme, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { radius, useColors } from '../../ui/theme';
 
 const WIDTH = 360;
@@ -47,8 +47,8 @@ interface ShapeProps {
 function TerracedHouse({ palette, transform, wall }: ShapeProps & { wall: string }) {
   return (
     <G transform={transform}>
-      <Rect x={32} y={-86} width={7} height={18} rx={1} fill={palette.roof} />
-      <Rect y={-62} width={48} height={62} fill={wall} />
+      <Path d="M32-86h7v18h-7Z" fill={palette.roof} />
+      <Path d="M0-62h48V0H0Z" fill={wall} />
       <Path d="M-1-61 24-83l25 22Z" fill={palette.roof} stroke={palette.roof} strokeWidth={3} />
       <Path d="M8-52h12v14H8ZM28-52h12v14H28ZM28-26h12v14H28Z" fill={palette.window} />
       <Path d="M7 0v-20a7 7 0 0 1 14 0V0Z" fill={palette.door} />
@@ -141,7 +141,7 @@ export function StreetIllustration() {
         <TerracedHouse palette={palette} transform="translate(62 140)" wall={palette.sandstone} />
         <TerracedHouse palette={palette} transform="translate(246 140) scale(0.9)" wall={palette.brick} />
         <CommunityHall palette={palette} transform="translate(178 140)" />
-        <Rect y={140} width={WIDTH} height={HEIGHT - 140} fill={palette.pavement} />
+        <Path d="M0 140h360v28H0Z" fill={palette.pavement} />
         <DatePalm palette={palette} transform="translate(319 146) scale(1 1.1)" />
         <Neighbours palette={palette} transform="translate(178 160) scale(1.15)" />
       </Svg>

@@ -21,5 +21,5 @@ export function useStoredCode() {
     else storage.remove(STORAGE_KEY);
   }, [storage, sentCode, isCodeValid]);
 
-  return { sentCode, isCodeValid, setSentCode, removeStoredCode: () => storage.remove(STORAGE_KEY) };
+  return { sentCode, setSentCode, removeStoredCode: () => storage.remove(STORAGE_KEY) };
 }

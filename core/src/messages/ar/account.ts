@@ -95,7 +95,6 @@ export const account: Translation<typeof en.account, 'ar'> = {
     suspended: 'ما زال بإمكانك تقديم بلاغ أو تنزيل بياناتك أو حذف حسابك.',
     calendar: 'مهامي في تقويمي',
     safety: 'سلامة الجميع',
-    safeguarding: 'مسؤولو الحماية',
     signingIn: 'تسجيل الدخول',
     data: 'بياناتي',
     signOut: 'تسجيل الخروج',

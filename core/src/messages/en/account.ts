@@ -89,7 +89,6 @@ export const account = {
     suspended: 'You can still raise a concern, download your data or delete your account.',
     calendar: 'My tasks in my calendar',
     safety: 'Keeping everyone safe',
-    safeguarding: 'Safeguarding contacts',
     signingIn: 'Signing in',
     data: 'My data',
     signOut: 'Sign out',

@@ -94,7 +94,6 @@ export const account: Translation<typeof en.account, 'tr'> = {
     suspended: 'Yine de endişe bildirebilir, verilerinizi indirebilir ya da hesabınızı silebilirsiniz.',
     calendar: 'Görevlerim takvimimde',
     safety: 'Herkesin güvenliği',
-    safeguarding: 'Güvenlik sorumluları',
     signingIn: 'Giriş',
     data: 'Verilerim',
     signOut: 'Çıkış yap',
