@@ -1,5 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import { useEffect, useState, type ComponentProps } from 'react';
+import { memo, useEffect, useState, type ComponentProps } from 'react';
 import { createDataClient } from './data/data-client';
 import { DataProvider } from './data/data-provider';
 import type { Device } from './device/device';
@@ -13,12 +13,13 @@ interface AppProps extends Pick<ComponentProps<typeof ExpoRoot>, 'context' | 'lo
   onReady?: () => void;
 }
 
-function Router({ onReady, ...routerProps }: Omit<AppProps, 'device'>) {
+// Rendering ExpoRoot again remounts every screen, which would discard their state on a change of locale.
+const Router = memo(function Router({ onReady, ...routerProps }: Omit<AppProps, 'device'>) {
   useEffect(() => {
     onReady?.();
   }, [onReady]);
   return <ExpoRoot {...routerProps} />;
-}
+});
 
 export function App({ device, ...routerProps }: AppProps) {
   const [client] = useState(() => createDataClient(device));
