@@ -7,6 +7,7 @@ import { useI18n } from '../i18n/use-i18n';
 import { Card } from '../ui/card';
 import { Icon, type IconSource } from '../ui/icon';
 import { Row, Stack } from '../ui/layout';
+import { Phrases } from '../ui/phrases';
 import { Text } from '../ui/text';
 import { tones, type Tone } from '../ui/theme';
 import { CategoryTile } from './category-tile';
@@ -57,13 +58,7 @@ export function TaskCard({ task, statusLine, showDay = false, href, onPress, sel
       <Row gap="md" align="flex-start">
         <CategoryTile category={task.category} />
         <Stack gap="none" grow>
-          <Row wrap style={{ rowGap: 0 }}>
-            {timeParts.map((part) => (
-              <Text key={part} bold>
-                {part}
-              </Text>
-            ))}
-          </Row>
+          <Phrases bold phrases={timeParts} />
           <Text variant="heading" direction="auto">
             {task.title}
           </Text>

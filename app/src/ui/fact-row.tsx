@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconSource } from './icon';
 import { Row, Stack } from './layout';
 import { Text, useTextStyle } from './text';
@@ -21,9 +21,10 @@ interface FactRowProps {
 
 export function FactRow({ icon, text, direction, hint, bold, color, action, children }: FactRowProps) {
   const { lineHeight } = useTextStyle('body', false);
+  const { fontScale } = useWindowDimensions();
   const content = (
     <Row gap="md" align="flex-start">
-      <View style={{ height: lineHeight, justifyContent: 'center' }}>
+      <View style={{ height: lineHeight * fontScale, justifyContent: 'center' }}>
         <Icon icon={icon} color={color} />
       </View>
       <Stack gap="none" grow>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing, useColors, type Spacing } from './theme';
 
 interface StackProps extends ViewProps {
@@ -31,7 +31,8 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style
 
 /** A child of `<Row wrap>` that shares the line, and moves to its own when it would be under `minWidth`. */
 export function Column({ minWidth = 140, children }: { minWidth?: number; children: ReactNode }) {
-  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>{children}</View>;
+  const { fontScale } = useWindowDimensions();
+  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }}>{children}</View>;
 }
 
 export function Divider() {

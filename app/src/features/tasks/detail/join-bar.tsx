@@ -1,13 +1,13 @@
 import { translateError, type Decision } from '@volunteer/core/errors';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import type { Slot } from '@volunteer/core/signups/slot';
-import { formatDayAndTimeRange } from '@volunteer/core/time/format';
 import { DbsRequestButton } from '../../../components/dbs-request-button';
+import { listTimeParts } from '../../../components/task-time';
 import { useJoinTask } from '../../../data/tasks';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { Text } from '../../../ui/text';
+import { Phrases } from '../../../ui/phrases';
 import type { PledgeChoice } from './use-pledge-choice';
 
 interface JoinBarProps {
@@ -34,7 +34,8 @@ export function JoinBar({ task, decision: joinDecision, pledgeChoice }: JoinBarP
 
   const { slot } = decision;
   const { pledges, extraCount } = pledgeChoice;
-  const time = formatDayAndTimeRange(slot.slotStart, slot.slotEnd, locale);
+  const summary = listTimeParts({ startsAt: slot.slotStart, endsAt: slot.slotEnd }, locale, true);
+  if (extraCount > 0) summary.push(t('tasks.items.summary', { count: extraCount }));
 
   async function join() {
     const result = await joinTask.run({ ...slot, pledges });
@@ -44,7 +45,7 @@ export function JoinBar({ task, decision: joinDecision, pledgeChoice }: JoinBarP
   return (
     <>
       <ErrorBanner error={joinTask.error} />
-      <Text>{extraCount > 0 ? `${time} · ${t('tasks.items.summary', { count: extraCount })}` : time}</Text>
+      <Phrases phrases={summary} />
       <Button variant="filled" label={t('tasks.join')} onPress={join} />
     </>
   );
