@@ -18,7 +18,7 @@ export function TabsLayout() {
   if (!user) return null;
 
   const headerActions = !isWide && (
-    <Row gap="md">
+    <Row gap="md" style={{ marginStart: 'auto' }}>
       <Shortcuts user={user} layout="stacked" />
     </Row>
   );

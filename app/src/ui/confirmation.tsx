@@ -6,7 +6,7 @@ import { Button, type ButtonVariant } from './button';
 import { Card } from './card';
 import type { IconSource } from './icon';
 import { Text } from './text';
-import { spacing } from './theme';
+import { radius, spacing } from './theme';
 import { throwIfFailed, useAction } from './use-action';
 import { useAnnouncement } from './use-announcement';
 
@@ -28,25 +28,29 @@ export function Confirmation(props: ConfirmationProps) {
   const { question, message, confirmLabel, cancelLabel, danger, onConfirm, onCancel, children } = props;
   const { t } = useI18n();
   const confirm = useAction(onConfirm);
-  const questionRef = useRef<View>(null);
+  const containerRef = useRef<View>(null);
   useAnnouncement(question);
-  useEffect(() => questionRef.current?.focus(), []);
+  useEffect(() => containerRef.current?.focus(), []);
 
   return (
-    <Card accessibilityLabel={question}>
-      <View
-        ref={questionRef}
-        tabIndex={-1}
-        style={{ gap: spacing.xs, minHeight: spacing.xxl, outlineWidth: 0 }}
-      >
-        <Text variant="heading">{question}</Text>
-        {message ? <Text color="muted">{message}</Text> : null}
-      </View>
-      {children}
-      <ErrorBanner error={confirm.error} />
-      <Button variant={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={confirm.run} />
-      <Button label={cancelLabel ?? t('common.goBack')} onPress={onCancel} />
-    </Card>
+    <View
+      ref={containerRef}
+      role="group"
+      aria-label={question}
+      tabIndex={-1}
+      style={{ borderRadius: radius.card }}
+    >
+      <Card>
+        <View style={{ gap: spacing.xs, minHeight: spacing.xxl }}>
+          <Text variant="heading">{question}</Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+        </View>
+        {children}
+        <ErrorBanner error={confirm.error} />
+        <Button variant={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={confirm.run} />
+        <Button label={cancelLabel ?? t('common.goBack')} onPress={onCancel} />
+      </Card>
+    </View>
   );
 }
 

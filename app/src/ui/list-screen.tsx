@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { ErrorBanner } from './banner';
@@ -15,6 +15,8 @@ import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ErrorState, LoadingState } from './states';
 import { Text } from './text';
 import { spacing } from './theme';
+
+const VISIBLE_HEADER_HEIGHT = 320;
 
 /** The result of `useApiList`. */
 interface PagedList<Item> {
@@ -39,17 +41,28 @@ interface ListScreenProps<Item> extends ScreenFrameProps, ScreenHeaderProps {
   empty: ReactNode;
   /** Content after the last page. */
   end?: ReactNode;
+  /** When this changes, scrolls the first items into view from under a tall header. */
+  scrollToItemsKey?: string;
   /** Content above the list, such as filters. */
   children?: ReactNode;
 }
 
 /** A screen that pages through `list` and mounts only the items near the viewport. */
 export function ListScreen<Item>(props: ListScreenProps<Item>) {
-  const { list, getKey, renderItem, getHeading, empty, end, children, ...screenProps } = props;
+  const { list, getKey, renderItem, getHeading, empty, end, scrollToItemsKey, children, ...screenProps } =
+    props;
   const { data, items, error, refresh, hasMore, loadMore, isLoadingMore, loadMoreError } = list;
   const { t } = useI18n();
   const refreshControl = useRefreshControl(refresh);
   const isFooterFixed = useIsFooterFixed();
+
+  const listRef = useRef<FlatList<Item>>(null);
+  const headerHeightRef = useRef(0);
+  const hasData = Boolean(data);
+  useEffect(() => {
+    if (!scrollToItemsKey || !hasData) return;
+    listRef.current?.scrollToOffset({ offset: Math.max(0, headerHeightRef.current - VISIBLE_HEADER_HEIGHT) });
+  }, [scrollToItemsKey, hasData]);
 
   function renderRow({ item, index }: { item: Item; index: number }) {
     const previousItem = items[index - 1];
@@ -77,6 +90,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   return (
     <ScreenFrame {...screenProps}>
       <FlatList
+        ref={listRef}
         data={items}
         keyExtractor={getKey}
         renderItem={renderRow}
@@ -89,7 +103,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         refreshControl={refreshControl}
         contentContainerStyle={[getColumnStyle(screenProps.wide), styles.content]}
         ListHeaderComponent={
-          <Stack gap="lg">
+          <Stack gap="lg" onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}>
             <ScreenHeader {...screenProps} />
             {children}
           </Stack>

@@ -3,13 +3,14 @@ import { use, useCallback, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
+  ScrollView,
+  StyleSheet,
   useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/use-device';
-import { Stack } from './layout';
 import { ScreenContext } from './screen-context';
 import { BackButton } from './screen-header';
 import { sizes, spacing, useColors, useIsWideLayout } from './theme';
@@ -90,15 +91,23 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
             <BackButton fallbackHref={backHref ?? '/'} onPress={onBack} />
           </View>
         )}
-        {children}
+        <View style={{ flex: 1 }}>{children}</View>
         {footer && isFooterFixed ? (
-          <View style={{ borderTopWidth: 1, borderColor: colors.line, paddingVertical: spacing.md }}>
-            <Stack gap="sm" style={columnStyle}>
-              {footer}
-            </Stack>
-          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={[styles.footer, { borderColor: colors.line }]}
+            contentContainerStyle={[columnStyle, styles.footerContent]}
+          >
+            {footer}
+          </ScrollView>
         ) : null}
       </View>
     </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '65%', borderTopWidth: 1 },
+  footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
+});

@@ -60,7 +60,7 @@ export const common: Translation<typeof en.common, 'ar'> = {
   findTask: 'البحث عن مهمة',
   raiseConcern: 'تقديم بلاغ',
   suspended: {
-    title: 'حسابك موقوف',
+    title: 'الحساب موقوف',
     message: 'لا يمكنك تولّي مهام حاليًا، وقد أُلغيت مهامك القادمة. يمكنك التحدث في الأمر مع أحد المنسّقين.',
     reason: 'السبب المذكور',
     contacts: 'جهات الاتصال',

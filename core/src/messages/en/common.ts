@@ -49,7 +49,7 @@ export const common = {
   findTask: 'Find a task',
   raiseConcern: 'Raise a concern',
   suspended: {
-    title: 'Your account is paused',
+    title: 'Account paused',
     message:
       'You cannot take on tasks for now, and your upcoming ones are cancelled. A coordinator can talk it through with you.',
     reason: 'The reason given',

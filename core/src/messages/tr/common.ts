@@ -52,7 +52,7 @@ export const common: Translation<typeof en.common, 'tr'> = {
   findTask: 'Görev bul',
   raiseConcern: 'Endişe bildir',
   suspended: {
-    title: 'Hesabınız askıya alındı',
+    title: 'Hesap askıda',
     message:
       'Şimdilik görev alamazsınız; yaklaşan görevleriniz iptal edildi. Konuyu bir koordinatörle konuşabilirsiniz.',
     reason: 'Belirtilen neden',

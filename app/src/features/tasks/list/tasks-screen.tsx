@@ -57,6 +57,7 @@ export function TasksScreen() {
     <ListScreen
       title={t('common.navigation.tasks')}
       list={list}
+      scrollToItemsKey={selectedPin?.areaPostcode}
       getKey={(task) => task.id}
       // A task that began on an earlier day and is still open belongs under Today.
       getHeading={(task) => formatRelativeDay(t, locale, getLondonDay(getLater(task.startsAt, now)), today)}
@@ -81,9 +82,8 @@ export function TasksScreen() {
         )
       }
     >
-      {unfilteredList.data?.today.map((task) => (
-        <TodayCard key={task.mySignup.id} task={task} />
-      ))}
+      {view === 'list' &&
+        unfilteredList.data?.today.map((task) => <TodayCard key={task.mySignup.id} task={task} />)}
       <Row wrap>
         <Column>
           <SegmentedControl
