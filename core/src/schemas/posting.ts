@@ -161,7 +161,7 @@ export const organiserTaskQuerySchema = pageQuerySchema.extend({
 export type OrganiserTaskQuery = z.infer<typeof organiserTaskQuerySchema>;
 
 export const organiserTaskListSchema = createPageSchema(organiserTaskSchema).extend({
-  /** The pending signups on all upcoming tasks of the listed organisers. */
+  /** The length of the viewer's approval queue, whatever the filter. */
   pendingCount: z.number(),
 });
 export type OrganiserTaskList = z.infer<typeof organiserTaskListSchema>;

@@ -78,6 +78,7 @@ export function createTaskFormSchema(now: Instant, stored?: EditableTask) {
     const times = decideTimeRange(values);
     if (!times.ok) {
       addIssue({ ...times, field: fromLondonTime(values.day, values.startTime) ? 'endsAt' : 'startsAt' });
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way to end a failed transform
       return z.NEVER;
     }
     const fields = normalizeTaskFields({ ...values, ...keepStoredInstants(times.range, stored) });

@@ -2,6 +2,7 @@ import type { Decision } from '../errors';
 import type { ItemFields, TaskFields } from '../schemas/posting';
 import { decideShiftedRange } from './hours';
 import { mergeTaskFields, normalizeTaskFields, pickChanges } from './task-fields';
+import { hasRecipientDetails } from './task-issues';
 
 /** Items correspond across a series by name. An item that only `laterItems` has is kept. */
 function applyItemChanges(laterItems: ItemFields[], previousItems: ItemFields[], nextItems: ItemFields[]) {
@@ -31,16 +32,20 @@ export function decideLaterFields(
 
   const previousFields = normalizeTaskFields(previous);
   const changes = pickChanges(previousFields, next);
+  const hasNewLocation = 'areaPostcode' in changes || 'addressPrivate' in changes || changes.atHome === false;
   const fields = mergeTaskFields(later, {
     ...changes,
     ...shifted.range,
     // A text is copied with its translations, and a postcode with its address.
     ...('title' in changes && { titleTranslations: next.titleTranslations }),
     ...('description' in changes && { descriptionTranslations: next.descriptionTranslations }),
-    ...(('areaPostcode' in changes || 'addressPrivate' in changes || changes.atHome === false) && {
-      areaPostcode: next.areaPostcode,
-      addressPrivate: next.addressPrivate,
-    }),
+    ...(hasNewLocation && { areaPostcode: next.areaPostcode, addressPrivate: next.addressPrivate }),
+    // A task that receives a home's details becomes a home task, which keeps them private.
+    ...(next.atHome &&
+      (hasNewLocation || hasRecipientDetails(changes)) && {
+        atHome: true,
+        recipientAgreed: next.recipientAgreed,
+      }),
     items: applyItemChanges(later.items, previousFields.items, next.items),
   });
   return { ok: true, fields };

@@ -1,5 +1,6 @@
 import type { ItemFields } from '@volunteer/core/schemas/posting';
 import { hasChangedTerms } from '@volunteer/core/tasks/recheck-signup';
+import { normalizeTaskFields, pickChanges } from '@volunteer/core/tasks/task-fields';
 import { sql } from 'kysely';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
@@ -33,11 +34,15 @@ async function saveItems(tx: Transaction, taskId: string, items: ItemFields[]): 
     .execute();
 }
 
-async function saveTask(tx: Transaction, previous: TaskRow, { next, area, publishes }: EditPlan) {
+async function saveTask(tx: Transaction, previous: TaskRow, { stored, next, area, publishes }: EditPlan) {
   const { id } = previous;
   const hasNewStart = previous.startsAt !== next.startsAt;
-  await saveItems(tx, id, next.items);
-  await tx.db.updateTable('taskPrivate').set(toPrivateValues(next)).where('taskId', '=', id).execute();
+  if ('items' in pickChanges(normalizeTaskFields(stored), next)) await saveItems(tx, id, next.items);
+
+  const privateChanges = pickChanges(toPrivateValues(stored), toPrivateValues(next));
+  if (Object.keys(privateChanges).length > 0) {
+    await tx.db.updateTable('taskPrivate').set(privateChanges).where('taskId', '=', id).execute();
+  }
   if (hasNewStart)
     await tx.db.updateTable('pledges').set({ reminded: false }).where('taskId', '=', id).execute();
 

@@ -30,7 +30,9 @@ export async function listOrganiserTasks(
   if (query.everyone) assertRole(viewer, 'coordinator');
 
   const { condition, direction, cursorOperator } = VIEWS[query.view];
-  const isInScope = query.everyone ? sql`true` : sql`tasks.organiser_id = ${viewer.id}`;
+  const isOwn = sql`tasks.organiser_id = ${viewer.id}`;
+  const isInScope = query.everyone ? sql`true` : isOwn;
+  const isManaged = viewer.role === 'coordinator' ? sql`true` : isOwn;
   const after = parseCursor(query.cursor, instantAndIdKey);
   const isAfterCursor = after
     ? sql`(tasks.starts_at, tasks.id) ${cursorOperator} (${after[0]}, ${after[1]})`
@@ -47,7 +49,7 @@ export async function listOrganiserTasks(
       `)} as tasks,
       (
         select count(*) from signups join tasks on tasks.id = signups.task_id
-        where signups.status = 'pending' and ${isActiveTask} and ${isInScope}
+        where signups.status = 'pending' and signups.slot_start > ${context.now} and ${isManaged}
       ) as pending_count
   `,
   );

@@ -106,6 +106,15 @@ describe('editing this and later tasks', () => {
     expect(await listOwnValues('capacity')).toEqual([2, 2, 2]);
   });
 
+  test('does not publish a home’s postcode on a later task that was at a venue', async () => {
+    const [first, second] = await createSeries();
+    const homeTask = await editTask(organiser, first, { atHome: true, recipientAgreed: true });
+
+    await editSeries(homeTask, { areaPostcode: 'LS6 2AB' });
+
+    expect(await readTask(volunteer, second)).toMatchObject({ atHome: true, areaPostcode: 'LS6 2' });
+  });
+
   test('skips a task that was handed to another organiser', async () => {
     const [first, second] = await createSeries();
     const colleague = await app.createPerson({ role: 'organiser' });

@@ -3,7 +3,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useCancelPreview, useCancelTask, useDiscardDraft } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
-import { Banner, ErrorBanner } from '../../ui/banner';
+import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { useGoBack } from '../../ui/screen-header';
@@ -11,6 +11,7 @@ import { QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { AffectedPeople } from './affected-people';
 import { EditableTaskLoader } from './editable-task-loader';
+import { ResultScreen } from './result-screen';
 import { SeriesScopeField } from './series-scope-field';
 import { TaskSummary } from './task-summary';
 
@@ -47,11 +48,12 @@ function CancelTask({ task }: { task: EditableTask }) {
 
   if (isCancelled || task.status === 'cancelled') {
     return (
-      <Screen title={t('posting.cancel.doneTitle')} backHref={taskPath}>
-        <TaskSummary task={task} />
-        <Banner tone="success" message={t('posting.cancel.done')} />
-        <Button variant="filled" label={t('posting.backToList')} href="/organise" dismissTo />
-      </Screen>
+      <ResultScreen
+        title={t('posting.cancel.doneTitle')}
+        message={t('posting.cancel.done')}
+        task={task}
+        doneHref="/organise"
+      />
     );
   }
   return (

@@ -1,5 +1,5 @@
 import type { EditableTask, Impact, TaskEdit, TaskFields } from '@volunteer/core/schemas/posting';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Save from 'lucide-react-native/icons/save';
 import { useState } from 'react';
 import { useEditTask, usePreviewEdit } from '../../data/posting';
@@ -7,20 +7,23 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
-import { FormError } from '../../ui/form/form-error';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { throwIfFailed, useAction } from '../../ui/use-action';
 import { AffectedPeople } from './affected-people';
 import { EditableTaskLoader } from './editable-task-loader';
 import { toFormValues } from './form/form-values';
+import { TaskFormError } from './form/task-form-error';
 import { TaskFormFields } from './form/task-form-fields';
 import { useTaskForm } from './form/use-task-form';
+import { ResultScreen } from './result-screen';
 import { SeriesScopeField } from './series-scope-field';
 import { TaskSummary } from './task-summary';
 
+type CompleteEdit = TaskEdit & TaskFields;
+
 interface Review {
-  edit: TaskEdit & TaskFields;
+  edit: CompleteEdit;
   impact: Impact;
 }
 
@@ -36,18 +39,18 @@ export function EditTaskScreen() {
 
 function EditTaskForm({ task }: { task: EditableTask }) {
   const { t } = useI18n();
-  const router = useRouter();
   const { id, version } = task;
   const form = useTaskForm({ initialValues: toFormValues(task), stored: task, version });
   const preview = usePreviewEdit(id);
   const save = useEditTask(id);
   const [includeLater, setIncludeLater] = useState(false);
   const [review, setReview] = useState<Review | null>(null);
+  const [savedEdit, setSavedEdit] = useState<CompleteEdit | null>(null);
   const isDraft = task.status === 'draft';
 
-  async function saveEdit(edit: TaskEdit) {
+  async function saveEdit(edit: CompleteEdit) {
     throwIfFailed(await save.run(edit));
-    router.dismissTo(`/organise/${id}`);
+    setSavedEdit(edit);
   }
 
   const createSaveHandler = (status: TaskEdit['status']) =>
@@ -60,6 +63,17 @@ function EditTaskForm({ task }: { task: EditableTask }) {
       else await saveEdit(edit);
     });
 
+  if (savedEdit) {
+    const message = t(savedEdit.status === 'draft' ? 'posting.form.draftSaved' : 'posting.form.changesSaved');
+    return (
+      <ResultScreen
+        title={t('common.saved')}
+        message={message}
+        task={savedEdit}
+        doneHref={`/organise/${id}`}
+      />
+    );
+  }
   return (
     <>
       {review?.edit.version === version ? (
@@ -68,9 +82,10 @@ function EditTaskForm({ task }: { task: EditableTask }) {
         <Screen
           title={t('posting.form.editTitle')}
           backHref={`/organise/${id}`}
+          wide
           footer={
             <>
-              <FormError control={form.control} />
+              <TaskFormError form={form} />
               <Button
                 variant="filled"
                 label={t(isDraft ? 'posting.form.publish' : 'posting.form.saveChanges')}
@@ -85,10 +100,18 @@ function EditTaskForm({ task }: { task: EditableTask }) {
             includeLater={includeLater}
             onChange={setIncludeLater}
           />
-          <TaskFormFields form={form} />
-          {isDraft && (
-            <Button icon={Save} label={t('posting.form.saveDraft')} onPress={createSaveHandler('draft')} />
-          )}
+          <TaskFormFields
+            form={form}
+            actions={
+              isDraft && (
+                <Button
+                  icon={Save}
+                  label={t('posting.form.saveDraft')}
+                  onPress={createSaveHandler('draft')}
+                />
+              )
+            }
+          />
         </Screen>
       )}
       <DiscardGuard hasChanges={form.formState.isDirty} />

@@ -11,13 +11,13 @@ import { useCreateTask, useRecentVenues } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
-import { FormError } from '../../ui/form/form-error';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { throwIfFailed } from '../../ui/use-action';
 import { EditableTaskLoader } from './editable-task-loader';
 import { getCopyValues, getTemplateValues } from './form/form-values';
+import { TaskFormError } from './form/task-form-error';
 import { TaskFormFields } from './form/task-form-fields';
 import { useTaskForm } from './form/use-task-form';
 
@@ -82,21 +82,28 @@ function NewTaskForm({ initialValues, version, onBack }: NewTaskFormProps) {
     <Screen
       title={t('posting.form.newTitle')}
       backHref="/organise"
+      wide
       onBack={isDirty ? undefined : onBack}
       footer={
         <>
-          <FormError control={form.control} />
+          <TaskFormError form={form} />
           <Button variant="filled" label={t('posting.form.publish')} onPress={createSaveHandler('open')} />
         </>
       }
     >
-      <TaskFormFields form={form} />
-      <Button
-        icon={Repeat}
-        label={t('posting.form.publishAndRepeat')}
-        onPress={createSaveHandler('open', `/organise/${id}/repeat`)}
+      <TaskFormFields
+        form={form}
+        actions={
+          <>
+            <Button
+              icon={Repeat}
+              label={t('posting.form.publishAndRepeat')}
+              onPress={createSaveHandler('open', `/organise/${id}/repeat`)}
+            />
+            <Button icon={Save} label={t('posting.form.saveDraft')} onPress={createSaveHandler('draft')} />
+          </>
+        }
       />
-      <Button icon={Save} label={t('posting.form.saveDraft')} onPress={createSaveHandler('draft')} />
       <DiscardGuard hasChanges={isDirty} />
     </Screen>
   );

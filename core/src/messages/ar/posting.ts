@@ -96,6 +96,8 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     publishAndRepeat: 'نشر ثم تكرار في أيام أخرى',
     saveDraft: 'حفظ مسودة',
     saveChanges: 'حفظ التعديلات',
+    changesSaved: 'يرى المتطوعون الآن هذه النسخة.',
+    draftSaved: 'حُفظت المسودة، ولا يراها المتطوعون.',
   },
   scope: {
     label: 'هذه المهمة متكررة. ما المهام المقصودة؟',
@@ -183,7 +185,6 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     draftsSaved: 'حُفظت في المسودات. يمكن نشرها معًا من المسودة الأولى.',
     dayError: '{{day}}: {{reason}}',
   },
-  backToList: 'العودة إلى قائمة المهام',
 };
 
 export const postingErrors: Translation<typeof en.postingErrors, 'ar'> = {

@@ -96,6 +96,8 @@ export const posting = {
     publishAndRepeat: 'Publish, then repeat on other days',
     saveDraft: 'Save as a draft',
     saveChanges: 'Save changes',
+    changesSaved: 'Volunteers now see this version.',
+    draftSaved: 'The draft is saved. Volunteers cannot see it.',
   },
   scope: {
     label: 'This task repeats. Which ones do you mean?',
@@ -154,7 +156,6 @@ export const posting = {
     draftsSaved: 'Saved under Drafts. You can publish them together from the first one.',
     dayError: '{{day}}: {{reason}}',
   },
-  backToList: 'Back to Organise',
 };
 
 export const postingErrors = {

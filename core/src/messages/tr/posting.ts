@@ -103,6 +103,8 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     publishAndRepeat: 'Yayımla ve başka günlerde tekrarla',
     saveDraft: 'Taslak olarak kaydet',
     saveChanges: 'Değişiklikleri kaydet',
+    changesSaved: 'Gönüllüler artık bu hâlini görüyor.',
+    draftSaved: 'Taslak kaydedildi. Gönüllüler göremez.',
   },
   scope: {
     label: 'Bu görev tekrarlanıyor. Hangileri için geçerli olsun?',
@@ -159,7 +161,6 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     draftsSaved: 'Taslaklara kaydedildi. İlkini açıp hepsini birlikte yayımlayabilirsiniz.',
     dayError: '{{day}}: {{reason}}',
   },
-  backToList: 'Görev listesine dön',
 };
 
 export const postingErrors: Translation<typeof en.postingErrors, 'tr'> = {

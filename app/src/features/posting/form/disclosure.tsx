@@ -12,13 +12,15 @@ interface DisclosureProps {
   label: string;
   /** The fields among `children`. An error on any of them expands the disclosure. */
   fieldNames: FieldPath<TaskFormValues>[];
+  /** Expands the disclosure even without an error. */
+  needsReview?: boolean;
   children: ReactNode;
 }
 
-export function Disclosure({ form, label, fieldNames, children }: DisclosureProps) {
+export function Disclosure({ form, label, fieldNames, needsReview = false, children }: DisclosureProps) {
   const { errors } = useFormState({ control: form.control });
   const [isExpanded, setIsExpanded] = useState(false);
-  if (!isExpanded && fieldNames.some((name) => get(errors, name))) setIsExpanded(true);
+  if (!isExpanded && (needsReview || fieldNames.some((name) => get(errors, name)))) setIsExpanded(true);
   return (
     <Stack gap="lg">
       <Button

@@ -72,7 +72,7 @@ function ItemCard({ form, index, quantityPledged, onRemove }: ItemCardProps) {
         inputMode="numeric"
         selectTextOnFocus
       />
-      <TranslationFields form={form} fields={[{ name: `items.${index}.nameTranslations`, label }]} />
+      <TranslationFields form={form} fields={[{ name: `items.${index}.name`, label }]} />
       {quantityPledged === 0 && (
         <Button
           variant="quiet"

@@ -1,10 +1,12 @@
 import { applyForcedFlags } from '@volunteer/core/tasks/flags';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
 import { CategoryTile } from '../../../components/category-tile';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
 import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { useIsWideLayout } from '../../../ui/theme';
 import { ItemsSection } from './items-section';
 import { LocationSection, RecipientSection } from './location-section';
 import { MoreOptions } from './more-options';
@@ -13,9 +15,16 @@ import { TimeSection } from './time-section';
 import { useRequestedFlags, type TaskForm } from './use-task-form';
 import { WordingSection } from './wording-section';
 
+interface TaskFormFieldsProps {
+  form: TaskForm;
+  /** Secondary buttons, after the last field. */
+  actions: ReactNode;
+}
+
 /** The fields that a template cannot fill in come first. */
-export function TaskFormFields({ form }: { form: TaskForm }) {
+export function TaskFormFields({ form, actions }: TaskFormFieldsProps) {
   const { t } = useI18n();
+  const isWide = useIsWideLayout();
   const requested = useRequestedFlags(form);
   const { children, atHome, needsPair } = applyForcedFlags(requested);
   const publicHint = t(atHome ? 'posting.form.homePublicHint' : 'posting.form.publicHint');
@@ -29,13 +38,20 @@ export function TaskFormFields({ form }: { form: TaskForm }) {
         {children && <Banner announced={false} icon={ShieldCheck} message={t('posting.form.childrenNote')} />}
         {atHome && <Banner announced={false} icon={ShieldCheck} message={t('posting.form.homeNote')} />}
       </Stack>
-      <LocationSection form={form} atHome={atHome} />
-      <TimeSection form={form} />
-      {atHome && <RecipientSection form={form} />}
-      <PeopleSection form={form} needsPair={needsPair} />
-      <WordingSection form={form} hint={publicHint} />
-      <ItemsSection form={form} hint={publicHint} />
-      <MoreOptions form={form} />
+      <Stack gap="xl" style={isWide && { flexDirection: 'row' }}>
+        <Stack gap="xl" grow={isWide}>
+          <TimeSection form={form} />
+          <LocationSection form={form} atHome={atHome} />
+          {atHome && <RecipientSection form={form} />}
+        </Stack>
+        <Stack gap="xl" grow={isWide}>
+          <PeopleSection form={form} needsPair={needsPair} />
+          <WordingSection form={form} hint={publicHint} />
+          <ItemsSection form={form} hint={publicHint} />
+          <MoreOptions form={form} />
+          <Stack>{actions}</Stack>
+        </Stack>
+      </Stack>
     </Stack>
   );
 }

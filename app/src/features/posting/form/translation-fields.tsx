@@ -1,5 +1,5 @@
 import { LOCALES } from '@volunteer/core/locales';
-import { useWatch } from 'react-hook-form';
+import { get, useWatch } from 'react-hook-form';
 import { formatList } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
 import { FormTextField } from '../../../ui/form/form-fields';
@@ -7,18 +7,25 @@ import { Text } from '../../../ui/text';
 import { Disclosure } from './disclosure';
 import type { TaskForm } from './use-task-form';
 
+/** The field of an original text. */
 interface TranslatedField {
-  name: 'titleTranslations' | 'descriptionTranslations' | `items.${number}.nameTranslations`;
-  /** The label of the original text's field. */
+  name: 'title' | 'description' | `items.${number}.name`;
   label: string;
   multiline?: boolean;
 }
 
 export function TranslationFields({ form, fields }: { form: TaskForm; fields: TranslatedField[] }) {
   const { t, locale: userLocale } = useI18n();
-  const fieldNames = fields.map((field) => field.name);
+  const originalNames = fields.map((field) => field.name);
+  const originals = useWatch({ control: form.control, name: originalNames });
+  const fieldNames = originalNames.map((name) => `${name}Translations` as const);
   const translations = useWatch({ control: form.control, name: fieldNames });
   const filledLocales = LOCALES.filter((locale) => translations.some((texts) => texts?.[locale]));
+  const hasOutdatedTranslation = originalNames.some(
+    (name, index) =>
+      originals[index] !== get(form.formState.defaultValues, name) &&
+      LOCALES.some((locale) => translations[index]?.[locale]),
+  );
   // A template's original is in the user's locale. A stored task's may be in any.
   const editableLocales = LOCALES.filter((locale) => locale !== userLocale || !form.isFromTemplate);
   const languages = formatList(
@@ -30,6 +37,7 @@ export function TranslationFields({ form, fields }: { form: TaskForm; fields: Tr
     <Disclosure
       form={form}
       fieldNames={fieldNames}
+      needsReview={hasOutdatedTranslation && !form.isFromTemplate}
       label={
         languages ? t('posting.form.editTranslations', { languages }) : t('posting.form.addTranslations')
       }
@@ -40,7 +48,7 @@ export function TranslationFields({ form, fields }: { form: TaskForm; fields: Tr
           <FormTextField
             key={`${name}.${locale}`}
             control={form.control}
-            name={`${name}.${locale}`}
+            name={`${name}Translations.${locale}`}
             label={t('posting.form.translation', { label, language: t(`common.languages.${locale}`) })}
             multiline={multiline}
           />

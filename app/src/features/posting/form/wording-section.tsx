@@ -44,8 +44,8 @@ export function WordingSection({ form, hint }: { form: TaskForm; hint: string })
       <TranslationFields
         form={form}
         fields={[
-          { name: 'titleTranslations', label: t('posting.form.title') },
-          { name: 'descriptionTranslations', label: t('posting.form.description'), multiline: true },
+          { name: 'title', label: t('posting.form.title') },
+          { name: 'description', label: t('posting.form.description'), multiline: true },
         ]}
       />
     </Section>

@@ -84,7 +84,7 @@ function HoursFields({ hours, onChange }: { hours: PickedHours; onChange: (hours
   return (
     <Row wrap gap="md">
       {(['startTime', 'endTime'] as const).map((field) => (
-        <Column key={field} minWidth={120}>
+        <Column key={field}>
           <TimeField
             label={t(`posting.form.${field}`)}
             value={hours[field]}

@@ -14,6 +14,7 @@ import { DayField } from '../../../ui/picker-fields';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { EditableTaskLoader } from '../editable-task-loader';
+import { ResultScreen } from '../result-screen';
 import { TaskSummary } from '../task-summary';
 import { PlannedDays } from './planned-days';
 import { FREQUENCIES, useRepeatPlan, type RepeatPlan } from './use-repeat-plan';
@@ -34,7 +35,6 @@ function RepeatTask({ task }: { task: EditableTask }) {
   const copy = useCopyTask(task.id);
   const [savedCount, setSavedCount] = useState<number | null>(null);
   const isDraft = task.status === 'draft';
-  const screenProps = { title: t('posting.repeat.title'), backHref: `/organise/${task.id}` };
 
   async function saveCopies() {
     const result = await copy.run({ days: plan.occurrences });
@@ -43,15 +43,14 @@ function RepeatTask({ task }: { task: EditableTask }) {
 
   if (savedCount !== null) {
     return (
-      <Screen key="saved" {...screenProps}>
-        <Banner
-          tone="success"
-          message={
-            isDraft ? t('posting.repeat.draftsSaved') : t('posting.repeat.published', { count: savedCount })
-          }
-        />
-        <Button variant="filled" label={t('posting.backToList')} href="/organise" dismissTo />
-      </Screen>
+      <ResultScreen
+        title={t('common.saved')}
+        message={
+          isDraft ? t('posting.repeat.draftsSaved') : t('posting.repeat.published', { count: savedCount })
+        }
+        task={task}
+        doneHref="/organise"
+      />
     );
   }
 
@@ -63,7 +62,8 @@ function RepeatTask({ task }: { task: EditableTask }) {
   );
   return (
     <Screen
-      {...screenProps}
+      title={t('posting.repeat.title')}
+      backHref={`/organise/${task.id}`}
       footer={
         <>
           {blockingReason ? (

@@ -1,4 +1,4 @@
-import { createRejection, type Rejection } from '@volunteer/core/errors';
+import { createRejection } from '@volunteer/core/errors';
 import { daySchema } from '@volunteer/core/schemas/fields';
 import type { Occurrence, TaskFields } from '@volunteer/core/schemas/posting';
 import { toHours } from '@volunteer/core/tasks/hours';
@@ -53,7 +53,7 @@ function useRepeatPeriod(sourceDay: Day, today: Day) {
     validFirstDay && maxLastDay && lastDay && lastDay <= maxLastDay
       ? listRepeatDays(validFirstDay, lastDay, intervalDays)
       : [];
-  const error: Rejection | undefined =
+  const error =
     days.length === 0 ? createRejection('invalid_repeat_period', { maximum: MAX_REPEAT_DAYS }) : undefined;
   return {
     frequency,

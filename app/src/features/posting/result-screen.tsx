@@ -1,0 +1,27 @@
+import type { TaskFields } from '@volunteer/core/schemas/posting';
+import { useRouter, type Href } from 'expo-router';
+import { useI18n } from '../../i18n/use-i18n';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { TaskSummary } from './task-summary';
+
+interface ResultScreenProps {
+  title: string;
+  message: string;
+  task: TaskFields;
+  doneHref: Href;
+}
+
+export function ResultScreen({ title, message, task, doneHref }: ResultScreenProps) {
+  const { t } = useI18n();
+  const router = useRouter();
+  const close = () => router.dismissTo(doneHref);
+  return (
+    <Screen title={title} onBack={close}>
+      <TaskSummary task={task} />
+      <Banner tone="success" message={message} />
+      <Button variant="filled" label={t('common.done')} onPress={close} />
+    </Screen>
+  );
+}
