@@ -1,6 +1,6 @@
 // Reads Ordnance Survey's Code-Point Open, which has one CSV file for each postal area, such as LS.
-import { postcodeSchema } from '@volunteer/core/schemas/fields';
-import { parse as parseCsv } from 'csv-parse/sync';
+import Papa from 'papaparse';
+import { toNormalised } from 'postcode';
 import readWorkbook from 'read-excel-file/node';
 import { CommandError } from '../command-error';
 import type { GridPoint } from './centroids';
@@ -65,11 +65,11 @@ function parseCoordinate(name: string, text: string | undefined, maxValue: numbe
 function parseRow(row: string[], wardNamesByCode: Map<string, string>): GridPoint | null {
   if (row.length !== COLUMN_COUNT)
     throw new Error(`expected ${COLUMN_COUNT} comma-separated columns, found ${row.length}`);
-  const [postcode, quality, easting, northing] = row;
+  const [postcode = '', quality, easting, northing] = row;
   if (Number(quality) === QUALITY_WITHOUT_POSITION) return null;
 
-  const { data: code } = postcodeSchema.safeParse(postcode);
-  if (!code) throw new Error(`"${String(postcode)}" is not a postcode`);
+  const code = toNormalised(postcode.trim());
+  if (!code) throw new Error(`"${postcode}" is not a postcode`);
   const wardCode = row.at(-1)?.trim().toUpperCase() ?? '';
   return {
     code,
@@ -80,11 +80,13 @@ function parseRow(row: string[], wardNamesByCode: Map<string, string>): GridPoin
 }
 
 function parseRows(fileName: string, content: Buffer): string[][] {
-  try {
-    return parseCsv(content, { bom: true, relaxColumnCount: true, skipRecordsWithEmptyValues: true });
-  } catch (cause) {
-    throw new CommandError(`${fileName} is not valid CSV`, { cause });
-  }
+  const { data, errors } = Papa.parse<string[]>(content.toString(), {
+    delimiter: ',',
+    skipEmptyLines: 'greedy',
+  });
+  const [error] = errors;
+  if (error) throw new CommandError(`${fileName} is not comma-separated CSV: ${error.message}`);
+  return data;
 }
 
 export async function readPostalArea(
