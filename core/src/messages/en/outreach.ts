@@ -1,5 +1,128 @@
-export const outreach = {};
+export const outreach = {
+  message: {
+    area: 'Area: {{areaName}}',
+    stillNeeded: 'Still needed:',
+    volunteers_one: '{{count}} volunteer',
+    volunteers_other: '{{count}} volunteers',
+    invitation: 'Can you help, even just this once?',
+    withoutDetails: 'Can you help with a task in our community? Sign in to see the details.',
+  },
+  share: {
+    title: 'Share this task',
+    language: 'Language of the message',
+    withoutDetails: 'To keep people safe, tasks in a home or with children are shared without any details.',
+    hint: 'The link opens this task, even for someone who has to sign up first.',
+    send: 'Share the message',
+    copy: 'Copy the message',
+    copied: 'Copied. Paste it into a chat or an e-mail.',
+  },
+  audience: {
+    count_one: '{{count}} volunteer could be asked for this time',
+    count_other: '{{count}} volunteers could be asked for this time',
+    hint: 'They fit this task, are usually free then and chose to hear when help is needed.',
+    none: 'Nobody to ask for this time',
+    noneHint: 'Another time may suit more people. You can still post the task and share it.',
+  },
+  ask: {
+    title: 'Ask for help',
+    count_one: '{{count}} volunteer can be asked now',
+    count_other: '{{count}} volunteers can be asked now',
+    notified_one: '{{count}} volunteer has been asked.',
+    notified_other: '{{count}} volunteers have been asked.',
+    none: 'Nobody more to ask right now',
+    noneHint: 'Try again tomorrow, or share the task with people you know.',
+    who: 'Who is asked',
+    matching: 'People whose area, interests and language fit, and who may do this task.',
+    free: 'They are usually free then, and have no other task at that time.',
+    limit: 'They chose to be told. Nobody is asked more than once a day.',
+    anonymous: 'You see how many, never who, so nobody feels they have to say yes.',
+    send: 'Ask them now',
+  },
+  announce: {
+    title: 'Send an announcement',
+    text: 'Your message',
+    hint: 'People read it in the app and cannot reply. Up to 500 characters.',
+    homeHint: 'This task is in a home. Leave out the neighbour’s name, address and phone number.',
+    recipients_one: 'Goes to {{count}} person who joined or is bringing something.',
+    recipients_other: 'Goes to {{count}} people who joined or are bringing something.',
+    noRecipients: 'Nobody to tell yet. Anyone who joins later will see it on the task.',
+    send: 'Send',
+    sent: 'Your announcement is sent.',
+    history: 'Sent so far',
+  },
+  waitlist: {
+    join: 'Tell me if a place opens',
+    joined: 'We will tell you if a place opens. You decide then whether to take it.',
+    leave: 'Stop waiting',
+  },
+  calendar: {
+    add: 'Add to my calendar',
+    title: 'My calendar',
+    subtitle: 'See your tasks in the calendar you already use.',
+    updates: 'New, moved and cancelled tasks update by themselves.',
+    updatesHint: 'Some calendars take up to a day. The app always has the latest.',
+    noPrivateFields: 'Addresses and phone numbers stay in the app.',
+    noPrivateFieldsHint: 'Tasks in a home or with children show only their time.',
+    secret: 'The link is just for you.',
+    secretHint: 'Anyone who has it can see your tasks. You can turn it off at any time.',
+    create: 'Make my calendar link',
+    subscribe: 'Open in my calendar',
+    link: 'Your private link',
+    linkHint: 'For Google Calendar, copy the link. On its website choose “Other calendars”, then “From URL”.',
+    copy: 'Copy the link',
+    copied: 'Link copied.',
+    revoke: 'Turn off this link',
+    revokeQuestion: 'Turn off this link?',
+    revokeMessage: 'Calendars that use it will stop updating. You can make a new link afterwards.',
+    revokeConfirm: 'Yes, turn it off',
+    revoked: 'The link is turned off. You can now remove it from your calendar.',
+  },
+  event: {
+    name: 'Volunteering',
+    pending: 'Waiting for approval: {{title}}',
+    cancelled: 'Cancelled: {{title}}',
+    pledged: 'Things to bring: {{title}}',
+    description: 'Open the task for where to go and the latest details.',
+  },
+  unsubscribe: {
+    title: 'Stop requests for help',
+    message:
+      'We will stop telling you when help is needed, and stop the weekly summary. You will still get reminders for tasks you take.',
+    confirm: 'Stop these messages',
+    done: 'These messages are stopped. You can turn them on again in your profile.',
+    profile: 'Open my profile',
+  },
+};
 
-export const outreachErrors = {};
+export const outreachErrors = {
+  task_not_active: 'This task is not open. It is over, cancelled or not yet posted.',
+  task_not_full: 'A place is free now, so there is no need to wait.',
+  help_not_needed: 'This task is not taking more volunteers or items right now.',
+  announcement_daily_limit: 'A task can have {{maximum}} announcements in 24 hours. Please try again later.',
+  announcement_task_limit:
+    'This task has reached its limit of {{maximum}} announcements. You can still edit its description.',
+  unsubscribe_link_invalid: 'This link does not work. You can stop these messages in your profile.',
+};
 
-export const outreachNotices = {};
+export const outreachNotices = {
+  help_needed: {
+    title: 'Can you help?',
+    body: 'A task near you needs volunteers: {{when}}. Only if it suits you.',
+  },
+  items_needed: {
+    title: 'Can you bring something?',
+    body: 'A task near you still needs a few things: {{when}}.',
+  },
+  weekly_digest: {
+    title: 'Ways to help this week',
+    body: 'Tasks that fit you in the next 7 days: {{total}}. The first is on {{when}}.',
+  },
+  place_opened: {
+    title: 'A place has opened',
+    body: 'The task on {{when}} has a free place. You are not booked: open the task if you would like it.',
+  },
+  announcement: {
+    title: 'A message from the organiser',
+    body: 'There is news about your task on {{when}}. Open the task to read it.',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Locale } from '@volunteer/core/locales';
+import { canShareDetails, composeShareMessage } from '@volunteer/core/outreach/share-message';
+import type { Share } from '@volunteer/core/schemas/outreach';
+import { isTaskActive } from '@volunteer/core/tasks/status';
+import type { ViewerContext } from '../context';
+import { ApiError } from '../http/api-error';
+import { getTaskRow } from './get-task-row';
+
+export async function getShare({ db, settings, now }: ViewerContext, taskId: string): Promise<Share> {
+  const task = await getTaskRow(db, taskId);
+  if (!isTaskActive(task)) throw new ApiError('task_not_active');
+  const items = await db
+    .selectFrom('itemNeeds')
+    .selectAll()
+    .where('taskId', '=', taskId)
+    .orderBy('position')
+    .execute();
+
+  const url = `${settings.PUBLIC_URL}/tasks/${task.id}`;
+  const composeMessage = (locale: Locale) => composeShareMessage({ ...task, items, url }, locale, now);
+  return {
+    hasDetails: canShareDetails(task),
+    messages: { en: composeMessage('en'), tr: composeMessage('tr'), ar: composeMessage('ar') },
+  };
+}
