@@ -4,8 +4,10 @@ import type { Channel } from '@volunteer/core/schemas/delivery';
 import { addMinutes, DAY, getMinutesBetween, isBefore, type Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { getNoticePath } from '../notices/notice-policy';
+import { getNoticePath, getNoticePolicy } from '../notices/notice-policy';
+import { getUnsubscribeLinks } from '../outreach/unsubscribe';
 import { getReminderExpiry } from '../reminders/reminder-expiry';
+import { isListed } from '../tasks/matching';
 import type { Delivery } from './delivery';
 import type { Message, WebPushKeys } from './notifier';
 import { isSilent } from './urgency';
@@ -26,6 +28,10 @@ interface MessageRow {
   confirmedSlotStart: Instant | null;
   /** The task's start, if this is a pledge reminder and the reader still has something to bring. */
   pledgeDueAt: Instant | null;
+  /** Null unless the task still needs volunteers or items. */
+  listedUntil: Instant | null;
+  /** Null unless the reader is subscribed to help requests or digests. */
+  unsubscribeToken: string | null;
 }
 
 /** Returns the instant from which the notice is not worth sending, or null if it no longer applies. */
@@ -37,14 +43,22 @@ function getExpiry(row: MessageRow, now: Instant): Instant | null {
       return confirmedSlotStart === params.startsAt ? getReminderExpiry(kind, confirmedSlotStart) : null;
     case 'pledge_due':
       return pledgeDueAt === params.startsAt ? pledgeDueAt : null;
+    case 'help_needed':
+    case 'items_needed':
+    case 'place_opened':
+      return row.listedUntil;
     default:
       return addMinutes(now, DAY);
   }
 }
 
-function createMessage({ now }: Context, row: MessageRow): Message | undefined {
+function createMessage({ now, settings }: Context, row: MessageRow): Message | undefined {
   const expiresAt = getExpiry(row, now);
   if (row.address === null || expiresAt === null || !isBefore(now, expiresAt)) return undefined;
+
+  const { optIn } = getNoticePolicy(row.kind);
+  const { unsubscribeToken } = row;
+  if (optIn && unsubscribeToken === null) return undefined;
   return {
     channel: row.channel,
     to: row.address,
@@ -59,6 +73,8 @@ function createMessage({ now }: Context, row: MessageRow): Message | undefined {
     },
     silent: isSilent(row, now),
     ttlSeconds: Math.ceil(getMinutesBetween(now, expiresAt) * 60),
+    unsubscribe:
+      optIn && unsubscribeToken ? getUnsubscribeLinks(settings.PUBLIC_URL, unsubscribeToken) : undefined,
   };
 }
 
@@ -83,7 +99,14 @@ export async function loadMessages(
       case when notices.kind = 'pledge_due' then (
         select min(tasks.starts_at) from pledges join tasks on tasks.id = pledges.task_id
         where pledges.user_id = notices.user_id and pledges.task_id = notices.task_id and not pledges.received
-      ) end as pledge_due_at
+      ) end as pledge_due_at,
+      (
+        select listed_until from tasks where id = notices.task_id and ${isListed(context.now, sql.lit(false))}
+      ) as listed_until,
+      (
+        select unsubscribe_token from outreach_recipients
+        where user_id = users.id and users.alert_preference <> 'none'
+      ) as unsubscribe_token
     from unnest(
       ${deliveries.map((delivery) => delivery.noticeId)}::bigint[],
       ${deliveries.map((delivery) => delivery.channel)}::text[],

@@ -33,6 +33,10 @@ const NOTICE_POLICIES: Partial<Record<NoticeKind, NoticePolicy>> = {
   task_assigned: { path: '/organise/:id' },
   task_assigned_without_lead: { path: '/organise/:id' },
 
+  help_needed: { optIn: true },
+  items_needed: { optIn: true },
+  weekly_digest: { optIn: true, path: '/' },
+
   visit_no_check_in: { alert: true },
   visit_partner_missing: { alert: true },
   visit_no_check_out: { alert: true },

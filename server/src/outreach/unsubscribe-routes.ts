@@ -37,7 +37,7 @@ export function registerUnsubscribeRoutes(api: Api): void {
         response: { 302: z.null() },
       },
     },
-    ({ publicContext, params }, reply) =>
+    async ({ publicContext, params }, reply) =>
       reply.redirect(getUnsubscribeLinks(publicContext.settings.PUBLIC_URL, params.token).pageUrl),
   );
 }
