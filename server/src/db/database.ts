@@ -1,6 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
-import { withPreparedStatements } from './prepared-statements';
+import { createPreparingClient } from './prepared-statements';
 import type { AccountsTables } from './tables/accounts';
 import type { CommunityTables } from './tables/community';
 import type { DeliveryTables } from './tables/delivery';
@@ -21,10 +21,23 @@ export type Tables = AccountsTables &
 
 export type Database = Kysely<Tables>;
 
+// Shared, because it memoizes the conversion of each name.
+const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
+export function createQueryBuilder(connect: () => Promise<PostgresPoolClient>): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: { connect, end: () => Promise.resolve() } }),
+    plugins: [camelCasePlugin],
+  });
+}
+
 /** The caller owns `pool` and ends it. */
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  return createQueryBuilder(async () => {
+    const client = await pool.connect();
+    return createPreparingClient(
+      (config) => client.query(config),
+      () => client.release(),
+    );
   });
 }

@@ -67,7 +67,7 @@ function createBasePool(config: pg.PoolConfig): pg.Pool {
   return pool;
 }
 
-function getSocket(client: pg.PoolClient): Socket {
+export function getSocket(client: pg.PoolClient): Socket {
   const { stream } = client.connection;
   assert(stream instanceof Socket);
   return stream;
@@ -78,6 +78,7 @@ export function createPool(databaseUrl: string, size = DEFAULT_POOL_SIZE): pg.Po
   const pool = createBasePool({
     connectionString: databaseUrl,
     max: size,
+    pipeline: true,
     connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,

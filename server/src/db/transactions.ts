@@ -3,18 +3,17 @@
 //   2. the task's row;
 //   3. user rows, in id order.
 import type { Instant } from '@volunteer/core/time/instant';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from './database';
 import { getFirstRow } from './json';
+import { runPipelinedTransaction } from './pipeline';
 import { precompileQuery } from './precompile';
 import type { TaskRow } from './tables/tasks';
 
 const GLOBAL_LOCK_KEY = 1;
-const BEGIN_SHARED = CompiledQuery.raw(`begin; select pg_advisory_xact_lock_shared(${GLOBAL_LOCK_KEY})`);
-const BEGIN_EXCLUSIVE = CompiledQuery.raw(`begin; select pg_advisory_xact_lock(${GLOBAL_LOCK_KEY})`);
-const COMMIT = CompiledQuery.raw('commit');
-const ROLLBACK = CompiledQuery.raw('rollback');
+const BEGIN_SHARED = `begin; select pg_advisory_xact_lock_shared(${GLOBAL_LOCK_KEY})`;
+const BEGIN_EXCLUSIVE = `begin; select pg_advisory_xact_lock(${GLOBAL_LOCK_KEY})`;
 
 /** Inside a transaction, query only through its `db`: waiting for a second connection can exhaust the pool. */
 export interface Transaction {
@@ -26,27 +25,18 @@ export interface Transaction {
   changedTaskIds: Set<string>;
 }
 
-export type TransactionContext = Pick<Context, 'db' | 'now' | 'viewer' | 'changePublisher'>;
+export type TransactionContext = Pick<Context, 'pool' | 'now' | 'viewer' | 'changePublisher'>;
 
 type Work<Result> = (tx: Transaction) => Promise<Result>;
 
-/** Kysely's own transactions would spend one round trip on BEGIN and another on the lock. */
-async function runTransaction<Result>(context: TransactionContext, begin: CompiledQuery, work: Work<Result>) {
+async function runTransaction<Result>(context: TransactionContext, begin: string, work: Work<Result>) {
   const changedTaskIds = new Set<string>();
   const actorId = context.viewer?.id ?? null;
-
-  return context.db.connection().execute(async (db) => {
-    try {
-      await db.executeQuery(begin);
-      const result = await work({ db, now: context.now, actorId, changedTaskIds });
-      await db.executeQuery(COMMIT);
-      context.changePublisher.publish(changedTaskIds);
-      return result;
-    } catch (error) {
-      await db.executeQuery(ROLLBACK);
-      throw error;
-    }
-  });
+  const result = await runPipelinedTransaction(context.pool, begin, async (db) =>
+    work({ db, now: context.now, actorId, changedTaskIds }),
+  );
+  context.changePublisher.publish(changedTaskIds);
+  return result;
 }
 
 /** For writes that change no existing task, signup or pledge. */

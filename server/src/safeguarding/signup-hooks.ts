@@ -6,7 +6,7 @@ import {
   type VolunteerFacts,
 } from '@volunteer/core/signups/eligibility';
 import { addMinutes, isBefore, type Instant } from '@volunteer/core/time/instant';
-import type { SignupRow } from '../db/tables/signups';
+import type { SignupRow, SignupSlot } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { notifyCoordinators, notifyOrganiser } from '../notices/create-notices';
@@ -58,7 +58,7 @@ export async function recordCheckOut(tx: Transaction, signup: SignupRow): Promis
 /** Called when a signup on a children's task is confirmed. Warns when one more day would need a check. */
 export async function warnNearChildrenLimit(
   tx: Transaction,
-  signup: SignupRow,
+  signup: SignupSlot,
   volunteer: VolunteerFacts,
 ): Promise<void> {
   if (hasValidDbs(volunteer, 'children', signup.slotEnd)) return;

@@ -1,5 +1,5 @@
 import type { VolunteerFacts } from '@volunteer/core/signups/eligibility';
-import type { SignupRow } from '../db/tables/signups';
+import type { SignupSlot } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { warnNearChildrenLimit } from '../safeguarding/signup-hooks';
@@ -10,7 +10,7 @@ import { scheduleReminders } from './schedule-reminders';
 export async function applyConfirmation(
   tx: Transaction,
   task: TaskRow,
-  signup: SignupRow,
+  signup: SignupSlot,
   volunteer: VolunteerFacts,
 ): Promise<void> {
   await scheduleReminders(tx, [signup]);

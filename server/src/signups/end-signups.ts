@@ -5,6 +5,7 @@ import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { notifyVolunteers } from '../notices/create-notices';
+import { notifyWaitlist } from '../outreach/notify-waitlist';
 import { notifyVacancy } from './pairs';
 import { deleteReminders } from './schedule-reminders';
 
@@ -46,5 +47,7 @@ export async function endSignups(
   if (noticeKind) await notifyVolunteers(tx, signups, noticeKind);
 
   const vacatedCount = signups.filter(occupiesCapacity).length;
-  if (vacatedCount > 0) await notifyVacancy(tx, task, vacatedCount);
+  if (vacatedCount === 0) return;
+  await notifyVacancy(tx, task, vacatedCount);
+  await notifyWaitlist(tx, task.id);
 }

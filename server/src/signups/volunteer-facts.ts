@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { getFirstRow } from '../db/json';
 import { precompileQuery, type SqlValue } from '../db/precompile';
 import type { Transaction } from '../db/transactions';
+import { ApiError } from '../http/api-error';
 import { liveStatuses, signupObject } from '../tasks/task-columns';
 
 /** For a children's task, commitments this far on either side count towards the limit on days. */
@@ -69,7 +70,11 @@ export async function lockVolunteer(
   userId: string,
   locale = DEFAULT_LOCALE,
 ): Promise<LockedVolunteer> {
-  getFirstRow(await lockUserRow(tx.db, { userId }));
-  // A separate statement, because one that waits for a lock does not see what was committed meanwhile.
-  return getFirstRow(await selectLockedVolunteer(tx.db, { taskId, userId, locale }));
+  // Two statements, because one that waits for a lock does not see what was committed meanwhile.
+  const [lockedUsers, facts] = await Promise.all([
+    lockUserRow(tx.db, { userId }),
+    selectLockedVolunteer(tx.db, { taskId, userId, locale }),
+  ]);
+  if (lockedUsers.length === 0) throw new ApiError('not_found');
+  return getFirstRow(facts);
 }

@@ -23,6 +23,7 @@ interface SignupsTable {
   createdAt: Instant;
 }
 export type SignupRow = Selectable<SignupsTable>;
+export type SignupSlot = Pick<SignupRow, 'id' | 'taskId' | 'userId' | 'status' | 'slotStart' | 'slotEnd'>;
 
 interface PledgesTable {
   id: Generated<string>;

@@ -1,0 +1,52 @@
+import { withTransaction } from '@volunteer/server/db/transactions';
+import { createJobContext } from '@volunteer/server/services';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { useTestServer } from '../../support/use-test-server';
+
+const app = useTestServer();
+
+function runTransaction(work) {
+  return withTransaction(createJobContext(app.services), work);
+}
+
+function insertUser({ db, now }) {
+  return db
+    .insertInto('users')
+    .values({ contactEmail: 'a@example.org', locale: 'en', createdAt: now })
+    .execute();
+}
+
+function listLocales(db) {
+  return db.selectFrom('users').select('locale').execute();
+}
+
+test('statements started together run in the order written', async () => {
+  const results = await runTransaction((tx) =>
+    Promise.all([insertUser(tx), sql`update users set locale = 'tr'`.execute(tx.db), listLocales(tx.db)]),
+  );
+
+  expect(results.at(-1)).toEqual([{ locale: 'tr' }]);
+});
+
+test('a failing statement rolls back those started with it', async () => {
+  const transaction = runTransaction((tx) => Promise.all([insertUser(tx), sql`select 1 / 0`.execute(tx.db)]));
+
+  await expect(transaction).rejects.toThrow('division by zero');
+  expect(await listLocales(app.db)).toEqual([]);
+});
+
+test('a statement first prepared in a failed transaction works afterwards', async () => {
+  const selectNumber = (tx) => sql`select ${7}::int as value`.execute(tx.db);
+  await expect(
+    runTransaction((tx) => Promise.all([sql`select 1 / 0`.execute(tx.db), selectNumber(tx)])),
+  ).rejects.toThrow();
+
+  expect((await runTransaction(selectNumber)).rows).toEqual([{ value: 7 }]);
+});
+
+test('an ended transaction rejects further statements', async () => {
+  const endedTransaction = await runTransaction((tx) => Promise.resolve(tx));
+
+  await expect(insertUser(endedTransaction)).rejects.toThrow('already ended');
+});
