@@ -25,6 +25,7 @@ test('2. Map view', async ({ page, openAs }) => {
 
   await expect(page.getByText('Tasks in')).toContainText(task.areaName);
   await expect(getTaskCards(page)).toHaveText([/Clean the hall/]);
+  await expect(getTaskCards(page)).toBeInViewport();
   await expect(page.getByText('1 Example Street')).toHaveCount(0);
 });
 

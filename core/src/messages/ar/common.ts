@@ -10,7 +10,6 @@ export const common: Translation<typeof en.common, 'ar'> = {
   saved: 'تم الحفظ',
   done: 'تم',
   yes: 'نعم',
-  no: 'لا',
   optional: 'اختياري',
   retry: 'إعادة المحاولة',
   loading: 'جارٍ التحميل…',

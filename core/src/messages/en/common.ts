@@ -7,7 +7,6 @@ export const common = {
   saved: 'Saved',
   done: 'Done',
   yes: 'Yes',
-  no: 'No',
   optional: 'Optional',
   retry: 'Try again',
   loading: 'Loading…',

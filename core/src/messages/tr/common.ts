@@ -10,7 +10,6 @@ export const common: Translation<typeof en.common, 'tr'> = {
   saved: 'Kaydedildi',
   done: 'Tamam',
   yes: 'Evet',
-  no: 'Hayır',
   optional: 'İsteğe bağlı',
   retry: 'Tekrar dene',
   loading: 'Yükleniyor…',
