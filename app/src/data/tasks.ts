@@ -6,7 +6,7 @@ import { useApiMutation } from './use-api-mutation';
 import { useApiQuery } from './use-api-query';
 import { useQueryCache } from './use-query-cache';
 
-export type Pledge = NonNullable<JoinRequest['pledges']>[number];
+type Pledge = NonNullable<JoinRequest['pledges']>[number];
 
 function toQuery({ fitsAvailability, widen, ...filter }: TaskFilter) {
   return {

@@ -1,7 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Checkbox, type CheckboxProps } from '../checkbox';
 import { MultiSelectChips, SingleSelectChips, type MultiSelectChipsProps } from '../chips';
-import { DayField, TimeField, type DayFieldProps, type TimeFieldProps } from '../picker-fields';
+import { DayField, type DayFieldProps } from '../picker-fields';
 import { RadioGroup, type RadioGroupProps } from '../radio-group';
 import { Stepper, type StepperProps } from '../stepper';
 import { TextField, type TextFieldProps } from '../text-field';
@@ -71,11 +71,4 @@ export function FormDayField<Input extends FieldValues, Output>(
 ) {
   const [binding] = useBinding(props);
   return <DayField {...props} {...binding} />;
-}
-
-export function FormTimeField<Input extends FieldValues, Output>(
-  props: BoundProps<TimeFieldProps, Input, Output>,
-) {
-  const [binding] = useBinding(props);
-  return <TimeField {...props} {...binding} />;
 }

@@ -3,6 +3,7 @@ import type { Task } from '@volunteer/core/schemas/tasks';
 import type { Slot } from '@volunteer/core/signups/slot';
 import { DbsRequestButton } from '../../../components/dbs-request-button';
 import { listTimeParts } from '../../../components/task-time';
+import { WaitlistButton } from '../../../components/waitlist-button';
 import { useJoinTask } from '../../../data/tasks';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../../ui/banner';
@@ -27,7 +28,11 @@ export function JoinBar({ task, decision: joinDecision, pledgeChoice }: JoinBarP
       <>
         <Banner message={translateError(t, decision)} />
         {decision.code.startsWith('dbs_') && <DbsRequestButton taskId={task.id} />}
-        <Button variant="filled" label={t('tasks.join')} disabled />
+        {decision.code === 'task_full' ? (
+          <WaitlistButton task={task} variant="filled" />
+        ) : (
+          <Button variant="filled" label={t('tasks.join')} disabled />
+        )}
       </>
     );
   }

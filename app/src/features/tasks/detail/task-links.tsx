@@ -4,6 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Flag from 'lucide-react-native/icons/flag';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { AddToCalendarButton } from '../../../components/add-to-calendar-button';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
 import { Stack } from '../../../ui/layout';
@@ -21,6 +22,7 @@ export function TaskLinks({ task }: { task: Task }) {
           dismissTo
         />
       )}
+      <AddToCalendarButton task={task} />
       {isTaskActive(task) && (
         <Button
           variant="quiet"

@@ -8,6 +8,7 @@ import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { CategoryTile } from '../../../components/category-tile';
 import { MoneyNotice } from '../../../components/money-notice';
+import { WaitlistButton } from '../../../components/waitlist-button';
 import { useTask } from '../../../data/tasks';
 import { useNow } from '../../../data/use-now';
 import { useI18n } from '../../../i18n/use-i18n';
@@ -90,6 +91,9 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
       )}
       {mySignup && <MyStatus task={{ ...task, mySignup }} />}
       <TaskFacts task={task} />
+      {mainAction === 'pledge' && !decision.ok && decision.code === 'task_full' && (
+        <WaitlistButton task={task} variant="outline" />
+      )}
       <TaskAnnouncements task={task} />
       {task.description ? <Text align="natural">{task.description}</Text> : null}
       <TaskRequirements task={task} />
