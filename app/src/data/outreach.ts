@@ -74,11 +74,19 @@ export function useSendAnnouncement(id: string) {
   );
 }
 
-export function useSetFeedEnabled() {
+export function useCreateFeed() {
   const { setQueryData } = useQueryCache();
-  return useApiMutation(
-    (api, isEnabled: boolean) =>
-      isEnabled ? api.PUT('/api/me/calendar-feed', { body: {} }) : api.DELETE('/api/me/calendar-feed'),
-    { onSuccess: (feed) => setQueryData('/api/me/calendar-feed', {}, feed) },
-  );
+  return useApiMutation((api) => api.PUT('/api/me/calendar-feed', { body: {} }), {
+    onSuccess: (feed) => setQueryData('/api/me/calendar-feed', {}, feed),
+  });
+}
+
+export function useRevokeFeed(onSuccess: () => void) {
+  return useApiMutation((api) => api.DELETE('/api/me/calendar-feed'), { onSuccess });
+}
+
+export function useUnsubscribe(token: string, onSuccess: () => void) {
+  return useApiMutation((api) => api.POST('/api/unsubscribe/{token}', { params: { path: { token } } }), {
+    onSuccess,
+  });
 }

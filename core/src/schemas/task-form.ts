@@ -19,7 +19,7 @@ import {
 const WHOLE_NUMBER = /^(\d+|\d{1,3}([,.٬ ]\d{3})+)$/;
 
 /** Accepts any digit script and thousands separator. */
-const typedNumberSchema = z.string().transform((text) => {
+export const typedNumberSchema = z.string().transform((text) => {
   const digits = normalizeTypedInput(text);
   return WHOLE_NUMBER.test(digits) ? Number(digits.replace(/\D/g, '')) : Number.NaN;
 });

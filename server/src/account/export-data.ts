@@ -81,6 +81,8 @@ function selectDevices(db: Database, userId: string) {
     pushDevices: sessions
       .innerJoin('pushDevices', 'sessionId', 'sessions.id')
       .select(['platform', 'channel']),
+    calendarFeeds: db.selectFrom('calendarFeeds').select('createdAt').where('userId', '=', userId),
+    outreachRecipients: db.selectFrom('outreachRecipients').select('lastSentAt').where('userId', '=', userId),
   };
 }
 

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
 import type { Database } from '../db/database';
 import { withTaskLock } from '../db/transactions';
-import { ApiError, assertAllowed } from '../http/api-error';
+import { ApiError } from '../http/api-error';
 import { createNotices } from '../notices/create-notices';
 import { liveStatuses } from '../tasks/task-columns';
 import { getTaskRow, localizeTitle } from './get-task-row';
@@ -56,7 +56,9 @@ export async function sendAnnouncement(
 ): Promise<AnnouncementList> {
   await withTaskLock(context, taskId, async (tx, task) => {
     if (!isTaskActive(task)) throw new ApiError('task_not_active');
-    if (task.atHome) assertAllowed(decidePublicText(text));
+    const decision = decidePublicText(text);
+    if (task.atHome && !decision.ok)
+      throw new ApiError(decision.code, { field: 'text', params: decision.params });
 
     const announcements = await loadAnnouncements(tx.db, taskId);
     const listSentWithin = (minutes: number) =>

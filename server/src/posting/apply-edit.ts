@@ -4,6 +4,7 @@ import { normalizeTaskFields, pickChanges } from '@volunteer/core/tasks/task-fie
 import { sql } from 'kysely';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
+import { notifyWaitlist } from '../outreach/notify-waitlist';
 import { warnIfLeadUnchecked } from '../safeguarding/warn-unchecked-lead';
 import { listParticipants, type Effect } from './impact';
 import { notifyOfEdit } from './notify-of-edit';
@@ -72,6 +73,7 @@ export async function applyEdit(tx: Transaction, previous: TaskRow, plan: EditPl
   const cancelled = participants.filter(({ signupId }) => signupId && cancelledIds.includes(signupId));
   const remaining = participants.filter((participant) => !cancelled.includes(participant));
   const notified = await notifyOfEdit(tx, { previous, task, plan, participants: remaining });
+  await notifyWaitlist(tx, task.id);
 
   return [
     ...cancelled.map((participant) => ({ participant, outcome: 'cancelled' as const })),

@@ -42,6 +42,7 @@ export async function createBusyAccount(app) {
   const person = await app.createPerson({ displayName, contact, postcode, interests: ['quran'] });
   await addContact(app, person, phone);
   await registerPhone(person, pushToken);
+  await person.put('/api/me/calendar-feed');
   await coordinator.patch(`/api/people/${person.id}`, { role: 'organiser' });
   await coordinator.put(`/api/people/${person.id}/dbs`, {
     verified: true,

@@ -1,6 +1,7 @@
 import type { EditableTask } from '@volunteer/core/schemas/posting';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
+import { TaskSummary } from '../../components/task-summary';
 import { useCancelPreview, useCancelTask, useDiscardDraft } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
 import { ErrorBanner } from '../../ui/banner';
@@ -13,7 +14,6 @@ import { AffectedPeople } from './affected-people';
 import { EditableTaskLoader } from './editable-task-loader';
 import { ResultScreen } from './result-screen';
 import { SeriesScopeField } from './series-scope-field';
-import { TaskSummary } from './task-summary';
 
 /** Cancels a published task, or discards a draft. */
 export function CancelTaskScreen() {

@@ -2,6 +2,7 @@ import type { EditableTask, Impact, TaskEdit, TaskFields } from '@volunteer/core
 import { useLocalSearchParams } from 'expo-router';
 import Save from 'lucide-react-native/icons/save';
 import { useState } from 'react';
+import { TaskSummary } from '../../components/task-summary';
 import { useEditTask, usePreviewEdit } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
@@ -18,7 +19,6 @@ import { TaskFormFields } from './form/task-form-fields';
 import { useTaskForm } from './form/use-task-form';
 import { ResultScreen } from './result-screen';
 import { SeriesScopeField } from './series-scope-field';
-import { TaskSummary } from './task-summary';
 
 type CompleteEdit = TaskEdit & TaskFields;
 

@@ -1,10 +1,10 @@
 import type { TaskFields } from '@volunteer/core/schemas/posting';
 import { useRouter, type Href } from 'expo-router';
+import { TaskSummary } from '../../components/task-summary';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { TaskSummary } from './task-summary';
 
 interface ResultScreenProps {
   title: string;

@@ -67,6 +67,8 @@ export const outreach = {
     secretHint: 'Anyone who has it can see your tasks. You can turn it off at any time.',
     create: 'Make my calendar link',
     subscribe: 'Open in my calendar',
+    noCalendarApp:
+      'No calendar on this phone can open the link. Copy it and add it to your calendar instead.',
     link: 'Your private link',
     linkHint: 'For Google Calendar, copy the link. On its website choose “Other calendars”, then “From URL”.',
     copy: 'Copy the link',

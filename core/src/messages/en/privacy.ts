@@ -26,7 +26,7 @@ export const privacy = {
     safeguarding:
       'Safety records: whether you have or asked for a DBS check, what it covers and when it ends, but never the certificate. Also concerns, home-visit alerts, any pause of your account, and a log of role, DBS and attendance changes and of who was shown a home address or phone number.',
     devices:
-      'Your devices: the kind of device, when it was last used, and its address for notifications. Your device keeps your sign-in (in a browser, one cookie) and a copy of your profile and tasks for use offline.',
+      'Your devices: the kind of device, when it was last used, and its address for notifications. Your device keeps your sign-in (in a browser, one cookie) and a copy of your profile and tasks for use offline. If you make a calendar link, we keep it until you turn it off.',
     others:
       'People without an account: the name, address, phone number and visit notes of a neighbour who agreed to be helped, the name of a guest helper, and details of anyone who phones in a concern.',
   },

@@ -70,6 +70,8 @@ export const outreach: Translation<typeof en.outreach, 'tr'> = {
     secretHint: 'Bağlantıyı bilen herkes görevlerinizi görebilir. İstediğiniz zaman kapatabilirsiniz.',
     create: 'Takvim bağlantımı oluştur',
     subscribe: 'Takvimimde aç',
+    noCalendarApp:
+      'Bu telefonda bağlantıyı açabilen bir takvim yok. Bağlantıyı kopyalayıp takviminize ekleyin.',
     link: 'Size özel bağlantı',
     linkHint:
       'Google Takvim için bağlantıyı kopyalayın. Web sitesinde “Diğer takvimler”i, sonra “URL’den”i seçin.',

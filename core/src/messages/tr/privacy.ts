@@ -29,7 +29,7 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     safeguarding:
       'Güvenlik kayıtları: DBS kontrolünüz ya da talebiniz olup olmadığı, kapsamı ve bitişi; belgenin kendisi asla saklanmaz. Ayrıca endişeler, ev ziyareti uyarıları, hesabın askıya alınması, rol, DBS ve katılım değişiklikleri ile ev adresi ya da telefonun kime gösterildiğinin kaydı.',
     devices:
-      'Cihazlarınız: cihazın türü, son kullanım zamanı ve bildirim adresi. Cihazınız da oturumunuzu (tarayıcıda tek bir çerez) ve çevrimdışı kullanım için profilinizle görevlerinizin bir kopyasını saklar.',
+      'Cihazlarınız: cihazın türü, son kullanım zamanı ve bildirim adresi. Cihazınız da oturumunuzu (tarayıcıda tek bir çerez) ve çevrimdışı kullanım için profilinizle görevlerinizin bir kopyasını saklar. Takvim bağlantısı oluşturursanız siz kapatana kadar saklarız.',
     others:
       'Hesabı olmayanlar: yardım almayı kabul eden komşunun adı, adresi, telefonu ve ziyaret notları; misafir yardımcının adı; telefonla endişe bildiren kişinin bilgileri.',
   },

@@ -3,6 +3,7 @@ import type { EditableTask } from '@volunteer/core/schemas/posting';
 import { formatDay } from '@volunteer/core/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { TaskSummary } from '../../../components/task-summary';
 import { useCopyTask } from '../../../data/posting';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../../ui/banner';
@@ -15,7 +16,6 @@ import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { EditableTaskLoader } from '../editable-task-loader';
 import { ResultScreen } from '../result-screen';
-import { TaskSummary } from '../task-summary';
 import { PlannedDays } from './planned-days';
 import { FREQUENCIES, useRepeatPlan, type RepeatPlan } from './use-repeat-plan';
 

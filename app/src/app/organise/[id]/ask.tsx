@@ -1,0 +1,1 @@
+export { HelpRequestScreen as default } from '../../../features/outreach/help-request-screen';
