@@ -18,6 +18,13 @@ async function openMap({ app, openAs }) {
   await page.getByRole('radio', { name: 'Map' }).click();
 }
 
+/** Replaces the result of MAP_TILES, which would otherwise need a server for each value. */
+function overrideBasemap(page, basemap) {
+  return page.route('**/api/map', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: basemap }),
+  );
+}
+
 function getTaskLinks(page) {
   return page.getByRole('link', { name: /Clean the hall|Sweep the yard/ });
 }
@@ -61,10 +68,23 @@ test('MapLibre is requested only when the map opens, and only from our server', 
   expect(urls.filter((url) => !url.startsWith(app.origin))).toEqual([]);
 });
 
+test('a hosted style’s credits are shown as text', async ({ app, page, openAs }) => {
+  const data = { type: 'Point', coordinates: [-1.55, 53.8] };
+  const style = {
+    version: 8,
+    sources: { places: { type: 'geojson', data, attribution: '<a href="/">&copy; Example Maps</a>' } },
+    layers: [{ id: 'places', type: 'circle', source: 'places' }],
+  };
+  await page.route('**/style.json', (route) => route.fulfill({ json: style }));
+  await overrideBasemap(page, { kind: 'style', url: `${app.origin}/style.json` });
+  await openMap({ app, openAs });
+
+  await expect(page.getByText('© Example Maps', { exact: true })).toBeVisible();
+});
+
 const MAP_FAULTS = {
   'MapLibre fails to download': (page) => page.route('**/maplibre-map-*', (route) => route.abort()),
-  'the tiles are missing': (page) =>
-    page.route('**/api/map', (route) => route.fulfill({ json: { kind: 'pmtiles', path: '/api/map/tiles' } })),
+  'the tiles are missing': (page) => overrideBasemap(page, { kind: 'pmtiles', path: '/api/map/tiles' }),
   'the browser has no WebGL': (page) =>
     page.addInitScript('HTMLCanvasElement.prototype.getContext = () => null'),
 };
