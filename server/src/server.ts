@@ -36,6 +36,7 @@ async function registerApi(api: Api, services: Services): Promise<void> {
     encodings: ['gzip'],
     globalDecompression: false,
   });
+  registerJsonBodyParser(api);
   registerApiSecurityHeaders(api, services.settings);
   registerRateLimit(api, services);
   registerAccessControl(api, services);
@@ -60,7 +61,6 @@ export async function createServer(services: Services): Promise<Api> {
   }).withTypeProvider<ZodTypeProvider>();
 
   server.decorate('settings', settings);
-  registerJsonBodyParser(server);
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
