@@ -1,0 +1,138 @@
+import { readFile } from 'node:fs/promises';
+import { expect, expectAccessible, test } from '../support/browser';
+import { deliverMessages, parseEvents, sendHelpRequest, toRelativeUrl } from '../support/outreach-fixtures';
+import { signInThroughScreens, submitProfile } from '../support/sign-in-steps';
+import { createSignup, createTask, ITEMS_TASK, joinTask, readTask, TASK_DAY } from '../support/task-fixtures';
+
+const getButton = (page, name) => page.getByRole('button', { name });
+
+let organiser;
+let volunteer;
+
+test.beforeEach(async ({ app }) => {
+  organiser = await app.createPerson({ role: 'organiser' });
+  volunteer = await app.createPerson({ alertPreference: 'alerts', availability: { sat: ['morning'] } });
+});
+
+test('a shared link leads through sign-in and profile setup to a pledge', async ({
+  app,
+  page,
+  openOtherDeviceAs,
+}) => {
+  const task = await createTask(organiser, { ...ITEMS_TASK, titleTranslations: { tr: 'Kermes' } });
+  const organiserPage = await openOtherDeviceAs(organiser, `/tasks/${task.id}/share`);
+  await organiserPage.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await organiserPage.getByRole('radio', { name: 'Türkçe' }).click();
+  await getButton(organiserPage, 'Copy the message').click();
+  await expect(organiserPage.getByText('Copied.')).toBeVisible();
+  await expectAccessible(organiserPage);
+  const lines = (await organiserPage.evaluate(() => navigator.clipboard.readText())).split('\n');
+  expect(lines[0]).toBe('Kermes');
+
+  await page.goto(toRelativeUrl(lines.at(-1)));
+  await signInThroughScreens(app, page, 'newcomer@example.org');
+  await submitProfile(page);
+  await getButton(page, 'Increase: Trays of börek').click();
+  await getButton(page, 'I’ll only bring these').click();
+
+  await expect(page.getByText('You are bringing 1')).toBeVisible();
+  expect((await readTask(organiser, task)).itemsRemaining).toBe(2);
+});
+
+test('a waitlisted volunteer refills a cancelled signup', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser, { capacity: 1 });
+  const occupant = await app.createPerson();
+  const signupUrl = await createSignup(occupant, task);
+  await openAs(volunteer, '/');
+  await getButton(page, 'Widen').click();
+  await page.getByRole('link', { name: 'Clean the hall' }).click();
+  await getButton(page, 'Tell me if a place opens').click();
+  await expect(page.getByText('We will tell you if a place opens')).toBeVisible();
+
+  await occupant.post(`${signupUrl}/cancel`);
+  await page.goto('/inbox');
+  await page.getByRole('link', { name: 'A place has opened' }).click();
+  await getButton(page, 'I’ll do it').click();
+
+  await expect(page.getByText('1 Example Street')).toBeVisible();
+  expect(await readTask(volunteer, task)).toMatchObject({ status: 'full', myStatus: 'confirmed' });
+});
+
+test('the task form counts the audience for the chosen time', async ({ page, openAs }) => {
+  const task = await createTask(organiser);
+  await openAs(organiser, `/organise/new?from=${task.id}`);
+
+  await page.getByLabel('Day', { exact: true }).fill(TASK_DAY);
+  await expect(page.getByText('1 volunteer could be asked for this time')).toBeVisible();
+
+  await page.getByLabel('Day', { exact: true }).fill('2027-06-13');
+  await expect(page.getByText('Nobody to ask for this time')).toBeVisible();
+});
+
+test('a help request notifies a matching volunteer', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser);
+  await openAs(organiser, `/organise/${task.id}`);
+  await page.getByRole('link', { name: 'Ask for help' }).click();
+  await expect(page.getByText('1 volunteer can be asked now')).toBeVisible();
+
+  await getButton(page, 'Ask them now').click();
+
+  await expect(page.getByText('1 volunteer has been asked.')).toBeVisible();
+  await expectAccessible(page);
+  expect(await app.listNoticeKinds(volunteer)).toEqual(['help_needed']);
+});
+
+test('a volunteer opens an announcement from the inbox', async ({ page, openAs, openOtherDeviceAs }) => {
+  const task = await joinTask(volunteer, await createTask(organiser));
+  await openAs(organiser, `/organise/${task.id}/announce`);
+  await page.getByLabel('Your message').fill('Please use the side door.');
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('Your announcement is sent.')).toBeVisible();
+  await expectAccessible(page);
+
+  const volunteerPage = await openOtherDeviceAs(volunteer, '/inbox');
+  await volunteerPage.getByRole('link', { name: 'A message from the organiser' }).click();
+
+  await expect(volunteerPage.getByText('Please use the side door.')).toBeVisible();
+});
+
+test('the unsubscribe page works signed out, and only after a press', async ({ app, page }) => {
+  await sendHelpRequest(organiser, await createTask(organiser));
+  const [{ unsubscribe }] = await deliverMessages(app, volunteer);
+  await page.goto(toRelativeUrl(unsubscribe.pageUrl));
+  await getButton(page, 'Stop these messages').waitFor();
+  await expectAccessible(page);
+  expect((await volunteer.get('/api/me')).alertPreference).toBe('alerts');
+
+  await getButton(page, 'Stop these messages').click();
+
+  await expect(page.getByText('These messages are stopped.')).toBeVisible();
+  expect((await volunteer.get('/api/me')).alertPreference).toBe('none');
+});
+
+test('a confirmed task downloads as a calendar event', async ({ page, openAs }) => {
+  const task = await joinTask(volunteer, await createTask(organiser));
+  await openAs(volunteer, `/tasks/${task.id}`);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Add to my calendar').click(),
+  ]);
+
+  const events = parseEvents(await readFile(await download.path(), 'utf8'));
+  expect(events).toMatchObject([{ summary: task.title, startsAt: task.startsAt }]);
+});
+
+test('a calendar link works until it is turned off', async ({ app, page, openAs }) => {
+  await openAs(volunteer, '/calendar');
+  await getButton(page, 'Make my calendar link').click();
+  const feedUrl = toRelativeUrl(await page.getByLabel('Your private link').inputValue());
+  await expectAccessible(page);
+  expect(await app.signedOut.get(feedUrl)).toContain('BEGIN:VCALENDAR');
+
+  await getButton(page, 'Turn off this link').click();
+  await getButton(page, 'Yes, turn it off').click();
+
+  await expect(page.getByText('The link is turned off.')).toBeVisible();
+  await expect(app.signedOut.get(feedUrl)).rejects.toMatchObject({ status: 404 });
+});
