@@ -1,8 +1,7 @@
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { isTaskActive } from '@volunteer/core/tasks/status';
-import { getLondonDay } from '@volunteer/core/time/london';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useDownload } from '../data/use-download';
+import { useAddToCalendar } from '../data/outreach';
 import { useI18n } from '../i18n/use-i18n';
 import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -10,20 +9,19 @@ import { Button } from '../ui/button';
 /** Renders nothing unless the viewer is confirmed for `task`, or has only pledged items to it. */
 export function AddToCalendarButton({ task }: { task: Task }) {
   const { t } = useI18n();
-  const download = useDownload();
+  const addToCalendar = useAddToCalendar(task.id);
   const hasOnlyPledged = task.myStatus === null && task.items.some((item) => item.myQuantity > 0);
   if (!isTaskActive(task) || (task.myStatus !== 'confirmed' && !hasOnlyPledged)) return null;
 
-  const fileName = `task-${getLondonDay(task.startsAt)}.ics`;
   return (
     <>
       <Button
         variant="quiet"
         icon={CalendarPlus}
         label={t('outreach.calendar.add')}
-        onPress={() => download.run(`/api/tasks/${task.id}/calendar.ics`, fileName)}
+        onPress={() => addToCalendar.run()}
       />
-      <ErrorBanner error={download.error} />
+      <ErrorBanner error={addToCalendar.error} />
     </>
   );
 }

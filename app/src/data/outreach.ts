@@ -1,5 +1,6 @@
 import type { AudienceInput } from '@volunteer/core/schemas/outreach';
 import { useEffect, useState } from 'react';
+import { useDevice } from '../device/use-device';
 import { useDataClient } from './data-client';
 import { useRequestPushPermissionOnce } from './push';
 import { useApiMutation } from './use-api-mutation';
@@ -71,6 +72,21 @@ export function useSendAnnouncement(id: string) {
   return useApiMutation(
     (api, body: { text: string }) => api.POST('/api/tasks/{id}/announcements', { params, body }),
     { onSuccess: (announcements) => setQueryData('/api/tasks/{id}/announcements', params, announcements) },
+  );
+}
+
+/** Opens a link instead of saving a file, because the iOS share sheet does not offer Calendar. */
+export function useAddToCalendar(id: string) {
+  const { serverUrl, openUrl } = useDevice();
+  return useApiMutation(
+    async (api) => {
+      const { data } = await api.POST('/api/tasks/{id}/calendar-link', {
+        params: { path: { id } },
+        body: {},
+      });
+      if (data) await openUrl(serverUrl + data.path);
+    },
+    { revalidate: false },
   );
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_TASK_MINUTES } from '../tasks/limits';
 import { getMinutesBetween } from '../time/instant';
-import { createTextSchema, localeSchema, withErrorCode } from './fields';
+import { createTextSchema, idSchema, instantInputSchema, localeSchema, withErrorCode } from './fields';
 import { taskInputSchema } from './posting';
 import { taskSchema } from './tasks';
 
@@ -65,5 +65,15 @@ export type AnnouncementList = z.infer<typeof announcementListSchema>;
 /** `url` is null while the viewer has no feed. */
 export const calendarFeedSchema = z.object({ url: z.string().nullable() });
 export type CalendarFeed = z.infer<typeof calendarFeedSchema>;
+
+export const eventLinkSchema = z.object({ path: z.string() });
+
+export const eventLinkQuerySchema = z.object({
+  userId: idSchema,
+  taskId: idSchema,
+  expiresAt: instantInputSchema,
+  signature: z.string().max(100),
+});
+export type EventLinkQuery = z.infer<typeof eventLinkQuerySchema>;
 
 export const tokenParamsSchema = z.object({ token: z.string().max(100) });

@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-type HashPurpose = 'code' | 'contact' | 'rate-limit' | 'refresh-token';
+type HashPurpose = 'calendar-event' | 'code' | 'contact' | 'rate-limit' | 'refresh-token';
 
 /** `purpose` separates the uses of one secret, so that a hash made for one is useless for another. */
 export function computeKeyedHash(secret: string, purpose: HashPurpose, value: string): string {

@@ -1,6 +1,8 @@
 import { getTranslator } from '@volunteer/core/messages/all-translators';
-import type { Context, ViewerContext } from '../context';
+import type { EventLinkQuery } from '@volunteer/core/schemas/outreach';
+import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
+import { isEventLinkValid } from './event-links';
 import { listCalendarEntries } from './list-calendar-entries';
 import { renderCalendar } from './render-calendar';
 
@@ -19,16 +21,20 @@ export async function getFeedCalendar(context: Context, token: string): Promise<
   });
 }
 
-export async function getTaskCalendar(context: ViewerContext, taskId: string): Promise<string> {
-  const { viewer, locale, settings } = context;
-  const entries = await listCalendarEntries(context, { id: viewer.id, locale });
-  const taskEntry = entries.find(
-    (entry) => entry.taskId === taskId.toLowerCase() && entry.state !== 'cancelled',
-  );
+export async function getEventCalendar(context: Context, query: EventLinkQuery): Promise<string> {
+  if (!isEventLinkValid(context, query)) throw new ApiError('not_found');
+  const owner = await context.db
+    .selectFrom('users')
+    .select(['id', 'locale'])
+    .where('id', '=', query.userId)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+
+  const entries = await listCalendarEntries(context, owner);
+  const taskEntry = entries.find((entry) => entry.taskId === query.taskId && entry.state !== 'cancelled');
   if (!taskEntry) throw new ApiError('not_found');
   return renderCalendar([taskEntry], {
-    t: getTranslator(locale),
-    publicUrl: settings.PUBLIC_URL,
+    t: getTranslator(owner.locale),
+    publicUrl: context.settings.PUBLIC_URL,
     isFeed: false,
   });
 }

@@ -1,15 +1,24 @@
 import { emptyBodySchema, idParamsSchema } from '@volunteer/core/schemas/fields';
-import { calendarFeedSchema, tokenParamsSchema } from '@volunteer/core/schemas/outreach';
+import {
+  calendarFeedSchema,
+  eventLinkQuerySchema,
+  eventLinkSchema,
+  tokenParamsSchema,
+} from '@volunteer/core/schemas/outreach';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../http/api';
+import { createEventLink } from './event-links';
 import { createFeedLink, getFeedLink, revokeFeedLink } from './feed-links';
-import { getFeedCalendar, getTaskCalendar } from './get-calendar';
+import { getFeedCalendar, getEventCalendar } from './get-calendar';
 
 const calendarResponse = { 200: { content: { 'text/calendar': { schema: z.string() } } } };
 
 function sendCalendar(reply: FastifyReply, calendar: string): FastifyReply {
-  return reply.type('text/calendar; charset=utf-8').send(calendar);
+  return reply
+    .type('text/calendar; charset=utf-8')
+    .header('content-disposition', 'attachment')
+    .send(calendar);
 }
 
 export function registerCalendarRoutes(api: Api): void {
@@ -61,16 +70,31 @@ export function registerCalendarRoutes(api: Api): void {
       sendCalendar(reply, await getFeedCalendar(publicContext, params.token)),
   );
 
-  api.get(
-    '/tasks/:id/calendar.ics',
+  api.post(
+    '/tasks/:id/calendar-link',
     {
       config: { permission: 'volunteer' },
       schema: {
-        summary: 'Get one’s own signup or pledge as a calendar event',
+        summary: 'Create a short-lived link to one’s own calendar event for a task',
         params: idParamsSchema,
+        body: emptyBodySchema,
+        response: { 200: eventLinkSchema },
+      },
+    },
+    ({ context, params }) => createEventLink(context, params.id),
+  );
+
+  api.get(
+    '/calendar/event.ics',
+    {
+      config: { permission: 'public' },
+      schema: {
+        summary: 'Read one calendar event by its signed link',
+        querystring: eventLinkQuerySchema,
         response: calendarResponse,
       },
     },
-    async ({ context, params }, reply) => sendCalendar(reply, await getTaskCalendar(context, params.id)),
+    async ({ publicContext, query }, reply) =>
+      sendCalendar(reply, await getEventCalendar(publicContext, query)),
   );
 }

@@ -1,3 +1,4 @@
+import { addMinutes } from '@volunteer/core/time/instant';
 import { createLogger } from '@volunteer/server/logger';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -136,16 +137,34 @@ describe('the feed’s link', () => {
   });
 });
 
-describe('a task’s calendar file', () => {
-  test('holds the same event as the feed', async () => {
-    const task = await joinTask(volunteer, await createTask(organiser));
-    expect(parseEvents(await volunteer.get(`/api/tasks/${task.id}/calendar.ics`))).toEqual(
-      await readEvents(),
-    );
+describe('an event link', () => {
+  const createEventLink = async (task) => (await volunteer.post(`/api/tasks/${task.id}/calendar-link`)).path;
+
+  let task;
+  let path;
+  beforeEach(async () => {
+    task = await joinTask(volunteer, await createTask(organiser));
+    path = await createEventLink(task);
   });
 
-  test('does not exist for someone who has not joined', async () => {
-    const task = await createTask(organiser);
-    await expect(volunteer.get(`/api/tasks/${task.id}/calendar.ics`)).rejects.toMatchObject({ status: 404 });
+  test('serves the same event as the feed', async () => {
+    expect(parseEvents(await app.signedOut.get(path))).toEqual([(await readEvents())[0]]);
+  });
+
+  test('expires after 10 minutes', async () => {
+    app.clock.setNow(addMinutes(app.clock.getNow(), 10));
+    await expect(app.signedOut.get(path)).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('is invalid for another user', async () => {
+    await joinTask(organiser, task);
+    await expect(app.signedOut.get(path.replace(volunteer.id, organiser.id))).rejects.toMatchObject({
+      status: 404,
+    });
+  });
+
+  test('serves nothing for a task that the user has not joined', async () => {
+    const otherPath = await createEventLink(await createTask(organiser));
+    await expect(app.signedOut.get(otherPath)).rejects.toMatchObject({ status: 404 });
   });
 });

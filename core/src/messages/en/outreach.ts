@@ -20,6 +20,7 @@ export const outreach = {
     count_one: '{{count}} volunteer could be asked for this time',
     count_other: '{{count}} volunteers could be asked for this time',
     hint: 'They fit this task, are usually free then and chose to hear when help is needed.',
+    ownPostcodeHint: 'Counted around your own postcode, until you say where the task is.',
     none: 'Nobody to ask for this time',
     noneHint: 'Another time may suit more people. You can still post the task and share it.',
   },

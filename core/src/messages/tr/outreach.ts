@@ -23,6 +23,7 @@ export const outreach: Translation<typeof en.outreach, 'tr'> = {
     count_one: 'Bu saat için {{count}} gönüllüye sorulabilir',
     count_other: 'Bu saat için {{count}} gönüllüye sorulabilir',
     hint: 'Bu göreve uygunlar, o saatte genelde müsaitler ve yardım gerektiğinde haber almayı seçtiler.',
+    ownPostcodeHint: 'Görevin yerini girene kadar kendi posta kodunuzun çevresine göre sayılır.',
     none: 'Bu saat için sorulabilecek kimse yok',
     noneHint: 'Başka bir saat daha çok kişiye uyabilir. Görevi yine de yayımlayıp paylaşabilirsiniz.',
   },

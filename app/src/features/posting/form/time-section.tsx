@@ -16,7 +16,7 @@ import { FormDayField } from '../../../ui/form/form-fields';
 import { Column, Row } from '../../../ui/layout';
 import { TimeField } from '../../../ui/picker-fields';
 import { Section } from '../../../ui/section';
-import { FormAudience } from './form-audience';
+import { AudienceCount } from './audience-count';
 import type { TaskForm } from './use-task-form';
 
 /** Returns null while the picked day and times are incomplete or invalid. */
@@ -94,7 +94,7 @@ export function TimeSection({ form }: { form: TaskForm }) {
           hint={formatDuration(t, getMinutesBetween(range.startsAt, range.endsAt))}
         />
       )}
-      {range && <FormAudience form={form} range={range} />}
+      {range && <AudienceCount form={form} range={range} />}
     </Section>
   );
 }

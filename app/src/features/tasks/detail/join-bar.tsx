@@ -24,6 +24,7 @@ export function JoinBar({ task, decision: joinDecision, pledgeChoice }: JoinBarP
   const decision = joinDecision.ok ? (pledgeChoice.rejection ?? joinDecision) : joinDecision;
 
   if (!decision.ok) {
+    if (decision.code === 'task_full' && task.onWaitlist) return <WaitlistButton task={task} />;
     return (
       <>
         <Banner message={translateError(t, decision)} />
