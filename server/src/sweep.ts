@@ -2,6 +2,7 @@ import type { Context } from './context';
 import { outreachSweepSteps } from './outreach/sweep';
 import { reminderSweepSteps } from './reminders/sweep';
 import { retentionSweepSteps } from './retention/sweep';
+import { runEach } from './run-each';
 import { safeguardingSweepSteps } from './safeguarding/sweep';
 import { signupSweepSteps } from './signups/sweep';
 import { callOffUnsafeTasks, completeTasks, warnIncompletePairs } from './tasks/sweep';
@@ -23,11 +24,6 @@ const STEPS = [
  * Applies everything that is due at `context.now`. Each step is idempotent and safe to run on several
  * servers at once. A failing step does not stop the later ones.
  */
-export async function runSweep(context: Context): Promise<void> {
-  const errors: unknown[] = [];
-  for (const runStep of STEPS) {
-    await runStep(context).catch((error: unknown) => errors.push(error));
-  }
-  if (errors.length > 0)
-    throw new AggregateError(errors, `${errors.length} sweep steps failed`, { cause: errors[0] });
+export function runSweep(context: Context): Promise<void> {
+  return runEach(STEPS, (runStep) => runStep(context));
 }

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { TaskRow } from '../../db/tables/tasks';
 import { withTaskLock, type Transaction } from '../../db/transactions';
 import { notifyOrganiser, notifyVolunteers } from '../../notices/create-notices';
+import { runEach } from '../../run-each';
 import { isVisitor, visitDeadlines } from './visit-deadlines';
 
 /** After an outage, visits that ended up to this long ago still raise their alerts. */
@@ -44,7 +45,6 @@ async function raiseTaskAlerts(tx: Transaction, task: TaskRow): Promise<void> {
 
 export async function raiseVisitAlerts(context: Context): Promise<void> {
   const { rows } = await selectUnraisedAlerts(context.now).execute(context.db);
-  for (const taskId of new Set(rows.map((row) => row.taskId))) {
-    await withTaskLock(context, taskId, raiseTaskAlerts);
-  }
+  const taskIds = new Set(rows.map((row) => row.taskId));
+  await runEach(taskIds, (taskId) => withTaskLock(context, taskId, raiseTaskAlerts));
 }
