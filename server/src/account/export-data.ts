@@ -1,5 +1,6 @@
 import type { DataExport } from '@volunteer/core/schemas/account';
 import { renderNotice } from '@volunteer/core/notices';
+import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
 import type { Database } from '../db/database';
 import { isConcernVisibleTo } from '../safeguarding/concern-visibility';
@@ -40,6 +41,7 @@ function selectOrganising(db: Database, userId: string) {
       .select((eb) => [
         eb('organiserId', 'is not distinct from', userId).as('isOrganiser'),
         eb('leadId', 'is not distinct from', userId).as('isLead'),
+        sql`read_organiser_contact(id, ${userId})`.as('organiserContact'),
       ])
       .where((eb) => eb.or([eb('organiserId', '=', userId), eb('leadId', '=', userId)]))
       .orderBy('startsAt'),
@@ -48,6 +50,7 @@ function selectOrganising(db: Database, userId: string) {
       .innerJoin('tasks', 'tasks.id', 'announcements.taskId')
       .select(['taskId', 'text', 'announcements.createdAt'])
       .where('tasks.organiserId', '=', userId),
+    formerOrganisers: db.selectFrom('formerOrganisers').select('taskId').where('userId', '=', userId),
     leadWarnings: db.selectFrom('leadWarnings').select('seriesOrTaskId').where('leadId', '=', userId),
   };
 }

@@ -5,7 +5,7 @@ import { ApiError } from '../http/api-error';
 import { createNotices } from '../notices/create-notices';
 import { listCoordinators } from './list-coordinators';
 import { lockPerson } from './lock-person';
-import { transferTasks } from './transfer-tasks';
+import { releaseLeads, transferTasks } from './transfer-tasks';
 
 /** A suspended coordinator cannot act, so does not count. */
 export async function assertNotLastCoordinator(tx: Transaction, userId: string): Promise<void> {
@@ -21,6 +21,7 @@ export async function applyRoleChange(tx: Transaction, userId: string, role: Rol
 
   await tx.db.updateTable('users').set({ role }).where('id', '=', id).execute();
   if (role === 'volunteer') await transferTasks(tx, id);
+  if (role === 'organiser') await releaseLeads(tx, id);
   await recordAuditEntry(tx, { kind: 'role_changed', subjectId: id, details: { role, previousRole } });
   await createNotices(tx, [{ userId: id, kind: 'role_changed' }]);
 }

@@ -1,12 +1,10 @@
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import { isAfter } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
-import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
-import { createNotices, notifyCoordinators, notifyVolunteers } from '../notices/create-notices';
-import { listSignups } from '../signups/list-signups';
+import { createNotices, notifyCoordinators } from '../notices/create-notices';
 import { endTask } from '../tasks/end-task';
-import { isActiveTask } from '../tasks/task-columns';
+import { setLead } from '../tasks/lead';
 import { listCoordinators } from './list-coordinators';
 
 /** Prefers the acting coordinator, who knows the circumstances, and then the longest-standing one. */
@@ -14,13 +12,6 @@ async function findSuccessorId(tx: Transaction, userId: string): Promise<string 
   const candidates = (await listCoordinators(tx.db)).filter(({ id }) => id !== userId);
   const successor = candidates.find(({ id }) => id === tx.actorId) ?? candidates[0];
   return successor?.id ?? null;
-}
-
-function updateTasks(tx: Transaction, fields: Partial<Pick<TaskRow, 'organiserId' | 'leadId'>>) {
-  return tx.db
-    .updateTable('tasks')
-    .set({ ...fields, version: sql`version + 1`, updatedAt: tx.now })
-    .returningAll();
 }
 
 async function reassignOrganiser(tx: Transaction, userId: string): Promise<void> {
@@ -32,9 +23,12 @@ async function reassignOrganiser(tx: Transaction, userId: string): Promise<void>
     .execute();
 
   const successorId = await findSuccessorId(tx, userId);
-  const tasks = await updateTasks(tx, { organiserId: successorId })
+  const tasks = await tx.db
+    .updateTable('tasks')
+    .set({ organiserId: successorId, version: sql`version + 1`, updatedAt: tx.now })
     .where('organiserId', '=', userId)
     .where('status', 'in', ['draft', 'open', 'full'])
+    .returningAll()
     .execute();
   if (tasks.length === 0) return;
 
@@ -48,18 +42,19 @@ async function reassignOrganiser(tx: Transaction, userId: string): Promise<void>
   ]);
 }
 
-async function clearLead(tx: Transaction, userId: string): Promise<void> {
-  const tasks = await updateTasks(tx, { leadId: null })
+/** Removes `userId` as the lead of every task that they do not organise. Call inside `withGlobalLock`. */
+export async function releaseLeads(tx: Transaction, userId: string): Promise<void> {
+  const tasks = await tx.db
+    .selectFrom('tasks')
+    .selectAll()
     .where('leadId', '=', userId)
-    .where((eb) => eb.or([eb('status', '=', 'draft'), eb.and([isActiveTask, eb('endsAt', '>', tx.now)])]))
+    .where('organiserId', 'is distinct from', userId)
+    .where('status', 'in', ['draft', 'open', 'full'])
     .execute();
 
-  for (const { id, needsLead, startsAt, endsAt } of tasks) {
-    tx.changedTaskIds.add(id);
-    if (!needsLead) continue;
-    const signups = await listSignups(tx, id, ['confirmed', 'started']);
-    const otherSignups = signups.filter((signup) => signup.userId !== userId);
-    await notifyVolunteers(tx, otherSignups, 'lead_awaited');
+  for (const task of tasks) {
+    const { id, needsLead, startsAt, endsAt } = await setLead(tx, task, null);
+    if (!needsLead || !isAfter(endsAt, tx.now)) continue;
     await notifyCoordinators(tx, { kind: 'lead_vacant', taskId: id, params: { startsAt, endsAt } }, [userId]);
   }
 }
@@ -70,5 +65,5 @@ async function clearLead(tx: Transaction, userId: string): Promise<void> {
  */
 export async function transferTasks(tx: Transaction, userId: string): Promise<void> {
   await reassignOrganiser(tx, userId);
-  await clearLead(tx, userId);
+  await releaseLeads(tx, userId);
 }

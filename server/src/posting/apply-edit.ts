@@ -12,9 +12,10 @@ import type { EditPlan } from './plan-edit';
 import { recheckSignups } from './recheck-signups';
 import { toPrivateValues, toTaskValues } from './task-values';
 
-function getLeadId(previous: TaskRow, children: boolean): string | null {
-  if (!children) return null;
-  return previous.children ? previous.leadId : previous.organiserId;
+/** The organiser leads a task that becomes a children's task. */
+function getLeadChanges(tx: Transaction, previous: TaskRow, children: boolean) {
+  if (children === previous.children) return {};
+  return { leadId: children ? (previous.organiserId ?? tx.actorId) : null, leadVacatedAt: null };
 }
 
 async function saveItems(tx: Transaction, taskId: string, items: ItemFields[]): Promise<void> {
@@ -52,8 +53,8 @@ async function saveTask(tx: Transaction, previous: TaskRow, { stored, next, area
     .set({
       ...toTaskValues(next),
       ...area,
+      ...getLeadChanges(tx, previous, next.children),
       status: publishes ? 'open' : previous.status,
-      leadId: getLeadId(previous, next.children),
       pairWarnedAt: hasNewStart ? null : previous.pairWarnedAt,
       version: previous.version + 1,
       updatedAt: tx.now,

@@ -38,9 +38,7 @@ export async function listEditableTasks(context: ViewerContext, taskIds: string[
         from item_needs where task_id = tasks.id order by position
       `)} as items,
       exists (select from signups where task_id = tasks.id) as has_signups,
-      exists (
-        select from signups where task_id = tasks.id and status in ('started', 'finished')
-      ) as has_check_ins,
+      exists (select from signups where task_id = tasks.id and started_at is not null) as has_check_ins,
       (select count(*) from ${selectLaterTasks(viewer)} as later) as later_count
     from tasks
     where tasks.id = any(${taskIds}) and (${viewer.role === 'coordinator'} or tasks.organiser_id = ${viewer.id})

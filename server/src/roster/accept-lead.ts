@@ -3,6 +3,7 @@ import type { ViewerContext } from '../context';
 import { withTaskLock } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { warnIfLeadUnchecked } from '../safeguarding/warn-unchecked-lead';
+import { setLead } from '../tasks/lead';
 import { assertActiveOrganiser } from './active-organisers';
 import { getRoster } from './get-roster';
 
@@ -15,13 +16,7 @@ export async function acceptLead(context: ViewerContext, taskId: string): Promis
     if (!task.needsLead) throw new ApiError('lead_not_needed');
     await assertActiveOrganiser(tx, leadId);
 
-    const updatedTask = await tx.db
-      .updateTable('tasks')
-      .set({ leadId })
-      .where('id', '=', taskId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await warnIfLeadUnchecked(tx, updatedTask);
+    await warnIfLeadUnchecked(tx, await setLead(tx, task, leadId));
   });
   return getRoster(context, taskId);
 }

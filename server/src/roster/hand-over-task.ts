@@ -3,6 +3,7 @@ import type { ViewerContext } from '../context';
 import { withTaskLock } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { notifyOrganiser } from '../notices/create-notices';
+import { setLead } from '../tasks/lead';
 import { assertActiveOrganiser } from './active-organisers';
 import { getRoster } from './get-roster';
 
@@ -17,10 +18,10 @@ export async function handOverTask(
     await assertActiveOrganiser(tx, organiserId);
 
     // The previous organiser stops leading, and nobody leads children without having accepted it.
-    const leadId = task.leadId === task.organiserId ? null : task.leadId;
+    if (task.leadId !== null && task.leadId === task.organiserId) await setLead(tx, task, null);
     const updatedTask = await tx.db
       .updateTable('tasks')
-      .set({ organiserId, leadId, version: task.version + 1, updatedAt: tx.now })
+      .set({ organiserId, version: task.version + 1, updatedAt: tx.now })
       .where('id', '=', taskId)
       .returningAll()
       .executeTakeFirstOrThrow();

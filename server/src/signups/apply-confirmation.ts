@@ -2,8 +2,8 @@ import type { VolunteerFacts } from '@volunteer/core/signups/eligibility';
 import type { SignupSlot } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
-import { warnNearChildrenLimit } from '../safeguarding/signup-hooks';
-import { notifyIfPairMade } from './pairs';
+import { warnNearChildrenLimit } from '../safeguarding/warn-children-limit';
+import { notifyPairStatus } from './pairs';
 import { scheduleReminders } from './schedule-reminders';
 
 /** The consequences of confirming `signup`, whether on joining or by approval. */
@@ -14,6 +14,6 @@ export async function applyConfirmation(
   volunteer: VolunteerFacts,
 ): Promise<void> {
   await scheduleReminders(tx, [signup]);
-  if (task.needsPair) await notifyIfPairMade(tx, task);
+  if (task.needsPair) await notifyPairStatus(tx, task);
   if (task.children) await warnNearChildrenLimit(tx, signup, volunteer);
 }

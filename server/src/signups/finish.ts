@@ -2,7 +2,7 @@ import type { Task } from '@volunteer/core/schemas/tasks';
 import { decideFinish } from '@volunteer/core/signups/attendance';
 import { getEarlier, type Instant } from '@volunteer/core/time/instant';
 import type { ViewerContext } from '../context';
-import { recordCheckOut } from '../safeguarding/signup-hooks';
+import { recordCheckOut } from '../safeguarding/visits/record-check-out';
 import { applyAttendanceEvent } from './attendance-event';
 import { saveAttendance } from './save-attendance';
 

@@ -1,19 +1,20 @@
-import type { Decision } from '@volunteer/core/errors';
+import { createRejection, type Decision } from '@volunteer/core/errors';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { decideStart } from '@volunteer/core/signups/attendance';
 import { decideEligibility } from '@volunteer/core/signups/eligibility';
-import { getEarlier, type Instant } from '@volunteer/core/time/instant';
+import { getEarlier, isBefore, type Instant } from '@volunteer/core/time/instant';
 import type { ViewerContext } from '../context';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
-import { alertRejectedStart } from '../safeguarding/signup-hooks';
+import { alertRejectedStart } from '../safeguarding/visits/alert-rejected-start';
+import { wasLeadMissing } from '../tasks/lead';
 import { applyAttendanceEvent } from './attendance-event';
 import { wasPairComplete } from './pairs';
 import { saveAttendance } from './save-attendance';
 import { lockVolunteer } from './volunteer-facts';
 
-/** Evaluates the start against the pair as it stood at `at`, and the volunteer's eligibility now. */
+/** Evaluates the start against the task's pair and lead at `at`, and the volunteer's eligibility now. */
 async function evaluateStart(
   tx: Transaction,
   task: TaskRow,
@@ -21,13 +22,15 @@ async function evaluateStart(
   userId: string,
   at: Instant,
 ): Promise<Decision<{ isReplay: boolean }>> {
-  const { goingAhead } = await tx.db
+  const staffing = await tx.db
     .selectFrom('tasks')
-    .select(wasPairComplete(at).as('goingAhead'))
+    .select([wasPairComplete(at).as('goingAhead'), wasLeadMissing(at).as('needsLead')])
     .where('id', '=', task.id)
     .executeTakeFirstOrThrow();
-  const decision = decideStart({ ...task, goingAhead }, { signup, at, now: tx.now });
+  const decision = decideStart({ ...task, ...staffing }, { signup, at, now: tx.now });
   if (!decision.ok || decision.isReplay) return decision;
+  // A no-show survives the cancellation of its task, which is the task's last update.
+  if (task.status === 'cancelled' && !isBefore(at, task.updatedAt)) return createRejection('task_cancelled');
 
   const { volunteer } = await lockVolunteer(tx, task.id, userId);
   const eligibility = decideEligibility(task, volunteer, signup);

@@ -6,8 +6,9 @@ import type { Database } from '../db/database';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import { withTaskLock, type Transaction } from '../db/transactions';
+import { runEach } from '../run-each';
+import { wasUnderstaffed } from '../tasks/understaffed';
 import { endSignups } from './end-signups';
-import { wasPairComplete } from './pairs';
 import { saveAttendance } from './save-attendance';
 
 /** Runs `work` once per task, on those of its signups that still meet `condition` under its lock. */
@@ -19,15 +20,12 @@ async function forEachTaskWithSignups(
   const selectDue = (db: Database) =>
     db.selectFrom('signups').innerJoin('tasks', 'tasks.id', 'signups.taskId').where(condition);
 
-  for (const { taskId } of await selectDue(context.db).select('taskId').distinct().execute()) {
-    await withTaskLock(context, taskId, async (tx, task) => {
-      await work(
-        tx,
-        task,
-        await selectDue(tx.db).selectAll('signups').where('taskId', '=', taskId).execute(),
-      );
-    });
-  }
+  await runEach(await selectDue(context.db).select('taskId').distinct().execute(), ({ taskId }) =>
+    withTaskLock(context, taskId, async (tx, task) => {
+      const signups = await selectDue(tx.db).selectAll('signups').where('taskId', '=', taskId).execute();
+      await work(tx, task, signups);
+    }),
+  );
 }
 
 function isDueToClose(now: Instant) {
@@ -43,11 +41,11 @@ function lapseRequests(context: Context): Promise<void> {
   );
 }
 
-/** A volunteer whose partner left after the start was told not to go, so is not a no-show. */
-function callOffUnpairedSignups(context: Context): Promise<void> {
+/** A volunteer who lost their partner or lead was told not to start, so is not a no-show. */
+function callOffUnderstaffedSignups(context: Context): Promise<void> {
   const condition = sql<boolean>`
     signups.status = 'confirmed' and ${isDueToClose(context.now)}
-    and tasks.needs_pair and not ${wasPairComplete(sql`signups.slot_end`)}`;
+    and ${wasUnderstaffed(sql`signups.slot_end`)}`;
   return forEachTaskWithSignups(context, condition, (tx, task, signups) =>
     endSignups(tx, task, signups, 'called_off'),
   );
@@ -67,4 +65,4 @@ function closeSignups(context: Context): Promise<void> {
   });
 }
 
-export const signupSweepSteps = [lapseRequests, callOffUnpairedSignups, closeSignups];
+export const signupSweepSteps = [lapseRequests, callOffUnderstaffedSignups, closeSignups];

@@ -31,12 +31,12 @@ export async function endTask(
   if (!notifiedIds.has(task.organiserId)) await notifyOrganiser(tx, task, kind);
   notifiedIds.add(task.organiserId);
 
-  const pledgerIds = new Set(
-    pledges.map((pledge) => pledge.userId).filter((userId) => !notifiedIds.has(userId)),
-  );
+  const otherIds = new Set([task.leadId, ...pledges.map((pledge) => pledge.userId)]);
   const params = { startsAt: task.startsAt, endsAt: task.endsAt };
   await createNotices(
     tx,
-    [...pledgerIds].map((userId) => ({ userId, kind, taskId: task.id, params })),
+    [...otherIds]
+      .filter((userId) => !notifiedIds.has(userId))
+      .map((userId) => ({ userId, kind, taskId: task.id, params })),
   );
 }

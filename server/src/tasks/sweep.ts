@@ -1,15 +1,17 @@
 import { CLOSE_AFTER_MINUTES } from '@volunteer/core/signups/attendance';
-import { addMinutes, DAY, type Instant } from '@volunteer/core/time/instant';
+import { addMinutes, type Instant } from '@volunteer/core/time/instant';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { TaskRow } from '../db/tables/tasks';
 import { withTaskLock, type Transaction } from '../db/transactions';
 import { notifyOrganiser, notifyVolunteers } from '../notices/create-notices';
+import { runEach } from '../run-each';
 import { listSignups } from '../signups/list-signups';
-import { wasPairComplete } from '../signups/pairs';
+import { PAIR_WARNING_MINUTES, recordPairWarning } from '../signups/pairs';
 import { endTask } from './end-task';
 import { isActiveTask } from './task-columns';
+import { wasUnderstaffed } from './understaffed';
 
 /** Runs `work` on each active task that starts by `startsBy` and still meets `condition` under its lock. */
 async function forEachDueTask(
@@ -25,17 +27,17 @@ async function forEachDueTask(
       .where('startsAt', '<=', startsBy)
       .where(condition);
 
-  for (const { id } of await selectDue(context.db).execute()) {
-    await withTaskLock(context, id, async (tx, task) => {
+  await runEach(await selectDue(context.db).execute(), ({ id }) =>
+    withTaskLock(context, id, async (tx, task) => {
       if (await selectDue(tx.db).where('id', '=', id).executeTakeFirst()) await work(tx, task);
-    });
-  }
+    }),
+  );
 }
 
 /** Calls off a task that reached its start without its pair or its lead, unless someone has checked in. */
 export function callOffUnsafeTasks(context: Context): Promise<void> {
   const condition = sql<boolean>`(
-    (tasks.needs_lead or (tasks.needs_pair and not ${wasPairComplete(sql`tasks.starts_at`)}))
+    ${wasUnderstaffed(sql`tasks.starts_at`)}
     and not exists (select from signups where signups.task_id = tasks.id and signups.status in ('started', 'finished'))
   )`;
   return forEachDueTask(context, { startsBy: context.now, condition }, (tx, task) =>
@@ -47,11 +49,15 @@ export function warnIncompletePairs(context: Context): Promise<void> {
   const condition = sql<boolean>`(
     tasks.needs_pair and not tasks.going_ahead and tasks.pair_warned_at is null and tasks.starts_at > ${context.now}
   )`;
-  return forEachDueTask(context, { startsBy: addMinutes(context.now, DAY), condition }, async (tx, task) => {
-    await tx.db.updateTable('tasks').set({ pairWarnedAt: tx.now }).where('id', '=', task.id).execute();
-    await notifyVolunteers(tx, await listSignups(tx, task.id, ['confirmed']), 'pair_incomplete');
-    await notifyOrganiser(tx, task, 'pair_needed');
-  });
+  return forEachDueTask(
+    context,
+    { startsBy: addMinutes(context.now, PAIR_WARNING_MINUTES), condition },
+    async (tx, task) => {
+      await recordPairWarning(tx, task);
+      await notifyVolunteers(tx, await listSignups(tx, task.id, ['confirmed']), 'pair_incomplete');
+      await notifyOrganiser(tx, task, 'pair_needed');
+    },
+  );
 }
 
 export function completeTasks(context: Context): Promise<void> {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { HOME_TASK, ITEMS_TASK } from '../../support/task-fixtures';
+import { createTask, HOME_TASK, ITEMS_TASK } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 import { BUSY_PERSON, createBusyAccount } from './busy-account';
 
@@ -30,6 +30,13 @@ test('the export holds the profile and the person’s own records', async () => 
     pushDevices: [{ channel: 'expo' }],
     notices: expect.arrayContaining([expect.objectContaining({ kind: 'role_changed' })]),
   });
+});
+
+test('the export holds the contact that an organiser gave on a task', async () => {
+  const organiser = await app.createPerson({ role: 'organiser' });
+  await createTask(organiser, { ...HOME_TASK, organiserContactPrivate: '07700 900789' });
+  const { records } = await organiser.get('/api/me/export');
+  expect(records.tasks).toMatchObject([{ organiserContact: '07700 900789' }]);
 });
 
 test('the export holds nobody else’s data, no token and no concern about the person', async () => {

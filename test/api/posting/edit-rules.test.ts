@@ -86,6 +86,18 @@ describe('an edit', () => {
     });
   });
 
+  test('cannot move the start after removing someone who had checked in', async () => {
+    const task = await createTask(organiser);
+    const signupUrl = await createSignup(volunteer, task);
+    app.clock.setNow(atTime('09:45'));
+    await volunteer.post(`${signupUrl}/start`);
+    await organiser.post(`${signupUrl}/remove`);
+
+    await expect(editTask(organiser, task, { startsAt: atTime('11:00') })).rejects.toMatchObject({
+      code: 'task_under_way',
+    });
+  });
+
   test('of a task that is done is rejected', async () => {
     const task = await createTask(organiser);
     await app.advanceTo(atTime('14:00'));

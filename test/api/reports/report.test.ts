@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { addGuest, createDoneTask } from '../../support/roster-fixtures';
+import { addGuest, createDoneTask, readRoster } from '../../support/roster-fixtures';
 import { atTime, createTask, ITEMS_TASK } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
@@ -127,6 +127,18 @@ describe('the report', () => {
     await volunteer.delete('/api/me');
 
     expect((await readReport()).totals).toMatchObject({ quantityPledged: 3, filledTaskCount: 1 });
+  });
+
+  test('keeps the items received from an account that is deleted before the task', async () => {
+    const task = await createTask(coordinator, ITEMS_TASK);
+    await volunteer.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity: 2 });
+    const [pledge] = (await readRoster(coordinator, task)).itemNeeds[0].pledges;
+    await coordinator.put(`/api/tasks/${task.id}/receipts/${pledge.id}`, { received: true });
+
+    await volunteer.delete('/api/me');
+    await app.advanceTo(atTime('14:00'));
+
+    expect((await readReport()).totals).toMatchObject({ quantityPledged: 2 });
   });
 
   test('rejects a period that ends before it starts', async () => {

@@ -120,6 +120,47 @@ describe('a concern is hidden from a coordinator', () => {
   });
 });
 
+describe('a concern about the organiser of a task that was handed over', () => {
+  let successor, task;
+
+  beforeEach(async () => {
+    successor = await app.createPerson({ role: 'organiser' });
+    task = await createTask(subject);
+    await coordinator.put(`/api/tasks/${task.id}/organiser`, { organiserId: successor.id });
+  });
+
+  test('is hidden from the former organiser', async () => {
+    await expectHiddenOnlyFromSubject(await raiseConcern({ about: 'organiser', taskId: task.id }));
+  });
+
+  test('is listed on the former organiser’s page if it names them', async () => {
+    const { id } = await raiseConcern({ about: 'organiser', aboutName: 'Ismail', taskId: task.id });
+
+    expect(await coordinator.get(`/api/people/${subject.id}`)).toMatchObject({ concerns: [{ id }] });
+  });
+
+  test('is not attributed to the successor, even once the former organiser’s account is deleted', async () => {
+    await subject.delete('/api/me');
+
+    await raiseConcern({ about: 'organiser', taskId: task.id });
+
+    expect(await coordinator.get(`/api/people/${successor.id}`)).toMatchObject({ concerns: [] });
+  });
+});
+
+test('a concern in feedback with no subject is hidden from everyone who took part in the task', async () => {
+  const helper = await app.createPerson({ role: 'coordinator' });
+  const task = await createTask(subject);
+  await joinTask(helper, task);
+  const signupUrl = await completeTask(app, volunteer, task);
+
+  await volunteer.post(`${signupUrl}/feedback`, { rating: 1, text: TEXT, issue: true });
+
+  expect(await listConcernIds(coordinator)).toHaveLength(1);
+  expect(await listConcernIds(subject)).toEqual([]);
+  expect(await listConcernIds(helper)).toEqual([]);
+});
+
 test('a child who shares a coordinator’s name does not hide the concern from them', async () => {
   const { id } = await raiseConcern({ about: 'child', aboutName: 'İsmail' });
 

@@ -51,7 +51,8 @@ describe('raising a concern', () => {
   });
 
   test('through the feedback toggle makes the same kind of record', async () => {
-    const signupUrl = await completeTask(app, volunteer, await createTask(coordinator));
+    const organiser = await app.createPerson({ role: 'organiser' });
+    const signupUrl = await completeTask(app, volunteer, await createTask(organiser));
 
     await volunteer.post(`${signupUrl}/feedback`, { rating: 2, text: 'The ladder is broken.', issue: true });
 

@@ -94,6 +94,16 @@ describe('a queued event', () => {
     });
   });
 
+  test('does not reverse a no-show after the task was cancelled', async () => {
+    app.clock.setNow(atTime('10:15'));
+    await organiser.put(`${signupUrl}/attendance`, { startedAt: null, finishedAt: null });
+    await organiser.post(`/api/tasks/${task.id}/cancel`);
+
+    await expect(postAt('11:00', 'start', { at: atTime('10:30') })).rejects.toMatchObject({
+      code: 'task_cancelled',
+    });
+  });
+
   test('reverses a no-show even if its capacity has been refilled', async () => {
     const [early, late] = [await app.createPerson(), await app.createPerson()];
     const event = await createTask(organiser, { ...FLEXIBLE_TASK, capacity: 1 });

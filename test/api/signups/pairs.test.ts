@@ -21,6 +21,16 @@ test('a volunteer without a DBS check cannot join a home task', async () => {
   await expect(joinTask(await app.createPerson(), task)).rejects.toMatchObject({ code: 'dbs_required' });
 });
 
+test('a volunteer approved alone after the 24-hour warning is warned too', async () => {
+  const visit = await createTask(organiser, { ...HOME_TASK, needsApproval: true });
+  const signupUrl = await createSignup(second, visit);
+  await app.advanceTo(atTime('12:00', '2027-06-11'));
+
+  await organiser.post(`${signupUrl}/approve`);
+
+  expect(await listPairNotices(second)).toEqual(['pair_incomplete']);
+});
+
 describe('with one volunteer', () => {
   test('the task is not going ahead', async () => {
     expect(await readTask(first, task)).toMatchObject({ goingAhead: false, myStatus: 'confirmed' });
@@ -81,6 +91,38 @@ describe('with two volunteers', () => {
 
     expect(await listPairNotices(first)).toEqual(['pair_made', 'pair_broken']);
     expect(await listPairNotices(organiser)).toEqual(['pair_made', 'pair_needed']);
+  });
+
+  test('a break in the last 24 hours is not repeated as the 24-hour warning', async () => {
+    await app.advanceTo(atTime('08:00'));
+    await second.post(`${secondUrl}/cancel`);
+
+    await app.advanceTo(atTime('08:01'));
+
+    expect(await listPairNotices(first)).toEqual(['pair_made', 'pair_broken']);
+    expect(await listPairNotices(organiser)).toEqual(['pair_made', 'pair_needed']);
+  });
+
+  test('an earlier break is followed by the 24-hour warning', async () => {
+    await second.post(`${secondUrl}/cancel`);
+
+    await app.advanceTo(atTime('10:00', '2027-06-11'));
+
+    expect(await listPairNotices(first)).toEqual(['pair_made', 'pair_broken', 'pair_incomplete']);
+  });
+
+  test('a third volunteer who has already left does not keep the pair complete', async () => {
+    const third = await app.createPerson({ dbs: {} });
+    await organiser.patch(`/api/tasks/${task.id}`, { version: task.version, capacity: 3 });
+    const thirdUrl = await createSignup(third, task);
+    app.clock.setNow(atTime('10:05'));
+    await first.post(`${firstUrl}/start`);
+    await third.post(`${thirdUrl}/start`);
+    await third.post(`${thirdUrl}/finish`);
+
+    await second.post(`${secondUrl}/cancel`);
+
+    expect(await listPairNotices(first)).toEqual(['pair_made', 'pair_broken_mid_visit']);
   });
 
   test('a break mid-visit tells the other volunteer to leave', async () => {

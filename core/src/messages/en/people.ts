@@ -121,6 +121,10 @@ export const peopleNotices = {
     title: 'A task needs someone to lead it',
     body: 'The task on {{when}} has lost its lead. It will be called off unless an organiser takes over.',
   },
+  lead_accepted: {
+    title: 'Your task has a lead again',
+    body: 'An organiser is now leading the task on {{when}}. You can go as planned.',
+  },
   lead_awaited: {
     title: 'Please wait for a new lead',
     body: 'The task on {{when}} has nobody to lead it for now. Do not start or carry on without an organiser.',

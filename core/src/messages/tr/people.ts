@@ -124,6 +124,10 @@ export const peopleNotices: Translation<typeof en.peopleNotices, 'tr'> = {
     title: 'Bir görevi yönetecek biri gerekiyor',
     body: '{{when}} görevini yönetecek kimse kalmadı. Bir organizatör üstlenmezse görev iptal edilecek.',
   },
+  lead_accepted: {
+    title: 'Görevinizin yeni bir sorumlusu var',
+    body: '{{when}} görevini artık bir organizatör yönetiyor. Planladığınız gibi gidebilirsiniz.',
+  },
   lead_awaited: {
     title: 'Lütfen yeni sorumluyu bekleyin',
     body: '{{when}} görevini şu an yönetecek kimse yok. Organizatör olmadan başlamayın ve devam etmeyin.',

@@ -33,6 +33,7 @@ create table tasks (
   description_translations jsonb not null default '{}',
   drop_off text,
   pair_warned_at timestamptz,
+  lead_vacated_at timestamptz,
   created_at timestamptz not null,
   updated_at timestamptz not null,
   listed_until timestamptz generated always as (

@@ -54,12 +54,12 @@ create table pledges (
 create index pledges_task on pledges (task_id);
 create index pledges_user on pledges (user_id);
 
--- A done task keeps its totals when an account, and so its pledges, are deleted.
+-- Deleting an account first withdraws its outstanding pledges. The rest cascade, and stay in the totals.
 create function count_pledged() returns trigger language plpgsql as $$
 begin
   update item_needs set quantity_pledged = quantity_pledged + coalesce(new.quantity, 0) - coalesce(old.quantity, 0)
   where id = coalesce(new.item_need_id, old.item_need_id)
-    and exists (select from tasks where tasks.id = item_needs.task_id and tasks.status <> 'done');
+    and exists (select from users where users.id = coalesce(new.user_id, old.user_id));
   return null;
 end $$;
 create trigger count_pledged after insert or delete or update of quantity on pledges

@@ -102,4 +102,10 @@ begin
     ) end
   ));
 end $$;
+
+-- For the data export. It returns only what the organiser typed about themselves, so it is not a disclosure.
+create function read_organiser_contact(target_id uuid, viewer_id uuid) returns text language sql stable as $$
+  select organiser_contact from task_private join tasks on tasks.id = task_private.task_id
+  where tasks.id = target_id and tasks.organiser_id = viewer_id
+$$;
 `;

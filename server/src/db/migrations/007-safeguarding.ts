@@ -34,6 +34,25 @@ create table concern_subjects (
 );
 create index concern_subjects_user on concern_subjects (user_id);
 
+-- Everyone who stopped organising or leading a task, because a later concern may be about them.
+create table former_organisers (
+  task_id uuid not null references tasks on delete cascade,
+  user_id uuid references users on delete set null,
+  unique (task_id, user_id)
+);
+create index former_organisers_user on former_organisers (user_id);
+
+create function record_former_organisers() returns trigger language plpgsql as $$
+begin
+  insert into former_organisers
+  select old.id, id from users
+  where id in (nullif(old.organiser_id, new.organiser_id), nullif(old.lead_id, new.lead_id))
+  on conflict do nothing;
+  return null;
+end $$;
+create trigger record_former_organisers after update of organiser_id, lead_id on tasks for each row
+  when (old.status in ('open', 'full')) execute function record_former_organisers();
+
 create table concern_notes (
   id bigint generated always as identity primary key,
   concern_id uuid not null references concerns on delete cascade,

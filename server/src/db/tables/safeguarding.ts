@@ -67,6 +67,8 @@ export interface SafeguardingTables {
   concerns: ConcernsTable;
   concernSubjects: { concernId: string; userId: string | null; name: string | null };
   concernNotes: ConcernNotesTable;
+  /** Written by a trigger. */
+  formerOrganisers: { taskId: string; userId: string | null };
   visitAlerts: VisitAlertsTable;
   visitCheckOuts: { signupId: string };
   dbsRequests: { userId: string; taskId: string | null; createdAt: Instant };

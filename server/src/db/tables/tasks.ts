@@ -11,6 +11,8 @@ interface TasksTable extends SafetyFlags {
   id: Generated<string>;
   organiserId: string | null;
   leadId: string | null;
+  /** Set only while a children's task has no lead. */
+  leadVacatedAt: Instant | null;
   seriesId: string | null;
   version: Generated<number>;
   /** A trigger switches between `open` and `full`. */

@@ -30,20 +30,39 @@ function listCandidates(tx: Transaction, condition: RawBuilder<boolean>): Promis
   return tx.db.selectFrom('users').select(['id', 'displayName', 'searchName']).where(condition).execute();
 }
 
-/** Lists the people, other than the reporter, who have the role that the reporter chose. */
+function hasOrganised({ id, organiserId, leadId }: ConcernTask) {
+  return sql<boolean>`id = any(
+    array(select user_id from former_organisers where task_id = ${id}) || ${[organiserId, leadId]}::uuid[]
+  )`;
+}
+
+function hasVolunteered({ id }: ConcernTask) {
+  return sql<boolean>`id = any(array(select user_id from signups where task_id = ${id} and confirmed_at is not null))`;
+}
+
+/** Lists the people, other than the reporter, who have or had the role `about`. Without it, any role on `task`. */
 async function listRoleHolders(tx: Transaction, about?: ConcernSubject['about'], task?: ConcernTask) {
   let holders: Candidate[] = [];
   if (about === 'coordinator') {
     holders = await listCoordinators(tx.db);
   } else if (about === 'organiser' && task) {
-    holders = await listCandidates(tx, sql`id in (${task.organiserId}, ${task.leadId})`);
+    holders = await listCandidates(tx, hasOrganised(task));
   } else if (about === 'volunteer' && task) {
-    holders = await listCandidates(
-      tx,
-      sql`id in (select user_id from signups where task_id = ${task.id} and confirmed_at is not null)`,
-    );
+    holders = await listCandidates(tx, hasVolunteered(task));
+  } else if (about === undefined && task) {
+    holders = await listCandidates(tx, sql`${hasOrganised(task)} or ${hasVolunteered(task)}`);
   }
   return holders.filter(({ id }) => id !== tx.actorId);
+}
+
+/** Whether `about` could also refer to someone who has no account, or no longer has one. */
+async function isRoleAmbiguous({ db }: Transaction, about?: ConcernSubject['about'], task?: ConcernTask) {
+  if (about === 'organiser' && task) {
+    const formerOrganisers = db.selectFrom('formerOrganisers').select('taskId').where('taskId', '=', task.id);
+    return (await formerOrganisers.executeTakeFirst()) !== undefined;
+  }
+  // A pair task has no guests.
+  return about === undefined || (about === 'volunteer' && !task?.needsPair);
 }
 
 function toIdentifiedSubject({ id, displayName }: Candidate): Subject {
@@ -65,8 +84,7 @@ export async function resolveSubjects(
 
   const roleHolders = await listRoleHolders(tx, about, task);
   const matches = aboutName ? filterByName(roleHolders, aboutName) : roleHolders;
-  // Outside a pair, an unnamed volunteer may be a helper who has no account.
-  const isUncertain = about === 'volunteer' && !aboutName && !task?.needsPair;
+  const isUncertain = !aboutName && (await isRoleAmbiguous(tx, about, task));
   if (matches.length === 1 && !isUncertain) return matches.map(toIdentifiedSubject);
   // Hiding it from every coordinator would leave nobody to read it.
   if (about === 'coordinator' && roleHolders.length > 1) {
