@@ -69,6 +69,9 @@ export const meSchema = profileSchema.extend({
   profileComplete: z.boolean(),
   suspended: z.boolean(),
   suspensionReason: z.string().nullable(),
+  interruptedSignupId: idSchema
+    .nullable()
+    .describe('A home-task signup that was cancelled after its check-in, and still needs a check-out'),
   ...dbsRecordSchema.shape,
 });
 export type Me = z.infer<typeof meSchema>;

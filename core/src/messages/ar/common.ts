@@ -15,7 +15,7 @@ export const common: Translation<typeof en.common, 'ar'> = {
   loading: 'جارٍ التحميل…',
   showMore: 'عرض المزيد',
   unexpectedError: 'حدث خطأ. يرجى المحاولة مرة أخرى.',
-  formHasErrors: 'بعض الإجابات تحتاج إلى مراجعة، وهي موضّحة أعلاه.',
+  formHasErrors: 'بعض الإجابات تحتاج إلى مراجعة، وبجانب كل منها ملاحظة.',
   increase: 'زيادة: {{label}}',
   decrease: 'إنقاص: {{label}}',
   today: 'اليوم',

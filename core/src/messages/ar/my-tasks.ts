@@ -28,6 +28,12 @@ export const myTasks: Translation<typeof en.myTasks, 'ar'> = {
     missed: 'لم يصلنا تسجيل حضور لهذه المهمة',
     missedHint: 'في حال حضورك، يمكن للمنظّم تسجيله.',
   },
+  interrupted: {
+    title: 'تم إيقاف زيارتك',
+    message: 'يُرجى الاستئذان والمغادرة، ثم إخبارنا لنطمئن على سلامتك.',
+    confirm: 'غادرتُ',
+    recorded: 'شكرًا لك. سجّلنا مغادرتك.',
+  },
   feedback: {
     title: 'كيف كانت المهمة؟',
     rating: 'تقييمك',

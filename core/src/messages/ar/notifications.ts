@@ -12,7 +12,7 @@ export const notifications: Translation<typeof en.notifications, 'ar'> = {
     undetermined: 'الإشعارات متوقفة',
     denied: 'الإشعارات متوقفة',
     unsupported: 'الإشعارات غير متاحة هنا',
-    unconfigured: 'الإشعارات غير متاحة هنا',
+    unconfigured: 'كيف تصلك رسائلنا',
   },
   hints: {
     granted: 'نذكّرك قبل المهمة بيوم ثم بساعتين. من 22:00 إلى 07:00 تصل الإشعارات دون صوت، إلا العاجل منها.',

@@ -3,6 +3,7 @@ export const account = {
   welcome: {
     title: 'Lend a hand, when it suits you',
     subtitle: 'Take one task at a time, close to home. No rota and no commitment.',
+    taskLink: 'Sign in to see this task. New here? The same code gets you started.',
     free: 'Free, with no adverts and no tracking.',
   },
   contact: {
@@ -53,6 +54,9 @@ export const account = {
       'Some interests and tasks, such as teaching Quran, can reveal your religion. So we ask before we keep them.',
     agreement: 'I agree to my interests and tasks being kept, to match me with tasks',
     agreementHint: 'You can change your mind at any time.',
+    optionalTitle: 'The rest is optional',
+    optionalHint: 'Answer now, or later in Settings.',
+    finishToTask: 'Show me the task',
     finish: 'Show me tasks',
     otherAccount: 'Been here before? Sign out, and use the number or e-mail address you gave last time.',
   },

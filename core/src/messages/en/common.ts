@@ -12,7 +12,7 @@ export const common = {
   loading: 'Loading…',
   showMore: 'Show more',
   unexpectedError: 'Something went wrong. Please try again.',
-  formHasErrors: 'Some answers need another look. They are marked above.',
+  formHasErrors: 'Some answers need another look. Each has a note beside it.',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
   today: 'Today',

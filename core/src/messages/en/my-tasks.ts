@@ -25,6 +25,12 @@ export const myTasks = {
     missed: 'We didn’t get a check-in for this task',
     missedHint: 'If you came, the organiser can record it.',
   },
+  interrupted: {
+    title: 'Your visit has been stopped',
+    message: 'Please say goodbye and leave. Then tell us, so that we know you are safe.',
+    confirm: 'I’ve left',
+    recorded: 'Thank you. We know that you have left.',
+  },
   feedback: {
     title: 'How did it go?',
     rating: 'Your rating',

@@ -9,7 +9,7 @@ export const notifications = {
     undetermined: 'Notifications are off',
     denied: 'Notifications are off',
     unsupported: 'Notifications are not available here',
-    unconfigured: 'Notifications are not available here',
+    unconfigured: 'How you hear from us',
   },
   hints: {
     granted:

@@ -6,6 +6,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
   welcome: {
     title: 'Size uyduğunda bir el uzatın',
     subtitle: 'Evinize yakın, tek seferlik görevler alın. Nöbet çizelgesi yok, taahhüt yok.',
+    taskLink: 'Bu görevi görmek için giriş yapın. İlk kez mi geliyorsunuz? Aynı kodla kaydolursunuz.',
     free: 'Ücretsiz; reklam yok, takip yok.',
   },
   contact: {
@@ -57,6 +58,9 @@ export const account: Translation<typeof en.account, 'tr'> = {
     agreement:
       'Bana uygun görevlerin bulunması için ilgi alanlarımın ve görevlerimin saklanmasını kabul ediyorum',
     agreementHint: 'İstediğiniz zaman vazgeçebilirsiniz.',
+    optionalTitle: 'Gerisi isteğe bağlı',
+    optionalHint: 'Şimdi ya da daha sonra Ayarlar’dan yanıtlayabilirsiniz.',
+    finishToTask: 'Görevi göster',
     finish: 'Görevleri göster',
     otherAccount:
       'Daha önce katıldınız mı? Çıkış yapıp geçen sefer verdiğiniz numarayı ya da e-posta adresini kullanın.',

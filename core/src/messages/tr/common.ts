@@ -15,7 +15,7 @@ export const common: Translation<typeof en.common, 'tr'> = {
   loading: 'Yükleniyor…',
   showMore: 'Daha fazla göster',
   unexpectedError: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
-  formHasErrors: 'Bazı yanıtların düzeltilmesi gerekiyor. Yukarıda işaretlendiler.',
+  formHasErrors: 'Bazı yanıtların düzeltilmesi gerekiyor. Her birinin yanında bir not var.',
   increase: 'Artır: {{label}}',
   decrease: 'Azalt: {{label}}',
   today: 'Bugün',

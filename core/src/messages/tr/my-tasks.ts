@@ -29,6 +29,12 @@ export const myTasks: Translation<typeof en.myTasks, 'tr'> = {
     missed: 'Bu görev için başlama kaydı bize ulaşmadı',
     missedHint: 'Geldiyseniz organizatör bunu kaydedebilir.',
   },
+  interrupted: {
+    title: 'Ziyaretiniz durduruldu',
+    message: 'Lütfen vedalaşıp ayrılın. Sonra bize haber verin ki güvende olduğunuzu bilelim.',
+    confirm: 'Ayrıldım',
+    recorded: 'Teşekkürler. Ayrıldığınızı kaydettik.',
+  },
   feedback: {
     title: 'Nasıl geçti?',
     rating: 'Puanınız',

@@ -12,7 +12,7 @@ export const notifications: Translation<typeof en.notifications, 'tr'> = {
     undetermined: 'Bildirimler kapalı',
     denied: 'Bildirimler kapalı',
     unsupported: 'Bildirimler burada kullanılamıyor',
-    unconfigured: 'Bildirimler burada kullanılamıyor',
+    unconfigured: 'Size nasıl haber veriyoruz',
   },
   hints: {
     granted:

@@ -48,5 +48,17 @@ export const isAlertOpen = sql<boolean>`(
   )
 )`;
 
+/** For the row of `users` in scope: a cancelled signup that is still waiting for its check-out, or null. */
+export const interruptedSignupId = sql<string | null>`(
+  select signups.id from signups join tasks on tasks.id = signups.task_id
+  where signups.user_id = users.id and signups.status = 'cancelled' and tasks.at_home and ${isInHome}
+    and not exists (
+      select from visit_alerts
+      where visit_alerts.task_id = tasks.id and visit_alerts.kind = 'no_check_out'
+        and visit_alerts.cleared_at is not null
+    )
+  limit 1
+)`;
+
 /** Whether the row of `signups` in scope is, or may be, at the home of the row of `tasks` in scope. */
 export const isVisitor = sql<boolean>`(signups.started_at is not null or ${wasExpected})`;
