@@ -8,6 +8,8 @@ const COMPILED_PACKAGES = [
   'standard-navigation',
   '@rn-primitives',
   'lucide-react-native',
+  'supercluster',
+  'kdbush',
 ];
 
 function createProject(platform, { watchPlugins, ...preset }) {

@@ -1,5 +1,4 @@
 const { TestEnvironment } = require('jest-environment-node');
-const { tsImport } = require('tsx/esm/api');
 
 /** Exposes the real server and Node's fetch, which both run outside Jest's module sandbox. */
 module.exports = class ServerEnvironment extends TestEnvironment {
@@ -9,6 +8,7 @@ module.exports = class ServerEnvironment extends TestEnvironment {
     await super.setup();
     this.global.nodeFetch = fetch;
     this.global.createTestServer = async () => {
+      const { tsImport } = await import('tsx/esm/api');
       const { createTestServer } = await tsImport('../support/test-server.ts', __filename);
       return createTestServer();
     };

@@ -11,6 +11,19 @@ function createFakeStorage() {
   };
 }
 
+function createFakePush() {
+  const permission = createStore('undetermined');
+  return {
+    channel: 'expo',
+    permission,
+    requestPermission: async () => permission.set('granted'),
+    openSettings: async () => undefined,
+    setChannelNames: async () => undefined,
+    getRegistration: async () => ({ channel: 'expo', address: 'ExponentPushToken[test]' }),
+    subscribe: () => () => undefined,
+  };
+}
+
 /**
  * A phone with in-memory storage that reaches the server at `serverUrl` while `hasNetwork` is true.
  * `requests` records each request that left it, as "METHOD /path".
@@ -30,6 +43,7 @@ export function createFakeDevice(serverUrl, fetchFromNetwork = fetch) {
     secrets: createFakeStorage(),
     hasNetwork,
     isForeground: createStore(true),
+    push: createFakePush(),
     languageCodes: ['en'],
     applyLocale: () => undefined,
     setTitle: () => undefined,

@@ -1,0 +1,36 @@
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { App } from '../../app/src/app';
+import { createFakeDevice } from '../support/fake-device';
+
+// Replies come from a real server, so a loaded machine must not cause a failure.
+configure({ asyncUtilTimeout: 30_000 });
+
+export function createFakePhone(serverUrl) {
+  return {
+    ...createFakeDevice(serverUrl, globalThis.nodeFetch),
+    DayPicker: () => null,
+    TimePicker: () => null,
+  };
+}
+
+export function launchApp(device, path = '/') {
+  // Responses arrive at any moment, so their updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  render(<App device={device} context={getMockContext('app/src/app')} location={path} />);
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function signIn(app, contact) {
+  await enterText('Mobile number or e-mail address', contact);
+  await pressControl('button', 'Send code');
+  await screen.findByLabelText('6-digit code');
+  await enterText('6-digit code', app.messages.findLast((message) => message.code).code);
+}
