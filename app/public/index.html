@@ -30,7 +30,14 @@
       #root:empty {
         background: url('/icons/icon.svg') center / 120px no-repeat;
       }
+      :root :focus-visible {
+        outline: 3px solid #1b5e43;
+        outline-offset: 2px;
+      }
       @media (prefers-color-scheme: dark) {
+        :root :focus-visible {
+          outline-color: #8ad3ac;
+        }
         body {
           background: #181411;
         }

@@ -6,9 +6,22 @@ import { createFakeDevice } from '../support/fake-device';
 // Replies come from a real server, so a loaded machine must not cause a failure.
 configure({ asyncUtilTimeout: 30_000 });
 
+/** `pendingUrls` lists the requests whose responses have not fully arrived, event streams aside. */
 export function createFakePhone(serverUrl) {
+  const pendingUrls = [];
+  async function fetchAndTrack(url, init) {
+    pendingUrls.push(url);
+    try {
+      const response = await globalThis.nodeFetch(url, init);
+      if (init.headers.accept !== 'text/event-stream') await response.clone().arrayBuffer();
+      return response;
+    } finally {
+      pendingUrls.splice(pendingUrls.indexOf(url), 1);
+    }
+  }
   return {
-    ...createFakeDevice(serverUrl, globalThis.nodeFetch),
+    ...createFakeDevice(serverUrl, fetchAndTrack),
+    pendingUrls,
     DayPicker: () => null,
     TimePicker: () => null,
   };

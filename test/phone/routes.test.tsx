@@ -46,6 +46,7 @@ test.each(routePatterns)('%s renders without an error', async (pattern) => {
 
   await screen.findAllByRole('heading');
   await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0));
+  await waitFor(() => expect(device.pendingUrls).toEqual([]));
   expect([screen.toJSON()].flat().flatMap(listStringsOutsideText)).toEqual([]);
   expect(logError).not.toHaveBeenCalled();
 });

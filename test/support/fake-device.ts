@@ -47,6 +47,10 @@ export function createFakeDevice(serverUrl, fetchFromNetwork = fetch) {
     languageCodes: ['en'],
     applyLocale: () => undefined,
     setTitle: () => undefined,
+    textScale: createStore(1),
+    focusScreen: () => () => undefined,
+    blockUnload: () => () => undefined,
+    interceptBackButton: () => () => undefined,
   };
 }
 

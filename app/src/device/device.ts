@@ -1,6 +1,7 @@
 import type { Locale } from '@volunteer/core/locales';
 import type { Day, TimeOfDay } from '@volunteer/core/time/london';
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 import type { MapProps } from './map';
 import type { Push } from './push';
 
@@ -71,6 +72,14 @@ export interface Device {
   applyLocale: (locale: Locale) => void;
   /** Sets the title of the browser tab. */
   setTitle: (title: string) => void;
+  /** The multiplier that the app applies to font sizes. It is 1 on a phone, which scales text itself. */
+  textScale: Observable<number>;
+  /** Moves the keyboard focus into `screen` and tracks it there. The native navigator does this itself. */
+  focusScreen: (screen: View | null) => Unsubscribe;
+  /** Makes a browser ask before it reloads or closes the page. */
+  blockUnload: () => Unsubscribe;
+  /** Calls `onPress` instead of navigating when the Android back button is pressed. */
+  interceptBackButton: (onPress: () => void) => Unsubscribe;
   push: Push;
   Map: ComponentType<MapProps>;
   DayPicker: ComponentType<DayPickerProps>;
@@ -85,4 +94,6 @@ export interface Device {
   dialPhone: (phoneNumber: string) => Promise<void>;
   /** Opens an `https:`, `mailto:` or `webcal:` URL outside the app. */
   openUrl: (url: string) => Promise<void>;
+  /** Hands the file at `url` to the system, which opens it in the app for its type. */
+  openFileUrl: (url: string) => Promise<void>;
 }

@@ -4,8 +4,10 @@ import { printHtml, saveFile, shareText } from './documents';
 import { BrowserMap } from './map';
 import { DayPicker, TimePicker } from './pickers';
 import { createBrowserPush } from './push';
+import { focusScreen } from './screen-focus';
+import { observeTextScale } from './text-scale';
 
-function subscribeToEvents(target: EventTarget, types: string[], listener: () => void): Unsubscribe {
+function subscribeToEvents(target: EventTarget, types: string[], listener: EventListener): Unsubscribe {
   for (const type of types) target.addEventListener(type, listener);
   return () => {
     for (const type of types) target.removeEventListener(type, listener);
@@ -53,6 +55,10 @@ export function createBrowserDevice(): Device {
     setTitle(title) {
       document.title = title;
     },
+    textScale: observeTextScale(),
+    focusScreen,
+    blockUnload: () => subscribeToEvents(window, ['beforeunload'], (event) => event.preventDefault()),
+    interceptBackButton: () => () => undefined,
     push: createBrowserPush(),
     Map: BrowserMap,
     DayPicker,
@@ -65,5 +71,9 @@ export function createBrowserDevice(): Device {
       openUrl(`https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(address)}`),
     dialPhone: (phoneNumber) => openUrl(`tel:${phoneNumber.replaceAll(' ', '')}`),
     openUrl,
+    openFileUrl(url) {
+      location.assign(url);
+      return Promise.resolve();
+    },
   };
 }

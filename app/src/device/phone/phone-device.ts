@@ -5,7 +5,7 @@ import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Linking, Platform, Share } from 'react-native';
+import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
 import type { Device, FileContent, Observable } from '../device';
 import { createStore } from '../store';
 import { PhoneMap } from './map';
@@ -59,6 +59,16 @@ export function createPhoneDevice(): Device {
     languageCodes: getLocales().flatMap((locale) => locale.languageCode ?? []),
     applyLocale: (locale) => applyTextDirection(storage, locale),
     setTitle: () => undefined,
+    textScale: createStore(1),
+    focusScreen: () => () => undefined,
+    blockUnload: () => () => undefined,
+    interceptBackButton(onPress) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onPress();
+        return true;
+      });
+      return () => subscription.remove();
+    },
     push: createPhonePush(),
     Map: PhoneMap,
     DayPicker,
@@ -75,5 +85,6 @@ export function createPhoneDevice(): Device {
     openInMaps: (address) => openUrl(MAPS_SEARCH_URL + encodeURIComponent(address)),
     dialPhone: (phoneNumber) => openUrl(`tel:${phoneNumber.replaceAll(' ', '')}`),
     openUrl,
+    openFileUrl: openUrl,
   };
 }
