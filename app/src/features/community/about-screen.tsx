@@ -1,9 +1,8 @@
 import { STREET_MAP_CREDIT } from '@volunteer/core/map-credit';
 import type { Community } from '@volunteer/core/schemas/community';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
 import Users from 'lucide-react-native/icons/users';
+import { ContactRows } from '../../components/contact-rows';
 import { useApiQuery } from '../../data/use-api-query';
 import { useDevice } from '../../device/use-device';
 import { useI18n } from '../../i18n/use-i18n';
@@ -23,31 +22,12 @@ const STREET_MAP_LICENCE = { name: 'Open Database License', url: 'https://www.op
 
 function CommunitySection({ name, contactEmail, contactPhone }: Community) {
   const { t } = useI18n();
-  const device = useDevice();
   if (!name) return null;
   return (
     <Section title={t('community.about.runBy')}>
       <Card>
         <FactRow bold icon={Users} text={name} direction="auto" />
-        {contactEmail ? (
-          <FactRow
-            icon={Mail}
-            text={contactEmail}
-            direction="ltr"
-            action={{
-              label: t('community.about.sendEmail'),
-              onPress: () => void device.openUrl(`mailto:${contactEmail}`),
-            }}
-          />
-        ) : null}
-        {contactPhone ? (
-          <FactRow
-            icon={Phone}
-            text={contactPhone}
-            direction="ltr"
-            action={{ label: t('community.about.call'), onPress: () => void device.dialPhone(contactPhone) }}
-          />
-        ) : null}
+        <ContactRows phone={contactPhone} email={contactEmail} />
       </Card>
     </Section>
   );

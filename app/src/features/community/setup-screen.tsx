@@ -21,13 +21,6 @@ export function SetupScreen() {
           <Row wrap gap="xl" align="flex-start">
             <Column minWidth={MIN_COLUMN_WIDTH}>
               <Stack gap="xl">
-                <SweepSection sweep={setup.sweep} />
-                <ChannelsSection delivery={setup.delivery} />
-                <FailuresSection delivery={setup.delivery} />
-              </Stack>
-            </Column>
-            <Column minWidth={MIN_COLUMN_WIDTH}>
-              <Stack gap="xl">
                 <CommunityForm community={setup.community} />
                 <ListRow
                   icon={ShieldCheck}
@@ -38,6 +31,13 @@ export function SetupScreen() {
                   postcodeEdition={setup.postcodeEdition}
                   addedPostcodes={setup.addedPostcodes}
                 />
+              </Stack>
+            </Column>
+            <Column minWidth={MIN_COLUMN_WIDTH}>
+              <Stack gap="xl">
+                <SweepSection sweep={setup.sweep} />
+                <ChannelsSection delivery={setup.delivery} />
+                <FailuresSection delivery={setup.delivery} />
               </Stack>
             </Column>
           </Row>

@@ -71,8 +71,6 @@ export const community: Translation<typeof en.community, 'ar'> = {
     summary:
       'المساعدة في الوقت الذي يناسبك، مهمة واحدة في كل مرة. التطبيق مجاني وبلا إعلانات، ولا يبيع بياناتك أبدًا.',
     runBy: 'الجهة المسؤولة',
-    sendEmail: 'إرسال بريد إلكتروني',
-    call: 'اتصال',
     postcodeData: 'الرموز البريدية وأسماء المناطق',
     streetMap: 'خريطة الشوارع',
     software: 'البرمجيات',

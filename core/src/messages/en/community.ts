@@ -65,8 +65,6 @@ export const community = {
     summary:
       'Help out when it suits you, one task at a time. The app is free, has no adverts and never sells your data.',
     runBy: 'Who runs it',
-    sendEmail: 'Send an e-mail',
-    call: 'Call',
     postcodeData: 'Postcodes and area names',
     streetMap: 'Street map',
     software: 'Software',

@@ -68,8 +68,6 @@ export const community: Translation<typeof en.community, 'tr'> = {
     summary:
       'Size uyan zamanda, tek bir görevle yardım edin. Uygulama ücretsizdir, reklam içermez ve verilerinizi asla satmaz.',
     runBy: 'Kim yürütüyor',
-    sendEmail: 'E-posta gönderin',
-    call: 'Arayın',
     postcodeData: 'Posta kodları ve bölge adları',
     streetMap: 'Sokak haritası',
     software: 'Yazılım',
