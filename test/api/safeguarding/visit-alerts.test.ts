@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createVisit, listAttentionIds } from '../../support/safeguarding-fixtures';
-import { atTime } from '../../support/task-fixtures';
+import { atTime, createSignup } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -46,6 +46,23 @@ describe('an alert is raised', () => {
 
     expect(await listAlertKindsAt('10:14')).toEqual([]);
     expect(await listAlertKindsAt('10:15')).toEqual(['partner_missing']);
+  });
+
+  test('at once when one checks in after the other has left', async () => {
+    await sendAction('start', '10:00', first);
+    await sendAction('finish', '10:10', first);
+
+    await sendAction('start', '10:40', second);
+
+    expect(await listAlertKindsAt('10:40')).toEqual(['partner_missing']);
+  });
+
+  test('for a new pair after an early check-in by someone who was then replaced', async () => {
+    await sendAction('start', '09:35', first);
+    await organiser.post(`${first.signupUrl}/remove`);
+    await createSignup(await app.createPerson({ dbs: {} }), task);
+
+    expect(await listAlertKindsAt('10:30')).toContain('no_check_in');
   });
 
   test('30 minutes after the end when one has not checked out', async () => {

@@ -11,6 +11,20 @@ const isInHome = sql`(
   and not exists (select from visit_check_outs where visit_check_outs.signup_id = signups.id)
 )`;
 
+// A partner who left before this volunteer arrived does not count.
+const isUnaccompanied = sql`(
+  ${isInHome} and not exists (
+    select from signups as partner
+    where partner.task_id = signups.task_id and partner.id <> signups.id and partner.started_at is not null
+      and coalesce(partner.finished_at, partner.cancelled_at, 'infinity') >= signups.started_at
+  )
+)`;
+
+// A volunteer who was removed before the start can be replaced, so their check-in says nothing of the pair.
+const isPairCheckIn = sql`(
+  signups.started_at is not null and coalesce(signups.cancelled_at, 'infinity') > tasks.starts_at
+)`;
+
 // Once the check-in is overdue, only the volunteer's own "I can't come" counts as hearing from them.
 const wasExpected = sql`(
   signups.confirmed_at is not null and (signups.cancelled_at is null or signups.cancelled_at >= ${checkInDueAt})
@@ -24,14 +38,15 @@ const wasExpected = sql`(
 export const visitDeadlines = sql`(
   select deadline.kind, deadline.due_at
   from (
-    select count(signups.started_at) as check_in_count, min(signups.started_at) as first_check_in_at,
+    select bool_or(${isPairCheckIn}) as has_check_in,
+      min(signups.started_at) filter (where ${isUnaccompanied}) as unaccompanied_at,
       bool_or(${isInHome}) as is_anyone_in_home, bool_or(${wasExpected}) as is_anyone_expected
     from signups where signups.task_id = tasks.id
   ) as visit,
   lateral (values
     ('no_check_in', ${checkInDueAt},
-      check_in_count = 0 and is_anyone_expected and ${wasPairComplete(sql`tasks.starts_at`)}),
-    ('partner_missing', greatest(${partnerDueAt}, first_check_in_at), check_in_count = 1 and is_anyone_in_home),
+      not has_check_in and is_anyone_expected and ${wasPairComplete(sql`tasks.starts_at`)}),
+    ('partner_missing', greatest(${partnerDueAt}, unaccompanied_at), unaccompanied_at is not null),
     ('no_check_out', ${checkOutDueAt}, is_anyone_in_home)
   ) as deadline (kind, due_at, is_armed)
   where deadline.is_armed
