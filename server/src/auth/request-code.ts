@@ -10,7 +10,7 @@ import { ApiError } from '../http/api-error';
 import { enforceAddressLimit } from './address-limits';
 import { hashContact, lockCodeCounters } from './code-counters';
 import { hashCode } from './code-hash';
-import { consumeSmsBudget, refundSmsBudget } from './sms-budget';
+import { withSmsBudget } from './sms-budget';
 
 type NewCode = Insertable<OneTimeCodesTable>;
 type CodeMessage = Parameters<Context['codeSender']['sendCode']>[0];
@@ -57,15 +57,8 @@ async function sendCode(context: Context, message: CodeMessage): Promise<void> {
 
 async function sendCodeWithinSmsBudget(context: Context, message: CodeMessage, ipAddress: string) {
   await enforceAddressLimit(context, 'smsRequest', ipAddress);
-  if (!(await consumeSmsBudget(context))) {
-    throw new ApiError('sms_codes_unavailable', { field: 'contact', status: 429 });
-  }
-  try {
-    await sendCode(context, message);
-  } catch (error) {
-    await refundSmsBudget(context);
-    throw error;
-  }
+  const exhaustedError = new ApiError('sms_codes_unavailable', { field: 'contact', status: 429 });
+  await withSmsBudget(context, { budget: 'general', exhaustedError }, () => sendCode(context, message));
 }
 
 /** Counts the delivered `code` and invalidates the contact's earlier codes. */

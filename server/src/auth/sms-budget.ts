@@ -1,20 +1,28 @@
 import type { Services } from '../context';
-import { consumeRateLimit, refundRateLimit, type RateLimit } from './rate-limits';
+import { consumeRateLimit, refundRateLimit } from './rate-limits';
 
-const BUDGET_KEY = 'all';
-
-function getBudget({ settings }: Services): RateLimit {
-  return { name: 'sms-budget', points: settings.SMS_DAILY_BUDGET, durationSeconds: 86_400 };
+interface BudgetOptions {
+  /** Safety alerts are counted separately, so that requests for sign-in codes cannot block them. */
+  budget: 'alerts' | 'general';
+  /** Thrown instead of calling `send` once `SMS_DAILY_BUDGET` messages have been sent. */
+  exhaustedError: Error;
 }
 
-/** Counts one code or notice against `SMS_DAILY_BUDGET`. Returns false if the budget is exhausted. */
-export async function consumeSmsBudget(services: Services): Promise<boolean> {
-  const isAllowed = await consumeRateLimit(services, getBudget(services), BUDGET_KEY);
-  if (!isAllowed) services.logger.warn('SMS_DAILY_BUDGET is exhausted');
-  return isAllowed;
-}
-
-/** Reverses `consumeSmsBudget` for a message that the provider did not accept. */
-export function refundSmsBudget(services: Services): Promise<void> {
-  return refundRateLimit(services, getBudget(services), BUDGET_KEY);
+/** Counts one `send` against the daily budget, unless it fails. */
+export async function withSmsBudget<Result>(
+  services: Services,
+  { budget, exhaustedError }: BudgetOptions,
+  send: () => Promise<Result>,
+): Promise<Result> {
+  const limit = { name: 'sms-budget', points: services.settings.SMS_DAILY_BUDGET, durationSeconds: 86_400 };
+  if (!(await consumeRateLimit(services, limit, budget))) {
+    services.logger.warn({ budget }, 'SMS_DAILY_BUDGET is exhausted');
+    throw exhaustedError;
+  }
+  try {
+    return await send();
+  } catch (error) {
+    await refundRateLimit(services, limit, budget);
+    throw error;
+  }
 }

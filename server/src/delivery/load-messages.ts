@@ -56,7 +56,7 @@ function createMessage({ now, settings }: Context, row: MessageRow): Message | u
   const expiresAt = getExpiry(row, now);
   if (row.address === null || expiresAt === null || !isBefore(now, expiresAt)) return undefined;
 
-  const { optIn } = getNoticePolicy(row.kind);
+  const { alert, optIn } = getNoticePolicy(row.kind);
   const { unsubscribeToken } = row;
   if (optIn && unsubscribeToken === null) return undefined;
   return {
@@ -72,6 +72,7 @@ function createMessage({ now, settings }: Context, row: MessageRow): Message | u
       signupId: row.signupId ?? undefined,
     },
     silent: isSilent(row, now),
+    isAlert: alert,
     ttlSeconds: Math.ceil(getMinutesBetween(now, expiresAt) * 60),
     unsubscribe:
       optIn && unsubscribeToken ? getUnsubscribeLinks(settings.PUBLIC_URL, unsubscribeToken) : undefined,

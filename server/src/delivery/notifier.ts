@@ -22,6 +22,8 @@ export interface Message {
   data: { path: string; noticeId?: number; taskId?: string; signupId?: string };
   /** Whether a push arrives without sound or vibration. */
   silent: boolean;
+  /** Set for a safety alert. */
+  isAlert?: boolean;
   /** How long the provider may hold the message for an unreachable device. */
   ttlSeconds: number;
   /** Set for e-mails that the reader opted in to. `oneClickUrl` accepts the POST of RFC 8058. */

@@ -1,4 +1,4 @@
-import { consumeSmsBudget, refundSmsBudget } from '../auth/sms-budget';
+import { withSmsBudget } from '../auth/sms-budget';
 import type { Context } from '../context';
 import type { Delivery } from './delivery';
 import { DeliveryError, toDeliveryError } from './delivery-error';
@@ -18,14 +18,10 @@ interface Outcome {
   error?: DeliveryError;
 }
 
-async function sendWithinSmsBudget(context: Context, message: Message): Promise<SendResult> {
-  if (!(await consumeSmsBudget(context))) throw new DeliveryError('permanent', 'SMS_DAILY_BUDGET exhausted');
-  try {
-    return await context.notifier.send(message);
-  } catch (error) {
-    await refundSmsBudget(context);
-    throw error;
-  }
+function sendWithinSmsBudget(context: Context, message: Message): Promise<SendResult> {
+  const budget = message.isAlert ? 'alerts' : 'general';
+  const exhaustedError = new DeliveryError('permanent', 'SMS_DAILY_BUDGET exhausted');
+  return withSmsBudget(context, { budget, exhaustedError }, () => context.notifier.send(message));
 }
 
 async function sendMessage(context: Context, message: Message | undefined): Promise<Outcome> {

@@ -124,6 +124,15 @@ describe('someone with only a phone number', () => {
     expect(await deliverNotices(atTime('12:30'))).toEqual(['sms']);
   });
 
+  test('is texted a home-visit alert even once sign-in codes have used the daily budget', async () => {
+    await app.signedOut.post('/api/auth/code', { contact: '+447400123456', locale: 'en' });
+    await insertNotices(app, [await app.createPerson({ contact: PHONE_NUMBER })], { kind: 'visit_overdue' });
+
+    await deliverNotices(atTime('12:30'));
+
+    expect(app.messages.at(-1)).toMatchObject({ channel: 'sms', to: PHONE_NUMBER });
+  });
+
   test('is not texted a reminder', async () => {
     await setUpSignup(atTime('07:00'));
 
