@@ -1,4 +1,5 @@
 import { hasRole, type Role } from '@volunteer/core/roles';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/api-error';
 import type { Viewer } from './viewer';
@@ -29,6 +30,12 @@ export type Permission = ViewerPermission | 'public';
 
 export function canManageTask(viewer: Viewer, task: { organiserId: string | null }): boolean {
   return viewer.role === 'coordinator' || (viewer.role === 'organiser' && task.organiserId === viewer.id);
+}
+
+/** `canManageTask` as an SQL condition on `table`, for a `viewer` who is at least an organiser. */
+export function isTaskManagedBy(viewer: Viewer, table = 'tasks') {
+  if (viewer.role === 'coordinator') return sql<boolean>`true`;
+  return sql<boolean>`${sql.table(table)}.organiser_id = ${viewer.id}`;
 }
 
 export function assertRole(viewer: Viewer, permission: ViewerPermission): void {

@@ -6,8 +6,8 @@ import type { ViewerContext } from '../context';
 import { CONTACT_COLUMNS } from '../db/tables/accounts';
 import { withTransaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
+import { lockPerson } from '../people/lock-person';
 import { getMe } from './get-me';
-import { lockUser } from './lock-user';
 import { reportReturningContact } from './suspended-contacts';
 
 const UNIQUE_VIOLATION = '23505';
@@ -37,7 +37,7 @@ export async function saveContact(context: ViewerContext, contact: Contact): Pro
 export async function removeContact(context: ViewerContext, channel: CodeChannel): Promise<Me> {
   const userId = context.viewer.id;
   await withTransaction(context, async (tx) => {
-    const user = await lockUser(tx, userId);
+    const user = await lockPerson(tx, userId);
     const otherContact = channel === 'email' ? user.contactPhone : user.contactEmail;
     if (otherContact === null) throw new ApiError('last_contact');
     await tx.db.updateTable('users').set(CONTACT_COLUMNS[channel], null).where('id', '=', userId).execute();

@@ -3,16 +3,14 @@ import type { ViewerContext } from '../context';
 import { withGlobalLock, type Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { applyRoleChange } from '../people/change-role';
-import { listCoordinators } from '../people/list-coordinators';
+import { isLastCoordinator } from '../people/list-coordinators';
+import { lockPerson } from '../people/lock-person';
 import { releaseCommitments } from '../people/release-commitments';
-import { lockUser } from './lock-user';
 import { saveSuspendedContacts } from './suspended-contacts';
 
 /** The last coordinator must pass the role on, unless nobody else could take it. */
 async function appointSuccessor(tx: Transaction, userId: string, successorId?: string): Promise<void> {
-  const coordinators = await listCoordinators(tx.db);
-  const isLastCoordinator = coordinators.length === 1 && coordinators[0]?.id === userId;
-  if (!isLastCoordinator) return;
+  if (!(await isLastCoordinator(tx.db, userId))) return;
 
   const candidates = tx.db
     .selectFrom('users')
@@ -34,7 +32,7 @@ async function appointSuccessor(tx: Transaction, userId: string, successorId?: s
 export function deleteAccount(context: ViewerContext, successorId?: string): Promise<void> {
   return withGlobalLock(context, async (tx) => {
     const { db } = tx;
-    const user = await lockUser(tx, context.viewer.id);
+    const user = await lockPerson(tx, context.viewer.id);
     await appointSuccessor(tx, user.id, successorId);
     await releaseCommitments(tx, user.id, 'deleted');
 

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
-import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
+import { pageNewestFirst } from '../http/page-newest-first';
+import { toPage } from '../http/pagination';
 
 /** Lists the viewer's sessions, newest first. */
 export async function listSessions({ db, now, viewer }: ViewerContext, cursor: string | undefined) {
-  const key = parseCursor(cursor, instantAndIdKey);
-  const sessions = await db
+  const query = db
     .selectFrom('sessions')
     .select(['id', 'platform', 'isBrowser', 'createdAt'])
     .select((eb) => [
@@ -13,12 +13,8 @@ export async function listSessions({ db, now, viewer }: ViewerContext, cursor: s
       sql<boolean>`id = ${viewer.sessionId}`.as('isCurrent'),
     ])
     .where('userId', '=', viewer.id)
-    .where('expiresAt', '>', now)
-    .where(key ? sql<boolean>`(created_at, id) < (${key[0]}, ${key[1]})` : sql.lit(true))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .where('expiresAt', '>', now);
+  const sessions = await pageNewestFirst(query, ['createdAt', 'id'], cursor);
   return toPage(sessions, (session) => [session.createdAt, session.id]);
 }
 

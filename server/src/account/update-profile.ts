@@ -7,8 +7,8 @@ import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
 import { withTransaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
+import { lockPerson } from '../people/lock-person';
 import { getMe } from './get-me';
-import { lockUser } from './lock-user';
 
 /** Withdrawing the agreement also removes the stored interests that needed it. */
 function resolveAgreement(user: UserRow, update: ProfileUpdate, now: Instant) {
@@ -29,7 +29,7 @@ export async function updateProfile(context: Context, userId: string, update: Pr
   if (area === null) throw new ApiError('postcode_not_found', { field: 'postcode' });
 
   await withTransaction(context, async (tx) => {
-    const user = await lockUser(tx, userId);
+    const user = await lockPerson(tx, userId);
     // Coordinators must still be able to find a suspended person by name.
     const isRenamed = update.displayName !== undefined && update.displayName !== user.displayName;
     if (user.suspended && isRenamed) throw new ApiError('account_suspended');

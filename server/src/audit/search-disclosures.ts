@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
 import { toPage } from '../http/pagination';
 import { pageNewestFirst } from '../http/page-newest-first';
+import { getSector } from '../postcodes/postcode-parts';
 import { selectTaskTitle } from '../tasks/task-title';
 
 /** A home task's public area is its sector ("LS6 2") or, if that is small, its district ("LS6"). */
@@ -17,7 +18,7 @@ function selectVisitsInSector({ db, locale }: ViewerContext, sector: string) {
 
 /** Lists the home tasks at the full `postcode`, and everyone who was shown their private details. */
 export async function searchDisclosures(context: ViewerContext, postcode: string): Promise<Disclosures> {
-  const sector = postcode.slice(0, -2);
+  const sector = getSector(postcode);
   const visits = await selectVisitsInSector(context, sector)
     .where(sql<boolean>`has_private_postcode(tasks.id, ${postcode})`)
     .orderBy('startsAt', 'desc')

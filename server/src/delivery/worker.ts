@@ -5,7 +5,6 @@ import { createJobContext } from '../services';
 import { runSweep } from '../sweep';
 import { checkReceipts } from './check-receipts';
 import { startDeliveryQueue } from './delivery-queue';
-import { deleteExpiredFailures } from './delivery-status';
 import { dispatchNotices } from './dispatch-notices';
 import { createChannelConsumer } from './channel-consumer';
 import { recordSweep } from './sweep-heartbeat';
@@ -16,7 +15,6 @@ type Step = (context: Context) => Promise<unknown>;
 
 async function runSweepJob(context: Context): Promise<void> {
   await runSweep(context);
-  await deleteExpiredFailures(context);
   await recordSweep(context);
 }
 

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
+import { listCoordinators } from '../people/list-coordinators';
 
 export interface NewNotice {
   /** Null, as for a guest or a deleted account, skips the notice. */
@@ -55,12 +56,7 @@ export async function notifyCoordinators(
   notice: Omit<NewNotice, 'userId'>,
   excludedIds: (string | null)[] = [],
 ): Promise<void> {
-  const coordinators = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', sql.lit('coordinator'))
-    .where('suspended', '=', false)
-    .execute();
+  const coordinators = await listCoordinators(tx.db);
   const recipients = coordinators.filter(({ id }) => !excludedIds.includes(id));
   await createNotices(
     tx,

@@ -1,9 +1,9 @@
 import { renderNotice } from '@volunteer/core/notices';
 import { noticeIdSchema, type Notice } from '@volunteer/core/schemas/notices';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ViewerContext } from '../context';
 import { PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
+import { selectTaskTitle } from '../tasks/task-title';
 import { getNoticePath } from './notice-policy';
 
 const cursorKeySchema = z.tuple([noticeIdSchema]);
@@ -15,7 +15,7 @@ export async function listNotices({ db, viewer, locale }: ViewerContext, cursor?
     .selectFrom('notices')
     .leftJoin('tasks', 'tasks.id', 'notices.taskId')
     .select(['notices.id', 'kind', 'params', 'taskId', 'notices.createdAt', 'readAt'])
-    .select(sql<string | null>`localize(tasks.title, tasks.title_translations, ${locale})`.as('taskTitle'))
+    .select(selectTaskTitle(locale).$castTo<string | null>().as('taskTitle'))
     .where('userId', '=', viewer.id)
     .where('notices.id', '<', beforeId)
     .orderBy('notices.id', 'desc')

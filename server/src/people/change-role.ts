@@ -3,14 +3,13 @@ import { recordAuditEntry } from '../audit/record-audit-entry';
 import type { Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { createNotices } from '../notices/create-notices';
-import { listCoordinators } from './list-coordinators';
+import { isLastCoordinator } from './list-coordinators';
 import { lockPerson } from './lock-person';
 import { releaseLeads, transferTasks } from './transfer-tasks';
 
 /** A suspended coordinator cannot act, so does not count. */
 export async function assertNotLastCoordinator(tx: Transaction, userId: string): Promise<void> {
-  const coordinators = await listCoordinators(tx.db);
-  if (coordinators.length === 1 && coordinators[0]?.id === userId) throw new ApiError('last_coordinator');
+  if (await isLastCoordinator(tx.db, userId)) throw new ApiError('last_coordinator');
 }
 
 /** Call inside `withGlobalLock`. */

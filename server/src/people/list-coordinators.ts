@@ -12,3 +12,8 @@ export function listCoordinators(db: Database) {
     .orderBy('searchName')
     .execute();
 }
+
+export async function isLastCoordinator(db: Database, userId: string): Promise<boolean> {
+  const coordinators = await listCoordinators(db);
+  return coordinators.length === 1 && coordinators[0]?.id === userId;
+}

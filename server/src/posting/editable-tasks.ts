@@ -3,6 +3,7 @@ import type { PrivateFields } from '@volunteer/core/schemas/tasks';
 import { normalizeTaskFields } from '@volunteer/core/tasks/task-fields';
 import { hasRecipientDetails } from '@volunteer/core/tasks/task-issues';
 import { sql } from 'kysely';
+import { isTaskManagedBy } from '../access/permissions';
 import type { ViewerContext } from '../context';
 import { toJsonArray } from '../db/json';
 import type { TaskRow } from '../db/tables/tasks';
@@ -41,7 +42,7 @@ export async function listEditableTasks(context: ViewerContext, taskIds: string[
       exists (select from signups where task_id = tasks.id and started_at is not null) as has_check_ins,
       (select count(*) from ${selectLaterTasks(viewer)} as later) as later_count
     from tasks
-    where tasks.id = any(${taskIds}) and (${viewer.role === 'coordinator'} or tasks.organiser_id = ${viewer.id})
+    where tasks.id = any(${taskIds}) and ${isTaskManagedBy(viewer)}
     order by tasks.starts_at
   `.execute(db);
   return rows.map(toEditableTask);

@@ -1,14 +1,15 @@
 import { DEFAULT_LOCALE } from '@volunteer/core/locales';
 import type { VolunteerFacts } from '@volunteer/core/signups/eligibility';
-import { CANCEL_REASONS, UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
+import { CANCEL_REASONS, occupiesCapacity, UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
 import { recheckSignup } from '@volunteer/core/tasks/recheck-signup';
 import { sql } from 'kysely';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
+import { deleteReminders, scheduleReminders } from '../reminders/schedule-reminders';
+import { warnNearChildrenLimit } from '../safeguarding/warn-children-limit';
 import { endSignups } from '../signups/end-signups';
 import { listSignups } from '../signups/list-signups';
-import { deleteReminders, scheduleReminders } from '../signups/schedule-reminders';
 import { selectVolunteerFacts } from '../signups/volunteer-facts';
 
 /** The batch form of `lockVolunteer`. Returns the facts by user id. */
@@ -57,6 +58,13 @@ export async function recheckSignups(tx: Transaction, previous: TaskRow, task: T
     )
     .map(({ signup }) => signup);
   await moveSlots(tx, task, movedSignups);
+
+  for (const { signup, slot } of task.children ? results : []) {
+    const volunteer = factsByUserId.get(signup.userId);
+    if (slot && volunteer && occupiesCapacity(signup)) {
+      await warnNearChildrenLimit(tx, { ...signup, ...slot }, volunteer);
+    }
+  }
 
   for (const reason of CANCEL_REASONS) {
     const cancelledSignups = results

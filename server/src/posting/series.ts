@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { isTaskManagedBy } from '../access/permissions';
 import type { Viewer } from '../access/viewer';
 import type { ViewerContext } from '../context';
 import type { TaskRow } from '../db/tables/tasks';
@@ -14,7 +15,7 @@ export function selectLaterTasks(viewer: Viewer) {
     select later.id from tasks as later
     where later.series_id = tasks.series_id and later.starts_at > tasks.starts_at
       and later.status in ('draft', 'open', 'full') and (later.status = 'draft') = (tasks.status = 'draft')
-      and (${viewer.role === 'coordinator'} or later.organiser_id = ${viewer.id})
+      and ${isTaskManagedBy(viewer, 'later')}
   )`;
 }
 

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { SignupRow } from '../db/tables/signups';
 import { withTransaction, type Transaction } from '../db/transactions';
 import { createNotices, notifyVolunteers } from '../notices/create-notices';
+import { isActiveTask } from '../tasks/task-columns';
 import { getReminderExpiry } from './reminder-expiry';
 
 const BATCH_SIZE = 1000;
@@ -46,7 +47,7 @@ function createPledgeReminders(context: Context): Promise<void> {
       with due as materialized (
         select pledges.id, pledges.user_id, pledges.task_id, tasks.starts_at, tasks.ends_at
         from tasks join pledges on pledges.task_id = tasks.id
-        where tasks.status in ('open', 'full')
+        where ${isActiveTask}
           and tasks.starts_at > ${tx.now} and tasks.starts_at <= ${addMinutes(tx.now, DAY)}
           and not pledges.reminded and not pledges.received
           and pledges.created_at <= tasks.starts_at - interval '24 hours'

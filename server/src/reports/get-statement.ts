@@ -1,6 +1,7 @@
 import type { Period, Statement, StatementEntry } from '@volunteer/core/schemas/reports';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
+import { selectTaskTitle } from '../tasks/task-title';
 import { isWorkInPeriod, minutesWorked } from './work-columns';
 
 /** The viewer's own finished work, newest first. */
@@ -9,8 +10,8 @@ export async function getStatement(
   period: Period,
 ): Promise<Statement> {
   const { rows: entries } = await sql<StatementEntry>`
-    select signups.id, localize(tasks.title, tasks.title_translations, ${locale}) as title,
-      (signups.slot_start at time zone 'Europe/London')::date as day,
+    select signups.id, ${selectTaskTitle(locale)} as title,
+      get_london_day(signups.slot_start) as day,
       ${minutesWorked} as minutes_worked, signups.finish_estimated
     from signups join tasks on tasks.id = signups.task_id
     where signups.user_id = ${viewer.id} and ${isWorkInPeriod(period)}

@@ -4,6 +4,7 @@ import { addMinutes, DAY, type Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { withTransaction } from '../db/transactions';
+import { deleteExpiredFailures } from '../delivery/delivery-status';
 import { deleteExpiredSafeguardingRecords } from '../safeguarding/delete-expired-records';
 
 /** Bounds each statement, so that a backlog is cleared over several sweeps and delays no alert. */
@@ -78,6 +79,7 @@ export const retentionSweepSteps = [
   erasePrivateTaskFields,
   eraseGuestNames,
   deleteOldNotices,
+  deleteExpiredFailures,
   deleteExpiredSignInRecords,
   deleteOldSafeguardingRecords,
 ];

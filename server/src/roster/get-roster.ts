@@ -10,7 +10,7 @@ import { selectEntryColumns, selectRosterTask, toRosterEntry, type EntryRow } fr
 // The app sorts and searches the whole roster, so one page holds all but the largest events.
 const ROSTER_PAGE_SIZE = 250;
 
-// With fewer ratings, an organiser could tell who gave which.
+// With fewer ratings, an organiser could infer each volunteer's rating.
 const MIN_RATING_COUNT = 3;
 
 const sequenceKey = z.tuple([z.int()]);

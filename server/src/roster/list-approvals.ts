@@ -2,6 +2,7 @@ import type { ApprovalList, RosterTask } from '@volunteer/core/schemas/roster';
 import { idSchema, instantInputSchema } from '@volunteer/core/schemas/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { isTaskManagedBy } from '../access/permissions';
 import type { ViewerContext } from '../context';
 import { PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
 import { selectEntryColumns, selectRosterTask, toRosterEntry, type EntryRow } from './roster-entries';
@@ -15,12 +16,11 @@ export async function listApprovals(context: ViewerContext, cursor?: string): Pr
   const { db, viewer, locale, now } = context;
   const after = parseCursor(cursor, sortKeySchema);
   const isAfterCursor = after ? sql`(${sortKey}) > (${sql.join(after)})` : sql`true`;
-  const isManaged = viewer.role === 'coordinator' ? sql`true` : sql`tasks.organiser_id = ${viewer.id}`;
 
   const { rows } = await sql<EntryRow & { sequence: number; task: RosterTask }>`
     select signups.sequence, ${selectEntryColumns(locale)}, ${selectRosterTask(context)} as task
     from signups join tasks on tasks.id = signups.task_id
-    where signups.status = 'pending' and signups.slot_start > ${now} and ${isManaged} and ${isAfterCursor}
+    where signups.status = 'pending' and signups.slot_start > ${now} and ${isTaskManagedBy(viewer)} and ${isAfterCursor}
     order by ${sortKey} limit ${sql.lit(PAGE_SIZE + 1)}
   `.execute(db);
 

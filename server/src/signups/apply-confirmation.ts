@@ -2,9 +2,9 @@ import type { VolunteerFacts } from '@volunteer/core/signups/eligibility';
 import type { SignupSlot } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
+import { scheduleReminders } from '../reminders/schedule-reminders';
 import { warnNearChildrenLimit } from '../safeguarding/warn-children-limit';
 import { notifyPairStatus } from './pairs';
-import { scheduleReminders } from './schedule-reminders';
 
 /** The consequences of confirming `signup`, whether on joining or by approval. */
 export async function applyConfirmation(

@@ -9,7 +9,7 @@ import { getTask } from '../tasks/get-task';
 import { withSignupLock } from './with-signup-lock';
 
 /**
- * Runs a check-in or check-out. Even a rejected one tells us whether a volunteer is inside someone's home,
+ * Runs a check-in or check-out. Even a rejected one shows whether a volunteer is inside someone's home,
  * so `work` returns its decision and commits before any error is thrown.
  */
 export async function applyAttendanceEvent(

@@ -6,8 +6,8 @@ import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { notifyVolunteers } from '../notices/create-notices';
 import { notifyWaitlist } from '../outreach/notify-waitlist';
+import { deleteReminders } from '../reminders/schedule-reminders';
 import { notifyVacancy } from './pairs';
-import { deleteReminders } from './schedule-reminders';
 
 type EndReason = CancelReason | 'declined';
 

@@ -4,8 +4,8 @@ import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
+import { deleteReminders } from '../reminders/schedule-reminders';
 import { listSignups } from './list-signups';
-import { deleteReminders } from './schedule-reminders';
 
 interface Attendance extends Pick<SignupRow, 'startedAt' | 'finishedAt'> {
   status: 'started' | 'finished' | 'no_show';

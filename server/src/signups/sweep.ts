@@ -41,7 +41,7 @@ function lapseRequests(context: Context): Promise<void> {
   );
 }
 
-/** A volunteer who lost their partner or lead was told not to start, so is not a no-show. */
+/** A volunteer who lost their partner or lead could not start, so is not a no-show. */
 function callOffUnderstaffedSignups(context: Context): Promise<void> {
   const condition = sql<boolean>`
     signups.status = 'confirmed' and ${isDueToClose(context.now)}

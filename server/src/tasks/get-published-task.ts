@@ -5,7 +5,7 @@ import { ApiError } from '../http/api-error';
 export function getPublishedTask(db: Database, taskId: string) {
   return db
     .selectFrom('tasks')
-    .select(['id', 'organiserId', 'leadId', 'needsPair'])
+    .selectAll()
     .where('id', '=', taskId)
     .where('status', '<>', 'draft')
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));

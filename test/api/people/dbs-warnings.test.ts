@@ -94,6 +94,20 @@ describe('days with children', () => {
     expect(await listAttentionIds(coordinator, 'children_limit')).toEqual([volunteer.id]);
   });
 
+  test('are reported when an edit moves a third day into the 30', async () => {
+    const helper = await app.createPerson();
+    for (const day of ['2027-06-12', '2027-06-13']) await confirmChildrenDay(coordinator, helper, day);
+    const { id, version } = await confirmChildrenDay(coordinator, helper, '2027-09-01');
+
+    await coordinator.patch(`/api/tasks/${id}`, {
+      version,
+      startsAt: atTime('10:00', '2027-06-14'),
+      endsAt: atTime('12:00', '2027-06-14'),
+    });
+
+    expect(await countNotices(app, coordinator, 'children_limit_near')).toBe(1);
+  });
+
   test('are not reported when the third falls on the 31st day', async () => {
     await confirmDays(['2027-06-10', '2027-06-20', '2027-07-10']);
 

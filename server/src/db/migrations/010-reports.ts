@@ -1,7 +1,6 @@
 export const reportsMigration = `
 create index signups_finished on signups (slot_start) include (id, user_id, task_id, started_at, finished_at)
   where status = 'finished';
-create index tasks_closed on tasks (starts_at) where status in ('done', 'cancelled');
 
 -- Deleting an account unlinks its signups, so a report would count each as a different person. This tally
 -- holds how many unlinked signups on one day followed one on previous_day, for the report to subtract.
@@ -18,7 +17,7 @@ create function tally_repeat_attendance() returns trigger language plpgsql as $$
 begin
   insert into repeat_attendance
   with attendance as (
-    select (signups.slot_start at time zone 'Europe/London')::date as day, tasks.category
+    select get_london_day(signups.slot_start) as day, tasks.category
     from signups join tasks on tasks.id = signups.task_id
     where signups.user_id = old.id and signups.status = 'finished'
   ), repeats as (

@@ -20,7 +20,7 @@ const EXPIRED_DBS_LOOKBACK_DAYS = 30;
 function lacksChildrenDbs(until: RawBuilder<unknown>) {
   return sql`not (
     users.dbs_verified and users.dbs_covers <> 'adults'
-    and ${until} <= (users.dbs_expiry + 1)::timestamp at time zone 'Europe/London'
+    and ${until} <= get_london_day_end(users.dbs_expiry)
   )`;
 }
 
