@@ -162,6 +162,8 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     lastDay: 'اليوم الأخير',
     days: 'الأيام',
     daysHint: 'كل يوم مهمة مستقلة. يمكن إزالة العلامة عن أي يوم غير مطلوب.',
+    gradual: 'المواعيد تتبع غروب الشمس',
+    gradualHint: 'يكفي تحديد ساعات اليومين الأول والأخير، ونحسب نحن ما بينهما.',
     ownHours: 'تحديد ساعات خاصة لكل يوم',
     applyToLater: 'استخدام هذه الساعات للأيام التالية أيضًا',
     publish_zero: 'نشر',

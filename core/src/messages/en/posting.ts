@@ -145,6 +145,8 @@ export const posting = {
     lastDay: 'Last day',
     days: 'The days',
     daysHint: 'Each day is a task of its own. Untick any you do not need.',
+    gradual: 'The hours follow the sunset',
+    gradualHint: 'Give the first and last day’s hours. We fill in the days between.',
     ownHours: 'Give days their own hours',
     applyToLater: 'Use these hours for the later days too',
     publish_one: 'Publish {{count}} task',

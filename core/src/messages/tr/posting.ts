@@ -150,6 +150,8 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     lastDay: 'Son gün',
     days: 'Günler',
     daysHint: 'Her gün ayrı bir görevdir. İstemediğiniz günlerin işaretini kaldırın.',
+    gradual: 'Saatler gün batımına göre değişsin',
+    gradualHint: 'İlk ve son günün saatlerini girin. Aradaki günleri biz doldururuz.',
     ownHours: 'Günlere ayrı saatler ver',
     applyToLater: 'Bu saatleri sonraki günlerde de kullan',
     publish_one: '{{count}} görevi yayımla',

@@ -8,9 +8,9 @@ import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Checkbox } from '../../../ui/checkbox';
-import { Column, Divider, Row, Stack } from '../../../ui/layout';
-import { TimeField } from '../../../ui/picker-fields';
+import { Divider, Stack } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
+import { HoursFields } from './hours-fields';
 import type { PickedHours, PlannedDay, RepeatPlan } from './use-repeat-plan';
 
 export function PlannedDays({ plan }: { plan: RepeatPlan }) {
@@ -76,22 +76,5 @@ function DayCheckbox({
       error={isIncluded && !decision.ok ? translateError(t, decision) : undefined}
       onChange={onChange}
     />
-  );
-}
-
-function HoursFields({ hours, onChange }: { hours: PickedHours; onChange: (hours: PickedHours) => void }) {
-  const { t } = useI18n();
-  return (
-    <Row wrap gap="md">
-      {(['startTime', 'endTime'] as const).map((field) => (
-        <Column key={field}>
-          <TimeField
-            label={t(`posting.form.${field}`)}
-            value={hours[field]}
-            onChange={(time) => onChange({ ...hours, [field]: time })}
-          />
-        </Column>
-      ))}
-    </Row>
   );
 }

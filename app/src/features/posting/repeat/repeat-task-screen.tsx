@@ -10,12 +10,13 @@ import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { DiscardGuard } from '../../../ui/discard-guard';
 import { FieldError } from '../../../ui/field';
-import { Column, Row } from '../../../ui/layout';
+import { Column, Row, Stack } from '../../../ui/layout';
 import { DayField } from '../../../ui/picker-fields';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { EditableTaskLoader } from '../editable-task-loader';
 import { ResultScreen } from '../result-screen';
+import { GradualHoursFields } from './gradual-hours-fields';
 import { PlannedDays } from './planned-days';
 import { FREQUENCIES, useRepeatPlan, type RepeatPlan } from './use-repeat-plan';
 
@@ -64,6 +65,7 @@ function RepeatTask({ task }: { task: EditableTask }) {
     <Screen
       title={t('posting.repeat.title')}
       backHref={`/organise/${task.id}`}
+      wide
       footer={
         <>
           {blockingReason ? (
@@ -80,9 +82,16 @@ function RepeatTask({ task }: { task: EditableTask }) {
         </>
       }
     >
-      <TaskSummary task={task} />
-      <PeriodFields period={plan.period} />
-      {plan.plannedDays.length > 0 && <PlannedDays plan={plan} />}
+      <Row wrap gap="xl" align="flex-start">
+        <Column minWidth={360}>
+          <Stack gap="lg">
+            <TaskSummary task={task} />
+            <PeriodFields period={plan.period} />
+            {(plan.plannedDays.length > 2 || plan.gradualHours) && <GradualHoursFields plan={plan} />}
+          </Stack>
+        </Column>
+        <Column minWidth={360}>{plan.plannedDays.length > 0 && <PlannedDays plan={plan} />}</Column>
+      </Row>
       <DiscardGuard hasChanges={plan.hasOwnHours} />
     </Screen>
   );

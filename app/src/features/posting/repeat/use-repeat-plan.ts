@@ -2,6 +2,7 @@ import { createRejection } from '@volunteer/core/errors';
 import { daySchema } from '@volunteer/core/schemas/fields';
 import type { Occurrence, TaskFields } from '@volunteer/core/schemas/posting';
 import { toHours } from '@volunteer/core/tasks/hours';
+import { interpolateTime } from '@volunteer/core/tasks/interpolate-time';
 import { MAX_REPEAT_DAYS } from '@volunteer/core/tasks/limits';
 import {
   decideOccurrence,
@@ -31,6 +32,12 @@ export interface PlannedDay extends PickedHours {
   day: Day;
   isIncluded: boolean;
   decision: ReturnType<typeof decideOccurrence>;
+}
+
+/** The hours of the period's first and last days, between which the other days are interpolated. */
+interface GradualHours {
+  firstDay: PickedHours;
+  lastDay: PickedHours;
 }
 
 /** Undefined until the user picks a day, and null while the picker is empty. */
@@ -69,6 +76,19 @@ function useRepeatPeriod(sourceDay: Day, today: Day) {
   };
 }
 
+function interpolateHours({ firstDay, lastDay }: GradualHours, days: Day[], day: Day): PickedHours {
+  function interpolateField(field: keyof PickedHours): TimeOfDay | null {
+    const [firstTime, lastTime] = [firstDay[field], lastDay[field]];
+    if (!firstTime || !lastTime) return null;
+    return interpolateTime(
+      { day: days[0] ?? day, time: firstTime },
+      { day: days.at(-1) ?? day, time: lastTime },
+      day,
+    );
+  }
+  return { startTime: interpolateField('startTime'), endTime: interpolateField('endTime') };
+}
+
 /** The state of the repeat preview: the period, and each day's inclusion, hours and validity. */
 export function useRepeatPlan(source: TaskFields) {
   const now = useNow();
@@ -76,9 +96,11 @@ export function useRepeatPlan(source: TaskFields) {
   const period = useRepeatPeriod(sourceHours.day, getLondonDay(now));
   const [excludedDays, setExcludedDays] = useState<Day[]>([]);
   const [hoursByDay, setHoursByDay] = useState<Record<Day, PickedHours>>({});
+  const [gradualHours, setGradualHours] = useState<GradualHours | null>(null);
 
   const plannedDays = period.days.map((day): PlannedDay => {
-    const { startTime, endTime } = hoursByDay[day] ?? sourceHours;
+    const defaultHours = gradualHours ? interpolateHours(gradualHours, period.days, day) : sourceHours;
+    const { startTime, endTime } = hoursByDay[day] ?? defaultHours;
     const decision =
       startTime && endTime
         ? decideOccurrence(source, { day, startTime, endTime }, now)
@@ -98,8 +120,18 @@ export function useRepeatPlan(source: TaskFields) {
     setHoursByDay((current) => ({ ...current, ...Object.fromEntries(entries) }));
   }
 
-  const hasOwnHours = Object.keys(hoursByDay).length > 0;
-  return { period, plannedDays, occurrences, hasOwnHours, setIncluded, setHours };
+  const hasOwnHours = gradualHours !== null || Object.keys(hoursByDay).length > 0;
+  return {
+    period,
+    plannedDays,
+    occurrences,
+    hasOwnHours,
+    setIncluded,
+    setHours,
+    sourceHours,
+    gradualHours,
+    setGradualHours,
+  };
 }
 
 export type RepeatPlan = ReturnType<typeof useRepeatPlan>;

@@ -1,0 +1,27 @@
+import { useI18n } from '../../../i18n/use-i18n';
+import { Column, Row } from '../../../ui/layout';
+import { TimeField } from '../../../ui/picker-fields';
+import type { PickedHours } from './use-repeat-plan';
+
+export function HoursFields({
+  hours,
+  onChange,
+}: {
+  hours: PickedHours;
+  onChange: (hours: PickedHours) => void;
+}) {
+  const { t } = useI18n();
+  return (
+    <Row wrap gap="md">
+      {(['startTime', 'endTime'] as const).map((field) => (
+        <Column key={field}>
+          <TimeField
+            label={t(`posting.form.${field}`)}
+            value={hours[field]}
+            onChange={(time) => onChange({ ...hours, [field]: time })}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+}
