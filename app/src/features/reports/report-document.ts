@@ -5,6 +5,7 @@ import {
   listMetricHeaders,
   listMonthRows,
   listRowCells,
+  METRICS,
   type Metric,
   type ReportRow,
 } from '@volunteer/core/reports/report-rows';
@@ -18,22 +19,21 @@ export function createReportDocument(
   report: Report,
   chartMetric: Metric,
 ): PrintDocument {
-  const createTable = (labelHeader: string, rows: ReportRow[]) => ({
-    headers: [labelHeader, ...listMetricHeaders(t)],
-    rows: rows.map(listRowCells),
-  });
   const createSection = (heading: string, labelHeader: string, rows: ReportRow[]) => ({
     heading,
     chart: rows.map(({ label, totals }) => ({ label, value: getMetricValue(totals, chartMetric) })),
-    table: createTable(labelHeader, rows),
+    table: { headers: [labelHeader, ...listMetricHeaders(t)], rows: rows.map(listRowCells) },
   });
 
   const metric = t(`reports.metrics.${chartMetric}`);
   return {
     title: t('reports.documentTitle'),
     subtitle: formatPeriod(t, locale, report),
+    figures: METRICS.map((name) => ({
+      label: t(`reports.metrics.${name}`),
+      value: getMetricValue(report.totals, name),
+    })),
     sections: [
-      { table: createTable('', [{ label: t('reports.total'), totals: report.totals }]) },
       createSection(t('reports.byMonth', { metric }), t('reports.month'), listMonthRows(report, locale)),
       createSection(t('reports.byCategory', { metric }), t('reports.category'), listCategoryRows(t, report)),
     ],
