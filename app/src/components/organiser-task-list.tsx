@@ -2,6 +2,7 @@ import type { Translator } from '@volunteer/core/messages/translator';
 import type { OrganiserTask, OrganiserTaskQuery } from '@volunteer/core/schemas/posting';
 import { getLondonDay } from '@volunteer/core/time/london';
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Plus from 'lucide-react-native/icons/plus';
@@ -23,9 +24,10 @@ const VIEWS: OrganiserTaskQuery['view'][] = ['upcoming', 'drafts', 'past'];
 
 function getStatusLine(t: Translator, task: OrganiserTask): StatusLine {
   const { status, capacity, placesLeft, itemsRemaining, pendingCount } = task;
+  if (task.hasVisitAlert) return { tone: 'danger', icon: CircleAlert, text: t('safeguarding.visit.title') };
   if (status === 'draft' || status === 'cancelled')
     return { tone: 'neutral', text: t(`posting.list.${status}`) };
-  if (task.needsLead) return { tone: 'danger', text: t('posting.list.needsLead') };
+  if (task.needsLead) return { tone: 'danger', icon: CircleAlert, text: t('posting.list.needsLead') };
 
   const lines = [
     capacity > 0 && t('posting.list.filled', { filled: capacity - placesLeft, capacity }),

@@ -147,6 +147,7 @@ const organiserTaskSchema = taskCardSchema.extend({
   version: z.number(),
   seriesId: idSchema.nullable(),
   needsLead: z.boolean(),
+  hasVisitAlert: z.boolean(),
   pendingCount: z.number(),
 });
 export type OrganiserTask = z.infer<typeof organiserTaskSchema>;

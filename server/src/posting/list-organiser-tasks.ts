@@ -4,6 +4,7 @@ import { assertRole } from '../access/permissions';
 import type { ViewerContext } from '../context';
 import { selectRow, toJsonArray } from '../db/json';
 import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
+import { isAlertOpen } from '../safeguarding/visits/visit-deadlines';
 import { isActiveTask, selectCardColumns, type Reader } from '../tasks/task-columns';
 
 const ASCENDING = { direction: sql`asc`, cursorOperator: sql`>` };
@@ -19,6 +20,7 @@ const VIEWS = {
 export function selectOrganiserTaskColumns(reader: Reader) {
   return sql`
     ${selectCardColumns(reader)}, tasks.version, tasks.series_id as "seriesId", tasks.needs_lead as "needsLead",
+    exists (select from visit_alerts where task_id = tasks.id and ${isAlertOpen}) as "hasVisitAlert",
     (select count(*) from signups where task_id = tasks.id and status = 'pending') as "pendingCount"`;
 }
 

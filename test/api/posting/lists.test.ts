@@ -1,5 +1,6 @@
 import { listRepeatDays } from '@volunteer/core/tasks/repeat';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createVisit } from '../../support/safeguarding-fixtures';
 import { atTime, CHILDREN_TASK, createTask, HOME_TASK, joinTask } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 import { copyTask, listOwnTasks } from './posting-requests';
@@ -20,6 +21,15 @@ describe('the organiser’s list', () => {
     expect(await listOwnTasks(organiser, 'upcoming')).toMatchObject([{ id: upcoming.id }]);
     expect(await listOwnTasks(organiser, 'drafts')).toMatchObject([{ id: draft.id }]);
     expect(await listOwnTasks(organiser, 'past')).toMatchObject([{ id: cancelled.id }]);
+  });
+
+  test('flags only the home visit that has an open alert', async () => {
+    await createVisit(app, organiser);
+    await createTask(organiser, { startsAt: atTime('11:00') });
+
+    await app.advanceTo(atTime('10:30'));
+
+    expect(await listOwnTasks(organiser)).toMatchObject([{ hasVisitAlert: true }, { hasVisitAlert: false }]);
   });
 
   test('counts pending signups per task and in total', async () => {
