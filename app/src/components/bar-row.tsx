@@ -18,7 +18,7 @@ export function BarRow({ label, valueText, value, maxValue, color = 'primary' }:
   const percentage = maxValue > 0 ? (100 * value) / maxValue : 0;
   return (
     <Stack gap="xs" accessible>
-      <Row justify="space-between">
+      <Row wrap gap="none" style={{ columnGap: spacing.sm }}>
         <Text>{label}</Text>
         <Text bold color={color} style={styles.value}>
           {valueText}
@@ -32,7 +32,7 @@ export function BarRow({ label, valueText, value, maxValue, color = 'primary' }:
 }
 
 const styles = StyleSheet.create({
-  value: { flexShrink: 0, maxWidth: '60%' },
+  value: { marginStart: 'auto' },
   track: { flexDirection: 'row', height: spacing.sm, borderRadius: radius.pill, overflow: 'hidden' },
   bar: { borderRadius: radius.pill },
 });

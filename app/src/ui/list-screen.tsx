@@ -96,6 +96,8 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         renderItem={renderRow}
         initialNumToRender={6}
         windowSize={7}
+        // Android's default detaches clipped views, which takes the focus from a text field in the header.
+        removeClippedSubviews={false}
         onEndReached={loadMoreError ? undefined : loadMore}
         // Lets a keyboard scroll a list that contains no control.
         tabIndex={0}
@@ -106,14 +108,11 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
           <Stack gap="lg" onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}>
             <ScreenHeader {...screenProps} />
             {children}
-          </Stack>
-        }
-        ListFooterComponent={
-          <Stack style={styles.row}>
-            {renderStatus()}
+            {/* After the items it would be out of reach, because scrolling there loads another page. */}
             {!isFooterFixed && screenProps.footer}
           </Stack>
         }
+        ListFooterComponent={<Stack style={styles.row}>{renderStatus()}</Stack>}
       />
     </ScreenFrame>
   );

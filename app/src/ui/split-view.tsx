@@ -1,7 +1,8 @@
+import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenContext, type ScreenSlots } from './screen-context';
-import { Text } from './text';
+import { EmptyState } from './states';
 import { spacing, useColors, useIsWideLayout } from './theme';
 
 const PANE_SLOTS: ScreenSlots = { placement: 'pane' };
@@ -27,9 +28,7 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps) {
         <ScreenContext value={PANE_SLOTS}>{detail}</ScreenContext>
       ) : (
         <View role="region" aria-label={placeholder} style={styles.placeholder}>
-          <Text color="muted" align="center">
-            {placeholder}
-          </Text>
+          <EmptyState icon={MousePointerClick} title={placeholder} />
         </View>
       )}
     </View>
