@@ -9,6 +9,8 @@ import {
   joinTask,
 } from '../support/task-fixtures';
 
+const KEYBOARD_HEIGHT = 340;
+
 let organiser, volunteer;
 
 test.beforeEach(async ({ app }) => {
@@ -107,7 +109,11 @@ test('an organiser corrects a missing check-in in London time', async ({ app, pa
   await expect(getCard(page, 'Ayşe')).toContainText('Arrived 10:10, left 11:40');
 });
 
-test('search finds a name on the last page of a large roster', async ({ app, page, openAs }) => {
+test('search shows a name from the last page of a large roster above the keyboard', async ({
+  app,
+  page,
+  openAs,
+}) => {
   const task = await createTask(organiser, { capacity: 600 });
   await insertGuests(app, task, 550);
   await joinTask(volunteer, task);
@@ -115,7 +121,9 @@ test('search finds a name on the last page of a large roster', async ({ app, pag
 
   await page.getByLabel('Find a name').fill('ayse');
 
-  await expect(getCard(page, 'Ayşe')).toBeVisible();
+  await expect(page.getByRole('group')).toHaveText([/Ayşe/]);
+  const card = await getCard(page, 'Ayşe').boundingBox();
+  expect(card.y + card.height).toBeLessThan(page.viewportSize().height - KEYBOARD_HEIGHT);
 });
 
 test('an organiser removes a volunteer', async ({ page, openAs }) => {
@@ -135,9 +143,9 @@ test('a walk-in adds to the coverage from the time of arrival', async ({ app, pa
   await app.advanceTo(atTime('14:00'));
   await openAs(organiser, `/organise/${task.id}`);
 
-  await page.getByRole('button', { name: 'Add a guest or walk-in' }).click();
+  await page.getByRole('button', { name: 'Add a guest' }).click();
   await page.getByLabel('Guest’s name').fill('Sam');
-  await page.getByRole('button', { name: 'Add guest' }).click();
+  await page.getByRole('button', { name: 'Add to the register' }).click();
   await expect(getCard(page, 'Sam')).toContainText('Arrived 14:00');
   await page.getByRole('radio', { name: 'Hours' }).click();
 

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category } from '@volunteer/core/categories';
+import type { Category } from '@volunteer/core/categories';
 import type { TaskInput } from '@volunteer/core/schemas/posting';
 import type { TaskFormValues } from '@volunteer/core/schemas/task-form';
 import { randomUUID } from 'expo-crypto';
@@ -6,15 +6,13 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Save from 'lucide-react-native/icons/save';
 import { useState } from 'react';
-import { CATEGORY_ICONS } from '../../components/category-tile';
 import { useCreateTask, useRecentVenues } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
-import { Stack } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { throwIfFailed } from '../../ui/use-action';
+import { CategoryGrid } from './category-grid';
 import { EditableTaskLoader } from './editable-task-loader';
 import { getCopyValues, getTemplateValues } from './form/form-values';
 import { TaskFormError } from './form/task-form-error';
@@ -43,16 +41,7 @@ export function NewTaskScreen() {
   }
   return (
     <Screen title={t('posting.form.category')} backHref="/organise">
-      <Stack gap="sm">
-        {CATEGORIES.map((option) => (
-          <ListRow
-            key={option}
-            icon={CATEGORY_ICONS[option]}
-            title={t(`common.categories.${option}`)}
-            onPress={() => setCategory(option)}
-          />
-        ))}
-      </Stack>
+      <CategoryGrid onSelect={setCategory} />
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
+import { SearchField } from '../../components/search-field';
+import { TaskSummary } from '../../components/task-summary';
 import { useHandOverTask, useRoster } from '../../data/roster';
 import { useApiList } from '../../data/use-api-list';
 import { useI18n } from '../../i18n/use-i18n';
@@ -15,7 +17,6 @@ import { FactRow } from '../../ui/fact-row';
 import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { EmptyState } from '../../ui/states';
-import { TextField } from '../../ui/text-field';
 
 function OrganiserRow({ task, organiser }: { task: RosterTask; organiser: OrganiserList['items'][number] }) {
   const { t } = useI18n();
@@ -74,7 +75,6 @@ export function HandOverScreen() {
   return (
     <ListScreen
       title={t('roster.handOver.title')}
-      subtitle={task && isolateText(task.title)}
       backHref={`/organise/${id}`}
       list={list}
       getKey={({ organiser }) => organiser.id}
@@ -83,13 +83,8 @@ export function HandOverScreen() {
         <EmptyState icon={Search} title={t('roster.noMatch.title')} message={t('roster.noMatch.message')} />
       }
     >
-      <TextField
-        label={t('roster.search')}
-        inputMode="search"
-        autoCorrect={false}
-        value={search}
-        onChange={setSearch}
-      />
+      {task && <TaskSummary task={task} />}
+      <SearchField label={t('roster.search')} value={search} onChange={setSearch} />
     </ListScreen>
   );
 }

@@ -6,34 +6,36 @@ import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
-import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { useNow } from '../../data/use-now';
 import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { PrivateDetails } from './private-details';
+import { isRecruiting } from './recruit-buttons';
 
 export function ManageView({ task }: { task: RosterTask }) {
   const { t } = useI18n();
+  const now = useNow();
   const isCoordinator = useSession().user?.role === 'coordinator';
   const { id } = task;
   const isActive = isTaskActive(task);
   const isDraft = task.status === 'draft';
-  const needsHelp = isActive && (task.placesLeft > 0 || task.itemsRemaining > 0);
+  // While the task is recruiting, the summary above has the Share button.
+  const showsShare = isActive && !isRecruiting(task, now);
 
   return (
     <>
       <PrivateDetails taskId={id} />
       {!isDraft && (
         <Section title={t('roster.manage.volunteers')}>
-          {isActive && <ListRow icon={Share2} title={t('roster.manage.share')} href={`/tasks/${id}/share`} />}
-          {needsHelp && (
-            <ListRow icon={HandHeart} title={t('roster.manage.ask')} href={`/organise/${id}/ask`} />
+          {showsShare && (
+            <ListRow icon={Share2} title={t('roster.manage.share')} href={`/tasks/${id}/share`} />
           )}
           {isActive && (
             <ListRow icon={Megaphone} title={t('roster.manage.announce')} href={`/organise/${id}/announce`} />

@@ -1,16 +1,14 @@
 import { isOnRegister, sortByName } from '@volunteer/core/reports/register-table';
-import { formatDayAndTimeRange } from '@volunteer/core/time/format';
 import { getLondonDay } from '@volunteer/core/time/london';
 import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
-import { CATEGORY_ICONS } from '../../components/category-tile';
 import { ExportBar } from '../../components/export-bar';
+import { TaskSummary } from '../../components/task-summary';
 import { useRoster } from '../../data/roster';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
-import { FactRow } from '../../ui/fact-row';
 import { ListScreen } from '../../ui/list-screen';
 import { EmptyState } from '../../ui/states';
 import { EntrySummary } from './people/entry-summary';
@@ -54,15 +52,7 @@ export function RegisterScreen() {
         )
       }
     >
-      {task && (
-        <FactRow
-          bold
-          icon={CATEGORY_ICONS[task.category]}
-          text={task.title}
-          direction="auto"
-          hint={formatDayAndTimeRange(task.startsAt, task.endsAt, locale)}
-        />
-      )}
+      {task && <TaskSummary task={task} />}
       <Banner announced={false} icon={Lock} message={t('roster.register.privacy')} />
     </ListScreen>
   );

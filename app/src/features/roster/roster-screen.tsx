@@ -3,6 +3,7 @@ import { formatDayAndTimeRange } from '@volunteer/core/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { OrganiserTaskList } from '../../components/organiser-task-list';
+import { SearchField } from '../../components/search-field';
 import { useRoster } from '../../data/roster';
 import { useI18n } from '../../i18n/use-i18n';
 import { ListScreen } from '../../ui/list-screen';
@@ -11,12 +12,14 @@ import { SplitView } from '../../ui/split-view';
 import { CoverageView } from './coverage-view';
 import { ItemsView } from './items-view';
 import { ManageView } from './manage-view';
+import { EntryCard } from './people/entry-card';
 import { PeopleEmptyState, PeopleTools } from './people/people-tools';
 import { RequestCard } from './people/request-card';
-import { EntryCard } from './people/entry-card';
 import { usePeopleList, type PeopleRow } from './people/use-people-list';
 import { RosterSummary } from './roster-summary';
 import { TaskBanners } from './task-banners';
+
+const MIN_LONG_LIST_LENGTH = 8;
 
 type RosterView = 'people' | 'hours' | 'items' | 'manage';
 
@@ -36,7 +39,10 @@ function TaskRoster({ taskId }: { taskId: string }) {
   const people = usePeopleList(roster?.task, entries);
   const [selectedView, setSelectedView] = useState<RosterView>();
   const views = roster ? listViews(roster) : [];
-  const view = views.find((candidate) => candidate === selectedView) ?? views[0];
+  const view = people.isSearching
+    ? 'people'
+    : (views.find((candidate) => candidate === selectedView) ?? views[0]);
+  const isLongList = entries.length >= MIN_LONG_LIST_LENGTH;
 
   function renderRow({ group, task, entry }: PeopleRow) {
     if (group !== 'requests') return <EntryCard task={task} entry={entry} />;
@@ -54,15 +60,17 @@ function TaskRoster({ taskId }: { taskId: string }) {
       getKey={({ group, entry }) => `${group}:${entry.id}`}
       getHeading={({ group, groupSize }) => t(`roster.groups.${group}`, { number: groupSize })}
       renderItem={renderRow}
-      empty={
-        roster && view === 'people' && <PeopleEmptyState task={roster.task} isFiltered={entries.length > 0} />
-      }
+      empty={roster && view === 'people' && <PeopleEmptyState task={roster.task} people={people} />}
     >
       {roster && (
         <>
           <TaskBanners task={roster.task} />
-          <RosterSummary roster={roster} entries={entries} />
-          {views.length > 1 && (
+          {/* The field and its results stay at the top, where the keyboard cannot cover them. */}
+          {(isLongList || people.isSearching) && (
+            <SearchField label={t('roster.search')} value={people.search} onChange={people.setSearch} />
+          )}
+          {!people.isSearching && <RosterSummary roster={roster} entries={entries} />}
+          {!people.isSearching && views.length > 1 && (
             <SegmentedControl
               label={t('roster.views.label')}
               options={views.map((value) => ({ value, label: t(`roster.views.${value}`) }))}
@@ -70,9 +78,7 @@ function TaskRoster({ taskId }: { taskId: string }) {
               onChange={setSelectedView}
             />
           )}
-          {view === 'people' && (
-            <PeopleTools task={roster.task} entryCount={entries.length} people={people} />
-          )}
+          {view === 'people' && <PeopleTools task={roster.task} people={people} isLongList={isLongList} />}
           {view === 'hours' && <CoverageView task={roster.task} entries={entries} />}
           {view === 'items' && <ItemsView taskId={taskId} itemNeeds={roster.itemNeeds} />}
           {view === 'manage' && <ManageView task={roster.task} />}

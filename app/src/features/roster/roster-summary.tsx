@@ -2,9 +2,11 @@ import { isOnRegister } from '@volunteer/core/reports/register-table';
 import type { Roster, RosterEntry } from '@volunteer/core/schemas/roster';
 import { useNow } from '../../data/use-now';
 import { useI18n } from '../../i18n/use-i18n';
+import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { hasCheckInOpened } from './check-in';
 import { ProgressRow } from './progress-row';
+import { isRecruiting, RecruitButtons } from './recruit-buttons';
 
 const MAX_RATING = 5;
 
@@ -17,8 +19,12 @@ export function RosterSummary({ roster, entries }: { roster: Roster; entries: Ro
   const expectedEntries = entries.filter(isOnRegister);
   const arrivedCount = expectedEntries.filter((entry) => entry.startedAt !== null).length;
   const quantityNeeded = itemNeeds.reduce((sum, need) => sum + need.quantityNeeded, 0);
+  const hasOffers = entries.length > 0 || task.itemsRemaining < quantityNeeded;
   return (
     <Card accessibilityLabel={t('roster.summary.label')}>
+      {isRecruiting(task, now) && !hasOffers && (
+        <Banner tone="success" message={t('roster.summary.published')} />
+      )}
       {task.capacity > 0 && (
         <ProgressRow
           label={t('roster.summary.places')}
@@ -43,6 +49,7 @@ export function RosterSummary({ roster, entries }: { roster: Roster; entries: Ro
       {averageRating !== null && (
         <ProgressRow label={t('roster.summary.rating')} value={averageRating} total={MAX_RATING} />
       )}
+      {isRecruiting(task, now) && <RecruitButtons taskId={task.id} />}
     </Card>
   );
 }

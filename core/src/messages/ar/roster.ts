@@ -7,7 +7,8 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
   views: { label: 'عرض', people: 'الأشخاص', hours: 'الساعات', items: 'الأغراض', manage: 'الإدارة' },
   summary: {
     label: 'نظرة سريعة',
-    places: 'الأماكن المحجوزة',
+    published: 'نُشرت المهمة، ويمكن للمتطوعين رؤيتها الآن.',
+    places: 'الأماكن المشغولة',
     arrived: 'الحضور',
     pledged: 'الأغراض الموعود بها',
     rating: 'متوسط التقييم',
@@ -27,6 +28,8 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
   },
   empty: { title: 'لم يسجّل أحد', message: 'تظهر الأسماء هنا فور انضمام أصحابها.' },
   search: 'البحث عن اسم',
+  clearSearch: 'مسح',
+  allArrived: 'وصل الجميع',
   notArrivedOnly: 'لم يصلوا بعد',
   noMatch: { title: 'لا توجد نتائج', message: 'يُرجى مراجعة الكتابة أو مسح البحث.' },
   guest: 'ضيف',

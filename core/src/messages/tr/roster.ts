@@ -7,6 +7,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
   views: { label: 'Göster', people: 'Kişiler', hours: 'Saatler', items: 'Getirilecekler', manage: 'Yönet' },
   summary: {
     label: 'Bir bakışta',
+    published: 'Yayımlandı. Gönüllüler artık görebilir.',
     places: 'Dolan yer',
     arrived: 'Gelen',
     pledged: 'Getirilmesine söz verilen',
@@ -27,6 +28,8 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
   },
   empty: { title: 'Katılan kimse yok', message: 'Biri katılır katılmaz adı burada görünür.' },
   search: 'İsim ara',
+  clearSearch: 'Temizle',
+  allArrived: 'Herkes geldi',
   notArrivedOnly: 'Henüz gelmeyenler',
   noMatch: { title: 'Eşleşen kimse yok', message: 'Yazımı kontrol edin veya aramayı temizleyin.' },
   guest: 'Misafir',

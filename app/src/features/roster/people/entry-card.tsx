@@ -72,7 +72,7 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
   return (
     <Card accessibilityLabel={name}>
       <Row wrap>
-        <Column minWidth={150}>
+        <Column minWidth={185}>
           <Touchable
             aria-expanded={isOpen}
             onPress={() => setPanel(isOpen ? 'closed' : 'open')}

@@ -10,6 +10,7 @@ import { useI18n } from '../../../i18n/use-i18n';
 import { Row, Stack } from '../../../ui/layout';
 import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
+import { spacing } from '../../../ui/theme';
 
 export function describeStatus(t: Translator, { status, startedAt, finishedAt }: RosterEntry): string {
   if (startedAt && finishedAt) {
@@ -35,24 +36,21 @@ export function EntrySummary({ task, entry }: { task: RosterTask; entry: RosterE
   const formatSlot = spansMidnight(task.startsAt, task.endsAt) ? formatDayAndTimeRange : formatTimeRange;
   const { icon, tone } = SIGNUP_STATUS_STYLES[entry.status];
   const showsEligible = entry.status === 'pending' && entry.eligible && (task.children || task.needsDbs);
+  // Most people on a register are confirmed, so only the other statuses are tagged.
+  const showsStatus = entry.status !== 'confirmed';
   const note = getNote(t, entry);
   return (
     <Stack gap="xs">
       <Text bold direction="auto">
         {getEntryName(t, entry)}
       </Text>
-      {task.flexible && (
-        <Text variant="small" color="muted">
-          {formatSlot(entry.slotStart, entry.slotEnd, locale)}
-        </Text>
-      )}
-      <Row wrap gap="xs">
-        {/* Green is kept for those who have arrived, so that they stand out in a long list. */}
-        <Tag
-          icon={icon}
-          tone={entry.status === 'confirmed' ? 'neutral' : tone}
-          label={describeStatus(t, entry)}
-        />
+      <Row wrap gap="xs" style={{ columnGap: spacing.sm }}>
+        {task.flexible && (
+          <Text variant="small" color="muted">
+            {formatSlot(entry.slotStart, entry.slotEnd, locale)}
+          </Text>
+        )}
+        {showsStatus && <Tag icon={icon} tone={tone} label={describeStatus(t, entry)} />}
         {entry.isGuest && <Tag tone="fruit" label={t('roster.guest')} />}
         {showsEligible && <Tag icon={ShieldCheck} tone="success" label={t('roster.eligible')} />}
         {entry.eligible === false && <Tag icon={ShieldAlert} tone="danger" label={t('roster.notEligible')} />}

@@ -36,12 +36,18 @@ function canCheckIn(slotStart: Instant, slotEnd: Instant, now: Instant): boolean
   return decideAttendanceRecord(signup, { startedAt: now, finishedAt: null }, now).ok;
 }
 
+interface GuestFormProps {
+  task: RosterTask;
+  initialName: string;
+  onClose: () => void;
+}
+
 /** Stays open after each guest, because walk-ins often come as a group. */
-export function GuestForm({ task, onClose }: { task: RosterTask; onClose: () => void }) {
+export function GuestForm({ task, initialName, onClose }: GuestFormProps) {
   const { t } = useI18n();
   const now = useNow();
   const addGuest = useAddGuest(task.id);
-  const [guest, setGuest] = useState(() => createGuest(''));
+  const [guest, setGuest] = useState(() => createGuest(initialName));
   const [hasArrived, setHasArrived] = useState(true);
   const [addedName, setAddedName] = useState<string | null>(null);
   const start = useTimeInput(getDefaultSlotStart(task, now));
@@ -69,6 +75,9 @@ export function GuestForm({ task, onClose }: { task: RosterTask; onClose: () => 
       <TextField
         autoFocus
         autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        submitBehavior="submit"
         label={t('roster.guests.name')}
         hint={t('roster.guests.hint')}
         error={isNameError ? addGuest.errorMessage : undefined}

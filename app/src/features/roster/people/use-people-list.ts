@@ -24,10 +24,12 @@ export function usePeopleList(task: RosterTask | undefined, entries: RosterEntry
     entries.filter(({ status }) => status === 'pending'),
   );
 
+  const searchKey = toSearchKey(search);
+  const isSearching = searchKey !== '';
+
   function createRows(group: PeopleRow['group'], groupEntries: RosterEntry[]): PeopleRow[] {
-    const searchKey = toSearchKey(search);
-    const matches = groupEntries.filter(
-      ({ id, displayName }) => !hiddenIds?.includes(id) && toSearchKey(displayName ?? '').includes(searchKey),
+    const matches = groupEntries.filter(({ id, displayName }) =>
+      isSearching ? toSearchKey(displayName ?? '').includes(searchKey) : !hiddenIds?.includes(id),
     );
     return task ? matches.map((entry) => ({ group, groupSize: matches.length, task, entry })) : [];
   }
@@ -45,5 +47,13 @@ export function usePeopleList(task: RosterTask | undefined, entries: RosterEntry
     ...createRows('expected', sortedEntries.filter(isOnRegister)),
     ...createRows('ended', endedEntries),
   ];
-  return { rows, recordAnswer, search, setSearch, hidesArrived: hiddenIds !== null, setHidesArrived };
+  return {
+    rows,
+    recordAnswer,
+    search,
+    setSearch,
+    isSearching,
+    hidesArrived: hiddenIds !== null,
+    setHidesArrived,
+  };
 }

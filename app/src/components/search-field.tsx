@@ -1,0 +1,35 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { useI18n } from '../i18n/use-i18n';
+import { Button } from '../ui/button';
+import { Row, Stack } from '../ui/layout';
+import { TextField, type TextFieldProps } from '../ui/text-field';
+
+type SearchFieldProps = Pick<TextFieldProps, 'label' | 'hint' | 'value' | 'onChange'>;
+
+export function SearchField(props: SearchFieldProps) {
+  const { t } = useI18n();
+  const inputRef = useRef<TextInput>(null);
+
+  function clearSearch(): void {
+    props.onChange('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <Row align="flex-end" gap="md">
+      <Stack grow>
+        <TextField
+          {...props}
+          ref={inputRef}
+          inputMode="search"
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </Stack>
+      {props.value !== '' && <Button variant="quiet" label={t('roster.clearSearch')} onPress={clearSearch} />}
+    </Row>
+  );
+}
