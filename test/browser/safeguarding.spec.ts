@@ -101,7 +101,7 @@ test('a coordinator finds who has seen an address from its postcode', async ({ a
 test('a coordinator names a safeguarding contact', async ({ page, openAs }) => {
   await openAs(coordinator, '/coordinate');
 
-  await page.getByRole('link', { name: 'Name a contact' }).click();
+  await page.getByRole('link', { name: 'Name a safeguarding contact' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(CONTACT.name);
   await page.getByRole('textbox', { name: 'Phone' }).fill(CONTACT.phone);
   await page.getByRole('button', { name: 'Save' }).click();

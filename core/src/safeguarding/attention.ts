@@ -12,3 +12,7 @@ export const ATTENTION_KINDS = [
   'no_shows',
 ] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
+
+/** What a new community still has to do, in the suggested order. */
+export const SETUP_STEPS = ['community', 'contacts', 'people', 'task'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ATTENTION_KINDS } from '../safeguarding/attention';
+import { ATTENTION_KINDS, SETUP_STEPS } from '../safeguarding/attention';
 import { VISIT_ALERT_KINDS } from '../safeguarding/visit-alerts';
 import { normalizeTypedInput } from '../text/normalize';
 import {
@@ -73,7 +73,8 @@ export const attentionPageSchema = createPageSchema(attentionRowSchema);
 /** Only the sections that have rows, each with its first few. */
 export const attentionSchema = z.object({
   sections: z.array(attentionParamsSchema.extend({ total: z.number(), items: z.array(attentionRowSchema) })),
-  hasContacts: z.boolean(),
+  pendingSetupSteps: z.array(z.enum(SETUP_STEPS)),
+  isSweepStalled: z.boolean(),
 });
 export type Attention = z.infer<typeof attentionSchema>;
 

@@ -1,4 +1,5 @@
 import type { NoticeKind } from '@volunteer/core/notices';
+import type { AttentionKind } from '@volunteer/core/safeguarding/attention';
 
 interface NoticePolicy {
   /** A safety alert: audible during quiet hours, and sent by SMS if there is no other channel. */
@@ -9,6 +10,10 @@ interface NoticePolicy {
   optIn?: true;
   /** The screen to open instead of the task's own. `:id` stands for the task's id. */
   path?: string;
+}
+
+function getAttentionPath(section: AttentionKind): string {
+  return `/coordinate/attention/${section}`;
 }
 
 /** A kind that is not listed goes by push or e-mail, observes quiet hours and opens its task. */
@@ -44,15 +49,15 @@ const NOTICE_POLICIES: Partial<Record<NoticeKind, NoticePolicy>> = {
   visit_escalated: { alert: true, path: '/organise/:id' },
   visit_start_rejected: { alert: true, path: '/organise/:id' },
   lead_vacant: { path: '/organise/:id' },
-  lead_unchecked: { path: '/organise/:id' },
+  lead_unchecked: { path: getAttentionPath('unchecked_leads') },
   tasks_inherited: { path: '/organise' },
   concern_raised: { path: '/coordinate/concerns' },
   concern_needs_contact: { path: '/safeguarding' },
-  suspended_contact_returned: { path: '/coordinate/audit' },
-  children_limit_near: { path: '/coordinate' },
+  suspended_contact_returned: { path: getAttentionPath('returned_contacts') },
+  children_limit_near: { path: getAttentionPath('children_limit') },
 
-  dbs_renewal_due: { path: '/coordinate' },
-  dbs_requested: { path: '/coordinate' },
+  dbs_renewal_due: { path: getAttentionPath('dbs_expiries') },
+  dbs_requested: { path: getAttentionPath('dbs_requests') },
   dbs_recorded: { path: '/settings' },
   dbs_removed: { path: '/settings' },
   dbs_expiring: { path: '/settings' },

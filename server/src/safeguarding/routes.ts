@@ -9,6 +9,7 @@ import {
   safeguardingContactsSchema,
 } from '@volunteer/core/schemas/safeguarding';
 import { registerAuditRoutes } from '../audit/routes';
+import type { Services } from '../context';
 import type { Api } from '../http/api';
 import { getAttention, listAttentionRows } from './attention/get-attention';
 import { registerConcernRoutes } from './concerns/routes';
@@ -16,7 +17,8 @@ import { getSafeguardingContacts, saveSafeguardingContacts } from './contacts';
 import { listFeedback } from './list-feedback';
 import { registerVisitAlertRoutes } from './visits/routes';
 
-export function registerSafeguardingRoutes(api: Api): void {
+export function registerSafeguardingRoutes(api: Api, { clock }: Services): void {
+  const startedAt = clock.getNow();
   registerAuditRoutes(api);
   registerConcernRoutes(api);
   registerVisitAlertRoutes(api);
@@ -55,7 +57,7 @@ export function registerSafeguardingRoutes(api: Api): void {
       config: { permission: 'coordinator' },
       schema: { summary: 'Read what needs a coordinator’s attention', response: { 200: attentionSchema } },
     },
-    ({ context }) => getAttention(context),
+    ({ context }) => getAttention(context, startedAt),
   );
 
   api.get(

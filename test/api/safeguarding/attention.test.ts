@@ -10,6 +10,48 @@ beforeEach(async () => {
   coordinator = await app.createPerson({ role: 'coordinator' });
 });
 
+async function listPendingSetupSteps() {
+  return (await coordinator.get('/api/attention')).pendingSetupSteps;
+}
+
+test.each([
+  [
+    'community',
+    () =>
+      coordinator.put('/api/community', {
+        name: 'Leeds Helpers',
+        contactEmail: 'hello@example.org',
+        contactPhone: '',
+      }),
+  ],
+  ['people', () => app.createPerson()],
+  ['task', () => createTask(coordinator)],
+])('the setup step "%s" is pending until it is done', async (step, completeStep) => {
+  expect(await listPendingSetupSteps()).toContain(step);
+
+  await completeStep();
+
+  expect(await listPendingSetupSteps()).not.toContain(step);
+});
+
+test('a stalled sweep needs attention', async () => {
+  await app.advanceTo(atTime('10:00'));
+  expect(await coordinator.get('/api/attention')).toMatchObject({ isSweepStalled: false });
+
+  app.clock.setNow(atTime('10:06'));
+
+  expect(await coordinator.get('/api/attention')).toMatchObject({ isSweepStalled: true });
+});
+
+test('the notice of a DBS request opens the section that names the volunteer', async () => {
+  const volunteer = await app.createPerson();
+  await volunteer.put('/api/me/dbs-request');
+
+  const [notice] = (await coordinator.get('/api/me/notices')).items;
+
+  expect(notice.path).toBe('/coordinate/attention/dbs_requests');
+});
+
 test('a pair needs attention once it is incomplete', async () => {
   const { task, second } = await createVisit(app, coordinator);
   expect(await listAttentionIds(coordinator, 'incomplete_pairs')).toEqual([]);
@@ -36,11 +78,11 @@ describe('safeguarding contacts', () => {
     coordinator.put('/api/safeguarding/contacts', { contacts: [{ ...CONTACT, ...fields }] });
 
   test('need attention until one is named', async () => {
-    expect(await coordinator.get('/api/attention')).toMatchObject({ hasContacts: false });
+    expect(await listPendingSetupSteps()).toContain('contacts');
 
     await saveContact();
 
-    expect(await coordinator.get('/api/attention')).toMatchObject({ hasContacts: true });
+    expect(await listPendingSetupSteps()).not.toContain('contacts');
   });
 
   test('can be read by a suspended person', async () => {

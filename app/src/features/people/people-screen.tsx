@@ -1,6 +1,7 @@
 import { PEOPLE_GROUPS, type PeopleQuery } from '@volunteer/core/schemas/people';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
+import { SearchField } from '../../components/search-field';
 import { useListSelection } from '../../components/use-list-selection';
 import { useApiList } from '../../data/use-api-list';
 import { useI18n } from '../../i18n/use-i18n';
@@ -9,7 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { SplitView } from '../../ui/split-view';
 import { EmptyState } from '../../ui/states';
-import { TextField } from '../../ui/text-field';
+import { InviteButton } from './invite-button';
 import { PersonScreen } from './person-screen';
 import { PersonTags } from './person-tags';
 
@@ -30,6 +31,7 @@ function PeopleList() {
     <ListScreen
       title={t('people.title')}
       backHref="/coordinate"
+      footer={<InviteButton />}
       list={people}
       getKey={(person) => person.id}
       renderItem={(person) => (
@@ -38,17 +40,14 @@ function PeopleList() {
           title={person.displayName ?? t('people.unnamed')}
           subtitle={person.areaName ?? undefined}
         >
-          <PersonTags person={person} />
+          <PersonTags person={person} hidesDefaultRole />
         </ListRow>
       )}
       empty={<EmptyState icon={Search} title={t('people.emptyTitle')} message={t('people.emptyMessage')} />}
     >
-      <TextField
+      <SearchField
         label={t('people.search')}
         hint={t('people.searchHint')}
-        inputMode="search"
-        autoCapitalize="none"
-        autoCorrect={false}
         value={search}
         onChange={setSearch}
       />

@@ -24,14 +24,22 @@ export function DbsTag({ record }: { record: DbsRecord }) {
   return <Tag {...DBS_STATUS_STYLES[status]} label={t(`people.dbs.statuses.${status}`)} />;
 }
 
-export function PersonTags({ person }: { person: PersonSummary }) {
+/** With `hidesDefaultRole`, a volunteer's role is omitted, so that the other roles stand out in a list. */
+export function PersonTags({
+  person,
+  hidesDefaultRole,
+}: {
+  person: PersonSummary;
+  hidesDefaultRole?: boolean;
+}) {
   const { t } = useI18n();
+  const isVolunteer = person.role === 'volunteer';
+  const showsRole = !(isVolunteer && hidesDefaultRole);
+  if (!showsRole && !person.suspended && !person.dbsVerified) return null;
+
   return (
     <Row wrap>
-      <Tag
-        label={t(`common.roles.${person.role}`)}
-        tone={person.role === 'volunteer' ? 'neutral' : 'fruit'}
-      />
+      {showsRole && <Tag label={t(`common.roles.${person.role}`)} tone={isVolunteer ? 'neutral' : 'fruit'} />}
       {person.suspended && <Tag icon={CirclePause} tone="danger" label={t('people.paused')} />}
       {person.dbsVerified && <DbsTag record={person} />}
     </Row>

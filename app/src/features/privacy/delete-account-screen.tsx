@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { DownloadDataButton } from '../../components/download-data-button';
 import { LanguageSwitch } from '../../components/language-switch';
+import { PersonPicker } from '../../components/person-picker';
 import { useDeleteAccount } from '../../data/account';
 import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
@@ -14,7 +15,6 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { formatRetentionPeriods } from './retention-periods';
 import { StatementSection } from './statement-section';
-import { SuccessorField } from './successor-field';
 
 function DeleteButton({ user, onDeleted }: { user: Me; onDeleted: () => void }) {
   const { t } = useI18n();
@@ -40,7 +40,17 @@ function DeleteButton({ user, onDeleted }: { user: Me; onDeleted: () => void }) 
       cancelLabel={t('privacy.deletion.keep')}
       onConfirm={confirmDeletion}
     >
-      {needsSuccessor && <SuccessorField value={successorId} onChange={setSuccessorId} />}
+      {needsSuccessor && (
+        <PersonPicker
+          searchLabel={t('privacy.deletion.search')}
+          optionsLabel={t('privacy.deletion.successor')}
+          isSelectable={({ id, suspended, displayName }) =>
+            id !== user.id && !suspended && displayName !== null
+          }
+          value={successorId}
+          onChange={setSuccessorId}
+        />
+      )}
     </ConfirmButton>
   );
 }

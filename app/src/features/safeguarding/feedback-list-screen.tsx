@@ -21,6 +21,7 @@ import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { CoordinatorSplitView } from './coordinator-menu';
 
 function FeedbackCard({ taskId, taskTitle, rating, text, personId, personName, concernId }: FeedbackEntry) {
   const { t } = useI18n();
@@ -65,7 +66,7 @@ function FeedbackCard({ taskId, taskTitle, rating, text, personId, personName, c
   );
 }
 
-export function FeedbackListScreen() {
+function FeedbackList() {
   const { t, locale } = useI18n();
   const [filter, setFilter] = useState<FeedbackQuery['filter']>('all');
   const feedback = useApiList('/api/feedback', { query: { filter } });
@@ -96,5 +97,13 @@ export function FeedbackListScreen() {
         onChange={setFilter}
       />
     </ListScreen>
+  );
+}
+
+export function FeedbackListScreen() {
+  return (
+    <CoordinatorSplitView href="/coordinate/feedback">
+      <FeedbackList />
+    </CoordinatorSplitView>
   );
 }

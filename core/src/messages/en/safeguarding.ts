@@ -76,13 +76,32 @@ export const safeguarding = {
     clearConfirm: 'Yes, clear the alert',
     cleared: 'The alert is cleared. Thank you for checking.',
   },
+  invitation: {
+    label: 'Invite people',
+    message: 'Help our community when it suits you, one task at a time. Join here:\n{{url}}',
+  },
   attention: {
     title: 'Needs attention',
     emptyTitle: 'Nothing needs you right now',
     emptyMessage: 'Visits, concerns and DBS checks appear here when they do.',
     showAll: 'Show all ({{total}})',
-    noContacts: 'No safeguarding contact is named, so a concern about a coordinator may have nowhere to go.',
-    nameContacts: 'Name a contact',
+    showMenu: 'Report and more',
+    setup: {
+      title: 'Getting started',
+      community: {
+        label: 'Name your community',
+        hint: 'The name appears in the privacy notice and on printouts.',
+      },
+      contacts: {
+        label: 'Name a safeguarding contact',
+        hint: 'Without one, a concern about a coordinator may have nowhere to go.',
+      },
+      people: {
+        label: 'Invite people',
+        hint: 'Once someone has signed in, open their page to make them an organiser.',
+      },
+      task: { label: 'Post the first task', hint: 'So that newcomers find something to do.' },
+    },
     links: 'Your community',
     findPerson: 'Find a person',
     report: 'Report',

@@ -80,13 +80,33 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     clearConfirm: 'Evet, uyarıyı kapat',
     cleared: 'Uyarı kapatıldı. İlgilendiğiniz için teşekkürler.',
   },
+  invitation: {
+    label: 'Davet et',
+    message:
+      'Size uygun olduğunda, tek bir görevle bile topluluğumuza destek olabilirsiniz. Buradan katılın:\n{{url}}',
+  },
   attention: {
     title: 'İlgi bekleyenler',
     emptyTitle: 'Şu an sizi bekleyen bir şey yok',
     emptyMessage: 'Ziyaretler, endişeler ve DBS kontrolleri gerektiğinde burada görünür.',
     showAll: 'Tümünü göster ({{total}})',
-    noContacts: 'Koruma sorumlusu belirlenmedi. Bir koordinatörle ilgili endişe kimseye ulaşmayabilir.',
-    nameContacts: 'Sorumlu belirle',
+    showMenu: 'Rapor ve diğerleri',
+    setup: {
+      title: 'İlk adımlar',
+      community: {
+        label: 'Topluluğunuzun adını girin',
+        hint: 'Bu ad gizlilik bildiriminde ve çıktılarda görünür.',
+      },
+      contacts: {
+        label: 'Koruma sorumlusu belirleyin',
+        hint: 'Sorumlu olmazsa bir koordinatörle ilgili endişe kimseye ulaşmayabilir.',
+      },
+      people: {
+        label: 'İnsanları davet edin',
+        hint: 'Giriş yapan birini, sayfasını açarak organizatör yapabilirsiniz.',
+      },
+      task: { label: 'İlk görevi oluşturun', hint: 'Böylece yeni gelenler yapacak bir şey bulur.' },
+    },
     links: 'Topluluğunuz',
     findPerson: 'Kişi bul',
     report: 'Rapor',

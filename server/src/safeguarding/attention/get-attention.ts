@@ -1,12 +1,27 @@
-import { ATTENTION_KINDS, type AttentionKind } from '@volunteer/core/safeguarding/attention';
+import {
+  ATTENTION_KINDS,
+  SETUP_STEPS,
+  type AttentionKind,
+  type SetupStep,
+} from '@volunteer/core/safeguarding/attention';
 import type { Attention, AttentionRow } from '@volunteer/core/schemas/safeguarding';
+import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../../context';
 import { selectRow, toJsonArray } from '../../db/json';
+import { getSweepStatus } from '../../health/sweep-status';
 import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../../http/pagination';
 import { createAttentionQueries } from './attention-queries';
 
 const PREVIEW_ROW_COUNT = 4;
+
+/** Maps each `SetupStep` to whether it is complete. */
+const setupProgress = sql`json_build_object(
+  'community', exists (select from community),
+  'contacts', exists (select from safeguarding_contacts),
+  'people', exists (select from users offset 1),
+  'task', exists (select from tasks)
+)`;
 
 /** No-shows are history, so the latest leads. In every other section the earliest is the most urgent. */
 function getOrdering(kind: AttentionKind) {
@@ -15,7 +30,7 @@ function getOrdering(kind: AttentionKind) {
     : { columns: sql`section.at, section.id`, afterOperator: sql`>` };
 }
 
-export async function getAttention(context: ViewerContext): Promise<Attention> {
+export async function getAttention(context: ViewerContext, serverStartedAt: Instant): Promise<Attention> {
   const queries = createAttentionQueries(context);
   const sectionObjects = ATTENTION_KINDS.map(
     (kind) => sql`(
@@ -30,13 +45,17 @@ export async function getAttention(context: ViewerContext): Promise<Attention> {
       )
     )`,
   );
-  const { sections, hasContacts } = await selectRow(
+  const { sections, progress } = await selectRow(
     context.db,
-    sql<Attention>`
-      select json_build_array(${sql.join(sectionObjects)}) as sections,
-        exists (select from safeguarding_contacts) as has_contacts`,
+    sql<{ sections: Attention['sections']; progress: Record<SetupStep, boolean> }>`
+      select json_build_array(${sql.join(sectionObjects)}) as sections, ${setupProgress} as progress`,
   );
-  return { sections: sections.filter((section) => section.total > 0), hasContacts };
+  const { isStalled } = await getSweepStatus(context, serverStartedAt);
+  return {
+    sections: sections.filter((section) => section.total > 0),
+    pendingSetupSteps: SETUP_STEPS.filter((step) => !progress[step]),
+    isSweepStalled: isStalled,
+  };
 }
 
 export async function listAttentionRows(context: ViewerContext, kind: AttentionKind, cursor?: string) {

@@ -1,41 +1,27 @@
 import type { Attention } from '@volunteer/core/schemas/safeguarding';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Eye from 'lucide-react-native/icons/eye';
-import Flag from 'lucide-react-native/icons/flag';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
-import Users from 'lucide-react-native/icons/users';
-import Wrench from 'lucide-react-native/icons/wrench';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { useApiQuery } from '../../../data/use-api-query';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Column, Row, Stack } from '../../../ui/layout';
-import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { EmptyState, QueryView } from '../../../ui/states';
+import { spacing, useIsWideLayout } from '../../../ui/theme';
+import { CoordinatorMenu } from '../coordinator-menu';
 import { AttentionLink } from './attention-link';
+import { SetupSteps } from './setup-steps';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
-const DESTINATIONS = [
-  { href: '/coordinate/people', icon: Users, titleKey: 'people.title' },
-  { href: '/coordinate/concerns', icon: Flag, titleKey: 'safeguarding.concerns.title' },
-  { href: '/coordinate/feedback', icon: MessageCircle, titleKey: 'safeguarding.feedback.title' },
-  { href: '/coordinate/disclosures', icon: Eye, titleKey: 'safeguarding.disclosures.title' },
-  { href: '/coordinate/audit', icon: ScrollText, titleKey: 'safeguarding.audit.title' },
-  { href: '/safeguarding', icon: LifeBuoy, titleKey: 'safeguarding.contacts.title' },
-  { href: '/coordinate/report', icon: ChartColumn, titleKey: 'safeguarding.attention.report' },
-  { href: '/coordinate/setup', icon: Wrench, titleKey: 'community.setup.title' },
-] as const;
-
-function AttentionSections({ sections, hasContacts }: Attention) {
+function AttentionSections({ sections, pendingSetupSteps, isSweepStalled }: Attention) {
   const { t } = useI18n();
-  if (sections.length === 0 && hasContacts) {
+  if (sections.length === 0 && pendingSetupSteps.length === 0 && !isSweepStalled) {
     return (
       <EmptyState
         icon={CircleCheck}
@@ -46,6 +32,7 @@ function AttentionSections({ sections, hasContacts }: Attention) {
   }
   return (
     <Stack gap="xl">
+      {isSweepStalled && <Banner tone="danger" message={t('community.sweep.stalledHint')} />}
       {sections.map(({ kind, total, items }) => (
         <Section key={kind} title={t(`safeguarding.attention.sections.${kind}`)}>
           {items.map((row) => (
@@ -59,41 +46,47 @@ function AttentionSections({ sections, hasContacts }: Attention) {
           )}
         </Section>
       ))}
-      {!hasContacts && (
-        <Banner announced={false} message={t('safeguarding.attention.noContacts')}>
-          <Button label={t('safeguarding.attention.nameContacts')} href="/coordinate/contacts" />
-        </Banner>
-      )}
+      <SetupSteps steps={pendingSetupSteps} />
     </Stack>
   );
 }
 
 export function AttentionScreen() {
   const { t } = useI18n();
+  const isWide = useIsWideLayout();
+  const scrollRef = useRef<ScrollView>(null);
   const attention = useApiQuery('/api/attention', {}, { refreshInterval: REFRESH_INTERVAL_MS });
   return (
     <Screen
       wide
       title={t('safeguarding.attention.title')}
-      actions={
-        <Button
-          variant="quiet"
-          icon={Search}
-          label={t('safeguarding.attention.findPerson')}
-          href="/coordinate/people"
-        />
-      }
+      scrollRef={scrollRef}
       onRefresh={attention.refresh}
     >
+      {/* On a phone the menu is below every row. */}
+      {!isWide && (
+        <Row wrap gap="none" style={{ columnGap: spacing.xl }}>
+          <Button
+            variant="quiet"
+            icon={Search}
+            label={t('safeguarding.attention.findPerson')}
+            href="/coordinate/people"
+          />
+          <Button
+            variant="quiet"
+            icon={ArrowDown}
+            label={t('safeguarding.attention.showMenu')}
+            onPress={() => scrollRef.current?.scrollToEnd()}
+          />
+        </Row>
+      )}
       <Row wrap gap="xl" align="flex-start">
         <Column minWidth={400}>
           <QueryView query={attention}>{(data) => <AttentionSections {...data} />}</QueryView>
         </Column>
         <Column minWidth={240}>
           <Section title={t('safeguarding.attention.links')}>
-            {DESTINATIONS.map(({ href, icon, titleKey }) => (
-              <ListRow key={href} href={href} icon={icon} title={t(titleKey)} />
-            ))}
+            <CoordinatorMenu />
           </Section>
         </Column>
       </Row>

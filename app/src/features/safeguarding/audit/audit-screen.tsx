@@ -1,7 +1,6 @@
 import { AUDIT_TOPICS } from '@volunteer/core/safeguarding/audit';
 import type { AuditEntry } from '@volunteer/core/schemas/audit';
 import { useLocalSearchParams } from 'expo-router';
-import Eye from 'lucide-react-native/icons/eye';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useApiList } from '../../../data/use-api-list';
@@ -15,6 +14,7 @@ import { ListRow } from '../../../ui/list-row';
 import { ListScreen } from '../../../ui/list-screen';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
+import { CoordinatorSplitView } from '../coordinator-menu';
 import { describeAuditEntry } from './describe-audit-entry';
 
 const TOPIC_OPTIONS = ['all', ...AUDIT_TOPICS] as const;
@@ -36,7 +36,7 @@ function AuditRow({ entry }: { entry: AuditEntry }) {
   );
 }
 
-export function AuditScreen() {
+function AuditLog() {
   const { t, locale } = useI18n();
   const { taskId, personId } = useLocalSearchParams<{ taskId?: string; personId?: string }>();
   const [topic, setTopic] = useState<(typeof TOPIC_OPTIONS)[number]>('all');
@@ -62,9 +62,7 @@ export function AuditScreen() {
         >
           <Button label={t('safeguarding.audit.showAll')} href="/coordinate/audit" />
         </Banner>
-      ) : (
-        <Button icon={Eye} label={t('safeguarding.disclosures.title')} href="/coordinate/disclosures" />
-      )}
+      ) : null}
       <SingleSelectChips
         label={t('safeguarding.audit.topic')}
         options={TOPIC_OPTIONS.map((value) => ({ value, label: t(`safeguarding.audit.topics.${value}`) }))}
@@ -72,5 +70,13 @@ export function AuditScreen() {
         onChange={setTopic}
       />
     </ListScreen>
+  );
+}
+
+export function AuditScreen() {
+  return (
+    <CoordinatorSplitView href="/coordinate/audit">
+      <AuditLog />
+    </CoordinatorSplitView>
   );
 }

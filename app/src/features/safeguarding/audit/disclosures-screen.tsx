@@ -7,9 +7,10 @@ import { FormError } from '../../../ui/form/form-error';
 import { FormTextField } from '../../../ui/form/form-fields';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
 import { Screen } from '../../../ui/screen';
+import { CoordinatorSplitView } from '../coordinator-menu';
 import { DisclosureResults } from './disclosure-results';
 
-export function DisclosuresScreen() {
+function DisclosureSearch() {
   const { t } = useI18n();
   const [disclosures, setDisclosures] = useState<Disclosures>();
   const { control, createSubmitHandler } = useSchemaForm(disclosureSearchSchema, { postcode: '' });
@@ -54,5 +55,13 @@ export function DisclosuresScreen() {
       />
       {disclosures && <DisclosureResults {...disclosures} />}
     </Screen>
+  );
+}
+
+export function DisclosuresScreen() {
+  return (
+    <CoordinatorSplitView href="/coordinate/disclosures">
+      <DisclosureSearch />
+    </CoordinatorSplitView>
   );
 }

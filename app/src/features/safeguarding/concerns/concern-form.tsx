@@ -3,17 +3,15 @@ import {
   type ConcernInput,
   type ConcernSubject,
 } from '@volunteer/core/schemas/concerns';
-import { formatDayAndTime } from '@volunteer/core/time/format';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useController, useWatch } from 'react-hook-form';
 import { ConcernSubjectField } from '../../../components/concern-subject-field';
 import { EmergencyBanner } from '../../../components/emergency-banner';
+import { TaskSummary } from '../../../components/task-summary';
 import { useApiQuery } from '../../../data/use-api-query';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
 import { DiscardGuard } from '../../../ui/discard-guard';
-import { FactRow } from '../../../ui/fact-row';
 import { FormError } from '../../../ui/form/form-error';
 import { FormTextField } from '../../../ui/form/form-fields';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
@@ -21,18 +19,8 @@ import { Screen } from '../../../ui/screen';
 
 /** A suspended person cannot read the task, but their concern is still linked to it. */
 function TaskRow({ taskId }: { taskId: string }) {
-  const { locale } = useI18n();
   const { data: task } = useApiQuery('/api/tasks/{id}', { path: { id: taskId } });
-  if (!task) return null;
-  return (
-    <FactRow
-      bold
-      icon={ClipboardList}
-      text={task.title}
-      direction="auto"
-      hint={formatDayAndTime(task.startsAt, locale)}
-    />
-  );
+  return task ? <TaskSummary task={task} /> : null;
 }
 
 interface ConcernFormProps {
