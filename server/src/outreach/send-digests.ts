@@ -35,10 +35,12 @@ async function listSubscribers({ db, now }: Transaction, afterUserId: string): P
   const latestStartAt = addMinutes(now, LOOKAHEAD_MINUTES);
   // The outer `tasks` is one synthetic row that spans every matching task, so facts load once per user.
   const { rows } = await sql<Subscriber>`
+    with upcoming as materialized (
+      select * from tasks where ${isListed(now, sql.lit(false))} and tasks.starts_at < ${latestStartAt}
+    )
     select ${candidateColumns}, array(
-      select tasks.id from tasks
-      where ${isListed(now, sql.lit(false))} and tasks.starts_at < ${latestStartAt}
-        and ${fitsAvailability(sql.ref('person.availability_mask'))} and ${isNewMatch}
+      select tasks.id from upcoming as tasks
+      where ${fitsAvailability(sql.ref('person.availability_mask'))} and ${isNewMatch}
       order by tasks.starts_at
     ) as task_ids
     from (

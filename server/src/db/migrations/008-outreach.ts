@@ -57,5 +57,9 @@ create table calendar_feeds (
   created_at timestamptz not null
 );
 
+-- Covers every matching condition, so that finding an audience reads no other users' rows.
+create index users_alerts on users (id) include (
+  area_lat, area_lng, radius_km, availability_mask, suspended, profile_complete, interests, languages
+) where alert_preference = 'alerts';
 create index users_digest on users (id) where alert_preference = 'digest';
 `;
