@@ -77,14 +77,14 @@ export function useSendAnnouncement(id: string) {
 
 /** Opens a link instead of saving a file, because the iOS share sheet does not offer Calendar. */
 export function useAddToCalendar(id: string) {
-  const { serverUrl, openUrl } = useDevice();
+  const { serverUrl, openFileUrl } = useDevice();
   return useApiMutation(
     async (api) => {
       const { data } = await api.POST('/api/tasks/{id}/calendar-link', {
         params: { path: { id } },
         body: {},
       });
-      if (data) await openUrl(serverUrl + data.path);
+      if (data) await openFileUrl(serverUrl + data.path);
     },
     { revalidate: false },
   );
