@@ -89,7 +89,7 @@ const config: ExpoConfig = {
   web: { output: 'single', backgroundColor: LIGHT_BACKGROUND },
   // expo-localization's plugin is omitted: its RTL options make iOS reset the direction at every launch.
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './public/icons/badge-96.png', color: '#1B5E43' }],
     ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_KEY }],

@@ -1,4 +1,4 @@
-import { getDefaultConfig } from 'expo/metro-config';
+import { getDefaultConfig, type MetroConfig } from 'expo/metro-config';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 
@@ -13,4 +13,10 @@ writeFileSync(
   `export const routeFiles = [\n${routeFileLines.join('')}];\n`,
 );
 
-export default getDefaultConfig(__dirname);
+const config: MetroConfig = getDefaultConfig(__dirname);
+const { transformer } = config;
+
+// By default the minifier escapes every Arabic and Turkish letter, which enlarges the catalogs.
+const minifierConfig = { ...transformer?.minifierConfig, output: { ascii_only: false, wrap_iife: true } };
+
+export default { ...config, transformer: { ...transformer, minifierConfig } };

@@ -9,6 +9,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock('../../app/src/device/phone/picker-sheet', () => ({ PickerSheet: ({ children }) => children }));
+
 /** Returns the props that the platform's native picker received. */
 function openPicker(Picker, props) {
   render(<Picker label="When" locale="en" textStyle={{}} {...props} />);

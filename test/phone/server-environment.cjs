@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest loads an environment as CommonJS.
 const { TestEnvironment } = require('jest-environment-node');
 
 /** Exposes the real server and Node's fetch, which both run outside Jest's module sandbox. */

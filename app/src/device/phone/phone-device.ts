@@ -43,6 +43,15 @@ async function saveFile({ name, mimeType, bytes }: FileContent): Promise<void> {
   await shareAsync(file.uri, { mimeType });
 }
 
+async function printHtml(html: string): Promise<void> {
+  try {
+    await printAsync({ html });
+  } catch (error) {
+    // iOS rejects when the dialog is closed without printing.
+    if (!(error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE')) throw error;
+  }
+}
+
 async function openUrl(url: string): Promise<void> {
   await Linking.openURL(url);
 }
@@ -81,7 +90,7 @@ export function createPhoneDevice(): Device {
       await setStringAsync(text);
     },
     saveFile,
-    printHtml: (html) => printAsync({ html }),
+    printHtml,
     openInMaps: (address) => openUrl(MAPS_SEARCH_URL + encodeURIComponent(address)),
     dialPhone: (phoneNumber) => openUrl(`tel:${phoneNumber.replaceAll(' ', '')}`),
     openUrl,

@@ -4,6 +4,7 @@ import type { Day, TimeOfDay } from '@volunteer/core/time/london';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import type { DayPickerProps, PickerProps, TimePickerProps } from '../device';
+import { PickerSheet } from './picker-sheet';
 
 // The values are wall-clock text, so the native pickers run in UTC, which has no clock changes.
 const toUtcDate = (day: Day, time: TimeOfDay = '12:00') => new Date(`${day}T${time}:00Z`);
@@ -22,9 +23,9 @@ interface NativePickerProps extends Omit<PickerProps<string>, 'value' | 'onChang
   };
 }
 
-/** Opens a dialog on Android, and expands in place on iOS. */
+/** Opens a dialog on Android, and a sheet on iOS. */
 function NativePicker({ label, locale, textStyle, valueText, onSelect, options }: NativePickerProps) {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const nativeProps = {
     ...options,
     timeZoneName: 'UTC',
@@ -39,7 +40,7 @@ function NativePicker({ label, locale, textStyle, valueText, onSelect, options }
     }
     // The iOS picker reports only changes, so its initial value could otherwise never be selected.
     if (valueText === null) onSelect(options.value);
-    setIsExpanded(!isExpanded);
+    setIsSheetOpen(true);
   }
 
   return (
@@ -53,13 +54,16 @@ function NativePicker({ label, locale, textStyle, valueText, onSelect, options }
       >
         <Text style={[styles.text, textStyle]}>{valueText ?? '…'}</Text>
       </Pressable>
-      {isExpanded && (
-        <DateTimePicker
-          {...nativeProps}
-          display={options.mode === 'date' ? 'inline' : 'spinner'}
-          // en-GB selects the 24-hour clock that the rest of the app shows.
-          locale={options.mode === 'date' ? `${locale}-GB` : 'en-GB'}
-        />
+      {isSheetOpen && (
+        <PickerSheet title={label} onClose={() => setIsSheetOpen(false)}>
+          {' '}
+          <DateTimePicker
+            {...nativeProps}
+            display={options.mode === 'date' ? 'inline' : 'spinner'}
+            // en-GB selects the 24-hour clock that the rest of the app shows.
+            locale={options.mode === 'date' ? `${locale}-GB` : 'en-GB'}
+          />
+        </PickerSheet>
       )}
     </View>
   );
