@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/bundles/*.test.ts'],
+    // Each Metro process rewrites app/entry/route-files.js when it starts.
+    fileParallelism: false,
     testTimeout: 120_000,
     // Exporting three platforms with an empty Metro cache takes minutes.
     hookTimeout: 900_000,
