@@ -39,6 +39,7 @@ export function deleteAccount(context: ViewerContext, successorId?: string): Pro
     await db
       .updateTable('feedback')
       .set({ text: null })
+      .where('text', 'is not', null)
       .where('signupId', 'in', db.selectFrom('signups').select('id').where('userId', '=', user.id))
       .execute();
 

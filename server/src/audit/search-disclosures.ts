@@ -6,22 +6,20 @@ import { pageNewestFirst } from '../http/page-newest-first';
 import { getSector } from '../postcodes/postcode-parts';
 import { selectTaskTitle } from '../tasks/task-title';
 
-/** A home task's public area is its sector ("LS6 2") or, if that is small, its district ("LS6"). */
-function selectVisitsInSector({ db, locale }: ViewerContext, sector: string) {
-  const [district = sector] = sector.split(' ');
+function selectVisits({ db, locale }: ViewerContext) {
   return db
     .selectFrom('tasks')
     .select(['id', 'startsAt', selectTaskTitle(locale).as('title')])
     .where(sql<boolean>`at_home`)
-    .where('areaPostcode', 'in', [sector, district]);
+    .orderBy('startsAt', 'desc')
+    .orderBy('id', 'desc');
 }
 
 /** Lists the home tasks at the full `postcode`, and everyone who was shown their private details. */
 export async function searchDisclosures(context: ViewerContext, postcode: string): Promise<Disclosures> {
   const sector = getSector(postcode);
-  const visits = await selectVisitsInSector(context, sector)
-    .where(sql<boolean>`has_private_postcode(tasks.id, ${postcode})`)
-    .orderBy('startsAt', 'desc')
+  const visits = await selectVisits(context)
+    .where(sql<boolean>`id = any(find_unerased_tasks(${postcode}))`)
     .execute();
 
   // Entries of deleted accounts have no id, so they are grouped by name.
@@ -39,9 +37,16 @@ export async function searchDisclosures(context: ViewerContext, postcode: string
 
 /** Lists the home tasks in `sector` whose full postcode retention has erased. */
 export async function listErasedVisits(context: ViewerContext, sector: string, cursor?: string) {
-  const query = selectVisitsInSector(context, sector).where(
-    sql<boolean>`has_private_postcode(tasks.id, '') is null`,
-  );
+  // A home task's public area is its sector ("LS6 2") or, if that is small, its district ("LS6").
+  const [district = sector] = sector.split(' ');
+  // The offset keeps the outer condition out of this subquery, so that it is tested only until a page is full.
+  const sectorVisits = selectVisits(context)
+    .where('areaPostcode', 'in', [sector, district])
+    .offset(sql.lit(0));
+  const query = context.db
+    .selectFrom(sectorVisits.as('visits'))
+    .selectAll()
+    .where(sql<boolean>`not has_private_postcode(id)`);
   const visits = await pageNewestFirst(query, ['startsAt', 'id'], cursor);
   return toPage(visits, (visit) => [visit.startsAt, visit.id]);
 }

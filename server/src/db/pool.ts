@@ -90,6 +90,8 @@ export function createPool(databaseUrl: string, size = DEFAULT_POOL_SIZE): pg.Po
       socket.destroy(new DatabaseConnectionError(`PostgreSQL sent nothing for ${SOCKET_TIMEOUT_MS} ms`)),
     );
   });
+  // JIT compilation takes longer than these statements run. PgBouncer would reject it as a startup option.
+  pool.on('connect', (client) => void client.query('set jit = off').catch(() => undefined));
   pool.on('acquire', (client) => getSocket(client).setTimeout(SOCKET_TIMEOUT_MS));
   pool.on('release', (_error, client) => getSocket(client).setTimeout(0));
   return pool;

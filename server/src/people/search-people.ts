@@ -30,18 +30,24 @@ function matchesSearch(search: string) {
 
 export async function searchPeople(db: Database, { search = '', group = 'all', cursor }: PeopleQuery) {
   const after = parseCursor(cursor, nameAndIdKey);
-  let query = db
+  // This subquery can scan the name index alone. The table is read only for the rows of the page.
+  let matches = db
+    .selectFrom('users')
+    .select('id')
+    .where(matchesSearch(search))
+    .where(GROUP_CONDITIONS[group])
+    .orderBy('searchName')
+    .orderBy('id')
+    .limit(sql.lit(PAGE_SIZE + 1));
+  if (after) matches = matches.where(sql<boolean>`(search_name, id) > (${after[0]}, ${after[1]})`);
+
+  const people = await db
     .selectFrom('users')
     .select(['id', 'displayName', 'searchName', 'areaName', 'role', 'suspended'])
     .select(['dbsVerified', 'dbsExpiry', 'dbsCovers'])
-    .where(matchesSearch(search))
-    .where(GROUP_CONDITIONS[group]);
-  if (after) query = query.where(sql<boolean>`(search_name, id) > (${after[0]}, ${after[1]})`);
-
-  const people = await query
+    .where('id', 'in', matches)
     .orderBy('searchName')
     .orderBy('id')
-    .limit(sql.lit(PAGE_SIZE + 1))
     .execute();
   return toPage(people, (person) => [person.searchName ?? '', person.id]);
 }

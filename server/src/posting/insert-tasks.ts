@@ -40,7 +40,11 @@ export async function insertTasks(tx: Transaction, batch: TaskBatch): Promise<Ta
     .execute();
   if (tasks.length === 0) return [];
 
-  const privateValues = tasks.map((task) => ({ ...toPrivateValues(fields), taskId: task.id }));
+  const privateValues = tasks.map((task) => ({
+    ...toPrivateValues(fields),
+    taskId: task.id,
+    taskEndsAt: task.endsAt,
+  }));
   await tx.db.insertInto('taskPrivate').values(privateValues).execute();
 
   const itemValues = tasks.flatMap((task) =>

@@ -18,7 +18,6 @@ function getCutoff(now: Instant, retentionDays: number): Instant {
 
 /** A venue keeps its address, which is nobody's personal data and is needed to post the task again. */
 async function erasePrivateTaskFields({ db, now }: Context): Promise<void> {
-  // The scalar subquery makes the plan start from the unerased rows instead of from every past task.
   await sql`
     update task_private set
       erased = true, recipient_name = null, recipient_phone = null, visit_notes = null, organiser_contact = null,
@@ -27,8 +26,7 @@ async function erasePrivateTaskFields({ db, now }: Context): Promise<void> {
     from tasks
     where tasks.id = task_private.task_id and task_private.task_id = any(array(
       select task_id from task_private as due
-      where not erased
-        and (select ends_at from tasks where tasks.id = due.task_id) <= ${getCutoff(now, RETENTION.recipientDays)}
+      where not erased and task_ends_at <= ${getCutoff(now, RETENTION.recipientDays)}
         and not exists (select from concerns where concerns.task_id = due.task_id and concerns.status <> 'closed')
       limit ${BATCH_SIZE} for update skip locked
     ))

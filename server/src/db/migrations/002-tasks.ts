@@ -50,10 +50,12 @@ create table tasks (
   constraint pair_is_fixed_and_for_two check (not needs_pair or (capacity >= 2 and not flexible))
 ) with (fillfactor = 90);
 -- Covers every matching condition and omits the counts, so that a signup does not rewrite its entry.
+-- Keep it the only index on all active tasks: with a long history the planner expects few of them to lie in
+-- the future, and would prefer any smaller index.
 create index tasks_active on tasks (starts_at, id, area_lat, area_lng) include (
-  ends_at, listed_until, window_mask, items_remaining, status, category, area_postcode, languages, slot_masks
+  ends_at, listed_until, window_mask, items_remaining, status, category, area_postcode, area_name, languages,
+  slot_masks
 ) where status in ('open', 'full');
-create index tasks_listed on tasks (listed_until) where status in ('open', 'full');
 create index tasks_ended on tasks (starts_at, id) where status in ('done', 'cancelled');
 create index tasks_drafts on tasks (starts_at, id) where status = 'draft';
 create index tasks_organiser on tasks (organiser_id, starts_at);
@@ -69,9 +71,19 @@ create table task_private (
   recipient_phone text,
   visit_notes text,
   organiser_contact text,
+  -- A copy of tasks.ends_at, so that one index finds the rows that are due for erasure.
+  task_ends_at timestamptz not null,
   erased boolean not null default false
 );
-create index task_private_unerased on task_private (task_id) where not erased;
+create index task_private_unerased on task_private (task_ends_at) where not erased;
+
+create function copy_task_end() returns trigger language plpgsql as $$
+begin
+  update task_private set task_ends_at = new.ends_at where task_id = new.id;
+  return null;
+end $$;
+create trigger copy_task_end after update of ends_at on tasks
+  for each row when (new.ends_at <> old.ends_at) execute function copy_task_end();
 
 -- Details entered after an erasure, as when an old draft is reused, must be erased in their turn.
 create function clear_erased_flag() returns trigger language plpgsql as $$

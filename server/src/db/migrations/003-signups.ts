@@ -22,7 +22,7 @@ create unique index signups_live on signups (user_id, task_id)
   where status in ('pending', 'confirmed', 'started', 'finished');
 create index signups_task on signups (task_id, user_id);
 create index signups_user on signups (user_id, slot_end);
-create index signups_pending on signups (slot_start, id) where status = 'pending';
+create index signups_pending on signups (slot_start, id, task_id) where status = 'pending';
 create index signups_guest on signups (slot_end) where guest_name is not null;
 create index signups_unfinished on signups (slot_start) where status in ('pending', 'confirmed', 'started');
 
@@ -52,7 +52,7 @@ create table pledges (
   unique (item_need_id, user_id)
 );
 create index pledges_task on pledges (task_id);
-create index pledges_user on pledges (user_id);
+create index pledges_user on pledges (user_id, task_id);
 
 -- Deleting an account first withdraws its outstanding pledges. The rest cascade, and stay in the totals.
 create function count_pledged() returns trigger language plpgsql as $$

@@ -122,17 +122,24 @@ create table safeguarding_contacts (
 create index users_search on users (search_name, id) where search_name is not null;
 create index users_dbs_expiry on users (dbs_expiry) where dbs_verified;
 create index users_suspended on users (search_name, id) where suspended;
+create index tasks_leaderless on tasks (starts_at) where needs_lead;
+create index tasks_led on tasks (lead_id) include (starts_at, ends_at) where children and status in ('open', 'full');
 create index tasks_at_home on tasks (ends_at) where at_home;
 create index tasks_at_home_area on tasks (area_postcode, starts_at) where at_home;
+create index task_private_postcode on task_private (postcode) where not erased;
 create index feedback_created on feedback (created_at, signup_id);
 create index feedback_low on feedback (created_at, signup_id) where rating <= 2;
 create index audit_entries_created on audit_entries (created_at);
 create index audit_entries_changes on audit_entries (id) where disclosure_day is null;
+create index audit_entries_attendance on audit_entries (id) where disclosure_day is null and task_id is not null;
+create index audit_entries_returns on audit_entries (created_at) where kind = 'suspended_contact_returned';
 create index signups_no_show on signups (slot_end) where status = 'no_show';
 
--- Discloses no field. Returns null once retention has erased the postcode.
-create function has_private_postcode(target_id uuid, candidate text) returns boolean language sql stable
-  as $$ select postcode = candidate from task_private where task_id = target_id $$;
+-- Neither function discloses a field.
+create function find_unerased_tasks(full_postcode text) returns uuid[] language sql stable
+  as $$ select array(select task_id from task_private where postcode = full_postcode and not erased) $$;
+create function has_private_postcode(target_id uuid) returns boolean language sql stable
+  as $$ select postcode is not null from task_private where task_id = target_id $$;
 
 -- A nested trigger is a foreign key action: an id set to null, or a cascade from a deleted concern.
 create function enforce_append_only() returns trigger language plpgsql as $$

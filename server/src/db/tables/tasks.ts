@@ -54,6 +54,7 @@ type WriteOnlyText = ColumnType<never, string | null, string | null>;
 
 interface TaskPrivateTable {
   taskId: string;
+  taskEndsAt: Instant;
   postcode: WriteOnlyText;
   address: WriteOnlyText;
   recipientName: WriteOnlyText;
