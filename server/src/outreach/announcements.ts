@@ -8,8 +8,9 @@ import type { Database } from '../db/database';
 import { withTaskLock } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { createNotices } from '../notices/create-notices';
+import { getPublishedTask } from '../tasks/get-published-task';
 import { liveStatuses } from '../tasks/task-columns';
-import { getTaskRow, localizeTitle } from './get-task-row';
+import { localizeTitle } from './localize-title';
 
 const MAX_PER_DAY = 5;
 /** Every task reply carries all of the task's announcements. */
@@ -43,7 +44,7 @@ export async function listAnnouncements(
   taskId: string,
 ): Promise<AnnouncementList> {
   return {
-    task: localizeTitle(await getTaskRow(db, taskId), locale),
+    task: localizeTitle(await getPublishedTask(db, taskId), locale),
     recipientCount: (await listRecipientIds(db, taskId, viewer.id)).length,
     items: await loadAnnouncements(db, taskId),
   };

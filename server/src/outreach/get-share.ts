@@ -4,10 +4,10 @@ import type { Share } from '@volunteer/core/schemas/outreach';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import type { ViewerContext } from '../context';
 import { ApiError } from '../http/api-error';
-import { getTaskRow } from './get-task-row';
+import { getPublishedTask } from '../tasks/get-published-task';
 
 export async function getShare({ db, settings, now }: ViewerContext, taskId: string): Promise<Share> {
-  const task = await getTaskRow(db, taskId);
+  const task = await getPublishedTask(db, taskId);
   if (!isTaskActive(task)) throw new ApiError('task_not_active');
   const items = await db
     .selectFrom('itemNeeds')

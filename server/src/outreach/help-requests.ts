@@ -7,8 +7,9 @@ import { selectRow } from '../db/json';
 import type { TaskRow } from '../db/tables/tasks';
 import { withTaskLock } from '../db/transactions';
 import { ApiError } from '../http/api-error';
+import { getPublishedTask } from '../tasks/get-published-task';
 import { listAudienceIds } from './audience';
-import { getTaskRow, localizeTitle } from './get-task-row';
+import { localizeTitle } from './localize-title';
 import { createOptInNotices, hasReachedDailyLimit } from './opt-in-notices';
 
 /** A user is notified of a task once, and again only if its start time changes. */
@@ -32,7 +33,7 @@ function isNotifiable({ viewer, now }: ViewerContext, task: TaskRow) {
 }
 
 export async function getHelpRequest(context: ViewerContext, taskId: string): Promise<HelpRequest> {
-  const task = await getTaskRow(context.db, taskId);
+  const task = await getPublishedTask(context.db, taskId);
   const audienceIds = await listAudienceIds(context, task, isNotifiable(context, task));
   return {
     task: localizeTitle(task, context.locale),
