@@ -14,7 +14,6 @@ import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
 import type { Settings } from './settings';
 import { registerJsonBodyParser } from './web/json-body';
-import { registerRateLimit } from './web/rate-limit';
 import { registerRequestLog } from './web/request-log';
 import { registerApiSecurityHeaders } from './web/security-headers';
 
@@ -38,7 +37,6 @@ async function registerApi(api: Api, services: Services): Promise<void> {
   });
   registerJsonBodyParser(api);
   registerApiSecurityHeaders(api, services.settings);
-  registerRateLimit(api, services);
   registerAccessControl(api, services);
   await registerRoutes(api, services);
   api.all('/*', { config: { permission: 'public' }, schema: { hide: true } }, () => {

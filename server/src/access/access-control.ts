@@ -4,6 +4,7 @@ import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
 import { getRequestLocale } from '../http/locale';
 import { assertRelation, assertRole, type Permission } from './permissions';
+import { createRateLimit } from './rate-limit';
 import { findViewer, type Viewer } from './viewer';
 
 declare module 'fastify' {
@@ -24,12 +25,13 @@ function getPermission(route: { url?: string; config?: { permission?: Permission
   return route.config.permission;
 }
 
-export function getBearerToken(request: FastifyRequest): string {
+function getBearerToken(request: FastifyRequest): string {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
 /** Builds each request's context and enforces its route's permission. */
 export function registerAccessControl(api: Api, services: Services): void {
+  const enforceRateLimit = createRateLimit(services.settings.RATE_LIMIT_PER_MINUTE);
   api.decorateRequest('publicContext');
   api.decorateRequest('context');
   api.decorateRequest('viewer');
@@ -43,12 +45,14 @@ export function registerAccessControl(api: Api, services: Services): void {
     const now = services.clock.getNow();
     void reply.header('x-server-time', now).header('cache-control', 'no-store');
 
+    const claims = services.accessTokens.verify(getBearerToken(request), now);
+    await enforceRateLimit(reply, claims?.userId);
+
     const permission = getPermission(request.routeOptions);
     if (permission === 'public') {
       request.publicContext = { ...services, now, viewer: null, locale: getRequestLocale(request) };
       return;
     }
-    const claims = services.accessTokens.verify(getBearerToken(request), now);
     const viewer = claims && (await findViewer(services.db, claims, now));
     if (!viewer) throw new ApiError('unauthenticated');
 
