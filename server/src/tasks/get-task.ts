@@ -13,7 +13,9 @@ import {
   selectPrivateFields,
 } from './task-columns';
 
-interface StoredTask extends Omit<Task, 'canManage'> {
+interface StoredTask extends Omit<Task, 'canManage' | 'myFacts'> {
+  /** Null if the viewer's account was deleted while the request ran. */
+  myFacts: Task['myFacts'] | null;
   organiserId: string | null;
   privateFields: PrivateFields | null;
 }
@@ -62,11 +64,12 @@ const selectTask = precompileQuery(
 
 export async function getTask({ db, viewer, locale, now }: ViewerContext, taskId: string): Promise<Task> {
   const row = getFirstRow(await selectTask(db, { taskId, viewerId: viewer.id, locale, now }));
-  const { privateFields, ...task } = row.task;
+  const { privateFields, myFacts, ...task } = row.task;
+  if (!myFacts) throw new ApiError('unauthenticated');
   const canManage = canManageTask(viewer, task);
   if (task.status === 'draft' && !canManage) throw new ApiError('not_found');
 
   const isParticipant = task.myStatus !== null || task.items.some((item) => item.myQuantity > 0);
   const announcements = canManage || isParticipant ? task.announcements : [];
-  return { ...task, ...privateFields, canManage, announcements };
+  return { ...task, ...privateFields, myFacts, canManage, announcements };
 }
