@@ -31,13 +31,25 @@ export function getJoinDeadline(task: TaskWindow & SafetyFlags): Instant {
   return task.needsApproval ? task.startsAt : task.endsAt;
 }
 
+export function decideOverlap({ commitments }: Pick<VolunteerFacts, 'commitments'>, slot: Slot): Decision {
+  const conflict = commitments.find((commitment) => hasOverlap(commitment, slot));
+  return conflict ? createRejection('slot_overlaps', { title: isolateText(conflict.title) }) : { ok: true };
+}
+
+/**
+ * A no-show frees `slot` for other tasks, so reversing it could double-book the volunteer. An overlap that
+ * has ended by `now` is allowed, so that finished work can always be recorded.
+ */
+export function decideNoShowReversal(volunteer: VolunteerFacts, slot: Slot, now: Instant): Decision {
+  if (!isAfter(slot.slotEnd, now)) return { ok: true };
+  const commitments = volunteer.commitments.filter(({ slotEnd }) => isAfter(slotEnd, now));
+  return decideOverlap({ commitments }, slot);
+}
+
 /** Decides whether `volunteer` may hold `slot`. Editing a task applies this to its existing signups. */
 export function decideCommitment(task: SafetyFlags, volunteer: VolunteerFacts, slot: Slot): Decision {
   const eligibility = decideEligibility(task, volunteer, slot);
-  if (!eligibility.ok) return eligibility;
-
-  const conflict = volunteer.commitments.find((commitment) => hasOverlap(commitment, slot));
-  return conflict ? createRejection('slot_overlaps', { title: isolateText(conflict.title) }) : { ok: true };
+  return eligibility.ok ? decideOverlap(volunteer, slot) : eligibility;
 }
 
 /** The "I'll do it" button and the server's transaction both call this. */

@@ -31,7 +31,7 @@ export type CancelReason = (typeof CANCEL_REASONS)[number];
 /** The statuses that count towards a task's capacity. */
 export const OCCUPYING_STATUSES: SignupStatus[] = ['confirmed', 'started', 'finished'];
 
-/** A person has at most one live signup per task, and their live slots never overlap. */
+/** A person has at most one live signup per task, and their live slots overlap at no future time. */
 export const LIVE_STATUSES: SignupStatus[] = ['pending', ...OCCUPYING_STATUSES];
 
 /** The live statuses that a cancellation ends. Finished work is never cancelled. */

@@ -1,4 +1,4 @@
-import { decideCommitment } from '../signups/decide-join';
+import { decideCommitment, decideOverlap } from '../signups/decide-join';
 import type { VolunteerFacts } from '../signups/eligibility';
 import { allowsGuests } from '../signups/guests';
 import { decideSlot, type Slot, type TaskWindow } from '../signups/slot';
@@ -30,8 +30,11 @@ type RecheckResult =
 export function recheckSignup({ previous, next, signup, volunteer }: RecheckFacts): RecheckResult {
   const decision = decideSlot(next, signup);
   // Someone who is already there keeps their record of attendance.
-  if (signup.status === 'started')
-    return { slot: decision.ok && !previous.flexible ? decision.slot : signup };
+  if (signup.status === 'started') {
+    const followsTask =
+      decision.ok && !previous.flexible && (!volunteer || decideOverlap(volunteer, decision.slot).ok);
+    return { slot: followsTask ? decision.slot : signup };
+  }
   if (!decision.ok) return { cancelReason: 'rescheduled' };
 
   const { slot } = decision;

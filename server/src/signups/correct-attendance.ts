@@ -1,13 +1,15 @@
 import type { AttendanceRecord } from '@volunteer/core/schemas/signups';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { decideAttendanceRecord } from '@volunteer/core/signups/attendance';
+import { decideNoShowReversal } from '@volunteer/core/signups/decide-join';
 import { occupiesCapacity } from '@volunteer/core/signups/status';
 import { recordAuditEntry } from '../audit/record-audit-entry';
 import type { ViewerContext } from '../context';
-import { assertAllowed } from '../http/api-error';
+import { ApiError, assertAllowed } from '../http/api-error';
 import { getTask } from '../tasks/get-task';
 import { notifyVacancy } from './pairs';
 import { saveAttendance } from './save-attendance';
+import { lockVolunteer } from './volunteer-facts';
 import { withSignupLock } from './with-signup-lock';
 
 export async function correctAttendance(
@@ -18,6 +20,11 @@ export async function correctAttendance(
   const taskId = await withSignupLock(context, signupId, async (tx, task, signup) => {
     const decision = decideAttendanceRecord(signup, record, tx.now);
     assertAllowed(decision);
+    if (signup.userId && signup.status === 'no_show' && decision.status !== 'no_show') {
+      const { volunteer } = await lockVolunteer(tx, task.id, signup.userId);
+      // The rejection names the other task, which an organiser may not see.
+      if (!decideNoShowReversal(volunteer, signup, tx.now).ok) throw new ApiError('volunteer_double_booked');
+    }
 
     await saveAttendance(tx, task, signup, { ...record, status: decision.status });
     if (occupiesCapacity(signup) && decision.status === 'no_show') await notifyVacancy(tx, task, 1);

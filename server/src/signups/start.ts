@@ -1,6 +1,7 @@
 import { createRejection, type Decision } from '@volunteer/core/errors';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { decideStart } from '@volunteer/core/signups/attendance';
+import { decideNoShowReversal } from '@volunteer/core/signups/decide-join';
 import { decideEligibility } from '@volunteer/core/signups/eligibility';
 import { getEarlier, isBefore, type Instant } from '@volunteer/core/time/instant';
 import type { ViewerContext } from '../context';
@@ -19,7 +20,7 @@ async function evaluateStart(
   tx: Transaction,
   task: TaskRow,
   signup: SignupRow,
-  userId: string,
+  { viewer, locale }: ViewerContext,
   at: Instant,
 ): Promise<Decision<{ isReplay: boolean }>> {
   const staffing = await tx.db
@@ -32,9 +33,13 @@ async function evaluateStart(
   // A no-show survives the cancellation of its task, which is the task's last update.
   if (task.status === 'cancelled' && !isBefore(at, task.updatedAt)) return createRejection('task_cancelled');
 
-  const { volunteer } = await lockVolunteer(tx, task.id, userId);
+  const { volunteer } = await lockVolunteer(tx, task.id, viewer.id, locale);
   const eligibility = decideEligibility(task, volunteer, signup);
-  return eligibility.ok ? decision : eligibility;
+  if (!eligibility.ok) return eligibility;
+  if (signup.status !== 'no_show') return decision;
+
+  const reversal = decideNoShowReversal(volunteer, signup, tx.now);
+  return reversal.ok ? decision : reversal;
 }
 
 /** `queuedAt` is the device time of a start that was queued offline. */
@@ -42,7 +47,7 @@ export function startSignup(context: ViewerContext, signupId: string, queuedAt?:
   const at = getEarlier(queuedAt ?? context.now, context.now);
 
   return applyAttendanceEvent(context, signupId, async (tx, task, signup) => {
-    const decision = await evaluateStart(tx, task, signup, context.viewer.id, at);
+    const decision = await evaluateStart(tx, task, signup, context, at);
     if (decision.ok && !decision.isReplay) {
       await saveAttendance(tx, task, signup, { status: 'started', startedAt: at, finishedAt: null });
     }

@@ -32,6 +32,8 @@ export const signupsErrors: Translation<typeof en.signupsErrors, 'tr'> = {
   dbs_required_regular:
     '30 gün içinde 3 günden fazla çocuklarla çalışmak için çocukları kapsayan bir DBS kontrolü gerekir. Bir koordinatör yardımcı olabilir.',
   not_eligible: 'Bu gönüllü bu görev için uygun değil. Ne yapılacağını bir koordinatöre sorabilirsiniz.',
+  volunteer_double_booked:
+    'Bu gönüllü sonradan aynı saatte başka bir göreve kaydoldu. Katılımını, buradaki saatleri bittikten sonra kaydedebilirsiniz.',
   self_approval: 'Kendi isteğinizi onaylayamazsınız. Bir koordinatöre başvurun.',
   signup_not_pending: 'Bu istek artık yanıt beklemiyor.',
   signup_not_confirmed: 'Bu kayıt onaylı değil ya da iptal edilmiş.',
