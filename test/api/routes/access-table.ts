@@ -1,0 +1,158 @@
+// Written by hand from the product's rules. Deriving it from the routes' declarations would prove nothing.
+// The names are the callers of route-fixture.ts.
+const COORDINATORS = ['coordinator'];
+const TASK_MANAGERS = [...COORDINATORS, 'organiser'];
+const ORGANISERS = [...TASK_MANAGERS, 'otherOrganiser'];
+const SIGNUP_OWNER = ['participant'];
+const NOT_SUSPENDED = ['volunteer', ...SIGNUP_OWNER, ...ORGANISERS];
+const SIGNED_IN = [...NOT_SUSPENDED, 'suspended'];
+export const EVERYONE = ['signedOut', ...SIGNED_IN];
+
+/** The callers who may use each route. Everyone else must get 401 or 403. */
+export const PERMITTED_CALLERS = {
+  'GET /api/health': EVERYONE,
+  'GET /api/openapi.json': EVERYONE,
+  'GET /api/about': EVERYONE,
+  'GET /api/community': EVERYONE,
+  'GET /api/map': EVERYONE,
+  'GET /api/auth/options': EVERYONE,
+  'POST /api/auth/code': EVERYONE,
+  'POST /api/auth/verify': EVERYONE,
+  'POST /api/auth/refresh': EVERYONE,
+  'GET /api/calendar/{token}/tasks.ics': EVERYONE,
+  'GET /api/calendar/event.ics': EVERYONE,
+  'GET /api/unsubscribe/{token}': EVERYONE,
+  'POST /api/unsubscribe/{token}': EVERYONE,
+
+  'POST /api/auth/sign-out': SIGNED_IN,
+  'GET /api/me': SIGNED_IN,
+  'PATCH /api/me': SIGNED_IN,
+  'DELETE /api/me': SIGNED_IN,
+  'GET /api/me/export': SIGNED_IN,
+  'GET /api/me/sessions': SIGNED_IN,
+  'POST /api/me/sessions/end-others': SIGNED_IN,
+  'GET /api/me/notices': SIGNED_IN,
+  'GET /api/me/notices/unread': SIGNED_IN,
+  'POST /api/me/notices/read': SIGNED_IN,
+  'GET /api/push-config': SIGNED_IN,
+  'PUT /api/me/push-device': SIGNED_IN,
+  'DELETE /api/me/push-device': SIGNED_IN,
+  'GET /api/me/calendar-feed': SIGNED_IN,
+  'DELETE /api/me/calendar-feed': SIGNED_IN,
+  'POST /api/concerns': SIGNED_IN,
+  'GET /api/safeguarding/contacts': SIGNED_IN,
+
+  'POST /api/me/contacts/code': NOT_SUSPENDED,
+  'POST /api/me/contacts/verify': NOT_SUSPENDED,
+  'DELETE /api/me/contacts/{channel}': NOT_SUSPENDED,
+  'PUT /api/me/calendar-feed': NOT_SUSPENDED,
+  'GET /api/me/tasks': NOT_SUSPENDED,
+  'GET /api/me/dates': NOT_SUSPENDED,
+  'GET /api/me/statement': NOT_SUSPENDED,
+  'GET /api/me/dbs-request': NOT_SUSPENDED,
+  'PUT /api/me/dbs-request': NOT_SUSPENDED,
+  'GET /api/tasks': NOT_SUSPENDED,
+  'GET /api/tasks/pins': NOT_SUSPENDED,
+  'GET /api/tasks/{id}': NOT_SUSPENDED,
+  'GET /api/tasks/{id}/share': NOT_SUSPENDED,
+  'POST /api/tasks/{id}/calendar-link': NOT_SUSPENDED,
+  'POST /api/tasks/{id}/signups': NOT_SUSPENDED,
+  'PUT /api/tasks/{id}/pledges/{itemId}': NOT_SUSPENDED,
+  'PUT /api/tasks/{id}/waitlist': NOT_SUSPENDED,
+  'DELETE /api/tasks/{id}/waitlist': NOT_SUSPENDED,
+
+  'POST /api/signups/{id}/cancel': SIGNUP_OWNER,
+  'POST /api/signups/{id}/start': SIGNUP_OWNER,
+  'POST /api/signups/{id}/finish': SIGNUP_OWNER,
+  'POST /api/signups/{id}/feedback': SIGNUP_OWNER,
+
+  'POST /api/tasks': ORGANISERS,
+  'POST /api/audience': ORGANISERS,
+  'GET /api/events': ORGANISERS,
+  'GET /api/organise/tasks': ORGANISERS,
+  'GET /api/organise/venues': ORGANISERS,
+  'GET /api/organise/approvals': ORGANISERS,
+
+  'PATCH /api/tasks/{id}': TASK_MANAGERS,
+  'DELETE /api/tasks/{id}': TASK_MANAGERS,
+  'GET /api/tasks/{id}/editable': TASK_MANAGERS,
+  'POST /api/tasks/{id}/edit-preview': TASK_MANAGERS,
+  'GET /api/tasks/{id}/cancel-preview': TASK_MANAGERS,
+  'POST /api/tasks/{id}/cancel': TASK_MANAGERS,
+  'POST /api/tasks/{id}/copies': TASK_MANAGERS,
+  'GET /api/tasks/{id}/signups': TASK_MANAGERS,
+  'GET /api/tasks/{id}/register.csv': TASK_MANAGERS,
+  'POST /api/tasks/{id}/guests': TASK_MANAGERS,
+  'PUT /api/tasks/{id}/receipts/{pledgeId}': TASK_MANAGERS,
+  'POST /api/tasks/{id}/lead': TASK_MANAGERS,
+  'GET /api/tasks/{id}/help-request': TASK_MANAGERS,
+  'POST /api/tasks/{id}/help-request': TASK_MANAGERS,
+  'GET /api/tasks/{id}/announcements': TASK_MANAGERS,
+  'POST /api/tasks/{id}/announcements': TASK_MANAGERS,
+  'GET /api/tasks/{id}/visit-alerts': TASK_MANAGERS,
+  'POST /api/tasks/{id}/visit-alerts/clear': TASK_MANAGERS,
+  'POST /api/signups/{id}/approve': TASK_MANAGERS,
+  'POST /api/signups/{id}/decline': TASK_MANAGERS,
+  'POST /api/signups/{id}/remove': TASK_MANAGERS,
+  'PUT /api/signups/{id}/attendance': TASK_MANAGERS,
+
+  'PUT /api/tasks/{id}/organiser': COORDINATORS,
+  'GET /api/organisers': COORDINATORS,
+  'GET /api/people': COORDINATORS,
+  'GET /api/people/{id}': COORDINATORS,
+  'PATCH /api/people/{id}': COORDINATORS,
+  'PUT /api/people/{id}/dbs': COORDINATORS,
+  'POST /api/people/{id}/unlock-sign-in': COORDINATORS,
+  'DELETE /api/people/{id}/dbs-request': COORDINATORS,
+  'GET /api/concerns': COORDINATORS,
+  'POST /api/concerns/calls': COORDINATORS,
+  'GET /api/concerns/{id}': COORDINATORS,
+  'POST /api/concerns/{id}/notes': COORDINATORS,
+  'PUT /api/concerns/{id}/status': COORDINATORS,
+  'POST /api/concerns/{id}/subjects': COORDINATORS,
+  'PUT /api/safeguarding/contacts': COORDINATORS,
+  'GET /api/attention': COORDINATORS,
+  'GET /api/attention/{kind}': COORDINATORS,
+  'GET /api/feedback': COORDINATORS,
+  'GET /api/audit': COORDINATORS,
+  'POST /api/audit/disclosures': COORDINATORS,
+  'GET /api/audit/erased-visits': COORDINATORS,
+  'GET /api/report': COORDINATORS,
+  'GET /api/report.csv': COORDINATORS,
+  'PUT /api/community': COORDINATORS,
+  'GET /api/setup': COORDINATORS,
+  'POST /api/setup/postcodes': COORDINATORS,
+  'DELETE /api/setup/postcodes/{postcode}': COORDINATORS,
+};
+
+/** The routes that answer with one task or with the today card. No other may hold a task's private field. */
+const DISCLOSING_ROUTES = [
+  'GET /api/tasks',
+  'GET /api/me/tasks',
+  'POST /api/tasks',
+  'GET /api/tasks/{id}',
+  'PATCH /api/tasks/{id}',
+  'GET /api/tasks/{id}/editable',
+  'POST /api/tasks/{id}/cancel',
+  'POST /api/tasks/{id}/signups',
+  'PUT /api/tasks/{id}/pledges/{itemId}',
+  'PUT /api/tasks/{id}/waitlist',
+  'DELETE /api/tasks/{id}/waitlist',
+  ...Object.keys(PERMITTED_CALLERS).filter((route) => route.includes('/api/signups/')),
+];
+
+const RECIPIENT_DATA = { readers: [...TASK_MANAGERS, 'participant'], routes: DISCLOSING_ROUTES };
+const PARTICIPANT_DATA = { readers: ['coordinator', 'participant'], routes: Object.keys(PERMITTED_CALLERS) };
+
+/** The private values in the fixture. Each may appear only in a reply of one of `routes` to one of `readers`. */
+export const PLANTED_VALUES = [
+  { name: 'home address', pattern: /14 Example Road/, ...RECIPIENT_DATA },
+  { name: 'home postcode', pattern: /LS6 ?2AB/i, ...RECIPIENT_DATA },
+  { name: 'recipient name', pattern: /Mrs Sample/, ...RECIPIENT_DATA },
+  { name: 'recipient phone', pattern: /7700 ?900123/, ...RECIPIENT_DATA },
+  { name: 'visit notes', pattern: /Knock loudly/, ...RECIPIENT_DATA },
+  { name: 'participant e-mail', pattern: /planted@example\.org/, ...PARTICIPANT_DATA },
+  { name: 'participant phone', pattern: /7700 ?900770/, ...PARTICIPANT_DATA },
+  { name: 'participant postcode', pattern: /LS8 ?5QR/i, ...PARTICIPANT_DATA, readers: ['participant'] },
+  { name: 'participant dates', pattern: /"(dates\w*|amount|total)":5\b/, ...PARTICIPANT_DATA },
+];
