@@ -26,8 +26,13 @@ export async function startSmtpProvider() {
     },
     onRcptTo: answerRecipient,
     async onData(stream, _session, callback) {
-      emails.push(await PostalMime.parse(await buffer(stream)));
-      callback();
+      try {
+        emails.push(await PostalMime.parse(await buffer(stream)));
+        callback();
+      } catch (error) {
+        // The stream fails if the client is killed while it sends.
+        callback(error);
+      }
     },
   });
   // A client that times out resets its connection.
