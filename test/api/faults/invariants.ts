@@ -54,6 +54,9 @@ const VIOLATION_QUERIES = {
   'upcoming signup of a suspended or deleted account': `
     ${UPCOMING_SIGNUPS} and guest_name is null and suspended is not false`,
   'upcoming signup without a required DBS check': `${UPCOMING_SIGNUPS} and needs_dbs and not dbs_verified`,
+  'upcoming pledge of a suspended account': `
+    select pledges.id from pledges join tasks on tasks.id = task_id join users on users.id = user_id
+    where suspended and not received and starts_at > $1`,
   'upcoming task without an active organiser': `
     select tasks.id from tasks left join users on users.id = organiser_id
     where status in ('open', 'full') and starts_at > $1 and suspended is not false`,
