@@ -48,9 +48,10 @@ const VIOLATION_QUERIES = {
     select id from signups, unnest(array[interval '2 hours', interval '24 hours']) as lead_time
     where status = 'confirmed' and user_id is not null and slot_start - lead_time > $1
       and not exists (select from reminders where signup_id = signups.id and send_at = slot_start - lead_time)`,
-  'cancelled task has a signup or pledge': `
+  // Attendance can still be recorded after a cancellation, so a started signup is allowed.
+  'cancelled task has an outstanding signup or pledge': `
     select id from tasks where status = 'cancelled' and id in (
-      select task_id from signups where status in ${UNFINISHED} union select task_id from pledges)`,
+      select task_id from signups where status in ('pending', 'confirmed') union select task_id from pledges)`,
   'upcoming signup of a suspended or deleted account': `
     ${UPCOMING_SIGNUPS} and guest_name is null and suspended is not false`,
   'upcoming signup without a required DBS check': `${UPCOMING_SIGNUPS} and needs_dbs and not dbs_verified`,
