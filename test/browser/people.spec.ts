@@ -75,3 +75,19 @@ test('the last coordinator is told why they cannot step down', async ({ page, op
 
   await expect(page.getByRole('alert')).toContainText('Make someone else a coordinator first.');
 });
+
+test('a volunteer who becomes an organiser follows the notice to posting, without a reload', async ({
+  app,
+  page,
+  openAs,
+}) => {
+  const volunteer = await app.createPerson();
+  await openAs(volunteer, '/');
+  await expect(page.getByText('No tasks fit right now')).toBeVisible();
+  await coordinator.patch(`/api/people/${volunteer.id}`, { role: 'organiser' });
+
+  await page.getByRole('link', { name: 'Inbox' }).click();
+  await page.getByRole('link', { name: 'You are now an organiser' }).click();
+
+  await expect(page.getByRole('link', { name: 'Post a task' })).toBeVisible();
+});

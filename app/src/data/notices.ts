@@ -16,9 +16,9 @@ export function useUnreadCount(): number {
   return useApiQuery('/api/me/notices/unread', {}, { revalidateIfStale: false }).data?.unreadCount ?? 0;
 }
 
-/** Polls the unread count. A new notice means that something has changed, so every query is refetched. */
+/** Polls the unread count. A new notice implies a change, so the user and every query are refetched. */
 export function useNoticePolling(): void {
-  const { user } = useSession();
+  const { user, refreshUser } = useSession();
   const { revalidateQueries } = useQueryCache();
   const query = useApiQuery('/api/me/notices/unread', user && {}, { refreshInterval: POLL_INTERVAL_MS });
   const count = query.data?.unreadCount;
@@ -26,21 +26,24 @@ export function useNoticePolling(): void {
 
   useEffect(() => {
     if (count === undefined) return;
-    if (count > previousCount.current) void revalidateQueries();
+    if (count > previousCount.current) void Promise.all([refreshUser(), revalidateQueries()]);
     previousCount.current = count;
-  }, [count, revalidateQueries]);
+  }, [count, refreshUser, revalidateQueries]);
 }
 
 /** Returns a function that marks the notices up to and including `throughId` as read. */
 export function useMarkNoticesRead() {
   const { api } = useDataClient();
+  const { refreshUser } = useSession();
   const { setQueryData } = useQueryCache();
   return useCallback(
     async (throughId: number) => {
+      // An unread notice may announce a new role, without which its link would be refused.
+      void refreshUser();
       // After a failure the notices stay unread, and the next visit to the inbox marks them.
       const result = await api.POST('/api/me/notices/read', { body: { throughId } }).catch(() => undefined);
       if (result?.data) setQueryData('/api/me/notices/unread', {}, result.data);
     },
-    [api, setQueryData],
+    [api, refreshUser, setQueryData],
   );
 }

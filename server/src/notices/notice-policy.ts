@@ -61,7 +61,9 @@ const NOTICE_POLICIES: Partial<Record<NoticeKind, NoticePolicy>> = {
   dbs_recorded: { path: '/settings' },
   dbs_removed: { path: '/settings' },
   dbs_expiring: { path: '/settings' },
-  role_changed: { path: '/settings' },
+  role_set_volunteer: { path: '/' },
+  role_set_organiser: { path: '/organise' },
+  role_set_coordinator: { path: '/coordinate' },
   account_paused: { path: '/settings' },
   account_restored: { path: '/settings' },
 };

@@ -22,5 +22,5 @@ export async function applyRoleChange(tx: Transaction, userId: string, role: Rol
   if (role === 'volunteer') await transferTasks(tx, id);
   if (role === 'organiser') await releaseLeads(tx, id);
   await recordAuditEntry(tx, { kind: 'role_changed', subjectId: id, details: { role, previousRole } });
-  await createNotices(tx, [{ userId: id, kind: 'role_changed' }]);
+  await createNotices(tx, [{ userId: id, kind: `role_set_${role}` }]);
 }

@@ -28,7 +28,7 @@ test('the export holds the profile and the person’s own records', async () => 
     concerns: [{ text: 'The fire door was locked.' }],
     auditEntries: [{ kind: 'role_changed' }, { kind: 'dbs_changed' }],
     pushDevices: [{ channel: 'expo' }],
-    notices: expect.arrayContaining([expect.objectContaining({ kind: 'role_changed' })]),
+    notices: expect.arrayContaining([expect.objectContaining({ kind: 'role_set_organiser' })]),
   });
 });
 

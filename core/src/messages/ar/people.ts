@@ -131,9 +131,17 @@ export const peopleNotices: Translation<typeof en.peopleNotices, 'ar'> = {
     title: 'يُرجى انتظار قائد جديد',
     body: 'لا يوجد حاليًا من يقود مهمة {{when}}. يُرجى عدم البدء أو المتابعة دون منظّم.',
   },
-  role_changed: {
-    title: 'تغيّر دورك',
-    body: 'يُرجى فتح التطبيق لمعرفة ما يمكنك فعله الآن.',
+  role_set_volunteer: {
+    title: 'دورك الآن: متطوع',
+    body: 'ما زال بإمكانك المشاركة في المهام، لكن لم يعد بإمكانك نشرها.',
+  },
+  role_set_organiser: {
+    title: 'دورك الآن: منظّم',
+    body: 'يمكنك نشر المهام ومعرفة من سيحضر من قسم «التنظيم».',
+  },
+  role_set_coordinator: {
+    title: 'دورك الآن: منسّق',
+    body: 'يمكنك متابعة أفراد المجتمع وسلامتهم من قسم «التنسيق».',
   },
   account_paused: {
     title: 'حسابك موقوف',

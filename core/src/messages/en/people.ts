@@ -129,9 +129,17 @@ export const peopleNotices = {
     title: 'Please wait for a new lead',
     body: 'The task on {{when}} has nobody to lead it for now. Do not start or carry on without an organiser.',
   },
-  role_changed: {
-    title: 'Your role has changed',
-    body: 'Open the app to see what you can do now.',
+  role_set_volunteer: {
+    title: 'Your role is now volunteer',
+    body: 'You can still take on tasks, but no longer post them.',
+  },
+  role_set_organiser: {
+    title: 'You are now an organiser',
+    body: 'You can post tasks and see who is coming, under Organise.',
+  },
+  role_set_coordinator: {
+    title: 'You are now a coordinator',
+    body: 'You can look after the community’s people and their safety, under Coordinate.',
   },
   account_paused: {
     title: 'Your account is paused',

@@ -132,9 +132,17 @@ export const peopleNotices: Translation<typeof en.peopleNotices, 'tr'> = {
     title: 'Lütfen yeni sorumluyu bekleyin',
     body: '{{when}} görevini şu an yönetecek kimse yok. Organizatör olmadan başlamayın ve devam etmeyin.',
   },
-  role_changed: {
-    title: 'Rolünüz değişti',
-    body: 'Artık neler yapabileceğinizi görmek için uygulamayı açın.',
+  role_set_volunteer: {
+    title: 'Rolünüz artık gönüllü',
+    body: 'Görev almaya devam edebilirsiniz, ancak artık görev oluşturamazsınız.',
+  },
+  role_set_organiser: {
+    title: 'Artık organizatörsünüz',
+    body: '“Yönet” bölümünde görev oluşturabilir, kimlerin geleceğini görebilirsiniz.',
+  },
+  role_set_coordinator: {
+    title: 'Artık koordinatörsünüz',
+    body: '“Koordinasyon” bölümünde topluluktaki kişilerle ve güvenlikleriyle ilgilenebilirsiniz.',
   },
   account_paused: {
     title: 'Hesabınız askıya alındı',
