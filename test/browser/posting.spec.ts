@@ -183,6 +183,15 @@ test('cancelling this and later tasks first shows who will be told', async ({ ap
   await expect(page.getByText('Nothing posted yet')).toBeVisible();
 });
 
+test('cancelling a home visit offers to phone the neighbour', async ({ page, openAs }) => {
+  const task = await createTask(organiser, HOME_TASK);
+  await openAs(organiser, `/organise/${task.id}/cancel`);
+
+  await pressButton(page, 'Cancel the task');
+
+  await expect(page.getByRole('button', { name: HOME_TASK.recipientPhonePrivate })).toBeVisible();
+});
+
 test('30 evenings with differing hours are published across the March clock change', async ({
   app,
   page,

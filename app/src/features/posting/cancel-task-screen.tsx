@@ -53,6 +53,7 @@ function CancelTask({ task }: { task: EditableTask }) {
         message={t('posting.cancel.done')}
         task={task}
         doneHref="/organise"
+        affectsRecipient
       />
     );
   }

@@ -1,4 +1,5 @@
 import type { EditableTask, Impact, TaskEdit, TaskFields } from '@volunteer/core/schemas/posting';
+import { isSameInstant } from '@volunteer/core/time/instant';
 import { useLocalSearchParams } from 'expo-router';
 import Save from 'lucide-react-native/icons/save';
 import { useState } from 'react';
@@ -47,6 +48,7 @@ function EditTaskForm({ task }: { task: EditableTask }) {
   const [review, setReview] = useState<Review | null>(null);
   const [savedEdit, setSavedEdit] = useState<CompleteEdit | null>(null);
   const isDraft = task.status === 'draft';
+  const [publishedStartsAt] = useState(isDraft ? null : task.startsAt);
 
   async function saveEdit(edit: CompleteEdit) {
     throwIfFailed(await save.run(edit));
@@ -71,6 +73,7 @@ function EditTaskForm({ task }: { task: EditableTask }) {
         message={message}
         task={savedEdit}
         doneHref={`/organise/${id}`}
+        affectsRecipient={publishedStartsAt !== null && !isSameInstant(publishedStartsAt, savedEdit.startsAt)}
       />
     );
   }

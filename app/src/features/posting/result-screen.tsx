@@ -1,5 +1,6 @@
 import type { TaskFields } from '@volunteer/core/schemas/posting';
 import { useRouter, type Href } from 'expo-router';
+import { RecipientPhoneRow } from '../../components/private-rows';
 import { TaskSummary } from '../../components/task-summary';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
@@ -11,9 +12,11 @@ interface ResultScreenProps {
   message: string;
   task: TaskFields;
   doneHref: Href;
+  /** Whether a published task was moved or cancelled. The recipient of a home task gets no notice. */
+  affectsRecipient?: boolean;
 }
 
-export function ResultScreen({ title, message, task, doneHref }: ResultScreenProps) {
+export function ResultScreen({ title, message, task, doneHref, affectsRecipient }: ResultScreenProps) {
   const { t } = useI18n();
   const router = useRouter();
   const close = () => router.dismissTo(doneHref);
@@ -21,6 +24,11 @@ export function ResultScreen({ title, message, task, doneHref }: ResultScreenPro
     <Screen title={title} onBack={close}>
       <TaskSummary task={task} />
       <Banner tone="success" message={message} />
+      {affectsRecipient && task.atHome && (
+        <Banner message={t('signups.phoneRecipient')}>
+          <RecipientPhoneRow task={{ recipientPhonePrivate: task.recipientPhonePrivate ?? undefined }} />
+        </Banner>
+      )}
       <Button variant="filled" label={t('common.done')} onPress={close} />
     </Screen>
   );
