@@ -108,6 +108,18 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
       dbs_expiries: 'فحوص DBS تحتاج إلى تجديد',
       no_shows: 'لم يُسجَّل وصولهم',
     },
+    hints: {
+      visit_alerts: 'يُرجى الاتصال بالمتطوعين أو بالجار الآن.',
+      concerns: 'يُرجى قراءة كل بلاغ وتدوين ما اتُّخذ بشأنه.',
+      missing_leads: 'يمكنك قيادتها بنفسك أو تسليمها إلى منظّم.',
+      incomplete_pairs: 'تُلغى المهمة ما لم يتوفر متطوعان.',
+      returned_contacts: 'يبيّن سجل التدقيق سبب إيقاف الحساب السابق.',
+      unchecked_leads: 'يُرجى تسجيل الفحص أو تسليم المهمة إلى شخص آخر.',
+      dbs_requests: 'يُرجى شرح طريقة التقديم لهم.',
+      children_limit: 'يلزمهم فحص DBS قبل اليوم الرابع.',
+      dbs_expiries: 'يُرجى مساعدتهم في التجديد ثم تسجيل يوم الانتهاء الجديد.',
+      no_shows: 'يُرجى الاطمئنان عليهم. إن حضروا فيمكن تصحيح ذلك من المهمة.',
+    },
     rows: {
       visit_alerts: 'منذ {{when}}',
       concerns: 'قُدّم في {{when}}',

@@ -117,6 +117,18 @@ export const safeguarding = {
       dbs_expiries: 'DBS checks to renew',
       no_shows: 'No check-in recorded',
     },
+    hints: {
+      visit_alerts: 'Phone the volunteers or the neighbour now.',
+      concerns: 'Read each one, and note what you do.',
+      missing_leads: 'Lead it yourself, or hand it to an organiser.',
+      incomplete_pairs: 'Find two volunteers, or it is called off.',
+      returned_contacts: 'The audit log shows why the old account was paused.',
+      unchecked_leads: 'Record their check, or hand the task to someone else.',
+      dbs_requests: 'Tell them how to apply.',
+      children_limit: 'They need a DBS check before a fourth day.',
+      dbs_expiries: 'Help them renew, then record the new date.',
+      no_shows: 'Ask if they are well. If they came, correct it on the task.',
+    },
     rows: {
       visit_alerts: 'Since {{when}}',
       concerns: 'Raised {{when}}',

@@ -122,6 +122,18 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
       dbs_expiries: 'Yenilenecek DBS kontrolleri',
       no_shows: 'Başlama kaydı olmayanlar',
     },
+    hints: {
+      visit_alerts: 'Gönüllüleri veya komşuyu hemen arayın.',
+      concerns: 'Her birini okuyun ve ne yaptığınızı not edin.',
+      missing_leads: 'Görevi siz yürütün veya bir organizatöre devredin.',
+      incomplete_pairs: 'İki gönüllü bulunmazsa görev iptal olur.',
+      returned_contacts: 'Eski hesabın neden askıya alındığı denetim kaydında yazar.',
+      unchecked_leads: 'Kontrolünü kaydedin veya görevi başkasına devredin.',
+      dbs_requests: 'Nasıl başvuracaklarını anlatın.',
+      children_limit: 'Dördüncü gün için DBS kontrolü gerekir.',
+      dbs_expiries: 'Yenilemelerine yardım edin, sonra yeni son günü kaydedin.',
+      no_shows: 'Hatırını sorun. Geldiyse katılımını görevden düzeltin.',
+    },
     rows: {
       visit_alerts: 'Başlangıç: {{when}}',
       concerns: 'Bildirildi: {{when}}',

@@ -34,7 +34,11 @@ function AttentionSections({ sections, pendingSetupSteps, isSweepStalled }: Atte
     <Stack gap="xl">
       {isSweepStalled && <Banner tone="danger" message={t('community.sweep.stalledHint')} />}
       {sections.map(({ kind, total, items }) => (
-        <Section key={kind} title={t(`safeguarding.attention.sections.${kind}`)}>
+        <Section
+          key={kind}
+          title={t(`safeguarding.attention.sections.${kind}`)}
+          hint={t(`safeguarding.attention.hints.${kind}`)}
+        >
           {items.map((row) => (
             <AttentionLink key={row.id} kind={kind} row={row} />
           ))}
@@ -60,6 +64,7 @@ export function AttentionScreen() {
     <Screen
       wide
       title={t('safeguarding.attention.title')}
+      backHref={isWide ? null : '/'}
       scrollRef={scrollRef}
       onRefresh={attention.refresh}
     >

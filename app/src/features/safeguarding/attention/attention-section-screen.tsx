@@ -17,6 +17,7 @@ export function AttentionSectionScreen() {
   return (
     <ListScreen
       title={t(`safeguarding.attention.sections.${kind}`)}
+      subtitle={rows.items.length > 0 ? t(`safeguarding.attention.hints.${kind}`) : undefined}
       backHref="/coordinate"
       list={rows}
       getKey={(row) => row.id}
