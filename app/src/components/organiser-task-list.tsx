@@ -63,7 +63,8 @@ export function OrganiserTaskList({ selectedId }: { selectedId?: string }) {
       : { href: { pathname: '/organise/[id]', params: { id: task.id, ...filterParams } } };
     return (
       <TaskCard
-        task={task}
+        // "Choose your hours" is addressed to volunteers.
+        task={{ ...task, flexible: false }}
         statusLine={getStatusLine(t, task)}
         selected={task.id === selectedId}
         {...target}

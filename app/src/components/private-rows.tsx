@@ -2,6 +2,8 @@ import type { PrivateFields } from '@volunteer/core/schemas/tasks';
 import { isolateText } from '@volunteer/core/text/bidi';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Phone from 'lucide-react-native/icons/phone';
 import { useDevice } from '../device/use-device';
 import { formatList } from '../i18n/format';
@@ -35,4 +37,30 @@ export function PartnerRow({ task }: { task: PrivateFields }) {
   if (!task.partnerNamesPrivate?.length) return null;
   const names = formatList(t, task.partnerNamesPrivate.map(isolateText));
   return <FactRow icon={Handshake} text={t('tasks.facts.partners', { names })} />;
+}
+
+export function VisitNotesRow({ task }: { task: PrivateFields }) {
+  const { t } = useI18n();
+  if (!task.visitNotesPrivate) return null;
+  return (
+    <FactRow
+      icon={NotebookPen}
+      text={task.visitNotesPrivate}
+      direction="auto"
+      hint={t('tasks.facts.visitNotes')}
+    />
+  );
+}
+
+export function OrganiserContactRow({ task }: { task: PrivateFields }) {
+  const { t } = useI18n();
+  if (!task.organiserContactPrivate) return null;
+  return (
+    <FactRow
+      icon={MessageCircle}
+      text={task.organiserContactPrivate}
+      direction="ltr"
+      hint={t('tasks.facts.organiserContact')}
+    />
+  );
 }

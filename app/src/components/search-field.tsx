@@ -29,7 +29,7 @@ export function SearchField(props: SearchFieldProps) {
           autoCorrect={false}
         />
       </Stack>
-      {props.value !== '' && <Button variant="quiet" label={t('roster.clearSearch')} onPress={clearSearch} />}
+      {props.value !== '' && <Button variant="quiet" label={t('common.clear')} onPress={clearSearch} />}
     </Row>
   );
 }

@@ -2,11 +2,14 @@ import type { Task } from '@volunteer/core/schemas/tasks';
 import { isolateText } from '@volunteer/core/text/bidi';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { AddressRow, RecipientPhoneRow } from '../../components/private-rows';
+import {
+  AddressRow,
+  OrganiserContactRow,
+  RecipientPhoneRow,
+  VisitNotesRow,
+} from '../../components/private-rows';
 import { TaskTags } from '../../components/task-tags';
 import { useTask } from '../../data/tasks';
 import { useI18n } from '../../i18n/use-i18n';
@@ -17,7 +20,7 @@ import { QueryView } from '../../ui/states';
 
 function DetailsCard({ task }: { task: Task }) {
   const { t } = useI18n();
-  const { recipientNamePrivate, visitNotesPrivate, organiserContactPrivate, leadName } = task;
+  const { recipientNamePrivate, leadName } = task;
   const organiserName = task.organiser?.displayName;
   return (
     <Card>
@@ -35,28 +38,14 @@ function DetailsCard({ task }: { task: Task }) {
         />
       ) : null}
       <RecipientPhoneRow task={task} />
-      {visitNotesPrivate ? (
-        <FactRow
-          icon={NotebookPen}
-          text={visitNotesPrivate}
-          direction="auto"
-          hint={t('tasks.facts.visitNotes')}
-        />
-      ) : null}
+      <VisitNotesRow task={task} />
       {organiserName ? (
         <FactRow icon={User} text={t('roster.manage.organiser', { name: isolateText(organiserName) })} />
       ) : null}
       {leadName ? (
         <FactRow icon={UserCheck} text={t('tasks.facts.ledBy', { name: isolateText(leadName) })} />
       ) : null}
-      {organiserContactPrivate ? (
-        <FactRow
-          icon={MessageCircle}
-          text={organiserContactPrivate}
-          direction="ltr"
-          hint={t('tasks.facts.organiserContact')}
-        />
-      ) : null}
+      <OrganiserContactRow task={task} />
       <TaskTags task={task} />
     </Card>
   );

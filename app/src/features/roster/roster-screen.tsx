@@ -1,12 +1,13 @@
 import type { Roster } from '@volunteer/core/schemas/roster';
-import { formatDayAndTimeRange } from '@volunteer/core/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { OrganiserTaskList } from '../../components/organiser-task-list';
 import { SearchField } from '../../components/search-field';
+import { listTimeParts } from '../../components/task-time';
 import { useRoster } from '../../data/roster';
 import { useI18n } from '../../i18n/use-i18n';
 import { ListScreen } from '../../ui/list-screen';
+import { Phrases } from '../../ui/phrases';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SplitView } from '../../ui/split-view';
 import { CoverageView } from './coverage-view';
@@ -54,7 +55,7 @@ function TaskRoster({ taskId }: { taskId: string }) {
   return (
     <ListScreen
       title={roster?.task.title ?? t('roster.task')}
-      subtitle={roster && formatDayAndTimeRange(roster.task.startsAt, roster.task.endsAt, locale)}
+      overline={roster && <Phrases bold phrases={listTimeParts(roster.task, locale, true)} />}
       backHref="/organise"
       list={{ ...list, items: view === 'people' ? people.rows : [] }}
       getKey={({ group, entry }) => `${group}:${entry.id}`}

@@ -6,12 +6,14 @@ import { RecipientPhoneRow } from '../../components/private-rows';
 import { VisitAlertBanner } from '../../components/visit-alert-banner';
 import { useAcceptLead } from '../../data/roster';
 import { useTask } from '../../data/tasks';
+import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 
 function LeadBanner({ task }: { task: RosterTask }) {
   const { t } = useI18n();
+  const isCoordinator = useSession().user?.role === 'coordinator';
   const [hasAccepted, setHasAccepted] = useState(false);
   const acceptLead = useAcceptLead(task.id, () => setHasAccepted(true));
 
@@ -20,6 +22,7 @@ function LeadBanner({ task }: { task: RosterTask }) {
     <Banner tone="danger" title={t('roster.lead.title')} message={t('roster.lead.message')}>
       <ErrorBanner error={acceptLead.error} />
       <Button variant="filled" label={t('roster.lead.accept')} onPress={acceptLead.run} />
+      {isCoordinator && <Button label={t('roster.handOver.title')} href={`/organise/${task.id}/hand-over`} />}
     </Banner>
   );
 }

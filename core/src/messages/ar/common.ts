@@ -13,6 +13,7 @@ export const common: Translation<typeof en.common, 'ar'> = {
   optional: 'اختياري',
   retry: 'إعادة المحاولة',
   loading: 'جارٍ التحميل…',
+  clear: 'مسح',
   showMore: 'عرض المزيد',
   unexpectedError: 'حدث خطأ. يرجى المحاولة مرة أخرى.',
   formHasErrors: 'بعض الإجابات تحتاج إلى مراجعة، وبجانب كل منها ملاحظة.',

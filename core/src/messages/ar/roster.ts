@@ -28,7 +28,6 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
   },
   empty: { title: 'لم يسجّل أحد', message: 'تظهر الأسماء هنا فور انضمام أصحابها.' },
   search: 'البحث عن اسم',
-  clearSearch: 'مسح',
   allArrived: 'وصل الجميع',
   notArrivedOnly: 'لم يصلوا بعد',
   noMatch: { title: 'لا توجد نتائج', message: 'يُرجى مراجعة الكتابة أو مسح البحث.' },
@@ -135,7 +134,7 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
     share: 'مشاركة',
     ask: 'طلب المساعدة',
     announce: 'إرسال إعلان',
-    preview: 'فتح صفحة المهمة',
+    preview: 'فتح الصفحة التي يراها المتطوعون',
     audit: 'من اطّلع على العنوان',
   },
   handOver: {

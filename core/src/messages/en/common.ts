@@ -10,6 +10,7 @@ export const common = {
   optional: 'Optional',
   retry: 'Try again',
   loading: 'Loading…',
+  clear: 'Clear',
   showMore: 'Show more',
   unexpectedError: 'Something went wrong. Please try again.',
   formHasErrors: 'Some answers need another look. Each has a note beside it.',

@@ -25,7 +25,6 @@ export const roster = {
   },
   empty: { title: 'Nobody has signed up', message: 'Names appear here as soon as people join.' },
   search: 'Find a name',
-  clearSearch: 'Clear',
   allArrived: 'Everyone has arrived',
   notArrivedOnly: 'Not here yet',
   noMatch: { title: 'Nobody matches', message: 'Check the spelling, or clear the search.' },
@@ -129,7 +128,7 @@ export const roster = {
     share: 'Share',
     ask: 'Ask for help',
     announce: 'Send an announcement',
-    preview: 'Open the volunteers’ page',
+    preview: 'Open the page volunteers see',
     audit: 'Who has seen the address',
   },
   handOver: {

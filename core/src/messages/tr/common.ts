@@ -13,6 +13,7 @@ export const common: Translation<typeof en.common, 'tr'> = {
   optional: 'İsteğe bağlı',
   retry: 'Tekrar dene',
   loading: 'Yükleniyor…',
+  clear: 'Temizle',
   showMore: 'Daha fazla göster',
   unexpectedError: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
   formHasErrors: 'Bazı yanıtların düzeltilmesi gerekiyor. Her birinin yanında bir not var.',

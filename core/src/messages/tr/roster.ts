@@ -28,7 +28,6 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
   },
   empty: { title: 'Katılan kimse yok', message: 'Biri katılır katılmaz adı burada görünür.' },
   search: 'İsim ara',
-  clearSearch: 'Temizle',
   allArrived: 'Herkes geldi',
   notArrivedOnly: 'Henüz gelmeyenler',
   noMatch: { title: 'Eşleşen kimse yok', message: 'Yazımı kontrol edin veya aramayı temizleyin.' },
@@ -132,7 +131,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     share: 'Paylaş',
     ask: 'Yardım iste',
     announce: 'Duyuru gönder',
-    preview: 'Görevin sayfasını aç',
+    preview: 'Gönüllülerin gördüğü sayfayı aç',
     audit: 'Adresi kimler gördü',
   },
   handOver: {

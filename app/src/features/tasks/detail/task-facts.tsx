@@ -7,13 +7,17 @@ import Clock from 'lucide-react-native/icons/clock';
 import House from 'lucide-react-native/icons/house';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
-import { AddressRow, PartnerRow, RecipientPhoneRow } from '../../../components/private-rows';
+import {
+  AddressRow,
+  OrganiserContactRow,
+  PartnerRow,
+  RecipientPhoneRow,
+  VisitNotesRow,
+} from '../../../components/private-rows';
 import { describePlaces } from '../../../components/task-status-line';
 import { listTimeParts } from '../../../components/task-time';
 import { formatList } from '../../../i18n/format';
@@ -62,21 +66,14 @@ function RecipientRows({ task }: { task: Task }) {
       {task.atHome && !task.recipientPhonePrivate && (
         <FactRow icon={Phone} text={t('tasks.facts.phone')} hint={t('tasks.facts.phoneHidden')} />
       )}
-      {task.visitNotesPrivate ? (
-        <FactRow
-          icon={NotebookPen}
-          text={task.visitNotesPrivate}
-          direction="auto"
-          hint={t('tasks.facts.visitNotes')}
-        />
-      ) : null}
+      <VisitNotesRow task={task} />
     </>
   );
 }
 
 function OrganiserRows({ task }: { task: Task }) {
   const { t } = useI18n();
-  const { organiser, leadName, organiserContactPrivate: contact } = task;
+  const { organiser, leadName } = task;
   const role = organiser ? t(`common.roles.${organiser.role}`) : undefined;
   const isLedByOrganiser = leadName === organiser?.displayName;
   return (
@@ -91,14 +88,7 @@ function OrganiserRows({ task }: { task: Task }) {
       {organiser?.displayName && !isLedByOrganiser ? (
         <FactRow icon={User} text={organiser.displayName} direction="auto" hint={role} />
       ) : null}
-      {contact ? (
-        <FactRow
-          icon={MessageCircle}
-          text={contact}
-          direction="ltr"
-          hint={t('tasks.facts.organiserContact')}
-        />
-      ) : null}
+      <OrganiserContactRow task={task} />
     </>
   );
 }
