@@ -17,6 +17,6 @@ const config: MetroConfig = getDefaultConfig(__dirname);
 const { transformer } = config;
 
 // By default the minifier escapes every Arabic and Turkish letter, which enlarges the catalogs.
-const minifierConfig = { ...transformer?.minifierConfig, output: { ascii_only: false, wrap_iife: true } };
+const minifierConfig = { ...transformer.minifierConfig, output: { ascii_only: false, wrap_iife: true } };
 
 export default { ...config, transformer: { ...transformer, minifierConfig } };
