@@ -4,10 +4,10 @@ import type { Translation } from '../translation';
 export const community: Translation<typeof en.community, 'ar'> = {
   setup: {
     title: 'الإعداد وحالة الخدمة',
-    safeguardingContacts: 'جهات الاتصال للحماية',
+    safeguardingContacts: 'مسؤولو الحماية',
   },
   details: {
-    title: 'مجتمعكم',
+    title: 'مجتمعك',
     hint: 'يمكن لأي شخص قراءة هذه البيانات، حتى قبل تسجيل الدخول.',
     name: 'اسم المجتمع',
     email: 'البريد الإلكتروني للتواصل',
@@ -17,12 +17,12 @@ export const community: Translation<typeof en.community, 'ar'> = {
     title: 'التذكيرات وتنبيهات السلامة',
     running: 'تعمل',
     stalled: 'متوقفة',
-    stalledHint: 'قد لا تصل التذكيرات وتنبيهات الزيارات المنزلية. يُرجى إبلاغ من يتولى الخادم الآن.',
+    stalledHint: 'قد لا تصل التذكيرات وتنبيهات الزيارات المنزلية. يُرجى إبلاغ مسؤول الخادم الآن.',
     lastRun: 'آخر تشغيل: {{when}}',
   },
   channels: {
     title: 'إرسال الرسائل',
-    hint: 'يُعِدّ هذه القنوات من يتولى الخادم.',
+    hint: 'يتولى مسؤول الخادم إعدادها.',
     names: {
       email: 'البريد الإلكتروني',
       sms: 'الرسائل النصية',
@@ -30,7 +30,7 @@ export const community: Translation<typeof en.community, 'ar'> = {
       web: 'إشعارات المتصفح',
     },
     states: {
-      working: 'القناة تعمل',
+      working: 'تعمل',
       failing: 'فشل آخر إرسال',
       unused: 'جاهزة، ولم يُرسل شيء بعد',
       notConfigured: 'غير مُعدّة',
@@ -39,7 +39,7 @@ export const community: Translation<typeof en.community, 'ar'> = {
   },
   failures: {
     title: 'ما تعذّر إرساله في آخر 7 أيام',
-    hint: 'إذا تكرر ذلك، يُرجى عرضه على من يتولى الخادم.',
+    hint: 'إذا تكرر ذلك، فيُرجى عرضه على مسؤول الخادم.',
     none: 'لا شيء',
     summary_zero: '{{channel}}: لا رسائل',
     summary_one: '{{channel}}: رسالة واحدة',
@@ -51,8 +51,8 @@ export const community: Translation<typeof en.community, 'ar'> = {
   },
   postcodes: {
     title: 'الرموز البريدية',
-    edition: 'إصدار هيئة المساحة البريطانية {{version}}',
-    loaded: 'حُمّل في {{day}}. يصدر إصدار جديد كل ثلاثة أشهر.',
+    edition: 'إصدار هيئة المساحة البريطانية \u2066{{version}}\u2069',
+    loaded: 'حُمّل في {{day}}. يتوفّر إصدار جديد كل ثلاثة أشهر.',
     notLoaded: 'لم تُحمَّل قائمة الرموز البريدية بعد.',
     addTitle: 'إضافة رمز بريدي لمبنى جديد',
     addHint: 'إذا لم يُعثر على الرمز البريدي لشارع جديد، يمكن وضعه بجوار رمز معروف.',
@@ -63,7 +63,7 @@ export const community: Translation<typeof en.community, 'ar'> = {
     placedBeside: 'بجوار {{postcode}}، {{areaName}}',
     remove: 'إزالة {{postcode}}',
     removeQuestion: 'إزالة هذا الرمز البريدي؟',
-    removeMessage: 'لن تتغير منطقة الأشخاص والمهام التي تستخدمه حاليًا.',
+    removeMessage: 'لن تتغيّر منطقة الأشخاص والمهام التي تستخدمه حاليًا.',
     confirmRemove: 'إزالة',
   },
   about: {
@@ -79,7 +79,7 @@ export const community: Translation<typeof en.community, 'ar'> = {
 };
 
 export const communityErrors: Translation<typeof en.communityErrors, 'ar'> = {
-  invalid_community_phone: 'يُرجى إدخال رقم هاتف كامل، مثل \u20660113 496 0123\u2069.',
+  invalid_community_phone: 'يُرجى كتابة رقم هاتف كامل، مثل \u20660113 496 0123\u2069.',
   postcode_already_known: 'هذا الرمز البريدي موجود في القائمة، ويمكن استخدامه الآن.',
   sweep_stalled: 'توقفت التذكيرات وتنبيهات السلامة.',
 };

@@ -8,10 +8,10 @@ export const dates: Translation<typeof en.dates, 'ar'> = {
   count_few: '{{count}} تمرات',
   count_many: '{{count}} تمرة',
   count_other: '{{count}} تمرة',
-  privateNote: 'شكرًا لك. لا يراها أحد سواك وسوى المنسّقين.',
-  explanation: 'التمر طريقتنا في الشكر: تمرة للحضور وتمرة عن كل ساعة كاملة، حتى خمس تمرات للمهمة.',
+  privateNote: 'شكرًا لك. لا يرى تمراتك أحد غيرك إلا المنسّقون.',
+  explanation: 'التمر طريقتنا في الشكر: تمرة للحضور وتمرة عن كل ساعة كاملة، حتى خمس تمرات في المهمة الواحدة.',
   emptyTitle: 'لا تمرات بعد',
   awaitingFeedback: 'بانتظار رأيك',
   collect: 'تصلك تمراتك بعد إبداء رأيك',
-  statement: 'بيان تطوّعي',
+  statement: 'بيان تطوعي',
 };

@@ -4,13 +4,13 @@ import type { Translation } from '../translation';
 export const myTasks: Translation<typeof en.myTasks, 'ar'> = {
   sections: {
     upcoming: 'القادمة',
-    pending: 'قيد الموافقة',
-    pledged: 'أغراض سأحضرها',
+    pending: 'بانتظار الموافقة',
+    pledged: 'أغراض سأُحضرها',
     past: 'السابقة',
   },
   empty: {
     title: 'لا مهام لديك بعد',
-    message: 'يمكنك تولّي مهمة متى ناسبك ذلك، دون جدول أو التزام.',
+    message: 'يمكنك تولّي مهمة متى ناسبك الوقت، بلا مناوبات.',
   },
   calendar: 'عرض مهامي في تقويمي',
   attendance: {
@@ -24,9 +24,9 @@ export const myTasks: Translation<typeof en.myTasks, 'ar'> = {
     thanks: 'شكرًا لك',
     estimated: 'لم يصلنا وقت الانتهاء، فاعتمدنا الموعد المقرّر. يمكن للمنظّم تصحيحه.',
     giveFeedback: 'إبداء رأيك في المهمة',
-    feedbackWaits: 'يمكنك إبداء رأيك عند عودة الاتصال.',
-    missed: 'لم يصلنا تسجيل حضور لهذه المهمة',
-    missedHint: 'في حال حضورك، يمكن للمنظّم تسجيله.',
+    feedbackWaits: 'يمكنك إبداء رأيك عند عودة الإنترنت.',
+    missed: 'لم يُسجَّل وصولك إلى هذه المهمة',
+    missedHint: 'إن كنت قد حضرت، فيمكن للمنظّم تسجيل ذلك.',
   },
   interrupted: {
     title: 'تم إيقاف زيارتك',
@@ -45,7 +45,7 @@ export const myTasks: Translation<typeof en.myTasks, 'ar'> = {
       '5': 'ممتازة',
     },
     ratingLabel: '{{rating}} من 5: {{description}}',
-    ratingRequired: 'يرجى اختيار تقييم من 1 إلى 5.',
+    ratingRequired: 'يُرجى اختيار تقييم من 1 إلى 5.',
     text: 'هل من إضافة؟ (اختياري)',
     textHint: 'يقرؤه المنسّقون فقط. عدد الأحرف: {{length}} من {{maximum}}.',
     issue: 'لديّ مشكلة أريد الإبلاغ عنها',

@@ -2,13 +2,13 @@ import type * as en from '../en/offline';
 import type { Translation } from '../translation';
 
 export const offline: Translation<typeof en.offline, 'ar'> = {
-  banner: 'لا يوجد اتصال. هذه آخر معلومات محفوظة.',
-  signedOutBanner: 'لا يوجد اتصال. يلزم الاتصال لتسجيل الدخول.',
+  banner: 'لا يوجد إنترنت. هذه آخر معلومات محفوظة.',
+  signedOutBanner: 'لا يوجد إنترنت، وهو لازم لتسجيل الدخول.',
   savedOnPhone: 'محفوظ على هذا الهاتف',
-  savedOnPhoneHint: 'سنرسله عند عودة الاتصال.',
+  savedOnPhoneHint: 'سنرسله عند عودة الإنترنت.',
   startRejected: 'تعذّر تسجيل وقت البدء ({{time}})',
   finishRejected: 'تعذّر تسجيل وقت الانتهاء ({{time}})',
-  rejectedHint: 'في حال حضورك، يمكن للمنظّم تسجيله نيابةً عنك.',
+  rejectedHint: 'إن كنت قد حضرت، فيمكن للمنظّم تسجيل ذلك عنك.',
   openTask: 'فتح المهمة',
   dismiss: 'حسنًا',
 };

@@ -4,11 +4,11 @@ import type { Translation } from '../translation';
 export const taskTemplates: Translation<typeof en.taskTemplates, 'ar'> = {
   quran: {
     title: 'مساعدة الأطفال على تعلّم القرآن',
-    description: 'الاستماع إلى قراءة الأطفال ومساعدتهم في تعلّم الحروف. يقود الحلقة أحد المنظّمين.',
+    description: 'الاستماع إلى قراءة الأطفال ومساعدتهم في تعلّم الحروف. يشرف على الحلقة أحد المنظّمين.',
   },
   hall_cleaning: {
     title: 'المساعدة في تنظيف القاعة',
-    description: 'كنس الأرض ومسح الطاولات وترتيب الكراسي. كل ما يلزم متوفر هناك.',
+    description: 'كنس الأرض ومسح الطاولات وترتيب الكراسي. كل ما يلزم متوفّر هناك.',
   },
   children_science: {
     title: 'تجارب علمية مع الأطفال',

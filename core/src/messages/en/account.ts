@@ -164,7 +164,7 @@ export const accountErrors = {
   sms_codes_unavailable: 'We cannot send texts at the moment. Please use an e-mail address.',
   email_codes_unavailable: 'We cannot send e-mail at the moment. Please use a mobile number.',
   code_send_failed: "Can't send code, try again",
-  resend_too_soon: 'We have just sent a code. You can ask for another in {{seconds}} s.',
+  resend_too_soon: 'We have just sent a code. Seconds until you can ask for another: {{seconds}}.',
   code_malformed: 'Enter all 6 digits of the code.',
   code_incorrect: 'That code is not right. Tries left: {{attemptsLeft}}.',
   code_expired: 'That code has expired. Please ask for a new one.',
@@ -181,7 +181,7 @@ export const accountErrors = {
 
 export const accountNotices = {
   suspended_contact_returned: {
-    title: 'A paused person has come back',
+    title: 'Someone whose account was paused has come back',
     body: 'Someone is using the contact details of an account that was deleted while paused. The audit log shows who.',
   },
 };

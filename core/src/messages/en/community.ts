@@ -14,13 +14,12 @@ export const community = {
     title: 'Reminders and safety alerts',
     running: 'Running',
     stalled: 'Stopped',
-    stalledHint:
-      'Reminders and home-visit alerts may not be going out. Tell the person who looks after the server now.',
+    stalledHint: 'Reminders and home-visit alerts may not be going out. Tell whoever runs the server now.',
     lastRun: 'Last run: {{when}}',
   },
   channels: {
     title: 'Sending messages',
-    hint: 'The person who looks after the server sets these up.',
+    hint: 'Whoever runs the server sets these up.',
     names: {
       email: 'E-mail',
       sms: 'Text messages',
@@ -37,7 +36,7 @@ export const community = {
   },
   failures: {
     title: 'Failed sends in the last 7 days',
-    hint: 'If these keep coming, show them to the person who looks after the server.',
+    hint: 'If these keep coming, show them to whoever runs the server.',
     none: 'None',
     summary_one: '{{channel}}: {{count}} message',
     summary_other: '{{channel}}: {{count}} messages',

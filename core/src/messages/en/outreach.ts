@@ -11,7 +11,7 @@ export const outreach = {
     title: 'Share this task',
     language: 'Language of the message',
     withoutDetails: 'To keep people safe, tasks in a home or with children are shared without any details.',
-    hint: 'The link opens this task, even for someone who has to sign up first.',
+    hint: 'The link opens this task, even for someone who is new to the app.',
     send: 'Share the message',
     copy: 'Copy the message',
     copied: 'Copied. Paste it into a chat or an e-mail.',
@@ -98,7 +98,7 @@ export const outreach = {
 };
 
 export const outreachErrors = {
-  task_not_active: 'This task is not open. It is over, cancelled or not yet posted.',
+  task_not_active: 'This task is not open. It is over, cancelled or not yet published.',
   task_not_full: 'A place is free now, so there is no need to wait.',
   help_not_needed: 'This task is not taking more volunteers or items right now.',
   announcement_daily_limit: 'A task can have {{maximum}} announcements in 24 hours. Please try again later.',

@@ -155,7 +155,7 @@ export const posting = {
     saveDrafts_other: 'Save {{count}} drafts',
     published_one: '{{count}} task is published.',
     published_other: '{{count}} tasks are published.',
-    draftsSaved: 'Saved under Drafts. You can publish them together from the first one.',
+    draftsSaved: 'Saved under “Drafts”. You can publish them together from the first one.',
     dayError: '{{day}}: {{reason}}',
   },
 };
@@ -180,7 +180,7 @@ export const postingErrors = {
     'This will no longer be a home task, so its postcode will be public. Enter the venue’s postcode.',
   home_details_erased: 'The neighbour’s details have been erased. Please post a new task.',
   already_posted:
-    'This task was already saved, without your latest changes. Open it from Organise to edit it.',
+    'This task was already saved, without your latest changes. Open it from “Organise” to edit it.',
   already_published: 'This task is already published. You can cancel it instead.',
   task_is_draft: 'This is still a draft. You can discard it instead.',
   task_ended: 'This task is over, so it can no longer be changed.',

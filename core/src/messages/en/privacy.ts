@@ -24,7 +24,7 @@ export const privacy = {
     activity:
       'Your volunteering: tasks you take, wait for or organise, items you promise, start and finish times, feedback, the dates you earn and the messages we send you.',
     safeguarding:
-      'Safety records: whether you have or asked for a DBS check, what it covers and when it ends, but never the certificate. Also concerns, home-visit alerts, any pause of your account, and a log of role, DBS and attendance changes and of who was shown a home address or phone number.',
+      'Safety records: whether you have or asked for a DBS check, what it covers and when it ends, but never the certificate. Also concerns, home-visit alerts, any pause of your account, and an audit log of role, DBS and attendance changes and of who was shown a home address or phone number.',
     devices:
       'Your devices: the kind of device, when it was last used, and its address for notifications. Your device keeps your sign-in (in a browser, one cookie) and a copy of your profile and tasks for use offline. If you make a calendar link, we keep it until you turn it off.',
     others:
@@ -58,7 +58,7 @@ export const privacy = {
     others:
       'A neighbour’s details: {{recipientPeriod}} after the task. A guest’s name: {{guestPeriod}} after it. Both stay while a concern about that task is open.',
     safeguarding:
-      'A concern: {{safeguardingPeriod}} after it is closed. The safety log: {{safeguardingPeriod}}. Both keep your name even if you delete your account.',
+      'A concern: {{safeguardingPeriod}} after it is closed. The audit log: {{safeguardingPeriod}}. Both keep your name even if you delete your account.',
     contactHashes:
       'If you delete your account while it is paused, a scrambled form of your contact details: {{contactHashPeriod}}.',
     backups: 'Backups: up to {{backupPeriod}}.',
@@ -94,7 +94,7 @@ export const privacy = {
     kept: {
       totals: 'Your past hours, ratings and dates stay in the community’s totals, with no link to you.',
       safeguarding:
-        'Concerns and the safety log keep your name, but not your contact details, for {{safeguardingPeriod}}. For a concern, that starts when it is closed.',
+        'Concerns and the audit log keep your name, but not your contact details, for {{safeguardingPeriod}}. For a concern, that starts when it is closed.',
       contactHashes:
         'If an account is paused, we keep a scrambled form of its contact details for {{contactHashPeriod}}, and tell the coordinators if they are used again.',
       backups: 'Copies in backups are gone within {{backupPeriod}}.',

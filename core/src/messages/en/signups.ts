@@ -7,7 +7,7 @@ export const signupsErrors = {
   task_cancelled: 'This task has been cancelled.',
   task_closed: 'It is too late to join this task. Please choose another.',
   task_full: 'All the places are taken.',
-  items_only: 'This listing needs things to bring, not helpers.',
+  items_only: 'This task needs things to bring, not helpers.',
   rejoin_not_allowed: 'The organiser could not offer you a place on this task. Please choose another.',
   lead_missing: 'This children’s activity is waiting for an organiser to lead it.',
   slot_required: 'Choose your hours first.',
@@ -15,7 +15,7 @@ export const signupsErrors = {
   slot_outside_window: 'Choose hours within the event’s own hours.',
   slot_too_short: 'That is too short. Choose at least {{minimum}} minutes.',
   slot_in_past: 'That start time has passed. Choose a later one.',
-  slot_overlaps: 'You are already down for “{{title}}” at this time.',
+  slot_overlaps: 'You already have another task at this time: “{{title}}”.',
   dbs_required:
     'This task needs an enhanced DBS check, and we have none on record for you. A coordinator can help you get one.',
   dbs_expired: 'Your DBS check runs out before this task. A coordinator can help you renew it.',
@@ -81,7 +81,7 @@ export const signupsNotices = {
     body: 'You are not expected on {{when}}. Thank you for offering.',
   },
   signup_removed: {
-    title: 'You are no longer needed',
+    title: 'You no longer need to come',
     body: 'The organiser has cancelled your place on {{when}}. Please do not go.',
   },
   signup_ineligible: {

@@ -1,5 +1,5 @@
 export const validationErrors = {
-  invalid_request: 'Something in this request is not right. Check it and try again.',
+  invalid_request: 'Something you sent is not right. Check it and try again.',
   required: 'Please fill this in.',
   invalid_value: 'This does not look right. Please check it.',
   invalid_characters: 'This has a character we cannot save. Please type it again.',
@@ -8,7 +8,7 @@ export const validationErrors = {
   invalid_cursor: 'This list has changed. Please open it again.',
   invalid_postcode: 'Enter a full UK postcode, such as LS6 1JD.',
   postcode_not_found: 'Postcode not found',
-  text_too_long: 'This is too long. The most characters allowed is {{maximum}}.',
+  text_too_long: 'This is too long. Use up to {{maximum}} characters.',
   number_too_small: 'Enter {{minimum}} or more.',
   number_too_large: 'Enter {{maximum}} or less.',
   too_many_entries: 'That is too many. The most allowed is {{maximum}}.',

@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export const account: Translation<typeof en.account, 'tr'> = {
   language: 'Dil',
   welcome: {
-    title: 'Size uyduğunda bir el uzatın',
-    subtitle: 'Evinize yakın, tek seferlik görevler alın. Nöbet çizelgesi yok, taahhüt yok.',
+    title: 'Müsait olduğunuzda yardım eli uzatın',
+    subtitle: 'Evinize yakın, tek seferlik görevler alın. Nöbet listesi yok, mecburiyet yok.',
     taskLink: 'Bu görevi görmek için giriş yapın. İlk kez mi geliyorsunuz? Aynı kodla kaydolursunuz.',
     free: 'Ücretsiz; reklam yok, takip yok.',
   },
@@ -19,7 +19,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
   code: {
     title: {
       email: 'E-postanıza bakın',
-      sms: 'Mesajlarınıza bakın',
+      sms: 'Kısa mesajlarınıza bakın',
     },
     sentTo: 'Kodu şuraya gönderdik:',
     label: '6 haneli kod',
@@ -27,7 +27,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
     continue: 'Devam et',
     missing: {
       email: 'Gelmedi mi? Gereksiz (spam) klasörüne bakın.',
-      sms: 'Gelmedi mi? Şebeke zayıfsa mesaj bir dakika sürebilir.',
+      sms: 'Gelmedi mi? Telefon az çekiyorsa kısa mesaj bir dakika gecikebilir.',
     },
     resend: 'Yeni kod gönder',
     resendIn_one: '{{count}} saniye sonra yeni kod isteyebilirsiniz.',
@@ -38,7 +38,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
     title: 'Profilim',
     setupTitle: 'Profilinizi oluşturun',
     setupSubtitle:
-      'Hoş geldiniz. Birkaç yanıt, size uygun görevleri bulmamıza yardım eder. Bunları istediğiniz zaman değiştirebilirsiniz.',
+      'Hoş geldiniz. Size uyan görevleri bulabilmemiz için birkaç sorumuz var. Yanıtlarınızı istediğiniz zaman değiştirebilirsiniz.',
     name: 'Adınız',
     nameHint: 'Bir görev aldığınızda organizatörler görür.',
     postcode: 'Posta kodunuz',
@@ -47,7 +47,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
     kilometres: '{{value}} km',
     languages: 'Konuştuğunuz diller',
     availability: 'Genelde ne zaman müsaitsiniz?',
-    availabilityHint: 'Bu bir söz değildir; yalnızca size uyanları göstermemize yarar.',
+    availabilityHint: 'Söz vermiş olmazsınız. Yalnızca size uyan görevleri göstermek için soruyoruz.',
     helping: 'Nasıl yardım etmek istersiniz?',
     interests: 'İlgi alanlarınız',
     interestsHint: 'Hiçbirini seçmezseniz her tür görevi görürsünüz.',
@@ -108,7 +108,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
   dbs: {
     none: 'Kayıtlı DBS kontrolü yok',
     noneHint:
-      'Bu bir adli sicil kontrolüdür. Çoğu görevde gerekmez; ev ziyaretlerinde ve çocuklara düzenli yardımda gerekir.',
+      'Bu bir adli sicil kontrolüdür. Çoğu görevde gerekmez; ev ziyaretleri ve çocuk etkinliklerine düzenli yardım için gerekir.',
     valid: 'DBS kontrolü {{day}} gününe kadar geçerli',
     expired: 'DBS kontrolünüzün süresi {{day}} günü doldu',
     expiredHint: 'Yenilemek için bir koordinatörden yardım alabilirsiniz.',
@@ -120,7 +120,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
   },
   contacts: {
     title: 'Telefon ve e-posta',
-    subtitle: 'Giriş kodlarınızı buraya göndeririz. Organizatörler ve diğer gönüllüler bunları görmez.',
+    subtitle: 'Giriş kodlarınızı buraya göndeririz. Organizatörler ve diğer gönüllüler bunları asla görmez.',
     none: 'Eklenmedi',
     email: {
       add: 'E-posta adresi ekle',
@@ -166,9 +166,9 @@ export const accountErrors: Translation<typeof en.accountErrors, 'tr'> = {
   invalid_contact_email: 'E-posta adresinizi eksiksiz yazın, örneğin ad@example.org.',
   invalid_contact_phone: 'Cep telefonu numaranızı eksiksiz yazın, örneğin 07700 900123.',
   mobile_number_required:
-    'Bu numaraya mesaj gönderemiyoruz. Birleşik Krallık cep numarası ya da e-posta adresi kullanın.',
-  sms_codes_unavailable: 'Şu anda kısa mesaj gönderemiyoruz. Lütfen e-posta adresi kullanın.',
-  email_codes_unavailable: 'Şu anda e-posta gönderemiyoruz. Lütfen cep telefonu numarası kullanın.',
+    'Bu numaraya kısa mesaj gönderemiyoruz. Birleşik Krallık cep numarası ya da e-posta adresi kullanın.',
+  sms_codes_unavailable: 'Şu an kısa mesaj gönderemiyoruz. Lütfen e-posta adresi kullanın.',
+  email_codes_unavailable: 'Şu an e-posta gönderemiyoruz. Lütfen cep telefonu numarası kullanın.',
   code_send_failed: 'Kod gönderilemiyor, tekrar deneyin',
   resend_too_soon: 'Az önce bir kod gönderdik. {{seconds}} saniye sonra yenisini isteyebilirsiniz.',
   code_malformed: 'Kodun 6 rakamını da yazın.',
@@ -176,19 +176,20 @@ export const accountErrors: Translation<typeof en.accountErrors, 'tr'> = {
   code_expired: 'Bu kodun süresi doldu. Lütfen yeni bir kod isteyin.',
   code_attempts_exhausted: 'Bu kod için çok fazla yanlış deneme yapıldı. Lütfen yeni bir kod isteyin.',
   code_daily_limit:
-    'Bugün çok fazla deneme yapıldı. Yarın tekrar deneyin ya da bir koordinatörden girişinizi açmasını isteyin.',
+    'Bugün çok fazla deneme yapıldı. Yarın tekrar deneyin ya da bir koordinatörden giriş kilidinizi açmasını isteyin.',
   contact_in_use:
-    'Bunu başka bir hesap kullanıyor. Önce o hesaba girip hesabı silin ya da başka bir bilgi kullanın.',
+    'Bunu başka bir hesap kullanıyor. Önce o hesaba girip hesabı silin ya da başka bir numara veya adres kullanın.',
   last_contact: 'Giriş yapabilmeniz için en az bir iletişim bilgisi gerekir.',
   agreement_required: 'Kabul etmek için lütfen kutuyu işaretleyin.',
-  interest_needs_agreement: 'Bu ilgi alanı dininizi belli edebilir; kaydetmek için onayınız gerekiyor.',
+  interest_needs_agreement:
+    'Bu ilgi alanı dininizi belli edebilir; kaydedebilmemiz için kabul etmeniz gerekiyor.',
   successor_required: 'Tek koordinatör sizsiniz. Hesabınızı silmeden önce yerinize geçecek kişiyi seçin.',
   successor_unavailable: 'Bu kişi yerinize geçemez. Lütfen başka birini seçin.',
 };
 
 export const accountNotices: Translation<typeof en.accountNotices, 'tr'> = {
   suspended_contact_returned: {
-    title: 'Askıya alınan biri geri döndü',
+    title: 'Hesabı askıya alınan biri geri döndü',
     body: 'Askıdayken silinen bir hesabın iletişim bilgileri yeniden kullanılıyor. Kim olduğunu denetim kaydında görebilirsiniz.',
   },
 };

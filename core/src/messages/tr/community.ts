@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const community: Translation<typeof en.community, 'tr'> = {
   setup: {
     title: 'Kurulum ve durum',
-    safeguardingContacts: 'Koruma sorumluları',
+    safeguardingContacts: 'Koruma yetkilileri',
   },
   details: {
     title: 'Topluluğunuz',
@@ -18,12 +18,12 @@ export const community: Translation<typeof en.community, 'tr'> = {
     running: 'Çalışıyor',
     stalled: 'Durdu',
     stalledHint:
-      'Hatırlatmalar ve ev ziyareti uyarıları gitmiyor olabilir. Sunucuyla ilgilenen kişiye hemen haber verin.',
+      'Hatırlatmalar ve ev ziyareti uyarıları gitmiyor olabilir. Sunucu yöneticisine hemen haber verin.',
     lastRun: 'Son çalışma: {{when}}',
   },
   channels: {
     title: 'Mesaj gönderimi',
-    hint: 'Bunları sunucuyla ilgilenen kişi kurar.',
+    hint: 'Bunları sunucu yöneticisi kurar.',
     names: {
       email: 'E-posta',
       sms: 'Kısa mesaj',
@@ -40,7 +40,7 @@ export const community: Translation<typeof en.community, 'tr'> = {
   },
   failures: {
     title: 'Son 7 günde gönderilemeyenler',
-    hint: 'Bunlar sürerse sunucuyla ilgilenen kişiye gösterin.',
+    hint: 'Bunlar sürerse sunucu yöneticisine gösterin.',
     none: 'Yok',
     summary_one: '{{channel}}: {{count}} mesaj',
     summary_other: '{{channel}}: {{count}} mesaj',
@@ -52,7 +52,7 @@ export const community: Translation<typeof en.community, 'tr'> = {
     loaded: '{{day}} günü yüklendi. Üç ayda bir yeni sürüm çıkar.',
     notLoaded: 'Posta kodu listesi henüz yüklenmedi.',
     addTitle: 'Yeni bir yapının posta kodunu ekleyin',
-    addHint: 'Yeni bir sokağın posta kodu bulunamıyorsa onu bulunan bir posta kodunun yanına yerleştirin.',
+    addHint: 'Yeni bir sokağın posta kodu bulunamıyorsa onu listedeki bir posta kodunun yanına yerleştirin.',
     postcode: 'Yeni posta kodu',
     neighbour: 'Yanındaki bir posta kodu',
     add: 'Posta kodunu ekle',
@@ -66,7 +66,7 @@ export const community: Translation<typeof en.community, 'tr'> = {
   about: {
     title: 'Uygulama hakkında',
     summary:
-      'Size uyan zamanda, tek bir görevle yardım edin. Uygulama ücretsizdir, reklam içermez ve verilerinizi asla satmaz.',
+      'Müsait olduğunuzda, tek seferlik görevlerle yardım edin. Uygulama ücretsizdir, reklam içermez ve verilerinizi asla satmaz.',
     runBy: 'Kim yürütüyor',
     postcodeData: 'Posta kodları ve bölge adları',
     streetMap: 'Sokak haritası',

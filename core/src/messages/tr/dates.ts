@@ -6,9 +6,9 @@ export const dates: Translation<typeof en.dates, 'tr'> = {
   count_other: '{{count}} hurma',
   privateNote: 'Teşekkürler. Bunları yalnızca siz ve koordinatörler görebilirsiniz.',
   explanation:
-    'Hurma, size teşekkür etme şeklimiz: geldiğiniz için bir, her tam saat için bir tane daha; görev başına en çok beş.',
+    'Size hurmayla teşekkür ediyoruz: geldiğiniz için bir hurma, her tam saat için bir tane daha. Bir görevde en fazla beş hurma verilir.',
   emptyTitle: 'Henüz hurmanız yok',
-  awaitingFeedback: 'Görüşünüzü bekleyenler',
-  collect: 'Hurmalarınız için nasıl geçtiğini anlatın',
+  awaitingFeedback: 'Değerlendirmenizi bekleyenler',
+  collect: 'Nasıl geçtiğini anlatın, hurmalarınızı alın',
   statement: 'Gönüllülük belgem',
 };

@@ -10,7 +10,7 @@ export const myTasks: Translation<typeof en.myTasks, 'tr'> = {
   },
   empty: {
     title: 'Henüz bir planınız yok',
-    message: 'Size uyduğunda bir görev alın. Nöbet listesi yok.',
+    message: 'Ne zaman müsaitseniz o zaman görev alın. Nöbet listesi yok.',
   },
   calendar: 'Görevlerimi takvimimde göster',
   attendance: {
@@ -23,7 +23,7 @@ export const myTasks: Translation<typeof en.myTasks, 'tr'> = {
     finishCancel: 'Henüz değil',
     thanks: 'Teşekkürler',
     estimated:
-      'Ne zaman bitirdiğiniz bize ulaşmadı, planlanan bitiş saatini yazdık. Organizatör düzeltebilir.',
+      'Ne zaman bitirdiğinizi öğrenemedik, bu yüzden planlanan bitiş saatini yazdık. Organizatör bunu düzeltebilir.',
     giveFeedback: 'Nasıl geçtiğini anlatın',
     feedbackWaits: 'İnternete bağlanınca nasıl geçtiğini anlatabilirsiniz.',
     missed: 'Bu görev için başlama kaydı bize ulaşmadı',
@@ -47,13 +47,13 @@ export const myTasks: Translation<typeof en.myTasks, 'tr'> = {
     },
     ratingLabel: '5 üzerinden {{rating}}: {{description}}',
     ratingRequired: '1 ile 5 arasında bir puan seçin.',
-    text: 'Eklemek istediğiniz var mı? (isteğe bağlı)',
+    text: 'Eklemek istediğiniz bir şey var mı? (isteğe bağlı)',
     textHint: 'Bunu yalnızca koordinatörler okur. {{length}}/{{maximum}} karakter.',
     issue: 'Bildirmek istediğim bir sorun var',
-    issueHint: 'Koordinatörlere iletilir; ilgili kişiye asla gösterilmez.',
+    issueHint: 'Koordinatörlere iletilir; söz ettiğiniz kişiye asla gösterilmez.',
     send: 'Gönder',
-    concernSent: 'Görüşünüz bize ulaştı, endişeniz kaydedildi.',
-    seeDates: 'Hurmalarımı gör',
-    sent: 'Görüşünüz bize ulaştı.',
+    concernSent: 'Değerlendirmeniz bize ulaştı, endişeniz de kaydedildi.',
+    seeDates: 'Hurmalarıma git',
+    sent: 'Değerlendirmeniz bize ulaştı.',
   },
 };

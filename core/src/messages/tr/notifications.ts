@@ -19,7 +19,7 @@ export const notifications: Translation<typeof en.notifications, 'tr'> = {
       'Görevden bir gün önce ve iki saat önce hatırlatırız. Acil olmayan bildirimler 22:00 ile 07:00 arasında sessiz gelir.',
     browserSettings: 'İzin vermek için tarayıcınızda bu sitenin adresinin yanındaki simgeye dokunun.',
     homeScreen:
-      'iPhone veya iPad’de Paylaş’a, ardından “Ana Ekrana Ekle”ye dokunun ve uygulamayı oradan açın.',
+      'iPhone veya iPad’de önce “Paylaş”, sonra “Ana Ekrana Ekle” seçeneğine dokunun ve uygulamayı oradan açın.',
     emailFallback:
       'Hatırlatmalarınız ve mesajlarınız e-postayla gelir; buradaki Mesajlar bölümünde de bulunur.',
     inboxFallback: 'Hatırlatmalar ve değişiklikler için buradaki Mesajlar bölümüne bakın.',
@@ -33,7 +33,7 @@ export const notifications: Translation<typeof en.notifications, 'tr'> = {
   code: {
     subject: 'Giriş kodunuz',
     instruction: 'Bu kodu uygulamaya yazın. Tek kullanımlıktır ve {{minutes}} dakika geçerlidir.',
-    warning: 'Bu kodu kimseyle paylaşmayın. Kodu siz istemediyseniz bu e-postayı dikkate almayın.',
+    warning: 'Bu kodu asla kimseye vermeyin. Kodu siz istemediyseniz bu e-postayı dikkate almayın.',
     sms: 'Giriş kodunuz: {{code}}',
   },
   email: { open: 'Uygulamada aç', unsubscribe: 'Bu e-postaları durdur' },

@@ -2,20 +2,22 @@ import type * as en from '../en/offline';
 import type { Translation } from '../translation';
 
 export const offline: Translation<typeof en.offline, 'tr'> = {
-  banner: 'Bağlantı yok. En son kaydedilen bilgileri görüyorsunuz.',
-  signedOutBanner: 'Bağlantı yok. Giriş yapmak için bağlantı gerekiyor.',
+  banner: 'İnternet yok. En son kaydedilen bilgileri görüyorsunuz.',
+  signedOutBanner: 'İnternet yok. Giriş yapmak için internet gerekiyor.',
   savedOnPhone: 'Bu telefona kaydedildi',
-  savedOnPhoneHint: 'Bağlantınız geri geldiğinde göndereceğiz.',
-  startRejected: 'Başlangıcınız ({{time}}) kaydedilemedi',
-  finishRejected: 'Bitişiniz ({{time}}) kaydedilemedi',
-  rejectedHint: 'Göreve katıldıysanız organizatör sizin için kaydedebilir.',
+  savedOnPhoneHint: 'İnternete bağlandığınızda göndereceğiz.',
+  startRejected: 'Başlama saatiniz ({{time}}) kaydedilemedi',
+  finishRejected: 'Bitirme saatiniz ({{time}}) kaydedilemedi',
+  rejectedHint: 'Geldiyseniz organizatör bunu sizin yerinize kaydedebilir.',
   openTask: 'Görevi aç',
   dismiss: 'Tamam',
 };
 
 export const offlineErrors: Translation<typeof en.offlineErrors, 'tr'> = {
-  connection_required: 'Bunun için bağlantı gerekiyor. Şebekenizi veya Wi-Fi’ı kontrol edip tekrar deneyin.',
-  connection_timeout: 'Bu işlem çok uzun sürdü. Şebekenizi veya Wi-Fi’ı kontrol edip tekrar deneyin.',
+  connection_required:
+    'Bunun için internet gerekiyor. Mobil veri veya Wi-Fi bağlantınızı kontrol edip tekrar deneyin.',
+  connection_timeout:
+    'Bu işlem çok uzun sürdü. Mobil veri veya Wi-Fi bağlantınızı kontrol edip tekrar deneyin.',
   session_changed: 'Oturumunuz kapatıldı. Lütfen yeniden giriş yapın.',
   device_error: 'İşlem bu cihazda yapılamadı. Lütfen tekrar deneyin.',
 };

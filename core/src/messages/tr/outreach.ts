@@ -11,10 +11,10 @@ export const outreach: Translation<typeof en.outreach, 'tr'> = {
     withoutDetails: 'Topluluğumuzdaki bir göreve yardım edebilir misiniz? Ayrıntılar için giriş yapın.',
   },
   share: {
-    title: 'Bu görevi paylaşın',
+    title: 'Bu görevi paylaş',
     language: 'Mesajın dili',
     withoutDetails: 'Herkesin güvenliği için evde veya çocuklarla yapılan görevler ayrıntısız paylaşılır.',
-    hint: 'Bağlantı, önce kaydolması gerekenler için de bu görevi açar.',
+    hint: 'Uygulamayı ilk kez kullananlar da bu bağlantıyla göreve ulaşır.',
     send: 'Mesajı paylaş',
     copy: 'Mesajı kopyala',
     copied: 'Kopyalandı. Bir sohbete veya e-postaya yapıştırın.',
@@ -28,22 +28,22 @@ export const outreach: Translation<typeof en.outreach, 'tr'> = {
     noneHint: 'Başka bir saat daha çok kişiye uyabilir. Görevi yine de yayımlayıp paylaşabilirsiniz.',
   },
   ask: {
-    title: 'Yardım isteyin',
+    title: 'Yardım iste',
     count_one: 'Şu an {{count}} gönüllüye sorulabilir',
     count_other: 'Şu an {{count}} gönüllüye sorulabilir',
-    notified_one: '{{count}} gönüllüye haber verildi.',
-    notified_other: '{{count}} gönüllüye haber verildi.',
+    notified_one: '{{count}} gönüllüye soruldu.',
+    notified_other: '{{count}} gönüllüye soruldu.',
     none: 'Şu an sorulabilecek başka kimse yok',
-    noneHint: 'Yarın yeniden deneyin veya görevi tanıdıklarınızla paylaşın.',
+    noneHint: 'Yarın tekrar deneyin veya görevi tanıdıklarınızla paylaşın.',
     who: 'Kimlere sorulur',
     matching: 'Bölgesi, ilgi alanları ve dili uyan, bu görevi yapabilecek kişilere.',
     free: 'O saatte genelde müsaitler ve başka görevleri yok.',
-    limit: 'Haber almayı kendileri seçti. Kimseye günde birden fazla sorulmaz.',
+    limit: 'Haber almayı kendileri seçti. Kimseye günde bir kereden fazla sorulmaz.',
     anonymous: 'Kimse kendini mecbur hissetmesin diye isimleri değil, yalnızca sayıyı görürsünüz.',
     send: 'Şimdi sor',
   },
   announce: {
-    title: 'Duyuru gönderin',
+    title: 'Duyuru gönder',
     text: 'Mesajınız',
     hint: 'Uygulamada okunur ve yanıtlanamaz. En fazla 500 karakter.',
     homeHint: 'Bu görev bir evde yapılıyor. Komşunun adını, adresini ve telefon numarasını yazmayın.',
@@ -75,7 +75,7 @@ export const outreach: Translation<typeof en.outreach, 'tr'> = {
       'Bu telefonda bağlantıyı açabilen bir takvim yok. Bağlantıyı kopyalayıp takviminize ekleyin.',
     link: 'Size özel bağlantı',
     linkHint:
-      'Google Takvim için bağlantıyı kopyalayın. Web sitesinde “Diğer takvimler”i, sonra “URL’den”i seçin.',
+      'Google Takvim için bağlantıyı kopyalayın. Web sitesinde önce “Diğer takvimler”, sonra “URL’den” seçeneğini seçin.',
     copy: 'Bağlantıyı kopyala',
     copied: 'Bağlantı kopyalandı.',
     revoke: 'Bu bağlantıyı kapat',
@@ -92,9 +92,9 @@ export const outreach: Translation<typeof en.outreach, 'tr'> = {
     description: 'Gideceğiniz yer ve güncel bilgiler için görevi açın.',
   },
   unsubscribe: {
-    title: 'Yardım çağrılarını durdurun',
+    title: 'Yardım çağrılarını durdur',
     message:
-      'Yardım çağrılarını ve haftalık özeti artık göndermeyeceğiz. Üstlendiğiniz görevlerin hatırlatmaları gelmeye devam eder.',
+      'Yardım çağrılarını ve haftalık özeti artık göndermeyeceğiz. Aldığınız görevlerin hatırlatmaları gelmeye devam eder.',
     confirm: 'Bu mesajları durdur',
     done: 'Bu mesajlar durduruldu. Profilinizden yeniden açabilirsiniz.',
     profile: 'Profilimi aç',
@@ -104,7 +104,7 @@ export const outreach: Translation<typeof en.outreach, 'tr'> = {
 export const outreachErrors: Translation<typeof en.outreachErrors, 'tr'> = {
   task_not_active: 'Bu görev açık değil. Bitmiş, iptal edilmiş veya henüz yayımlanmamış.',
   task_not_full: 'Şu an boş yer var, beklemenize gerek yok.',
-  help_not_needed: 'Bu görev için şu an başka gönüllü veya malzeme alınmıyor.',
+  help_not_needed: 'Bu görev için şu an başka gönüllü ya da getirilecek bir şey aranmıyor.',
   announcement_daily_limit:
     'Bir görev için 24 saatte en fazla {{maximum}} duyuru gönderilebilir. Lütfen daha sonra deneyin.',
   announcement_task_limit:
@@ -115,22 +115,22 @@ export const outreachErrors: Translation<typeof en.outreachErrors, 'tr'> = {
 export const outreachNotices: Translation<typeof en.outreachNotices, 'tr'> = {
   help_needed: {
     title: 'Yardım edebilir misiniz?',
-    body: 'Yakınınızdaki bir görev için gönüllü aranıyor: {{when}}. Yalnızca size uyuyorsa.',
+    body: 'Yakınınızda, {{when}} arasındaki bir görev için gönüllü aranıyor. Müsaitseniz bekleriz.',
   },
   items_needed: {
     title: 'Bir şey getirebilir misiniz?',
-    body: 'Yakınınızdaki bir görev için hâlâ birkaç şey gerekiyor: {{when}}.',
+    body: 'Yakınınızda, {{when}} arasındaki bir görev için hâlâ birkaç şey gerekiyor.',
   },
   weekly_digest: {
     title: 'Bu hafta yardım edebileceğiniz görevler',
-    body: 'Önümüzdeki 7 günde size uyan {{total}} görev var. İlki: {{when}}.',
+    body: 'Önümüzdeki 7 günde size uyan {{total}} görev var. İlki {{when}} arasında.',
   },
   place_opened: {
     title: 'Bir yer açıldı',
-    body: 'Beklediğiniz görevde yer açıldı: {{when}}. Adınıza yer ayrılmadı; katılmak isterseniz görevi açın.',
+    body: '{{when}} arasındaki görevde yer açıldı. Adınıza yer ayrılmadı; katılmak isterseniz görevi açın.',
   },
   announcement: {
     title: 'Organizatörden mesaj var',
-    body: 'Görevinizle ilgili bir duyuru var: {{when}}. Okumak için görevi açın.',
+    body: '{{when}} arasındaki görevinizle ilgili bir duyuru var. Okumak için görevi açın.',
   },
 };

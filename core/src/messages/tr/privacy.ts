@@ -25,9 +25,9 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     profile:
       'Profiliniz: cep numarası ya da e-posta adresi, ad, posta kodu ve haritadaki noktası, gidebileceğiniz mesafe, diller, müsait zamanlar, ilgi alanları, rol ve ayarlar.',
     activity:
-      'Gönüllülüğünüz: aldığınız, yer beklediğiniz ya da düzenlediğiniz görevler, getirecekleriniz, başlama ve bitirme saatleri, geri bildirimler, kazandığınız hurmalar ve size gönderdiğimiz mesajlar.',
+      'Gönüllülüğünüz: aldığınız, yer beklediğiniz ya da düzenlediğiniz görevler, getirmeye söz verdikleriniz, başlama ve bitirme saatleri, değerlendirmeleriniz, kazandığınız hurmalar ve size gönderdiğimiz mesajlar.',
     safeguarding:
-      'Güvenlik kayıtları: DBS kontrolünüz ya da talebiniz olup olmadığı, kapsamı ve bitişi; belgenin kendisi asla saklanmaz. Ayrıca endişeler, ev ziyareti uyarıları, hesabın askıya alınması, rol, DBS ve katılım değişiklikleri ile ev adresi ya da telefonun kime gösterildiğinin kaydı.',
+      'Güvenlik kayıtları: DBS kontrolünüz ya da talebiniz olup olmadığı, kapsamı ve bitişi; belgenin kendisi asla saklanmaz. Ayrıca endişeler, ev ziyareti uyarıları, hesabın askıya alınması ve denetim kaydı. Denetim kaydında rol, DBS ve katılım değişiklikleri ile bir ev adresinin ya da telefon numarasının kime gösterildiği yazar.',
     devices:
       'Cihazlarınız: cihazın türü, son kullanım zamanı ve bildirim adresi. Cihazınız da oturumunuzu (tarayıcıda tek bir çerez) ve çevrimdışı kullanım için profilinizle görevlerinizin bir kopyasını saklar. Takvim bağlantısı oluşturursanız siz kapatana kadar saklarız.',
     others:
@@ -35,18 +35,18 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
   },
   purposes: {
     matching:
-      'Giriş yapmanızı sağlamak, size uygun görevleri bulmak ve hatırlatmak için. Hukuki dayanak, gönüllülüğü yürütmedeki meşru menfaatimizdir.',
+      'Giriş yapmanızı sağlamak, size uygun görevleri bulmak ve hatırlatmak için. Hukuki dayanağı, gönüllü çalışmalarını yürütmekteki meşru menfaatimizdir.',
     religion: 'Bazı ilgi alanları ve görevler dininizi belli edebilir. Bunları açık rızanızla saklarız.',
     safety:
       'Güvenlik kayıtları çocukları ve risk altındaki yetişkinleri korur. Uygulama DBS kurallarını kendiliğinden uygular; bir ret olursa koordinatör nedenini açıklayabilir.',
   },
   readers: {
     volunteers:
-      'Diğer gönüllüler adınızı yalnızca onlarla eşleştiğinizde ya da görevi siz düzenliyor veya yönetiyorsanız görür.',
+      'Diğer gönüllüler adınızı yalnızca görev arkadaşlarıysanız ya da görevin organizatörü veya sorumlusuysanız görür.',
     organisers:
-      'Görevinizin organizatörü adınızı, saatlerinizi, getireceklerinizi, katılımınızı ve göreve uygun olup olmadığınızı görür. İletişim bilgilerinizi, posta kodunuzu, DBS ayrıntılarınızı ve hurmalarınızı görmez.',
+      'Görevinizin organizatörü adınızı, saatlerinizi, getireceklerinizi, katılımınızı ve görevin koşullarını karşılayıp karşılamadığınızı görür. İletişim bilgilerinizi, posta kodunuzu, DBS ayrıntılarınızı ve hurmalarınızı asla görmez.',
     coordinators:
-      'Koordinatörler adınızı, iletişim bilgilerinizi, geçmişinizi, geri bildirimlerinizi, hurmalarınızı ve güvenlik kayıtlarını görür. Destekçilere verilen raporlarda yalnızca toplamlar bulunur.',
+      'Koordinatörler adınızı, iletişim bilgilerinizi, geçmişinizi, değerlendirmelerinizi, hurmalarınızı ve güvenlik kayıtlarını görür. Destekçilere verilen raporlarda yalnızca toplamlar bulunur.',
     providers:
       'Bu hizmeti barındıran, e-posta, kısa mesaj ve bildirimleri ileten ya da haritayı veya takviminizi sağlayan şirketler, bunun için gereken verileri işler. Bazıları Birleşik Krallık dışındadır.',
     authorities: 'Biri risk altındaysa ya da yasa gerektiriyorsa polise veya belediyeye bilgi verebiliriz.',
@@ -60,7 +60,7 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     others:
       'Komşunun bilgileri: görevden sonra {{recipientPeriod}}. Misafirin adı: görevden sonra {{guestPeriod}}. O görevle ilgili açık bir endişe varsa ikisi de saklanır.',
     safeguarding:
-      'Endişe: kapandıktan sonra {{safeguardingPeriod}}. Güvenlik kaydı: {{safeguardingPeriod}}. Hesabınızı silseniz de ikisinde adınız kalır.',
+      'Endişe: kapandıktan sonra {{safeguardingPeriod}}. Denetim kaydı: {{safeguardingPeriod}}. Hesabınızı silseniz de ikisinde adınız kalır.',
     contactHashes:
       'Hesabınızı askıdayken silerseniz, iletişim bilgilerinizin okunamaz hâli: {{contactHashPeriod}}.',
     backups: 'Yedekler: en fazla {{backupPeriod}}.',
@@ -91,14 +91,14 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
       commitments:
         'Yaklaşan görevlerdeki yerleriniz ve getirme sözleriniz iptal edilir, etkilenenlere haber verilir. Düzenlediğiniz görevler bir koordinatöre geçer.',
       profile:
-        'Profilinizi, iletişim bilgilerinizi, cihazlarınızı, mesajlarınızı ve geri bildirim yorumlarınızı siler, her yerde oturumunuzu kapatırız.',
+        'Profilinizi, iletişim bilgilerinizi, cihazlarınızı, mesajlarınızı ve değerlendirmelerdeki yorumlarınızı siler, her yerde oturumunuzu kapatırız.',
     },
     keptTitle: 'Ne kalır',
     kept: {
       totals:
         'Geçmiş saatleriniz, puanlarınız ve hurmalarınız, sizinle bağlantısı olmadan topluluğun toplamlarında kalır.',
       safeguarding:
-        'Endişelerde ve güvenlik kaydında adınız {{safeguardingPeriod}} kalır; iletişim bilgileriniz kalmaz. Endişelerde bu süre kapanışla başlar.',
+        'Endişelerde ve denetim kaydında adınız {{safeguardingPeriod}} kalır; iletişim bilgileriniz kalmaz. Bir endişe için bu süre, endişe kapatılınca başlar.',
       contactHashes:
         'Hesap askıdaysa iletişim bilgilerinin okunamaz hâlini {{contactHashPeriod}} saklar, yeniden kullanılırsa koordinatörlere bildiririz.',
       backups: 'Yedeklerdeki kopyalar {{backupPeriod}} içinde silinir.',
@@ -109,9 +109,9 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     message: 'Silinecek hesap: {{contact}}',
     confirm: 'Evet, hesabımı sil',
     keep: 'Hesabım kalsın',
-    search: 'Yeni koordinatörü adıyla arayın',
+    search: 'Yeni koordinatörü adıyla bulun',
     successor: 'Koordinatörlüğü kim devralacak?',
-    nobodyFound: 'Kimse bulunamadı. Başka bir yazımı deneyin.',
+    nobodyFound: 'Kimse bulunamadı. Adı başka türlü yazmayı deneyin.',
     deletedTitle: 'Hesap silindi',
     deleted:
       'Hesabınız silindi ve oturumunuz kapatıldı. Yardımlarınız için teşekkür ederiz. Kapımız her zaman açık.',

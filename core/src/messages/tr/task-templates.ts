@@ -5,7 +5,7 @@ export const taskTemplates: Translation<typeof en.taskTemplates, 'tr'> = {
   quran: {
     title: 'Çocuklara Kur’an dersinde yardım',
     description:
-      'Çocukları okurken dinleyin, harfleri öğrenmelerine yardım edin. Dersi bir organizatör yönetir.',
+      'Çocukların okumasını dinleyin, harfleri öğrenmelerine yardım edin. Dersin sorumlusu bir organizatördür.',
   },
   hall_cleaning: {
     title: 'Salon temizliğine yardım',
