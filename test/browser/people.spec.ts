@@ -25,7 +25,7 @@ test('a blocked volunteer asks about a DBS check, and a coordinator records it',
   await page.getByRole('button', { name: 'Record a DBS check' }).click();
   await page.getByRole('radio', { name: 'Adults', exact: true }).click();
   await page.getByLabel('Last day it is valid').fill('1/2/2030');
-  await expect(page.getByText('Valid through 1 February 2030')).toBeVisible();
+  await expect(page.getByText('Valid until 1 February 2030')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save the check' }).click();
 

@@ -15,7 +15,7 @@ export const common: Translation<typeof en.common, 'ar'> = {
   loading: 'جارٍ التحميل…',
   clear: 'مسح',
   showMore: 'عرض المزيد',
-  unexpectedError: 'حدث خطأ. يرجى المحاولة مرة أخرى.',
+  unexpectedError: 'حدث خطأ. يُرجى المحاولة مرة أخرى.',
   formHasErrors: 'بعض الإجابات تحتاج إلى مراجعة، وبجانب كل منها ملاحظة.',
   increase: 'زيادة: {{label}}',
   decrease: 'إنقاص: {{label}}',
@@ -63,7 +63,7 @@ export const common: Translation<typeof en.common, 'ar'> = {
     title: 'الحساب موقوف',
     message: 'لا يمكنك تولّي مهام حاليًا، وقد أُلغيت مهامك القادمة. يمكنك التحدث في الأمر مع أحد المنسّقين.',
     reason: 'السبب المذكور',
-    contacts: 'جهات الاتصال',
+    contacts: 'بمن يمكنك الاتصال',
   },
   roles: {
     volunteer: 'متطوع',
@@ -76,7 +76,7 @@ export const common: Translation<typeof en.common, 'ar'> = {
     children_science: 'علوم مع الأطفال',
     children_outdoor: 'نزهات مع الأطفال',
     bazaar_cooking: 'الطبخ للسوق الخيري',
-    stall: 'الإشراف على كشك',
+    stall: 'المساعدة في كشك',
     student_breakfast: 'فطور للطلاب',
     neighbour_help: 'مساعدة الجيران',
   },
@@ -93,7 +93,7 @@ export const common: Translation<typeof en.common, 'ar'> = {
   forbidden: {
     title: 'غير متاح',
     heading: 'هذه الصفحة مخصّصة لدور آخر',
-    message: 'للمشاركة في تنظيم المهام، يرجى التواصل مع أحد المنسّقين.',
+    message: 'للمشاركة في تنظيم المهام، يُرجى التواصل مع أحد المنسّقين.',
   },
   chooseHours: 'الساعات حسب اختيارك',
   tags: {
@@ -108,6 +108,6 @@ export const common: Translation<typeof en.common, 'ar'> = {
     cancelled: 'تم الإلغاء',
     started: 'بدأت المهمة',
     finished: 'اكتملت المهمة',
-    no_show: 'لم يُسجَّل حضور',
+    no_show: 'لم يُسجَّل الوصول',
   },
 };

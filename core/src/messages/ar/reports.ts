@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const reports: Translation<typeof en.reports, 'ar'> = {
   title: 'التقرير',
-  subtitle: 'إجماليات للأمناء والداعمين، من دون ذكر أي اسم.',
+  subtitle: 'أرقام إجمالية للأمناء والداعمين، دون ذكر أي اسم.',
   documentTitle: 'تقرير العمل التطوعي',
   print: 'طباعة',
   downloadCsv: 'تنزيل CSV',
@@ -39,7 +39,7 @@ export const reports: Translation<typeof en.reports, 'ar'> = {
     'تُحسب الساعات من الوصول إلى المغادرة. من ساعد عدة مرات يُحسب مرة واحدة في كل إجمالي، ويُحسب الضيف في كل مرة. تُحسب المهمة وأغراضها بعد انتهائها. ويكتمل عددها إذا حضر شخص لكل مكان، أو إذا طلبت أغراضًا فقط ووُعد بها كلها.',
   empty: { title: 'لا شيء في هذه الفترة', message: 'تُحسب المهام بعد انتهائها. يمكن تجربة فترة أطول.' },
   statement: {
-    title: 'ساعاتي',
+    title: 'ساعات تطوعي',
     subtitle: 'سجل خاص بتطوعك، يمكن طباعته لجهة دراسة أو عمل.',
     documentTitle: 'بيان بالعمل التطوعي',
     taskCount_zero: 'لا مهام',
@@ -50,7 +50,7 @@ export const reports: Translation<typeof en.reports, 'ar'> = {
     taskCount_other: '{{count}} مهمة',
     listsTasks: 'ذكر كل مهمة عند الطباعة',
     listsTasksHint: 'عند إزالة العلامة يُطبع الإجمالي فقط.',
-    day: 'اليوم',
+    day: 'يوم المهمة',
     task: 'المهمة',
     duration: 'مدة التطوع',
     estimatedDuration: '{{duration}} (تقديريًا)',

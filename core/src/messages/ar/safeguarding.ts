@@ -3,8 +3,8 @@ import type { Translation } from '../translation';
 
 export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
   emergency: {
-    title: 'هل هناك من هو في خطر الآن؟',
-    message: 'في حالات الطوارئ يُرجى الاتصال بالرقم 999. لا أحد يتابع هذا التطبيق على مدار الساعة.',
+    title: 'هل هناك شخص في خطر الآن؟',
+    message: 'في حالات الطوارئ يجب الاتصال بالرقم 999. لا أحد يتابع هذا التطبيق على مدار الساعة.',
     call: 'الاتصال بالرقم 999',
   },
   serverCommand: 'مسؤول الخادم',
@@ -21,7 +21,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
       other: 'شخص أو أمر آخر',
     },
     name: 'الاسم، إن كان معروفًا',
-    coordinator: 'أيّ منسّق؟',
+    coordinator: 'أي منسّق؟',
     onlyCoordinator:
       'لا يوجد منسّق غير {{name}}، وسيُحجب البلاغ عن هذا الشخص، لذا لن يتابعه أحد في التطبيق. يُرجى التحدث إلى أحد مسؤولي الحماية.',
   },
@@ -45,7 +45,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     title: 'مسؤولو الحماية',
     subtitle: 'أشخاص يمكن التحدث إليهم عن سلامة أي شخص، حتى لو تعلّق الأمر بأحد المنسّقين.',
     emptyTitle: 'لم يُعيَّن أحد بعد',
-    fallback: 'يمكن أيضًا الاتصال بفريق الحماية في البلدية، أو بالشرطة على الرقم 101.',
+    fallback: 'يمكن أيضًا الاتصال بفريق الحماية (safeguarding) في المجلس المحلي، أو بالشرطة على الرقم 101.',
     edit: 'تعديل مسؤولي الحماية',
     editHint: 'يراهم كل من سجّل دخوله. ينبغي تعيين شخص واحد على الأقل من غير المنسّقين، كأحد الأمناء.',
     numbered: 'المسؤول {{number}}',
@@ -59,14 +59,15 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
   visit: {
     title: 'لم يصلنا خبر',
     kinds: {
-      no_check_in: 'لم يسجّل أحد وصوله حتى {{time}}.',
-      partner_missing: 'لم يسجّل وصوله إلا متطوع واحد حتى {{time}}.',
-      no_check_out: 'هناك من لم يسجّل انتهاءه حتى {{time}}.',
-      start_rejected: 'تعذّر قبول تسجيل وصول في {{time}}، لكن المتطوع قد يكون في المنزل.',
+      no_check_in: 'لم يسجّل أحد وصوله حتى الساعة {{time}}.',
+      partner_missing: 'لم يسجّل وصوله إلا متطوع واحد من الاثنين حتى الساعة {{time}}.',
+      no_check_out: 'هناك من لم يسجّل مغادرته حتى الساعة {{time}}.',
+      start_rejected: 'تعذّر قبول تسجيل وصول في الساعة {{time}}، لكن المتطوع قد يكون في منزل الجار.',
     },
     advice:
-      'ربما لا يتوفر لديهم اتصال. يُرجى الاتصال بالجار، أو الطلب من منسّق أن يتصل بالمتطوعين. رقم الطوارئ 999.',
-    coordinatorAdvice: 'ربما لا يتوفر لديهم اتصال. يُرجى الاتصال بهم أو بالجار. رقم الطوارئ 999.',
+      'قد يكون السبب انقطاع الإنترنت فقط. يُرجى الاتصال بالجار، أو الطلب من أحد المنسّقين أن يتصل بالمتطوعين. في حالات الطوارئ يجب الاتصال بالرقم 999.',
+    coordinatorAdvice:
+      'قد يكون السبب انقطاع الإنترنت فقط. يُرجى الاتصال بهم أو بالجار. في حالات الطوارئ يجب الاتصال بالرقم 999.',
     escalated: 'تم إبلاغ المنسّقين.',
     call: 'اتصال: {{name}}',
     contact: 'التواصل مع {{name}}',
@@ -99,10 +100,10 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     sections: {
       visit_alerts: 'زيارات منزلية: لم يصلنا خبر',
       concerns: 'بلاغات مفتوحة',
-      missing_leads: 'مهام أطفال بلا قائد',
-      incomplete_pairs: 'مهام لم يكتمل متطوعاها',
+      missing_leads: 'مهام أطفال بلا مشرف',
+      incomplete_pairs: 'مهام ثنائية لم يكتمل عددها',
       returned_contacts: 'عائدون بعد حذف حساب موقوف',
-      unchecked_leads: 'يقودون مهام أطفال دون فحص DBS',
+      unchecked_leads: 'يشرفون على أطفال دون فحص DBS',
       dbs_requests: 'يسألون عن فحص DBS',
       children_limit: 'بلغوا 3 أيام مع الأطفال خلال 30 يومًا',
       dbs_expiries: 'فحوص DBS تحتاج إلى تجديد',
@@ -111,13 +112,13 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     hints: {
       visit_alerts: 'يُرجى الاتصال بالمتطوعين أو بالجار الآن.',
       concerns: 'يُرجى قراءة كل بلاغ وتدوين ما اتُّخذ بشأنه.',
-      missing_leads: 'يمكنك قيادتها بنفسك أو تسليمها إلى منظّم.',
-      incomplete_pairs: 'تُلغى المهمة ما لم يتوفر متطوعان.',
+      missing_leads: 'يمكنك الإشراف عليها بنفسك أو تسليمها إلى منظّم.',
+      incomplete_pairs: 'تُلغى المهمة ما لم يتوفّر متطوعان.',
       returned_contacts: 'يبيّن سجل التدقيق سبب إيقاف الحساب السابق.',
       unchecked_leads: 'يُرجى تسجيل الفحص أو تسليم المهمة إلى شخص آخر.',
       dbs_requests: 'يُرجى شرح طريقة التقديم لهم.',
       children_limit: 'يلزمهم فحص DBS قبل اليوم الرابع.',
-      dbs_expiries: 'يُرجى مساعدتهم في التجديد ثم تسجيل يوم الانتهاء الجديد.',
+      dbs_expiries: 'يُرجى مساعدتهم في التجديد ثم تسجيل الفحص الجديد.',
       no_shows: 'يُرجى الاطمئنان عليهم. إن حضروا فيمكن تصحيح ذلك من المهمة.',
     },
     rows: {
@@ -128,7 +129,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
       returned_contacts: 'انضمام جديد في {{day}}',
       unchecked_leads: 'المهمة التالية في {{day}}',
       dbs_requests: 'ورد السؤال في {{day}}',
-      children_limit: 'بلوغ الحد بمهمة {{day}}',
+      children_limit: 'بلوغ الحد في {{day}}',
       dbs_expiries: 'آخر يوم للصلاحية: {{day}}',
       no_shows: 'كان الموعد {{when}}',
     },
@@ -148,7 +149,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     },
     sources: {
       app: 'من التطبيق',
-      feedback: 'من التقييم',
+      feedback: 'من آراء المتطوعين',
       phone: 'عبر الهاتف',
     },
     emptyTitle: 'لا بلاغات هنا',
@@ -174,17 +175,17 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     reopen: 'إعادة فتح البلاغ',
   },
   feedback: {
-    title: 'التقييمات',
-    subtitle: 'لا يقرؤها إلا المنسّقون، ويرى المنظّمون المتوسط فقط.',
+    title: 'آراء المتطوعين',
+    subtitle: 'لا يقرؤها إلا المنسّقون، ويرى المنظّمون متوسط التقييم فقط.',
     filters: {
       all: 'الكل',
       comments: 'التعليقات',
-      low: 'المنخفضة',
+      low: 'تقييم منخفض',
     },
     rating: '{{rating}} من 5',
     openConcern: 'فتح البلاغ',
-    emptyTitle: 'لا تقييمات هنا',
-    emptyMessage: 'يُطلب التقييم من المتطوعين بعد كل مهمة.',
+    emptyTitle: 'لا آراء هنا',
+    emptyMessage: 'نسأل المتطوعين عن رأيهم بعد كل مهمة.',
   },
   audit: {
     title: 'سجل التدقيق',
@@ -209,7 +210,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
       dbs_changed: 'تغيير سجل فحص DBS: {{subject}}',
       suspended: 'إيقاف حساب {{subject}}',
       restored: 'إعادة تفعيل حساب {{subject}}',
-      suspended_contact_returned: 'انضم شخص ببيانات اتصال لحساب حُذف وهو موقوف',
+      suspended_contact_returned: 'انضم شخص ببيانات التواصل لحساب حُذف وهو موقوف',
       code_limit_reset: 'فتح قفل تسجيل الدخول لحساب {{subject}}',
       attendance_corrected: 'تسجيل حضور {{subject}}',
       visit_alert_cleared: 'إنهاء تنبيه زيارة منزلية',
@@ -248,8 +249,8 @@ export const safeguardingErrors: Translation<typeof en.safeguardingErrors, 'ar'>
 
 export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'ar'> = {
   lead_unchecked: {
-    title: 'قد يحتاج قائد مهمة إلى فحص DBS',
-    body: 'لا يوجد فحص مناسب مسجّل لمن يقود مهمة {{when}}.',
+    title: 'قد يحتاج أحد المشرفين إلى فحص DBS',
+    body: 'لا يوجد فحص مناسب مسجّل لمن يشرف على مهمة يوم {{when}}.',
   },
   children_limit_near: {
     title: 'سيحتاج أحد المتطوعين قريبًا إلى فحص DBS',
@@ -261,30 +262,30 @@ export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'ar
   },
   concern_needs_contact: {
     title: 'بقيت خطوة واحدة',
-    body: 'لا يوجد منسّق يمكنه متابعة رسالتك. يُرجى التحدث إلى إحدى جهات الاتصال المعتمدة.',
+    body: 'لا يوجد منسّق يمكنه متابعة رسالتك. يُرجى التحدث إلى أحد المسؤولين المذكورين في التطبيق.',
   },
   visit_no_check_in: {
     title: 'لم يصلنا خبر من المتطوعين',
-    body: 'لم يسجّل أحد وصوله لموعد {{when}}، وربما لا يتوفر اتصال. إن كنت هناك فيُرجى تسجيل الوصول أو الاتصال بالمنظّم.',
+    body: 'لم يسجّل أحد وصوله إلى مهمة يوم {{when}}، وربما انقطع الإنترنت. إن كنت هناك فيُرجى الضغط على «بدأتُ» أو الاتصال بالمنظّم.',
   },
   visit_partner_missing: {
     title: 'لم يصلنا خبر من أحد المتطوعَين',
-    body: 'سجّل متطوع واحد فقط وصوله لموعد {{when}}، وربما لا يتوفر اتصال لدى الآخر. لا ينبغي لأحد البقاء هناك وحده.',
+    body: 'سجّل متطوع واحد فقط وصوله إلى مهمة يوم {{when}}، وربما انقطع الإنترنت عن الآخر. يجب ألّا يبقى أحد هناك بمفرده.',
   },
   visit_no_check_out: {
-    title: 'لم يصلنا خبر من الجميع',
-    body: 'هناك من لم يسجّل انتهاءه من موعد {{when}}، وربما لا يتوفر اتصال. إن كان الأمر يخصّك فيُرجى تسجيل الانتهاء أو الاتصال بالمنظّم.',
+    title: 'هناك من لم يصلنا منه خبر',
+    body: 'هناك من لم يسجّل مغادرته في مهمة يوم {{when}}، وربما انقطع الإنترنت. إن كان الأمر يخصّك فيُرجى الضغط على «انتهيتُ» أو الاتصال بالمنظّم.',
   },
   visit_overdue: {
     title: 'لم يصلنا خبر من أحد المتطوعين',
-    body: 'ينقص تسجيل وصول أو انتهاء لموعد {{when}}، وربما لا يتوفر اتصال. يُرجى الاطمئنان على الجميع.',
+    body: 'ينقص تسجيل وصول أو مغادرة في مهمة يوم {{when}}، وربما انقطع الإنترنت. يُرجى الاطمئنان على الجميع.',
   },
   visit_escalated: {
     title: 'لم يصلنا خبر من أحد المتطوعين حتى الآن',
-    body: 'مرّت 30 دقيقة دون ردّ على تنبيه موعد {{when}}. يُرجى الاتصال بالمتطوعين والمنظّم.',
+    body: 'مرّت 30 دقيقة دون رد على تنبيه بشأن مهمة يوم {{when}}. يُرجى الاتصال بالمتطوعين والمنظّم.',
   },
   visit_start_rejected: {
     title: 'قد يكون أحد المتطوعين هناك على غير المتوقع',
-    body: 'حُفظ تسجيل وصول لموعد {{when}} دون اتصال وتعذّر قبوله. يُرجى الاطمئنان على الجميع الآن.',
+    body: 'سُجّل وصول إلى مهمة يوم {{when}} أثناء انقطاع الإنترنت، وتعذّر قبوله. يُرجى الاطمئنان على الجميع الآن.',
   },
 };

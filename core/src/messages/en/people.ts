@@ -40,7 +40,7 @@ export const people = {
     coversHint: 'It must be an enhanced check. For children it must include the barred list.',
     expiry: 'Last day it is valid',
     expiryHint: 'Day, month and year, such as 31/01/2030. Many groups check again after three years.',
-    validThrough: 'Valid through {{day}}',
+    validThrough: 'Valid until {{day}}',
     alreadyExpired: '{{day}} has passed, so this check will count as run out.',
     verifiedBy: 'Recorded by {{name}} on {{day}}',
     record: 'Record a DBS check',
@@ -135,15 +135,15 @@ export const peopleNotices = {
   },
   role_set_organiser: {
     title: 'You are now an organiser',
-    body: 'You can post tasks and see who is coming, under Organise.',
+    body: 'You can post tasks and see who is coming, under “Organise”.',
   },
   role_set_coordinator: {
     title: 'You are now a coordinator',
-    body: 'You can look after the community’s people and their safety, under Coordinate.',
+    body: 'You can look after the community’s people and their safety, under “Coordinate”.',
   },
   account_paused: {
     title: 'Your account is paused',
-    body: 'Open the app to see why and whom to contact.',
+    body: 'Open the app to see why and who to contact.',
   },
   account_restored: {
     title: 'Welcome back',
@@ -151,7 +151,7 @@ export const peopleNotices = {
   },
   dbs_recorded: {
     title: 'Your DBS check is on record',
-    body: 'It is valid through {{day}}.',
+    body: 'It is valid until the end of {{day}}.',
   },
   dbs_removed: {
     title: 'Your record has changed',
@@ -163,10 +163,10 @@ export const peopleNotices = {
   },
   dbs_renewal_due: {
     title: 'A DBS check needs renewing',
-    body: 'Someone’s check runs out after {{day}}. See who in Needs attention.',
+    body: 'Someone’s check runs out after {{day}}. See who in “Needs attention”.',
   },
   dbs_requested: {
     title: 'Someone is asking about a DBS check',
-    body: 'See who in Needs attention.',
+    body: 'See who in “Needs attention”.',
   },
 };

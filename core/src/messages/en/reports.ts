@@ -36,7 +36,7 @@ export const reports = {
     'Hours run from check-in to check-out. Someone who helped several times counts once in each total, and a guest counts each time. A task and its items count once it is over. It is filled if someone came for every place or, when it asked only for items, if all were promised.',
   empty: { title: 'Nothing in this period', message: 'Tasks count once they are over. Try a longer period.' },
   statement: {
-    title: 'My hours',
+    title: 'My volunteering hours',
     subtitle: 'A private record of your volunteering, to print for a college or an employer.',
     documentTitle: 'Statement of volunteering',
     taskCount_one: '{{count}} task',

@@ -169,7 +169,6 @@ export const roster = {
 export const rosterErrors = {
   too_many_streams: 'Too many screens are open at once. Close one and try again.',
   guests_not_allowed: 'Guests cannot join tasks with children, in a home, in pairs or with a DBS check.',
-  task_not_active: 'This task is not published, or is already over.',
   organiser_not_active: 'This person cannot organise tasks now. Choose someone else.',
   lead_not_needed: 'This task is not waiting for someone to lead it.',
 };

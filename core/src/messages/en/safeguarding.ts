@@ -126,7 +126,7 @@ export const safeguarding = {
       unchecked_leads: 'Record their check, or hand the task to someone else.',
       dbs_requests: 'Tell them how to apply.',
       children_limit: 'They need a DBS check before a fourth day.',
-      dbs_expiries: 'Help them renew, then record the new date.',
+      dbs_expiries: 'Help them renew, then record the new check.',
       no_shows: 'Ask if they are well. If they came, correct it on the task.',
     },
     rows: {
@@ -264,7 +264,7 @@ export const safeguardingNotices = {
   },
   children_limit_near: {
     title: 'A volunteer will soon need a DBS check',
-    body: 'They have reached 3 days in 30, the most allowed without one. See who in Needs attention.',
+    body: 'They have reached 3 days in 30, the most allowed without one. See who in “Needs attention”.',
   },
   concern_raised: {
     title: 'A concern has been raised',
@@ -276,7 +276,7 @@ export const safeguardingNotices = {
   },
   visit_no_check_in: {
     title: 'We have not heard from the volunteers',
-    body: 'Nobody has checked in for {{when}}. They may be offline. If you are there, check in or phone the organiser.',
+    body: 'Nobody has checked in for {{when}}. They may be offline. If you are there, tap “I’ve started” or phone the organiser.',
   },
   visit_partner_missing: {
     title: 'We have not heard from one of the pair',
@@ -284,7 +284,7 @@ export const safeguardingNotices = {
   },
   visit_no_check_out: {
     title: 'We have not heard from everyone',
-    body: 'Someone has not checked out of {{when}}. They may be offline. If that is you, check out or phone the organiser.',
+    body: 'Someone has not checked out for {{when}}. They may be offline. If that is you, tap “I’ve finished” or phone the organiser.',
   },
   visit_overdue: {
     title: 'We have not heard from a volunteer',

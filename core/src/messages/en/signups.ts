@@ -28,7 +28,7 @@ export const signupsErrors = {
     'Helping with children on more than 3 days in 30 needs a DBS check that covers children. A coordinator can help you get one.',
   not_eligible: 'This volunteer is not eligible for this task. A coordinator can tell you what to do next.',
   volunteer_double_booked:
-    'This volunteer has since signed up for another task at this time. You can record their attendance once their slot here has ended.',
+    'This volunteer has since signed up for another task at this time. You can record their attendance once their hours here have ended.',
   self_approval: 'You cannot approve your own request. Ask a coordinator.',
   signup_not_pending: 'This request is no longer waiting for an answer.',
   signup_not_confirmed: 'This place is not confirmed, or has been cancelled.',

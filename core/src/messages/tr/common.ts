@@ -16,7 +16,7 @@ export const common: Translation<typeof en.common, 'tr'> = {
   clear: 'Temizle',
   showMore: 'Daha fazla göster',
   unexpectedError: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
-  formHasErrors: 'Bazı yanıtların düzeltilmesi gerekiyor. Her birinin yanında bir not var.',
+  formHasErrors: 'Bazı yanıtları düzeltmeniz gerekiyor. Her birinin yanında bir not var.',
   increase: 'Artır: {{label}}',
   decrease: 'Azalt: {{label}}',
   today: 'Bugün',
@@ -46,17 +46,17 @@ export const common: Translation<typeof en.common, 'tr'> = {
   },
   notFound: {
     title: 'Sayfa bulunamadı',
-    heading: 'Bu bağlantı bir yere çıkmıyor',
+    heading: 'Bu bağlantı bir sayfa açmıyor',
     message: 'Eski ya da eksik olabilir.',
   },
   findTask: 'Görev bul',
   raiseConcern: 'Endişe bildir',
   suspended: {
-    title: 'Hesap askıda',
+    title: 'Hesap askıya alındı',
     message:
       'Şimdilik görev alamazsınız; yaklaşan görevleriniz iptal edildi. Konuyu bir koordinatörle konuşabilirsiniz.',
     reason: 'Belirtilen neden',
-    contacts: 'Kime ulaşabilirsiniz',
+    contacts: 'Kime başvurabilirsiniz',
   },
   roles: {
     volunteer: 'Gönüllü',
@@ -69,7 +69,7 @@ export const common: Translation<typeof en.common, 'tr'> = {
     children_science: 'Çocuklarla bilim',
     children_outdoor: 'Çocuklarla açık hava',
     bazaar_cooking: 'Kermes için yemek',
-    stall: 'Stantta durma',
+    stall: 'Stantta yardım',
     student_breakfast: 'Öğrencilere kahvaltı',
     neighbour_help: 'Komşuya yardım',
   },

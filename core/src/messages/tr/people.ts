@@ -40,7 +40,8 @@ export const people: Translation<typeof en.people, 'tr'> = {
       children: 'Çocuklar',
       both: 'Yetişkinler ve çocuklar',
     },
-    coversHint: 'Gelişmiş (enhanced) kontrol olmalı. Çocuklar için yasaklılar listesini de içermeli.',
+    coversHint:
+      'Kapsamlı (enhanced) kontrol olmalı. Çocuklar için yasaklılar listesini (barred list) de içermeli.',
     expiry: 'Geçerli olduğu son gün',
     expiryHint: 'Gün, ay ve yıl; örneğin 31.01.2030. Birçok topluluk üç yılda bir yeniler.',
     validThrough: 'Son geçerlilik günü: {{day}}',
@@ -54,8 +55,8 @@ export const people: Translation<typeof en.people, 'tr'> = {
     remove: 'Kontrolü kaldır',
     removeQuestion: 'Bu DBS kontrolü kaldırılsın mı?',
     removeConfirm: 'Evet, kaldır',
-    lostPlaces: 'Şu yerler iptal edilecek',
-    own: 'Kontrolünüzü başka bir koordinatör kaydetmeli. Tek koordinatör sizseniz sunucuyu yöneten kişiye başvurun.',
+    lostPlaces: 'Şu görevlerdeki yeri iptal edilecek',
+    own: 'Kontrolünüzü başka bir koordinatör kaydetmeli. Tek koordinatör sizseniz sunucu yöneticisine başvurun.',
     requested: '{{day}} günü DBS kontrolü hakkında bilgi istedi',
     requestedFor: '“{{title}}” görevine yardım etmek istiyor.',
     requestHint: 'İletişime geçip nasıl başvuracağını anlatın.',
@@ -76,11 +77,11 @@ export const people: Translation<typeof en.people, 'tr'> = {
     saveRole: 'Rolü kaydet',
     roleSaved: 'Rol kaydedildi.',
     demotionWarning:
-      'Görevleri bir koordinatöre geçecek; yönettiği çocuk görevlerine yeni bir sorumlu gerekecek.',
+      'Görevleri bir koordinatöre geçecek; sorumlusu olduğu çocuk etkinliklerine yeni bir sorumlu gerekecek.',
     suspend: 'Hesabı askıya al',
     suspendQuestion: '{{name}} adlı kişinin hesabı askıya alınsın mı?',
     suspendMessage:
-      'Yaklaşan görevlerdeki yerleri ve getirecekleri hemen iptal edilir; düzenlediği görevler size geçer. Diğer gönüllülere ve organizatörlere nedeni söylenmez.',
+      'Yaklaşan görevlerdeki yerleri ve getirme sözleri hemen iptal edilir; düzenlediği görevler size geçer. Diğer gönüllülere ve organizatörlere nedeni söylenmez.',
     suspendConfirm: 'Evet, askıya al',
     reason: 'Neden (isteğe bağlı)',
     reasonHint: 'Bunu kendisi okuyacak. Bir endişeden veya bildiren kişiden söz etmeyin.',
@@ -94,7 +95,7 @@ export const people: Translation<typeof en.people, 'tr'> = {
     unlock: 'Giriş kilidini aç',
     unlockQuestion: '{{name}} için giriş kilidi açılsın mı?',
     unlockMessage:
-      'Çok fazla yanlış kod, girişi bir günlüğüne kilitler. Yalnızca isteyen kişiden eminseniz açın.',
+      'Kod çok kez yanlış yazılırsa giriş bir günlüğüne kilitlenir. Kilidi yalnızca kimin istediğinden eminseniz açın.',
     unlockConfirm: 'Evet, kilidi aç',
     unlocked: 'Giriş kilidi açıldı. Şimdi yeni bir kod isteyebilir.',
   },
@@ -121,16 +122,16 @@ export const peopleNotices: Translation<typeof en.peopleNotices, 'tr'> = {
     body: 'Bir organizatör artık görevleriyle ilgilenemiyor. Size devredilen görev sayısı: {{total}}.',
   },
   lead_vacant: {
-    title: 'Bir görevi yönetecek biri gerekiyor',
-    body: '{{when}} görevini yönetecek kimse kalmadı. Bir organizatör üstlenmezse görev iptal edilecek.',
+    title: 'Bir göreve sorumlu gerekiyor',
+    body: '{{when}} arasındaki görevin artık sorumlusu yok. Bir organizatör üstlenmezse görev iptal edilecek.',
   },
   lead_accepted: {
     title: 'Görevinizin yeni bir sorumlusu var',
-    body: '{{when}} görevini artık bir organizatör yönetiyor. Planladığınız gibi gidebilirsiniz.',
+    body: '{{when}} arasındaki görevin sorumluluğunu bir organizatör üstlendi. Planladığınız gibi gidebilirsiniz.',
   },
   lead_awaited: {
     title: 'Lütfen yeni sorumluyu bekleyin',
-    body: '{{when}} görevini şu an yönetecek kimse yok. Organizatör olmadan başlamayın ve devam etmeyin.',
+    body: '{{when}} arasındaki görevin şu an sorumlusu yok. Organizatör olmadan başlamayın, başladıysanız devam etmeyin.',
   },
   role_set_volunteer: {
     title: 'Rolünüz artık gönüllü',
@@ -166,10 +167,10 @@ export const peopleNotices: Translation<typeof en.peopleNotices, 'tr'> = {
   },
   dbs_renewal_due: {
     title: 'Bir DBS kontrolü yenilenmeli',
-    body: 'Bir kişinin kontrolü için son gün: {{day}}. Kim olduğunu “İlgi bekleyenler”de görebilirsiniz.',
+    body: 'Bir kişinin kontrolü {{day}} gününden sonra geçersiz olacak. Kim olduğunu “İlgi bekleyenler” sayfasında görebilirsiniz.',
   },
   dbs_requested: {
     title: 'Biri DBS kontrolü hakkında bilgi istiyor',
-    body: 'Kim olduğunu “İlgi bekleyenler”de görebilirsiniz.',
+    body: 'Kim olduğunu “İlgi bekleyenler” sayfasında görebilirsiniz.',
   },
 };

@@ -32,16 +32,16 @@ export const reports: Translation<typeof en.reports, 'tr'> = {
     filledTaskCount: 'Dolan görev',
     unfilledTaskCount: 'Dolmayan görev',
     cancelledTaskCount: 'İptal edilen görev',
-    quantityNeeded: 'İstenen malzeme',
-    quantityPledged: 'Söz verilen malzeme',
+    quantityNeeded: 'Getirilmesi istenen',
+    quantityPledged: 'Getirilmesine söz verilen',
   },
   method:
-    'Saatler gelişten ayrılışa kadar sayılır. Birkaç kez yardım eden biri her toplamda bir kez, misafirler ise her gelişlerinde sayılır. Bir görev ve malzemeleri, görev bitince sayılır. Her yer için biri geldiyse ya da yalnızca malzeme istenip hepsine söz verildiyse görev dolmuş sayılır.',
+    'Saatler başlama kaydından bitirme kaydına kadar sayılır. Birkaç kez yardım eden biri her toplamda bir kez, misafirler ise her gelişlerinde sayılır. Görev ve getirilecekler, görev bitince sayılır. Her yer için biri geldiyse ya da yalnızca bir şeyler getirilmesi istenip hepsine söz verildiyse görev dolmuş sayılır.',
   empty: { title: 'Bu dönemde kayıt yok', message: 'Görevler bitince sayılır. Daha uzun bir dönem deneyin.' },
   statement: {
-    title: 'Saatlerim',
+    title: 'Gönüllülük saatlerim',
     subtitle: 'Gönüllülüğünüzün size özel kaydı. Okul veya işveren için yazdırabilirsiniz.',
-    documentTitle: 'Gönüllülük dökümü',
+    documentTitle: 'Gönüllülük belgesi',
     taskCount_one: '{{count}} görev',
     taskCount_other: '{{count}} görev',
     listsTasks: 'Yazdırırken her görevi listele',
@@ -51,7 +51,7 @@ export const reports: Translation<typeof en.reports, 'tr'> = {
     duration: 'Ayrılan süre',
     estimatedDuration: '{{duration}} (tahminî)',
     method:
-      'Süreler, gönüllünün veya organizatörün kaydettiği gelişten ayrılışa kadar sayılır. Ayrılış kaydı yoksa planlanan bitiş kullanılır ve tahminî olarak belirtilir.',
+      'Süreler, gönüllünün veya organizatörün girdiği başlama kaydından bitirme kaydına kadar sayılır. Bitirme kaydı yoksa planlanan bitiş kullanılır ve tahminî olarak belirtilir.',
   },
 };
 

@@ -13,28 +13,28 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     pledged: 'Getirilmesine söz verilen',
     rating: 'Ortalama puan',
   },
-  pairIncomplete: 'Henüz kesinleşmedi. Bu görev için onaylı iki gönüllü gerekiyor.',
+  pairIncomplete: 'Görev henüz yapılamıyor. İki gönüllünün yerinin kesinleşmesi gerekiyor.',
   lead: {
     title: 'Bu çocuk etkinliğine bir sorumlu gerekiyor',
     message:
-      'Bir organizatör orada olup etkinliği yönetmeyi kabul edene kadar kimse katılamaz veya başlayamaz. Sorumlu olmazsa başlangıç saatinde iptal edilir.',
-    accept: 'Ben yönetirim',
-    accepted: 'Bu etkinliği siz yönetiyorsunuz. Teşekkürler.',
+      'Bir organizatör orada bulunup sorumlu olmayı kabul edene kadar kimse katılamaz veya başlayamaz. Sorumlu bulunamazsa etkinlik başlangıç saatinde iptal edilir.',
+    accept: 'Sorumlu ben olurum',
+    accepted: 'Bu etkinliğin sorumlusu sizsiniz. Teşekkürler.',
   },
   groups: {
     requests: 'Başvurular',
     expected: 'Yoklama listesinde ({{number}})',
-    ended: 'Artık gelmiyor ({{number}})',
+    ended: 'Artık gelmeyecekler ({{number}})',
   },
   empty: { title: 'Katılan kimse yok', message: 'Biri katılır katılmaz adı burada görünür.' },
-  search: 'İsim ara',
+  search: 'Adla bul',
   allArrived: 'Herkes geldi',
   notArrivedOnly: 'Henüz gelmeyenler',
   noMatch: { title: 'Eşleşen kimse yok', message: 'Yazımı kontrol edin veya aramayı temizleyin.' },
   guest: 'Misafir',
-  nameRemoved: 'İsim silindi',
-  eligible: 'Uygun',
-  notEligible: 'Uygun değil',
+  nameRemoved: 'Ad silindi',
+  eligible: 'Koşulları karşılıyor',
+  notEligible: 'Koşulları karşılamıyor',
   finishEstimated: 'Ayrılış saati tahminî',
   openPerson: 'Kişinin kaydını aç',
   ineligibleReasons: {
@@ -45,7 +45,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     dbs_children_required: 'DBS kontrolü çocukları kapsamıyor.',
     dbs_required_overnight: 'Gece yardımı için çocukları kapsayan bir DBS kontrolü gerekir.',
     dbs_required_regular:
-      'Çocukları kapsayan DBS kontrolü olmadan, 30 günde 3 günden fazla çocuklarla çalışmış olur.',
+      'Çocukları kapsayan DBS kontrolü olmadan, çocuk etkinliklerine 30 gün içinde 3 günden fazla yardım etmiş olur.',
   },
   cancelReasons: {
     withdrawn: 'Kendisi iptal etti',
@@ -55,7 +55,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     called_off: 'Görev yapılamadı',
     task_cancelled: 'Görev iptal edildi',
     rescheduled: 'Değişiklikten sonra saatleri uymadı',
-    ineligible: 'Artık uygun değil',
+    ineligible: 'Artık koşulları karşılamıyor',
   },
   request: {
     approve: 'Onayla',
@@ -66,12 +66,13 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     declineConfirm: 'Evet, reddet',
     approved: 'Onaylandı. Kendisine bildirdik.',
     declined: 'Reddedildi. Kendisine bildirdik.',
-    ineligible: 'Yalnızca uygun gönüllüler onaylanabilir. Eksiği koordinatörler görebilir.',
+    ineligible:
+      'Yalnızca koşulları karşılayan gönüllüler onaylanabilir. Neyin eksik olduğunu koordinatörler görebilir.',
     own: 'Bu sizin başvurunuz, bu yüzden başka birinin onaylaması gerekiyor.',
   },
   remove: {
     label: 'Bu görevden çıkar',
-    question: '{{name}} çıkarılsın mı?',
+    question: '{{name}} görevden çıkarılsın mı?',
     message: 'Kendisine bildireceğiz ve bu göreve yeniden katılamayacak.',
     guestMessage: 'Misafirlere mesaj gitmez, lütfen kendisine siz haber verin.',
     confirm: 'Evet, çıkar',
@@ -94,7 +95,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
   guests: {
     open: 'Misafir ekle',
     name: 'Misafirin adı',
-    hint: 'Uygulamayı kullanmayan biri için. Bir yer tutar, kendisine mesaj gitmez.',
+    hint: 'Habersiz gelen ya da uygulamayı kullanmayan biri için. Bir yer tutar, kendisine mesaj gitmez.',
     arrived: 'Şu an burada',
     add: 'Listeye ekle',
     added: '{{name}} yoklama listesine eklendi.',
@@ -109,11 +110,11 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     people_other: '{{count}} kişi',
   },
   items: {
-    hint: 'Gelenleri işaretleyin.',
+    hint: 'Teslim aldıklarınızı işaretleyin.',
     pledged: 'Söz verilen',
     received: 'Teslim alınan',
-    quantity: '{{quantity}} adet getiriyor',
-    noPledges: 'Bunu getirmeyi üstlenen yok.',
+    quantity: '{{quantity}} tane getiriyor',
+    noPledges: 'Bunu getirmeye söz veren yok.',
   },
   manage: {
     details: 'Özel bilgiler',
@@ -170,25 +171,24 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
 };
 
 export const rosterErrors: Translation<typeof en.rosterErrors, 'tr'> = {
-  too_many_streams: 'Aynı anda çok fazla ekran açık. Birini kapatıp yeniden deneyin.',
+  too_many_streams: 'Aynı anda çok fazla ekran açık. Birini kapatıp tekrar deneyin.',
   guests_not_allowed:
     'Çocuklarla, evde veya iki kişiyle yapılan ya da DBS kontrolü gereken görevlere misafir eklenemez.',
-  task_not_active: 'Bu görev yayımlanmamış ya da sona ermiş.',
-  organiser_not_active: 'Bu kişi şu anda görev düzenleyemiyor. Başka birini seçin.',
+  organiser_not_active: 'Bu kişi şu an görev düzenleyemiyor. Başka birini seçin.',
   lead_not_needed: 'Bu görev bir sorumlu beklemiyor.',
 };
 
 export const rosterNotices: Translation<typeof en.rosterNotices, 'tr'> = {
   task_assigned: {
     title: 'Size bir görev devredildi',
-    body: 'Şu görevin organizatörü artık sizsiniz: {{when}}.',
+    body: '{{when}} arasındaki görevin organizatörü artık sizsiniz.',
   },
   task_assigned_without_lead: {
-    title: 'Bir görev sorumluluğu üstlenmenizi bekliyor',
-    body: 'Şu görevin organizatörü artık sizsiniz: {{when}}. Görevi açıp sorumluluğu üstlenin, yoksa iptal edilecek.',
+    title: 'Bir görevde sorumlu olmanız gerekiyor',
+    body: '{{when}} arasındaki görevin organizatörü artık sizsiniz. Görevi açıp sorumluluğu üstlenin, yoksa iptal edilecek.',
   },
   task_unassigned: {
     title: 'Göreviniz devredildi',
-    body: 'Bir koordinatör şu görevinizi başka bir organizatöre devretti: {{when}}.',
+    body: 'Bir koordinatör, {{when}} arasındaki görevinizi başka bir organizatöre devretti.',
   },
 };

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
   emergency: {
     title: 'Şu an tehlikede olan biri var mı?',
-    message: 'Acil bir durumda 999’u arayın. Bu uygulama gece gündüz izlenmez.',
+    message: 'Acil bir durumda 999’u arayın. Bu uygulamanın başında gece gündüz bekleyen kimse yok.',
     call: '999’u ara',
   },
   serverCommand: 'sunucu yöneticisi',
@@ -23,7 +23,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     name: 'Biliyorsanız adı',
     coordinator: 'Hangi koordinatör?',
     onlyCoordinator:
-      'Tek koordinatör {{name}} ve bu ona gösterilmeyecek; bu yüzden uygulamada kimse ilgilenemez. Lütfen bir koruma sorumlusuyla görüşün.',
+      'Tek koordinatör {{name}} ve yazdıklarınız ona gösterilmeyecek; bu yüzden uygulamada kimse ilgilenemez. Lütfen bir koruma yetkilisiyle görüşün.',
   },
   raise: {
     title: 'Endişe bildir',
@@ -34,45 +34,46 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     send: 'Koordinatörlere gönder',
     sentTitle: 'Bildirdiğiniz için teşekkürler',
     sentMessage: 'Koordinatörlere haber verildi. İçlerinden biri size ulaşabilir.',
-    unreadTitle: 'Lütfen bir koruma sorumlusuyla da görüşün',
+    unreadTitle: 'Lütfen bir koruma yetkilisiyle de görüşün',
     unreadMessage: 'Endişeniz kaydedildi. Okuyacak koordinatörle ilgili olabileceği için ondan gizlendi.',
-    callTitle: 'Telefonla geleni kaydet',
+    callTitle: 'Telefonla gelen endişeyi kaydet',
     callSubtitle: 'Arayanın sözlerini olabildiğince aynen yazın.',
     caller: 'Kim aradı? (isteğe bağlı)',
     callerHint: 'Adı ve ona nasıl ulaşılacağı',
     saveCall: 'Endişeyi kaydet',
   },
   contacts: {
-    title: 'Koruma sorumluları',
+    title: 'Koruma yetkilileri',
     subtitle:
       'Endişeniz bir koordinatörle ilgili olsa bile, herhangi birinin güvenliği hakkında konuşabileceğiniz kişiler.',
     emptyTitle: 'Henüz kimse belirlenmedi',
     fallback: 'Belediyenizin koruma (safeguarding) ekibini ya da 101’den polisi de arayabilirsiniz.',
-    edit: 'Sorumluları düzenle',
+    edit: 'Yetkilileri düzenle',
     editHint:
       'Bunları giriş yapan herkes görür. Koordinatör olmayan en az bir kişi belirleyin; örneğin bir mütevelli.',
-    numbered: '{{number}}. sorumlu',
+    numbered: '{{number}}. yetkili',
     name: 'Ad',
     role: 'Rolü (isteğe bağlı)',
     phone: 'Telefon',
     email: 'E-posta',
-    add: 'Sorumlu ekle',
-    remove: '{{number}}. sorumluyu kaldır',
+    add: 'Yetkili ekle',
+    remove: '{{number}}. yetkiliyi kaldır',
   },
   visit: {
     title: 'Haber alınamadı',
     kinds: {
-      no_check_in: '{{time}} itibarıyla kimse başladığını bildirmedi.',
-      partner_missing: '{{time}} itibarıyla iki gönüllüden yalnızca biri başladığını bildirdi.',
-      no_check_out: '{{time}} itibarıyla bitirdiğini bildirmeyen biri var.',
-      start_rejected: 'Saat {{time}} için başlama bildirimi kabul edilemedi, ancak gönüllü evde olabilir.',
+      no_check_in: 'Saat {{time}} itibarıyla kimsenin başlama kaydı yoktu.',
+      partner_missing: 'Saat {{time}} itibarıyla iki gönüllüden yalnızca birinin başlama kaydı vardı.',
+      no_check_out: 'Saat {{time}} itibarıyla bitirme kaydı olmayan biri vardı.',
+      start_rejected:
+        'Saat {{time}} için başlama kaydı kabul edilemedi, ancak gönüllü komşunun evinde olabilir.',
     },
     advice:
-      'Yalnızca bağlantıları olmayabilir. Komşuyu arayın ya da bir koordinatörden gönüllüleri aramasını isteyin. Acil bir durumda 999’u arayın.',
+      'Belki yalnızca internetleri yoktur. Komşuya telefon edin ya da bir koordinatörden gönüllüleri aramasını isteyin. Acil bir durumda 999’u arayın.',
     coordinatorAdvice:
-      'Yalnızca bağlantıları olmayabilir. Onları ya da komşuyu arayın. Acil bir durumda 999’u arayın.',
+      'Belki yalnızca internetleri yoktur. Onlara ya da komşuya telefon edin. Acil bir durumda 999’u arayın.',
     escalated: 'Koordinatörlere haber verildi.',
-    call: 'Ara: {{name}}',
+    call: 'Telefon et: {{name}}',
     contact: 'İletişime geç: {{name}}',
     clear: 'Herkes güvende',
     clearQuestion: 'Herkesin güvende olduğunu öğrendiniz mi?',
@@ -83,7 +84,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
   invitation: {
     label: 'Davet et',
     message:
-      'Size uygun olduğunda, tek bir görevle bile topluluğumuza destek olabilirsiniz. Buradan katılın:\n{{url}}',
+      'Müsait olduğunuzda, tek bir görevle bile topluluğumuza destek olabilirsiniz. Buradan katılın:\n{{url}}',
   },
   attention: {
     title: 'İlgi bekleyenler',
@@ -98,8 +99,8 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
         hint: 'Bu ad gizlilik bildiriminde ve çıktılarda görünür.',
       },
       contacts: {
-        label: 'Koruma sorumlusu belirleyin',
-        hint: 'Sorumlu olmazsa bir koordinatörle ilgili endişe kimseye ulaşmayabilir.',
+        label: 'Koruma yetkilisi belirleyin',
+        hint: 'Yetkili olmazsa bir koordinatörle ilgili endişe kimseye ulaşmayabilir.',
       },
       people: {
         label: 'İnsanları davet edin',
@@ -113,36 +114,36 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     sections: {
       visit_alerts: 'Ev ziyaretleri: haber alınamadı',
       concerns: 'Açık endişeler',
-      missing_leads: 'Sorumlusu olmayan çocuk görevleri',
-      incomplete_pairs: 'İki kişisi tamamlanmayan görevler',
+      missing_leads: 'Sorumlusu olmayan çocuk etkinlikleri',
+      incomplete_pairs: 'İki gönüllüsü bulunamayan görevler',
       returned_contacts: 'Askıdaki hesabını silip geri dönenler',
-      unchecked_leads: 'DBS kontrolü olmadan çocuk görevi yönetenler',
+      unchecked_leads: 'DBS kontrolü olmayan çocuk etkinliği sorumluları',
       dbs_requests: 'DBS kontrolünü soranlar',
-      children_limit: 'Çocuklarla 30 günde 3 güne ulaşanlar',
+      children_limit: 'Çocuklarla 30 günde 3 gün sınırına ulaşanlar',
       dbs_expiries: 'Yenilenecek DBS kontrolleri',
       no_shows: 'Başlama kaydı olmayanlar',
     },
     hints: {
-      visit_alerts: 'Gönüllüleri veya komşuyu hemen arayın.',
+      visit_alerts: 'Gönüllülere veya komşuya hemen telefon edin.',
       concerns: 'Her birini okuyun ve ne yaptığınızı not edin.',
-      missing_leads: 'Görevi siz yürütün veya bir organizatöre devredin.',
+      missing_leads: 'Sorumlu siz olun veya görevi bir organizatöre devredin.',
       incomplete_pairs: 'İki gönüllü bulunmazsa görev iptal olur.',
       returned_contacts: 'Eski hesabın neden askıya alındığı denetim kaydında yazar.',
       unchecked_leads: 'Kontrolünü kaydedin veya görevi başkasına devredin.',
       dbs_requests: 'Nasıl başvuracaklarını anlatın.',
       children_limit: 'Dördüncü gün için DBS kontrolü gerekir.',
-      dbs_expiries: 'Yenilemelerine yardım edin, sonra yeni son günü kaydedin.',
+      dbs_expiries: 'Yenilemelerine yardım edin, sonra yeni kontrolü kaydedin.',
       no_shows: 'Hatırını sorun. Geldiyse katılımını görevden düzeltin.',
     },
     rows: {
-      visit_alerts: 'Başlangıç: {{when}}',
+      visit_alerts: 'Uyarı zamanı: {{when}}',
       concerns: 'Bildirildi: {{when}}',
       missing_leads: 'Başlıyor: {{when}}',
       incomplete_pairs: 'Başlıyor: {{when}}',
       returned_contacts: 'Yeniden katıldı: {{day}}',
       unchecked_leads: 'Sıradaki görevi: {{day}}',
       dbs_requests: 'Sorduğu gün: {{day}}',
-      children_limit: '{{day}} göreviyle sınıra ulaşıyor',
+      children_limit: 'Sınıra ulaştığı gün: {{day}}',
       dbs_expiries: 'Son geçerlilik günü: {{day}}',
       no_shows: 'Beklendiği zaman: {{when}}',
     },
@@ -162,7 +163,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     },
     sources: {
       app: 'Uygulamadan',
-      feedback: 'Geri bildirimden',
+      feedback: 'Değerlendirmeden',
       phone: 'Telefonla',
     },
     emptyTitle: 'Burada endişe yok',
@@ -173,7 +174,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     caller: 'Arayan: {{caller}}',
     involved: 'Kim ve nerede',
     reporter: 'Bildiren',
-    logger: 'Aramayı alan',
+    logger: 'Telefonu yanıtlayan',
     subject: 'Bu kişiyle ilgili görünüyor. Kendisi göremez.',
     addSubject: 'Kiminle ilgili olduğunu belirt',
     addAnotherSubject: 'Başka biriyle de ilgili',
@@ -188,7 +189,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     reopen: 'Yeniden aç',
   },
   feedback: {
-    title: 'Geri bildirimler',
+    title: 'Değerlendirmeler',
     subtitle: 'Bunları yalnızca koordinatörler okur. Organizatörler ortalamayı görür.',
     filters: {
       all: 'Tümü',
@@ -197,7 +198,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     },
     rating: '5 üzerinden {{rating}}',
     openConcern: 'Endişeyi aç',
-    emptyTitle: 'Burada geri bildirim yok',
+    emptyTitle: 'Burada değerlendirme yok',
     emptyMessage: 'Gönüllülerden her görevden sonra istenir.',
   },
   audit: {
@@ -227,7 +228,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
       code_limit_reset: 'Giriş kilidi açıldı: {{subject}}',
       attendance_corrected: 'Katılım kaydedildi: {{subject}}',
       visit_alert_cleared: 'Ev ziyareti uyarısı kapatıldı',
-      contacts_changed: 'Koruma sorumluları değiştirildi',
+      contacts_changed: 'Koruma yetkilileri değiştirildi',
     },
     someone: 'profili olmayan biri',
     change: 'Önce: {{before}}. Şimdi: {{after}}.',
@@ -254,22 +255,22 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
 export const safeguardingErrors: Translation<typeof en.safeguardingErrors, 'tr'> = {
   concern_coordinator_required: 'Ondan gizleyebilmemiz için hangi koordinatörle ilgili olduğunu seçin.',
   concern_limit_reached:
-    'Bugün çok sayıda endişe bildirdiniz. Bunun için lütfen bir koruma sorumlusunu arayın.',
+    'Bugün çok sayıda endişe bildirdiniz. Bu endişeniz için lütfen bir koruma yetkilisine telefon edin.',
   contact_phone_unreadable: 'Rakamlarla tek bir telefon numarası yazın.',
   contact_unreachable: 'Bir telefon numarası veya e-posta adresi yazın.',
   concern_about_self:
     'Bunun sizinle ilgili olduğunu kaydetmesini ve konuyu üstlenmesini başka bir koordinatörden isteyin.',
-  person_required: 'Kişiyi arayın, sonra listeden seçin.',
+  person_required: 'Kişinin adını yazın, sonra listeden seçin.',
 };
 
 export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'tr'> = {
   lead_unchecked: {
-    title: 'Bir sorumlunun DBS kontrolü gerekebilir',
-    body: '{{when}} görevini yöneten kişinin kayıtlı uygun bir kontrolü yok.',
+    title: 'Bir sorumluya DBS kontrolü gerekebilir',
+    body: '{{when}} arasındaki görevin sorumlusu için kayıtlı uygun bir kontrol yok.',
   },
   children_limit_near: {
     title: 'Bir gönüllüye yakında DBS kontrolü gerekecek',
-    body: 'Kontrolsüz izin verilen 30 günde 3 gün sınırına ulaştı. Kim olduğunu “İlgi bekleyenler”de görebilirsiniz.',
+    body: 'DBS kontrolü olmayanlar için sınır olan 30 günde 3 güne ulaştı. Kim olduğunu “İlgi bekleyenler” sayfasında görebilirsiniz.',
   },
   concern_raised: {
     title: 'Bir endişe bildirildi',
@@ -277,30 +278,30 @@ export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'tr
   },
   concern_needs_contact: {
     title: 'Bir adım daha var',
-    body: 'Gönderdiğiniz konuyla ilgilenebilecek bir koordinatör yok. Lütfen belirtilen kişilerden biriyle görüşün.',
+    body: 'Gönderdiğiniz konuyla ilgilenebilecek bir koordinatör yok. Lütfen listedeki yetkililerden biriyle görüşün.',
   },
   visit_no_check_in: {
     title: 'Gönüllülerden haber alamadık',
-    body: '{{when}} için kimse başladığını bildirmedi. Bağlantıları olmayabilir. Oradaysanız başladığınızı bildirin veya organizatörü arayın.',
+    body: '{{when}} arasındaki görevde kimsenin başlama kaydı yok. İnternetleri olmayabilir. Oradaysanız “Başladım” düğmesine dokunun veya organizatöre telefon edin.',
   },
   visit_partner_missing: {
     title: 'İki gönüllüden birinden haber alamadık',
-    body: '{{when}} için yalnızca bir gönüllü başladığını bildirdi. Diğerinin bağlantısı olmayabilir. Kimse orada yalnız kalmamalı.',
+    body: '{{when}} arasındaki görevde yalnızca bir gönüllünün başlama kaydı var. Diğerinin interneti olmayabilir. Kimse orada yalnız kalmamalı.',
   },
   visit_no_check_out: {
-    title: 'Herkesten haber alamadık',
-    body: '{{when}} için bitirdiğini bildirmeyen biri var. Bağlantısı olmayabilir. Bu sizseniz bitirdiğinizi bildirin veya organizatörü arayın.',
+    title: 'Haber alamadığımız biri var',
+    body: '{{when}} arasındaki görevde bitirme kaydı olmayan biri var. İnterneti olmayabilir. Bu sizseniz “Bitirdim” düğmesine dokunun veya organizatöre telefon edin.',
   },
   visit_overdue: {
     title: 'Bir gönüllüden haber alamadık',
-    body: '{{when}} için başlama veya bitirme bildirimi eksik. Bağlantısı olmayabilir. Lütfen her şeyin yolunda olup olmadığını öğrenin.',
+    body: '{{when}} arasındaki görevde bir başlama veya bitirme kaydı eksik. Gönüllünün interneti olmayabilir. Lütfen her şeyin yolunda olup olmadığını öğrenin.',
   },
   visit_escalated: {
     title: 'Bir gönüllüden hâlâ haber yok',
-    body: '{{when}} için verilen uyarı 30 dakikadır yanıtsız. Lütfen gönüllüleri ve organizatörü arayın.',
+    body: '{{when}} arasındaki görevin uyarısı 30 dakikadır yanıtsız. Lütfen gönüllülere ve organizatöre telefon edin.',
   },
   visit_start_rejected: {
-    title: 'Bir gönüllü beklenmedik şekilde orada olabilir',
-    body: '{{when}} için çevrimdışı kaydedilen başlama bildirimi kabul edilemedi. Lütfen her şeyin yolunda olup olmadığını hemen öğrenin.',
+    title: 'Beklenmeyen bir gönüllü orada olabilir',
+    body: '{{when}} arasındaki görev için internet yokken yapılan başlama kaydı kabul edilemedi. Lütfen her şeyin yolunda olup olmadığını hemen öğrenin.',
   },
 };

@@ -34,7 +34,7 @@ export const signupsErrors: Translation<typeof en.signupsErrors, 'tr'> = {
   not_eligible:
     'Bu gönüllü görevin koşullarını karşılamıyor. Ne yapılacağını bir koordinatöre sorabilirsiniz.',
   volunteer_double_booked:
-    'Bu gönüllü sonradan aynı saatte başka bir göreve kaydoldu. Katılımını, buradaki saatleri bittikten sonra kaydedebilirsiniz.',
+    'Bu gönüllü sonradan aynı saatte başka bir görev aldı. Katılımını, buradaki saatleri bittikten sonra kaydedebilirsiniz.',
   self_approval: 'Kendi başvurunuzu onaylayamazsınız. Bir koordinatörden isteyin.',
   signup_not_pending: 'Bu başvuru artık yanıt beklemiyor.',
   signup_not_confirmed: 'Bu yer kesinleşmemiş ya da iptal edilmiş.',
