@@ -59,9 +59,39 @@ test('the side bar opens a tab from a task on a laptop', async ({ app, page, ope
   await expect(getTitle(page)).toHaveText('My dates');
 });
 
+test('Organise stays reachable on a phone too narrow for five tabs', async ({ app, page, openAs }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openAs(await app.createPerson({ role: 'organiser' }));
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveCount(4);
+
+  await page.getByRole('link', { name: 'Organise' }).click();
+
+  await expect(page).toHaveURL('/organise');
+});
+
+test('a link to a task that does not exist leads on to Tasks', async ({ app, page, openAs }) => {
+  await openAs(await app.createPerson(), '/tasks/cut-off-link');
+
+  await page.getByRole('link', { name: 'Find a task' }).click();
+
+  await expect(getTitle(page)).toHaveText('Tasks');
+});
+
+test('reloading a form with unsaved input asks first', async ({ app, page, openAs }) => {
+  await openAs(await app.createPerson(), '/profile');
+  await page.getByLabel('Your name').click();
+  await page.getByLabel('Your name').fill('Amina Yusuf');
+  const dismissal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+
+  await page.evaluate(() => location.reload());
+
+  await dismissal;
+  await expect(page.getByLabel('Your name')).toHaveValue('Amina Yusuf');
+});
+
 for (const locale of LOCALES) {
-  test(`five tabs fit on one line at 320 px in locale ${locale}`, async ({ app, page, openAs }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
+  test(`five tabs fit on one line at 370 px in locale ${locale}`, async ({ app, page, openAs }) => {
+    await page.setViewportSize({ width: 370, height: 568 });
     await openAs(await app.createPerson({ role: 'organiser', locale }), '/dates');
     const tabs = page.getByRole('navigation').getByRole('link');
     await expect(getTitle(page)).toHaveCSS('font-family', /Rubik/);

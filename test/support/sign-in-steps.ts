@@ -18,5 +18,5 @@ export async function submitProfile(page, { name = 'Amina Yusuf', postcode = 'LS
   await page.getByLabel('Your name').fill(name);
   await page.getByLabel('Your postcode').fill(postcode);
   await page.getByRole('checkbox', { name: 'I agree' }).check();
-  await page.getByRole('button', { name: 'Show me tasks' }).click();
+  await page.getByRole('button', { name: /^Show me (tasks|the task)$/ }).click();
 }

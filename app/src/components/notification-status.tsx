@@ -20,7 +20,7 @@ export function NotificationStatus() {
     <Section title={t('notifications.title')}>
       <Banner
         tone={isOn ? 'success' : 'info'}
-        icon={isOn ? Bell : BellOff}
+        icon={isOn || status === 'unconfigured' ? Bell : BellOff}
         announced={isOn}
         title={t(`notifications.statuses.${status}`)}
         message={t(`notifications.hints.${isOn ? 'granted' : fallbackHint}`)}

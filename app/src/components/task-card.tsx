@@ -5,6 +5,7 @@ import type { Href } from 'expo-router';
 import { formatList } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
 import { Card } from '../ui/card';
+import { useIsNarrowLayout } from '../ui/font-scale';
 import { Icon, type IconSource } from '../ui/icon';
 import { Row, Stack } from '../ui/layout';
 import { Phrases } from '../ui/phrases';
@@ -37,6 +38,7 @@ interface TaskCardProps {
 
 export function TaskCard({ task, statusLine, showDay = false, href, onPress, selected }: TaskCardProps) {
   const { t, locale } = useI18n();
+  const isNarrow = useIsNarrowLayout();
   const timeParts = listTimeParts(task, locale, showDay);
   if (task.flexible) timeParts.push(t('common.chooseHours'));
   const categoryLine = `${t(`common.categories.${task.category}`)} · ${isolateText(task.areaName)}`;
@@ -55,8 +57,9 @@ export function TaskCard({ task, statusLine, showDay = false, href, onPress, sel
       highlighted={selected}
       accessibilityLabel={accessibilityLabel}
     >
+      {isNarrow && <CategoryTile category={task.category} />}
       <Row gap="md" align="flex-start">
-        <CategoryTile category={task.category} />
+        {!isNarrow && <CategoryTile category={task.category} />}
         <Stack gap="none" grow>
           <Phrases bold phrases={timeParts} />
           <Text variant="heading" direction="auto">

@@ -56,16 +56,17 @@ function useAndroidChannels(): void {
 function usePushEvents(): void {
   const { push } = useDevice();
   const { revalidateQueries } = useQueryCache();
+  const { refreshUser } = useSession();
   useEffect(
     () =>
       push.subscribe({
-        onReceive: () => void revalidateQueries(),
+        onReceive: () => void Promise.all([revalidateQueries(), refreshUser()]),
         onTap(path) {
           // Anyone who learns a push token may be able to send to it, so only a path inside the app is opened.
           if (/^\/([a-z]|$)/.test(path)) router.push(path);
         },
       }),
-    [push, revalidateQueries],
+    [push, revalidateQueries, refreshUser],
   );
 }
 

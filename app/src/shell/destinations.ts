@@ -26,7 +26,7 @@ export function listTabs(user: Me): Destination[] {
     : ['tasks', 'myTasks', 'dates', 'settings'];
 }
 
-/** The destinations that a phone shows in the header, because five tabs already fill its width. */
+/** The destinations that a phone shows in the header, because the tabs already fill its width. */
 export function listShortcuts(user: Me): Destination[] {
   return hasRole(user, 'coordinator') && !user.suspended ? ['coordinate', 'inbox'] : ['inbox'];
 }

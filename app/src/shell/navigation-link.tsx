@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -8,7 +8,6 @@ import { Touchable } from '../ui/touchable';
 import { DESTINATIONS, type Destination } from './destinations';
 
 const MAX_BADGE_COUNT = 99;
-const MAX_STACKED_FONT_SCALE = 1.4;
 
 interface NavigationLinkProps {
   destination: Destination;
@@ -16,7 +15,7 @@ interface NavigationLinkProps {
   layout: 'stacked' | 'inline';
   unreadCount?: number;
   dismissTo?: boolean;
-  labelStyle?: TextStyle;
+  maxFontScale?: number;
 }
 
 export function NavigationLink({
@@ -24,7 +23,7 @@ export function NavigationLink({
   layout,
   unreadCount = 0,
   dismissTo,
-  labelStyle,
+  maxFontScale,
 }: NavigationLinkProps) {
   const { t } = useI18n();
   const colors = useColors();
@@ -52,8 +51,7 @@ export function NavigationLink({
         variant={isStacked ? 'small' : 'body'}
         bold={isCurrent}
         color={color}
-        maxFontSizeMultiplier={isStacked ? MAX_STACKED_FONT_SCALE : undefined}
-        style={labelStyle}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {label}
       </Text>

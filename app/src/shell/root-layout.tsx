@@ -1,6 +1,7 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
+import { InterruptedVisitBanner } from '../components/interrupted-visit-banner';
 import { OfflineBanner } from '../components/offline-banner';
 import { PushSynchronizer } from '../data/push-synchronizer';
 import { useSession } from '../data/use-session';
@@ -10,7 +11,15 @@ import { useColors, useIsWideLayout } from '../ui/theme';
 import { renderGuardedScreen } from './route-guard';
 import { SideBar } from './side-bar';
 
-const STACK_SLOTS: ScreenSlots = { placement: 'stack', banner: <OfflineBanner /> };
+const STACK_SLOTS: ScreenSlots = {
+  placement: 'stack',
+  banner: (
+    <>
+      <OfflineBanner />
+      <InterruptedVisitBanner />
+    </>
+  ),
+};
 
 export function RootLayout() {
   const { direction } = useI18n();

@@ -29,8 +29,11 @@ function RouteGuard({ route, children }: RouteGuardProps) {
       return <RedirectWithReturn pathname="/sign-in" />;
     case 'needs_profile':
       return <RedirectWithReturn pathname="/profile-setup" />;
-    case 'step_completed':
-      return <Redirect href={getReturnPath(route.params)} />;
+    case 'step_completed': {
+      const next = getReturnPath(route.params);
+      const needsProfile = route.name === 'sign-in' && !user?.profileComplete;
+      return <Redirect href={needsProfile ? { pathname: '/profile-setup', params: { next } } : next} />;
+    }
     case 'suspended':
       return <SuspendedScreen reason={user?.suspensionReason} />;
     case 'forbidden':

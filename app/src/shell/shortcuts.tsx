@@ -1,16 +1,24 @@
-import type { Me } from '@volunteer/core/schemas/account';
 import { useUnreadCount } from '../data/notices';
-import { listShortcuts } from './destinations';
+import type { Destination } from './destinations';
 import { NavigationLink } from './navigation-link';
 
-export function Shortcuts({ user, layout }: { user: Me; layout: 'stacked' | 'inline' }) {
+const MAX_STACKED_FONT_SCALE = 1.4;
+
+export function Shortcuts({
+  destinations,
+  layout,
+}: {
+  destinations: Destination[];
+  layout: 'stacked' | 'inline';
+}) {
   const unreadCount = useUnreadCount();
-  return listShortcuts(user).map((destination) => (
+  return destinations.map((destination) => (
     <NavigationLink
       key={destination}
       destination={destination}
       layout={layout}
       unreadCount={destination === 'inbox' ? unreadCount : 0}
+      maxFontScale={layout === 'stacked' ? MAX_STACKED_FONT_SCALE : undefined}
     />
   ));
 }

@@ -4,10 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '../i18n/use-i18n';
 import { DateFruit } from '../ui/date-fruit';
+import { useFontScale } from '../ui/font-scale';
 import { Divider, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { sizes, spacing, useColors } from '../ui/theme';
-import { listTabs } from './destinations';
+import { listShortcuts, listTabs } from './destinations';
 import { NavigationLink } from './navigation-link';
 import { Shortcuts } from './shortcuts';
 
@@ -15,12 +16,16 @@ export function SideBar({ user }: { user: Me }) {
   const { t } = useI18n();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const width = sizes.sideBar * useFontScale();
   const isOutsideTabs = useSegments()[0] !== '(tabs)';
   return (
     <View
       role="navigation"
       aria-label={t('common.navigation.label')}
-      style={[styles.bar, { paddingTop: insets.top, borderColor: colors.line, backgroundColor: colors.card }]}
+      style={[
+        styles.bar,
+        { width, paddingTop: insets.top, borderColor: colors.line, backgroundColor: colors.card },
+      ]}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <Row style={styles.brand}>
@@ -33,14 +38,14 @@ export function SideBar({ user }: { user: Me }) {
           <NavigationLink key={tab} destination={tab} layout="inline" dismissTo={isOutsideTabs} />
         ))}
         <Divider />
-        <Shortcuts user={user} layout="inline" />
+        <Shortcuts destinations={listShortcuts(user)} layout="inline" />
       </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { width: sizes.sideBar, borderEndWidth: 1 },
+  bar: { borderEndWidth: 1 },
   content: { gap: spacing.sm, padding: spacing.lg },
   brand: { paddingBottom: spacing.md },
 });

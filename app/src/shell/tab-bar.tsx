@@ -6,16 +6,15 @@ import { spacing, useColors } from '../ui/theme';
 import type { Destination } from './destinations';
 import { NavigationLink } from './navigation-link';
 
-// Below this width per tab, the Turkish labels fit on one line only in a smaller size.
-const MIN_REGULAR_TAB_WIDTH = 74;
-const COMPACT_LABEL_STYLE = { fontSize: 13 };
+/** The average width of a tab at the default text size in Turkish, which has the longest labels. */
+export const MIN_TAB_WIDTH = 74;
 
-/** Tabs are as wide as their labels and wrap onto a second line, so a label is never clipped. */
+/** Labels follow the user's text size only as far as they fit on one line. */
 export function TabBar({ tabs }: { tabs: Destination[] }) {
   const { t } = useI18n();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().width / tabs.length < MIN_REGULAR_TAB_WIDTH;
+  const maxFontScale = useWindowDimensions().width / tabs.length / MIN_TAB_WIDTH;
   return (
     <Row
       wrap
@@ -32,12 +31,7 @@ export function TabBar({ tabs }: { tabs: Destination[] }) {
       }}
     >
       {tabs.map((tab) => (
-        <NavigationLink
-          key={tab}
-          destination={tab}
-          layout="stacked"
-          labelStyle={isCompact ? COMPACT_LABEL_STYLE : undefined}
-        />
+        <NavigationLink key={tab} destination={tab} layout="stacked" maxFontScale={maxFontScale} />
       ))}
     </Row>
   );

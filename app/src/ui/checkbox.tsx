@@ -1,10 +1,9 @@
 import { Root } from '@rn-primitives/checkbox';
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
 import { FieldError, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Stack } from './layout';
-import { OptionLabel, optionStyles } from './option';
+import { OptionIndicator, OptionLabel, optionStyles } from './option';
 import { radius, useColors } from './theme';
 import { Surface } from './touchable';
 
@@ -27,9 +26,9 @@ export function Checkbox({ label, hint, error, value, onChange, disabled }: Chec
     <Stack gap="xs">
       <Root checked={value} onCheckedChange={onChange} disabled={disabled} asChild>
         <Surface surfaceStyle={optionStyles.row}>
-          <View style={[optionStyles.indicator, { borderRadius: radius.tag }, indicatorColors]}>
+          <OptionIndicator style={[{ borderRadius: radius.tag }, indicatorColors]}>
             {value && <Icon icon={Check} color="onPrimary" size={20} />}
-          </View>
+          </OptionIndicator>
           <OptionLabel label={label} hint={hint} />
         </Surface>
       </Root>

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { use, useImperativeHandle, useState } from 'react';
+import { use, useEffect, useImperativeHandle, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
 import { Confirmation } from './confirmation';
 import { BackInterceptorContext } from './screen-context';
@@ -16,6 +17,9 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const colors = useColors();
   const navigation = useNavigation();
   const [blockedNavigation, setBlockedNavigation] = useState<{ resume: () => void } | null>(null);
+
+  const { blockUnload } = useDevice();
+  useEffect(() => (hasChanges ? blockUnload() : undefined), [hasChanges, blockUnload]);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (action.type === 'REPLACE' || action.type === 'POP_TO') navigation.dispatch(action);

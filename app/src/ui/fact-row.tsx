@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FirstLineSlot } from './first-line-slot';
 import { Icon, type IconSource } from './icon';
 import { Row, Stack } from './layout';
-import { Text, useTextStyle } from './text';
+import { Text } from './text';
 import type { ColorName } from './theme';
 import { Touchable } from './touchable';
 
@@ -20,13 +20,11 @@ interface FactRowProps {
 }
 
 export function FactRow({ icon, text, direction, hint, bold, color, action, children }: FactRowProps) {
-  const { lineHeight } = useTextStyle('body', false);
-  const { fontScale } = useWindowDimensions();
   const content = (
     <Row gap="md" align="flex-start">
-      <View style={{ height: lineHeight * fontScale, justifyContent: 'center' }}>
+      <FirstLineSlot>
         <Icon icon={icon} color={color} />
-      </View>
+      </FirstLineSlot>
       <Stack gap="none" grow>
         <Text bold={bold} color={color} direction={direction}>
           {text}

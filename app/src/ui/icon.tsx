@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
+import { useIconScale } from './font-scale';
 import { sizes, useColors, type ColorName } from './theme';
 
 /** Import each icon from 'lucide-react-native/icons/<name>'. The package root bundles all of them. */
@@ -18,9 +19,10 @@ interface IconProps {
 export function Icon({ icon: Source, color = 'text', size = sizes.icon, mirrored = false }: IconProps) {
   const { direction } = useI18n();
   const colors = useColors();
+  const scale = useIconScale();
   return (
     <View aria-hidden style={mirrored && direction === 'rtl' && { transform: [{ scaleX: -1 }] }}>
-      <Source color={colors[color]} size={size} />
+      <Source color={colors[color]} size={Math.round(size * scale)} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useFontScale } from './font-scale';
 import { spacing, useColors, type Spacing } from './theme';
 
 interface StackProps extends ViewProps {
@@ -31,7 +32,7 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style
 
 /** A child of `<Row wrap>` that shares the line, and moves to its own when it would be under `minWidth`. */
 export function Column({ minWidth = 140, children }: { minWidth?: number; children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }}>{children}</View>;
 }
 

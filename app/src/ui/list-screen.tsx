@@ -6,6 +6,7 @@ import { Button } from './button';
 import { Stack } from './layout';
 import {
   getColumnStyle,
+  INSET_FOCUS_RING,
   ScreenFrame,
   useIsFooterFixed,
   useRefreshControl,
@@ -101,6 +102,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         onEndReached={loadMoreError ? undefined : loadMore}
         // Lets a keyboard scroll a list that contains no control.
         tabIndex={0}
+        style={INSET_FOCUS_RING}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[getColumnStyle(screenProps.wide), styles.content]}

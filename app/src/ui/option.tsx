@@ -1,8 +1,13 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { FirstLineSlot } from './first-line-slot';
+import { useIconScale } from './font-scale';
 import type { IconSource } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
 import { sizes, spacing } from './theme';
+
+const INDICATOR_SIZE = 28;
 
 /** One choice of a radio group, a chip group or a segmented control. */
 export interface Option<Value> {
@@ -12,6 +17,16 @@ export interface Option<Value> {
   icon?: IconSource;
   /** The language of `label`, when it differs from the interface's. */
   lang?: string;
+}
+
+/** The box of a checkbox or the ring of a radio button. */
+export function OptionIndicator({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }) {
+  const size = Math.round(INDICATOR_SIZE * useIconScale());
+  return (
+    <FirstLineSlot>
+      <View style={[optionStyles.indicator, { width: size, height: size }, style]}>{children}</View>
+    </FirstLineSlot>
+  );
 }
 
 /** The text beside a checkbox or a radio button. */
@@ -29,12 +44,10 @@ export function OptionLabel({ label, hint, lang }: Omit<Option<never>, 'value'>)
 }
 
 export const optionStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 28,
-    height: 28,
     borderWidth: sizes.controlBorder,
   },
 });

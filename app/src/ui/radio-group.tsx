@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
-import { OptionLabel, optionStyles } from './option';
+import { OptionIndicator, OptionLabel, optionStyles } from './option';
 import { RadioOptions, type SingleChoiceProps } from './radio-options';
 import { radius, useColors } from './theme';
 
@@ -16,15 +16,14 @@ export function RadioGroup<Value extends string | number>({ hint, error, ...prop
         getOptionStyle={() => optionStyles.row}
         renderOption={(option, isSelected) => (
           <>
-            <View
+            <OptionIndicator
               style={[
-                optionStyles.indicator,
                 styles.ring,
                 { borderColor: isSelected ? colors.primary : colors.outline, backgroundColor: colors.card },
               ]}
             >
               {isSelected && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
-            </View>
+            </OptionIndicator>
             {option.icon && <Icon icon={option.icon} color="fruit" />}
             <OptionLabel label={option.label} hint={option.hint} lang={option.lang} />
           </>

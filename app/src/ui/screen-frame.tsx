@@ -1,5 +1,5 @@
 import { useFocusEffect, type Href } from 'expo-router';
-import { use, useCallback, type ReactNode } from 'react';
+import { use, useCallback, useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/use-device';
+import { useFontScale } from './font-scale';
 import { ScreenContext } from './screen-context';
 import { BackButton } from './screen-header';
 import { sizes, spacing, useColors, useIsWideLayout } from './theme';
@@ -31,6 +32,9 @@ export interface ScreenFrameProps {
   wide?: boolean;
 }
 
+/** A scrolling area reaches the window's edges, so its focus ring is drawn inside it. */
+export const INSET_FOCUS_RING: ViewStyle = { outlineOffset: -3 };
+
 export function getColumnStyle(wide = false): ViewStyle {
   return {
     alignSelf: 'center',
@@ -42,7 +46,8 @@ export function getColumnStyle(wide = false): ViewStyle {
 
 /** A fixed footer would cover most of a short window or of very large text, so there it scrolls. */
 export function useIsFooterFixed(): boolean {
-  const { fontScale, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   return fontScale <= MAX_FONT_SCALE_FOR_FIXED_FOOTER && height >= MIN_HEIGHT_FOR_FIXED_FOOTER;
 }
 
@@ -71,12 +76,21 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
   const isWideLayout = useIsWideLayout();
   const hasBackButton = placement === 'stack' ? backHref !== null || onBack : placement === 'tab' && onBack;
   const columnStyle = getColumnStyle(wide);
-  const { setTitle } = useDevice();
-  useFocusEffect(useCallback(() => setTitle(title), [setTitle, title]));
+
+  const { setTitle, focusScreen, interceptBackButton } = useDevice();
+  const screenRef = useRef<View>(null);
+  useFocusEffect(
+    useCallback(() => {
+      setTitle(title);
+      return focusScreen(screenRef.current);
+    }, [setTitle, focusScreen, title]),
+  );
+  useFocusEffect(useCallback(() => onBack && interceptBackButton(onBack), [interceptBackButton, onBack]));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
       <View
+        ref={screenRef}
         role={placement === 'pane' ? 'region' : 'main'}
         aria-label={placement === 'pane' ? title : undefined}
         style={{
@@ -94,6 +108,8 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
         <View style={{ flex: 1 }}>{children}</View>
         {footer && isFooterFixed ? (
           <ScrollView
+            // A browser announces a banner reliably only inside a live region that already exists.
+            aria-live="polite"
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             style={[styles.footer, { borderColor: colors.line }]}

@@ -4,6 +4,7 @@ import { Stack } from './layout';
 import { BackInterceptorContext, type BackInterceptor } from './screen-context';
 import {
   getColumnStyle,
+  INSET_FOCUS_RING,
   ScreenFrame,
   useIsFooterFixed,
   useRefreshControl,
@@ -16,11 +17,13 @@ interface ScreenProps extends ScreenFrameProps, ScreenHeaderProps {
   /** Enables pull to refresh. */
   onRefresh?: () => unknown;
   scrollRef?: Ref<ScrollView>;
+  /** Secondary links, which come after `footer` when that scrolls with the page. */
+  end?: ReactNode;
   children?: ReactNode;
 }
 
 /** A scrolling screen. Use `ListScreen` for a list of unbounded length. */
-export function Screen({ onRefresh, scrollRef, children, ...props }: ScreenProps) {
+export function Screen({ onRefresh, scrollRef, end, children, ...props }: ScreenProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const isFooterFixed = useIsFooterFixed();
   const backInterceptorRef = useRef<BackInterceptor>(null);
@@ -31,6 +34,7 @@ export function Screen({ onRefresh, scrollRef, children, ...props }: ScreenProps
           ref={scrollRef}
           // Lets a keyboard scroll a screen that contains no control.
           tabIndex={0}
+          style={INSET_FOCUS_RING}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[getColumnStyle(props.wide), styles.content]}
@@ -38,6 +42,7 @@ export function Screen({ onRefresh, scrollRef, children, ...props }: ScreenProps
           <ScreenHeader {...props} />
           {children}
           {props.footer && !isFooterFixed ? <Stack gap="sm">{props.footer}</Stack> : null}
+          {end}
         </ScrollView>
       </ScreenFrame>
     </BackInterceptorContext>

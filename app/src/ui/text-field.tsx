@@ -1,9 +1,14 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Field, useInputBoxStyle, type FieldProps } from './field';
 import { useTextStyle } from './text';
 import { spacing, useColors } from './theme';
+
+// Phones ignore `dir`. Without this, a right-to-left layout reverses the groups of a phone number.
+const LEFT_TO_RIGHT_STYLE = Platform.select<TextStyle>({
+  native: { direction: 'ltr', writingDirection: 'ltr' },
+});
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
   value: string;
@@ -42,6 +47,7 @@ export function TextField({
           textStyle,
           boxStyle,
           { padding: spacing.md, color: colors.text },
+          direction === 'ltr' && LEFT_TO_RIGHT_STYLE,
           props.multiline && styles.multiline,
           props.readOnly && { backgroundColor: colors.sunken },
           style,

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
+import { useObservable } from '../device/store';
+import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
 import { useFont } from './fonts';
 import { typeScale, useColors, type ColorName, type TextVariant } from './theme';
@@ -7,6 +9,12 @@ import { typeScale, useColors, type ColorName, type TextVariant } from './theme'
 // Phones mirror 'left' in a right-to-left layout. Browsers do not, but they default to the start edge.
 const START_ALIGNMENT = Platform.OS === 'web' ? undefined : 'left';
 const TEXT_ALIGNMENTS = { start: START_ALIGNMENT, center: 'center', natural: undefined } as const;
+
+// Phones have no `dir` attribute, so there Unicode isolates set the direction of a nested text.
+const ISOLATES = Platform.OS === 'web' ? undefined : { ltr: '\u2066', auto: '\u2068', end: '\u2069' };
+
+// As in iOS and Android, the largest sizes scale less, so that a long word still fits on a line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.6, title: 1.8 };
 
 interface TextProps extends Omit<NativeTextProps, 'dir'> {
   variant?: TextVariant;
@@ -21,10 +29,17 @@ interface TextProps extends Omit<NativeTextProps, 'dir'> {
   children: ReactNode;
 }
 
-export function useTextStyle(variant: TextVariant, bold: boolean) {
+/** A word joiner after the dash of "10:00–11:30" prevents a line break there. */
+function joinRanges(children: ReactNode): ReactNode {
+  return typeof children === 'string' ? children.replace(/–(?=\d)/g, '–\u2060') : children;
+}
+
+export function useTextStyle(variant: TextVariant, bold: boolean, maxFontScale = MAX_FONT_SCALES[variant]) {
   const { locale } = useI18n();
   const font = useFont(bold ? 'bold' : 'regular');
-  return { ...typeScale[variant][locale === 'ar' ? 'arabic' : 'latin'], ...font };
+  const scale = Math.min(useObservable(useDevice().textScale), maxFontScale ?? Infinity);
+  const { fontSize, lineHeight } = typeScale[variant][locale === 'ar' ? 'arabic' : 'latin'];
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale, ...font };
 }
 
 export function Text({
@@ -34,26 +49,32 @@ export function Text({
   direction,
   align = 'start',
   headingLevel,
+  maxFontSizeMultiplier,
   style,
   children,
   ...props
 }: TextProps) {
   const { direction: layoutDirection } = useI18n();
   const colors = useColors();
-  const textStyle = useTextStyle(variant, bold);
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
+  const textStyle = useTextStyle(variant, bold, maxFontScale);
+  const content = joinRanges(children);
   return (
     <NativeText
       dir={align === 'natural' ? 'auto' : layoutDirection}
+      maxFontSizeMultiplier={maxFontScale}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
       style={[textStyle, { color: colors[color], textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1 }, style]}
     >
       {direction && align !== 'natural' ? (
-        <NativeText dir={direction} style={{ writingDirection: direction }}>
-          {children}
-        </NativeText>
+        <>
+          {ISOLATES?.[direction]}
+          <NativeText dir={direction}>{content}</NativeText>
+          {ISOLATES?.end}
+        </>
       ) : (
-        children
+        content
       )}
     </NativeText>
   );

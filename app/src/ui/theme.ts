@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useColorScheme } from 'react-native';
+import { useEffectiveWidth } from './font-scale';
 
 const lightColors = {
   page: '#FAF5EC',
@@ -89,5 +90,5 @@ export function useColors(): Colors {
 
 /** True when the window fits the side bar and a list beside its detail. */
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  return useEffectiveWidth() >= WIDE_LAYOUT_MIN_WIDTH;
 }

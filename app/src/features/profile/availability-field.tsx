@@ -8,9 +8,10 @@ import {
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useI18n } from '../../i18n/use-i18n';
 import { MultiSelectChips, ToggleChip } from '../../ui/chips';
+import { useEffectiveWidth } from '../../ui/font-scale';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
@@ -88,8 +89,7 @@ function AvailabilityList({ value, onChange }: AvailabilityFieldProps) {
 
 /** A grid of the week, which becomes a list of wrapping chips when the text is too large for columns. */
 export function AvailabilityField(props: AvailabilityFieldProps) {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_GRID_WIDTH ? (
+  return useEffectiveWidth() >= MIN_GRID_WIDTH ? (
     <AvailabilityGrid {...props} />
   ) : (
     <AvailabilityList {...props} />

@@ -19,7 +19,7 @@ import {
   FormSingleSelectChips,
   FormTextField,
 } from '../../ui/form/form-fields';
-import { Stack } from '../../ui/layout';
+import { Divider, Stack } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { AvailabilityField } from './availability-field';
@@ -38,47 +38,72 @@ export function getProfileValues(user: Me): ProfileFormValues {
   };
 }
 
-export function ProfileFields({ control }: { control: Control<ProfileFormValues, unknown> }) {
+interface FieldsProps {
+  control: Control<ProfileFormValues, unknown>;
+}
+
+/** Everything that profile setup requires. */
+export function RequiredFields({ control }: FieldsProps) {
+  const { t } = useI18n();
+  return (
+    <Card gap="lg">
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('account.profile.name')}
+        hint={t('account.profile.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="postcode"
+        label={t('account.profile.postcode')}
+        hint={t('account.profile.postcodeHint')}
+        autoComplete="postal-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        direction="ltr"
+      />
+      <Divider />
+      <Stack gap="sm">
+        <Text variant="small" color="muted">
+          {t('account.profile.agreementReason')}
+        </Text>
+        <FormCheckbox
+          control={control}
+          name="privacyAgreed"
+          label={t('account.profile.agreement')}
+          hint={t('account.profile.agreementHint')}
+        />
+        <Button variant="quiet" icon={ShieldCheck} label={t('privacy.title')} href="/privacy" />
+      </Stack>
+    </Card>
+  );
+}
+
+/** The matching preferences, each of which has a usable default. */
+export function PreferenceFields({ control }: FieldsProps) {
   const { t } = useI18n();
   const { field: availability } = useController({ control, name: 'availability' });
   return (
     <Stack gap="xl">
-      <Card gap="lg">
-        <FormTextField
-          control={control}
-          name="displayName"
-          label={t('account.profile.name')}
-          hint={t('account.profile.nameHint')}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <FormTextField
-          control={control}
-          name="postcode"
-          label={t('account.profile.postcode')}
-          hint={t('account.profile.postcodeHint')}
-          autoComplete="postal-code"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          direction="ltr"
-        />
-        <FormSingleSelectChips
-          control={control}
-          name="radiusKm"
-          label={t('account.profile.radius')}
-          options={TRAVEL_RADII_KM.map((value) => ({
-            value,
-            label: t('account.profile.kilometres', { value }),
-          }))}
-        />
-        <FormMultiSelectChips
-          control={control}
-          name="languages"
-          label={t('account.profile.languages')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
-        />
-      </Card>
+      <FormSingleSelectChips
+        control={control}
+        name="radiusKm"
+        label={t('account.profile.radius')}
+        options={TRAVEL_RADII_KM.map((value) => ({
+          value,
+          label: t('account.profile.kilometres', { value }),
+        }))}
+      />
+      <FormMultiSelectChips
+        control={control}
+        name="languages"
+        label={t('account.profile.languages')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
+      />
 
       <Section title={t('account.profile.availability')} hint={t('account.profile.availabilityHint')}>
         <AvailabilityField value={availability.value} onChange={availability.onChange} />
@@ -105,17 +130,6 @@ export function ProfileFields({ control }: { control: Control<ProfileFormValues,
         hint={t('account.profile.alertPreferenceHint')}
         options={ALERT_PREFERENCES.map((value) => ({ value, label: t(`account.alertPreferences.${value}`) }))}
       />
-
-      <Card gap="sm">
-        <Text>{t('account.profile.agreementReason')}</Text>
-        <FormCheckbox
-          control={control}
-          name="privacyAgreed"
-          label={t('account.profile.agreement')}
-          hint={t('account.profile.agreementHint')}
-        />
-        <Button variant="quiet" icon={ShieldCheck} label={t('privacy.title')} href="/privacy" />
-      </Card>
     </Stack>
   );
 }

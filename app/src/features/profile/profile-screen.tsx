@@ -9,7 +9,7 @@ import { DiscardGuard } from '../../ui/discard-guard';
 import { FormError } from '../../ui/form/form-error';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
-import { getProfileValues, ProfileFields } from './profile-fields';
+import { getProfileValues, PreferenceFields, RequiredFields } from './profile-fields';
 
 function ProfileForm({ user }: { user: Me }) {
   const { t } = useI18n();
@@ -37,7 +37,8 @@ function ProfileForm({ user }: { user: Me }) {
         </>
       }
     >
-      <ProfileFields control={form.control} />
+      <RequiredFields control={form.control} />
+      <PreferenceFields control={form.control} />
       <DiscardGuard hasChanges={isDirty} />
     </Screen>
   );

@@ -1,22 +1,36 @@
 import { profileSetupSchema, type Me } from '@volunteer/core/schemas/account';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { LanguageSwitch } from '../../components/language-switch';
+import { useReturnsToTask } from '../../components/use-returns-to-task';
 import { useUpdateProfile } from '../../data/account';
 import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { DiscardGuard } from '../../ui/discard-guard';
 import { FormError } from '../../ui/form/form-error';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { useIsFooterFixed } from '../../ui/screen-frame';
 import { Text } from '../../ui/text';
-import { getProfileValues, ProfileFields } from './profile-fields';
+import { getProfileValues, PreferenceFields, RequiredFields } from './profile-fields';
 
 function ProfileSetupForm({ user }: { user: Me }) {
   const { t, locale } = useI18n();
   const { signOut } = useSession();
   const updateProfile = useUpdateProfile();
   const form = useSchemaForm(profileSetupSchema, { ...getProfileValues(user), languages: [locale] });
+  const returnsToTask = useReturnsToTask();
+  const isFooterFixed = useIsFooterFixed();
+
+  const submitButton = (
+    <Button
+      variant="filled"
+      label={t(returnsToTask ? 'account.profile.finishToTask' : 'account.profile.finish')}
+      onPress={form.createSubmitHandler(updateProfile.run)}
+    />
+  );
 
   return (
     <Screen
@@ -27,21 +41,27 @@ function ProfileSetupForm({ user }: { user: Me }) {
       footer={
         <>
           <FormError control={form.control} />
-          <Button
-            variant="filled"
-            label={t('account.profile.finish')}
-            onPress={form.createSubmitHandler(updateProfile.run)}
-          />
+          {submitButton}
         </>
       }
     >
-      <ProfileFields control={form.control} />
+      <RequiredFields control={form.control} />
+      {/* With very large text the bottom bar scrolls, and would come only after every optional field. */}
+      {!isFooterFixed && submitButton}
+      <Banner
+        tone="fruit"
+        announced={false}
+        title={t('account.profile.optionalTitle')}
+        message={t('account.profile.optionalHint')}
+      />
+      <PreferenceFields control={form.control} />
       <Stack gap="none">
         <Text variant="small" color="muted">
           {t('account.profile.otherAccount')}
         </Text>
         <Button variant="quiet" icon={LogOut} label={t('account.settings.signOut')} onPress={signOut} />
       </Stack>
+      <DiscardGuard hasChanges={form.formState.isDirty} />
     </Screen>
   );
 }

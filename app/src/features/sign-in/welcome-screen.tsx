@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { ContactForm, type ContactFormProps } from '../../components/contact-form';
 import { LanguageSwitch } from '../../components/language-switch';
+import { useReturnsToTask } from '../../components/use-returns-to-task';
 import { useCodeChannels } from '../../data/one-time-codes';
 import { useApiQuery } from '../../data/use-api-query';
 import { useI18n } from '../../i18n/use-i18n';
@@ -12,6 +13,7 @@ import { StreetIllustration } from './street-illustration';
 
 export function WelcomeScreen(props: Omit<ContactFormProps, 'channel'>) {
   const { t } = useI18n();
+  const returnsToTask = useReturnsToTask();
   const channels = useCodeChannels();
   const communityName = useApiQuery('/api/community', {}).data?.name;
   const onlyChannel = channels?.length === 1 ? channels[0] : undefined;
@@ -19,7 +21,7 @@ export function WelcomeScreen(props: Omit<ContactFormProps, 'channel'>) {
   return (
     <Screen
       title={t('account.welcome.title')}
-      subtitle={t('account.welcome.subtitle')}
+      subtitle={t(returnsToTask ? 'account.welcome.taskLink' : 'account.welcome.subtitle')}
       backHref={null}
       overline={
         <Stack gap="lg">

@@ -14,15 +14,16 @@ export function CancelSignup({ signup, hasPledges }: { signup: MyTask['mySignup'
   const cancelSignup = useCancelSignup(signup.id);
   const decision = decideCancel(useCheckInQueue().applyQueue(signup), useNow());
   if (!decision.ok) return null;
+  const wording = signup.status === 'pending' ? 'request' : decision.reason;
 
   return (
     <ConfirmButton
       danger
       variant="outline"
-      label={t(`tasks.cancel.${decision.reason}.label`)}
-      question={t(`tasks.cancel.${decision.reason}.question`)}
-      message={t(`tasks.cancel.${decision.reason}.message`)}
-      confirmLabel={t(`tasks.cancel.${decision.reason}.confirm`)}
+      label={t(`tasks.cancel.${wording}.label`)}
+      question={t(`tasks.cancel.${wording}.question`)}
+      message={t(`tasks.cancel.${wording}.message`)}
+      confirmLabel={t(`tasks.cancel.${wording}.confirm`)}
       onConfirm={() => cancelSignup.run({ keepPledges })}
     >
       {hasPledges && (

@@ -11,6 +11,7 @@ import { formatList } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
 import { FactRow } from '../../../ui/fact-row';
 import { Field } from '../../../ui/field';
+import { useIsNarrowLayout } from '../../../ui/font-scale';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { radius, sizes, spacing, useColors } from '../../../ui/theme';
@@ -39,6 +40,7 @@ function listLeastCoveredPeriods(hours: HourCoverage[]): Slot[] {
 export function HourlyCoverage({ task, choice }: { task: Task; choice: SlotChoice }) {
   const { t } = useI18n();
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const getOffset = (instant: string) => getMinutesBetween(task.startsAt, instant);
   const hours = useMemo(() => getHourlyCoverage(task), [task]).filter(
     (hour) =>
@@ -60,6 +62,7 @@ export function HourlyCoverage({ task, choice }: { task: Task; choice: SlotChoic
               onPress={() => choice.setStartOffset(getOffset(hour.slotStart))}
               style={[
                 styles.hour,
+                { flexBasis: isNarrow ? '45%' : '30%' },
                 {
                   backgroundColor: isLeastCovered ? colors.fruitSoft : colors.page,
                   borderColor: hasOverlap(hour, choice.slot) ? colors.primary : colors.line,
@@ -90,7 +93,6 @@ export function HourlyCoverage({ task, choice }: { task: Task; choice: SlotChoic
 const styles = StyleSheet.create({
   hour: {
     flexGrow: 1,
-    minWidth: '30%',
     paddingVertical: spacing.xs,
     borderWidth: sizes.controlBorder,
     borderRadius: radius.control,

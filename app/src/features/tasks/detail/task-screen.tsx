@@ -4,8 +4,8 @@ import { decideJoin, getJoinDeadline } from '@volunteer/core/signups/decide-join
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import { isBefore } from '@volunteer/core/time/instant';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { AnnouncementList } from '../../../components/announcement-list';
 import { CategoryTile } from '../../../components/category-tile';
 import { MoneyNotice } from '../../../components/money-notice';
 import { WaitlistButton } from '../../../components/waitlist-button';
@@ -13,9 +13,10 @@ import { useTask } from '../../../data/tasks';
 import { useNow } from '../../../data/use-now';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
 import { Divider, Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
-import { ErrorState, LoadingState } from '../../../ui/states';
+import { EmptyState, ErrorState, LoadingState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { CancelSignup } from './cancel-signup';
 import { HoursSection } from './hours-section';
@@ -23,12 +24,12 @@ import { ItemsSection } from './items-section';
 import { JoinBar } from './join-bar';
 import { MyStatus } from './my-status';
 import { PledgeBar, PledgeOnlyButton } from './pledge-actions';
-import { TaskAnnouncements } from './task-announcements';
 import { TaskFacts } from './task-facts';
 import { TaskLinks } from './task-links';
 import { TaskRequirements } from './task-requirements';
 import { usePledgeChoice } from './use-pledge-choice';
 import { useSlotChoice } from './use-slot-choice';
+import { useStatusFocus } from './use-status-focus';
 
 /** Chooses what the bottom bar offers. A blocked join keeps its bar, which gives the reason. */
 function getMainAction(
@@ -42,6 +43,12 @@ function getMainAction(
   const hasNoPlaces = rejectionCode === 'task_full' || rejectionCode === 'items_only';
   if (hasNoPlaces && task.itemsRemaining > 0) return 'pledge';
   return task.capacity > 0 ? 'join' : null;
+}
+
+/** The way on for someone who followed an old link. */
+function FindTaskButton() {
+  const { t } = useI18n();
+  return <Button variant="filled" label={t('common.findTask')} href="/" dismissTo />;
 }
 
 function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown }) {
@@ -60,12 +67,7 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
   const mainAction = getMainAction(task, decision, pledgeChoice.extraCount > 0);
   const canChooseHours =
     task.flexible && mainAction === 'join' && task.placesLeft > 0 && isBefore(now, getJoinDeadline(task));
-
-  // Joining and cancelling happen at the bottom of the screen, and their result appears at the top.
-  const scrollRef = useRef<ScrollView>(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [mySignup?.status]);
+  const { scrollRef, statusRef } = useStatusFocus(mySignup?.status);
 
   return (
     <Screen
@@ -78,6 +80,12 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
       }
       scrollRef={scrollRef}
       onRefresh={onRefresh}
+      end={
+        <>
+          <Divider />
+          <TaskLinks task={task} />
+        </>
+      }
       footer={
         mainAction === 'join' ? (
           <JoinBar task={task} decision={decision} pledgeChoice={pledgeChoice} />
@@ -87,14 +95,16 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
       }
     >
       {status !== 'open' && status !== 'full' && mySignup?.cancelReason !== 'task_cancelled' && (
-        <Banner tone="neutral" message={t(`tasks.closed.${status}`)} />
+        <Banner tone="neutral" message={t(`tasks.closed.${status}`)}>
+          {!mySignup && !task.canManage && <FindTaskButton />}
+        </Banner>
       )}
-      {mySignup && <MyStatus task={{ ...task, mySignup }} />}
+      {mySignup && <MyStatus ref={statusRef} task={{ ...task, mySignup }} />}
       <TaskFacts task={task} />
       {mainAction === 'pledge' && !decision.ok && decision.code === 'task_full' && (
         <WaitlistButton task={task} variant="outline" />
       )}
-      <TaskAnnouncements task={task} />
+      <AnnouncementList title={t('tasks.announcements')} announcements={task.announcements} />
       {task.description ? <Text align="natural">{task.description}</Text> : null}
       <TaskRequirements task={task} />
       {canChooseHours && <HoursSection task={task} choice={slotChoice} />}
@@ -107,8 +117,6 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
       {mySignup && (
         <CancelSignup signup={mySignup} hasPledges={task.items.some((item) => item.myQuantity > 0)} />
       )}
-      <Divider />
-      <TaskLinks task={task} />
     </Screen>
   );
 }
@@ -118,6 +126,19 @@ export function TaskScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: task, error, refresh } = useTask(id);
   if (task) return <TaskDetail key={task.id} task={task} onRefresh={refresh} />;
+  if (error?.status === 404 || error?.status === 400) {
+    return (
+      <Screen title={t('tasks.task')}>
+        <EmptyState
+          icon={Signpost}
+          title={t('common.notFound.heading')}
+          message={t('common.notFound.message')}
+        >
+          <FindTaskButton />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('tasks.task')}>
       {error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}

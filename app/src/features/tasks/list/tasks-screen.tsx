@@ -3,7 +3,8 @@ import { getLater } from '@volunteer/core/time/instant';
 import { getLondonDay } from '@volunteer/core/time/london';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { View } from 'react-native';
 import { TaskCard } from '../../../components/task-card';
 import { getTaskStatusLine } from '../../../components/task-status-line';
 import { TodayCard } from '../../../components/today-card';
@@ -30,6 +31,7 @@ export function TasksScreen() {
   const [isFilterPanelOpen, setIsFilterPanelOpen] = useState(false);
   const [view, setView] = useState<TaskView>('list');
   const [selectedPin, setSelectedPin] = useState<TaskPin>();
+  const filterButtonRef = useRef<View>(null);
 
   const listFilter = { ...filter, areaPostcode: selectedPin?.areaPostcode };
   // The unfiltered list stays mounted, so the today card remains while a filtered list loads or fails.
@@ -47,6 +49,11 @@ export function TasksScreen() {
   function changeView(newView: TaskView) {
     setView(newView);
     setSelectedPin(undefined);
+  }
+
+  function closeFilterPanel() {
+    setIsFilterPanelOpen(false);
+    filterButtonRef.current?.focus();
   }
 
   const moreMessage = t('tasks.moreTasks', { count: moreCount });
@@ -97,6 +104,7 @@ export function TasksScreen() {
           />
         </Column>
         <Button
+          ref={filterButtonRef}
           icon={SlidersHorizontal}
           label={t('tasks.filters.title')}
           expanded={isFilterPanelOpen}
@@ -104,7 +112,7 @@ export function TasksScreen() {
         />
       </Row>
       {isFilterPanelOpen ? (
-        <FilterPanel {...filterProps} onClose={() => setIsFilterPanelOpen(false)} />
+        <FilterPanel {...filterProps} onClose={closeFilterPanel} />
       ) : (
         <FilterSummary {...filterProps} />
       )}
