@@ -110,6 +110,14 @@ describe('after six years', () => {
     expect(await listRows('concerns')).toMatchObject([{ status: 'open' }]);
   });
 
+  test('an open concern holds the audit entries of its task', async () => {
+    const coordinator = await createCoordinator();
+    const task = await createTask(coordinator, HOME_TASK);
+    await raiseConcern(coordinator, task.id);
+    await app.advanceTo('2033-06-08T08:00:00Z');
+    expect(await listRows('auditEntries')).toMatchObject([{ taskId: task.id }, { taskId: task.id }]);
+  });
+
   test('an audit entry is deleted', async () => {
     const [coordinator, person] = [await createCoordinator(), await app.createPerson()];
     await coordinator.patch(`/api/people/${person.id}`, { role: 'organiser' });

@@ -36,6 +36,15 @@ describe('a copy', () => {
     });
   });
 
+  test('of another organiser’s task omits their contact', async () => {
+    const coordinator = await app.createPerson({ role: 'coordinator' });
+    const task = await createTask(organiser, { organiserContactPrivate: 'omar@example.org' });
+
+    const [copy] = await copyTask(coordinator, task, ['2027-06-19']);
+
+    expect(await readTask(coordinator, copy)).not.toHaveProperty('organiserContactPrivate');
+  });
+
   test('has no signups or pledges', async () => {
     const task = await createTask(organiser, ITEMS_TASK);
     const volunteer = await app.createPerson();

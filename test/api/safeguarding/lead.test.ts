@@ -47,6 +47,13 @@ describe.each([
   });
 });
 
+test('nobody is approved while there is no lead', async () => {
+  const pendingUrl = await createSignup(await app.createPerson(), task);
+  await handOverTask();
+
+  await expect(successor.post(`${pendingUrl}/approve`)).rejects.toMatchObject({ code: 'lead_missing' });
+});
+
 test('the volunteers are told once when someone accepts the lead', async () => {
   await handOverTask();
 

@@ -86,6 +86,28 @@ describe('with two volunteers', () => {
     expect(await readTask(first, task)).toMatchObject({ goingAhead: true, partnerNamesPrivate: ['Zeynep'] });
   });
 
+  test('the volunteer who completed the pair is not notified of their own action', async () => {
+    expect(await listPairNotices(second)).toEqual([]);
+  });
+
+  test('recording one as absent tells the other not to go alone', async () => {
+    app.clock.setNow(atTime('10:05'));
+
+    await organiser.put(`${secondUrl}/attendance`, { startedAt: null, finishedAt: null });
+
+    expect(await listPairNotices(first)).toEqual(['pair_made', 'pair_broken']);
+  });
+
+  test('a queued start is rejected once the volunteer’s DBS check has been removed', async () => {
+    const coordinator = await app.createPerson({ role: 'coordinator' });
+    app.clock.setNow(atTime('12:30'));
+    await coordinator.put(`/api/people/${first.id}/dbs`, { verified: false });
+
+    await expect(first.post(`${firstUrl}/start`, { at: atTime('10:00') })).rejects.toMatchObject({
+      code: 'dbs_required',
+    });
+  });
+
   test('a cancellation tells the other volunteer and the organiser at once', async () => {
     await second.post(`${secondUrl}/cancel`);
 

@@ -80,6 +80,36 @@ describe('no private field is shown', () => {
     expect(listPrivateKeys(await readTaskAt(atTime('00:00', '2027-06-13')))).toEqual([]);
   });
 
+  describe('for a finished visit', () => {
+    let coordinator;
+
+    beforeEach(async () => {
+      coordinator = await app.createPerson({ role: 'coordinator' });
+      const signupUrl = await createSignup(volunteer, task);
+      app.clock.setNow(task.endsAt);
+      await organiser.put(`${signupUrl}/attendance`, { startedAt: task.startsAt, finishedAt: task.endsAt });
+    });
+
+    test('once the DBS check no longer covers adults', async () => {
+      const record = { verified: true, expiry: '2030-01-01', covers: 'children' };
+      await coordinator.put(`/api/people/${volunteer.id}/dbs`, record);
+
+      expect(listPrivateKeys(await readTask(volunteer, task))).toEqual([]);
+    });
+
+    test('to a suspended volunteer, even by a query that skips the permission check', async () => {
+      await coordinator.patch(`/api/people/${volunteer.id}`, { suspended: true });
+
+      const values = [task.id, volunteer.id, app.clock.getNow()];
+      const { rows } = await app.services.pool.query(
+        'select read_task_private($1, $2, $3) as fields',
+        values,
+      );
+
+      expect(rows).toEqual([{ fields: null }]);
+    });
+  });
+
   test('from 24 hours after the slot', async () => {
     await joinTask(volunteer, task);
 
