@@ -15,4 +15,3 @@ export const AUDIT_KINDS = [
 export type AuditKind = (typeof AUDIT_KINDS)[number];
 
 export const AUDIT_TOPICS = ['disclosures', 'people', 'attendance'] as const;
-export type AuditTopic = (typeof AUDIT_TOPICS)[number];

@@ -33,7 +33,7 @@ const displayNameSchema = createTextSchema(60)
   )
   .refine((name) => name !== '', withErrorCode('required'));
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
   displayName: displayNameSchema,
   postcode: postcodeSchema,
   radiusKm: z.literal(TRAVEL_RADII_KM),

@@ -39,7 +39,7 @@ export type ConcernReceipt = z.infer<typeof concernReceiptSchema>;
 export const concernNoteInputSchema = z.object({ text: concernTextSchema });
 export const concernSubjectInputSchema = z.object({ personId: idSchema });
 
-export const concernClosureSchema = z.object({ status: z.literal('closed'), outcome: concernTextSchema });
+const concernClosureSchema = z.object({ status: z.literal('closed'), outcome: concernTextSchema });
 export const concernStatusUpdateSchema = z.discriminatedUnion('status', [
   concernClosureSchema,
   z.object({ status: z.enum(['open', 'in_progress']) }),

@@ -24,7 +24,7 @@ export function listRepeatDays(firstDay: Day, lastDay: Day, intervalDays: number
 }
 
 /** A time that `occurrence` omits is that of `source`. */
-export function getOccurrenceHours(source: TimeRange, { day, startTime, endTime }: Occurrence): Hours {
+function getOccurrenceHours(source: TimeRange, { day, startTime, endTime }: Occurrence): Hours {
   const hours = moveHours(toHours(source), day);
   return { ...hours, startTime: startTime ?? hours.startTime, endTime: endTime ?? hours.endTime };
 }

@@ -4,7 +4,7 @@ import type { Delivery } from './delivery';
 import type { DeliveryError } from './delivery-error';
 import { selectWorkingDevices } from './working-devices';
 
-export interface FailedDelivery extends Delivery {
+interface FailedDelivery extends Delivery {
   error: DeliveryError;
 }
 

@@ -6,7 +6,7 @@ import { endSignups } from '../signups/end-signups';
 import { transferTasks } from './transfer-tasks';
 
 /** Lists the future and under-way signups of `userId`, latest first. */
-export function listUpcomingSignups(tx: Transaction, userId: string): Promise<SignupRow[]> {
+function listUpcomingSignups(tx: Transaction, userId: string): Promise<SignupRow[]> {
   return tx.db
     .selectFrom('signups')
     .selectAll()

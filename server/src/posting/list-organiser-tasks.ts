@@ -1,6 +1,6 @@
 import type { OrganiserTask, OrganiserTaskList, OrganiserTaskQuery } from '@volunteer/core/schemas/posting';
 import { sql } from 'kysely';
-import { assertRole } from '../access/permissions';
+import { assertRole, isTaskManagedBy } from '../access/permissions';
 import type { ViewerContext } from '../context';
 import { selectRow, toJsonArray } from '../db/json';
 import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
@@ -34,7 +34,6 @@ export async function listOrganiserTasks(
   const { condition, direction, cursorOperator } = VIEWS[query.view];
   const isOwn = sql`tasks.organiser_id = ${viewer.id}`;
   const isInScope = query.everyone ? sql`true` : isOwn;
-  const isManaged = viewer.role === 'coordinator' ? sql`true` : isOwn;
   const after = parseCursor(query.cursor, instantAndIdKey);
   const isAfterCursor = after
     ? sql`(tasks.starts_at, tasks.id) ${cursorOperator} (${after[0]}, ${after[1]})`
@@ -51,7 +50,7 @@ export async function listOrganiserTasks(
       `)} as tasks,
       (
         select count(*) from signups join tasks on tasks.id = signups.task_id
-        where signups.status = 'pending' and signups.slot_start > ${context.now} and ${isManaged}
+        where signups.status = 'pending' and signups.slot_start > ${context.now} and ${isTaskManagedBy(viewer)}
       ) as pending_count
   `,
   );
