@@ -4,8 +4,6 @@ import { deliverMessages, parseEvents, sendHelpRequest, toRelativeUrl } from '..
 import { signInThroughScreens, submitProfile } from '../support/sign-in-steps';
 import { createSignup, createTask, ITEMS_TASK, joinTask, readTask, TASK_DAY } from '../support/task-fixtures';
 
-const getButton = (page, name) => page.getByRole('button', { name });
-
 let organiser;
 let volunteer;
 
@@ -23,7 +21,7 @@ test('a shared link leads through sign-in and profile setup to a pledge', async 
   const organiserPage = await openOtherDeviceAs(organiser, `/tasks/${task.id}/share`);
   await organiserPage.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await organiserPage.getByRole('radio', { name: 'Türkçe' }).click();
-  await getButton(organiserPage, 'Copy the message').click();
+  await organiserPage.getByRole('button', { name: 'Copy the message' }).click();
   await expect(organiserPage.getByText('Copied.')).toBeVisible();
   await expectAccessible(organiserPage);
   const lines = (await organiserPage.evaluate(() => navigator.clipboard.readText())).split('\n');
@@ -32,8 +30,8 @@ test('a shared link leads through sign-in and profile setup to a pledge', async 
   await page.goto(toRelativeUrl(lines.at(-1)));
   await signInThroughScreens(app, page, 'newcomer@example.org');
   await submitProfile(page);
-  await getButton(page, 'Increase: Trays of börek').click();
-  await getButton(page, 'I’ll only bring these').click();
+  await page.getByRole('button', { name: 'Increase: Trays of börek' }).click();
+  await page.getByRole('button', { name: 'I’ll only bring these' }).click();
 
   await expect(page.getByText('You are bringing 1')).toBeVisible();
   expect((await readTask(organiser, task)).itemsRemaining).toBe(2);
@@ -44,15 +42,15 @@ test('a waitlisted volunteer refills a cancelled signup', async ({ app, page, op
   const occupant = await app.createPerson();
   const signupUrl = await createSignup(occupant, task);
   await openAs(volunteer, '/');
-  await getButton(page, 'Widen').click();
+  await page.getByRole('button', { name: 'Widen' }).click();
   await page.getByRole('link', { name: 'Clean the hall' }).click();
-  await getButton(page, 'Tell me if a place opens').click();
+  await page.getByRole('button', { name: 'Tell me if a place opens' }).click();
   await expect(page.getByText('We will tell you if a place opens')).toBeVisible();
 
   await occupant.post(`${signupUrl}/cancel`);
   await page.goto('/inbox');
   await page.getByRole('link', { name: 'A place has opened' }).click();
-  await getButton(page, 'I’ll do it').click();
+  await page.getByRole('button', { name: 'I’ll do it' }).click();
 
   await expect(page.getByText('1 Example Street')).toBeVisible();
   expect(await readTask(volunteer, task)).toMatchObject({ status: 'full', myStatus: 'confirmed' });
@@ -75,7 +73,7 @@ test('a help request notifies a matching volunteer', async ({ app, page, openAs 
   await page.getByRole('link', { name: 'Ask for help' }).click();
   await expect(page.getByText('1 volunteer can be asked now')).toBeVisible();
 
-  await getButton(page, 'Ask them now').click();
+  await page.getByRole('button', { name: 'Ask them now' }).click();
 
   await expect(page.getByText('1 volunteer has been asked.')).toBeVisible();
   await expectAccessible(page);
@@ -86,7 +84,7 @@ test('a volunteer opens an announcement from the inbox', async ({ page, openAs, 
   const task = await joinTask(volunteer, await createTask(organiser));
   await openAs(organiser, `/organise/${task.id}/announce`);
   await page.getByLabel('Your message').fill('Please use the side door.');
-  await getButton(page, 'Send').click();
+  await page.getByRole('button', { name: 'Send' }).click();
   await expect(page.getByText('Your announcement is sent.')).toBeVisible();
   await expectAccessible(page);
 
@@ -100,11 +98,11 @@ test('the unsubscribe page works signed out, and only after a press', async ({ a
   await sendHelpRequest(organiser, await createTask(organiser));
   const [{ unsubscribe }] = await deliverMessages(app, volunteer);
   await page.goto(toRelativeUrl(unsubscribe.pageUrl));
-  await getButton(page, 'Stop these messages').waitFor();
+  await page.getByRole('button', { name: 'Stop these messages' }).waitFor();
   await expectAccessible(page);
   expect((await volunteer.get('/api/me')).alertPreference).toBe('alerts');
 
-  await getButton(page, 'Stop these messages').click();
+  await page.getByRole('button', { name: 'Stop these messages' }).click();
 
   await expect(page.getByText('These messages are stopped.')).toBeVisible();
   expect((await volunteer.get('/api/me')).alertPreference).toBe('none');
@@ -116,7 +114,7 @@ test('a confirmed task downloads as a calendar event', async ({ page, openAs }) 
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, 'Add to my calendar').click(),
+    page.getByRole('button', { name: 'Add to my calendar' }).click(),
   ]);
 
   const events = parseEvents(await readFile(await download.path(), 'utf8'));
@@ -125,13 +123,13 @@ test('a confirmed task downloads as a calendar event', async ({ page, openAs }) 
 
 test('a calendar link works until it is turned off', async ({ app, page, openAs }) => {
   await openAs(volunteer, '/calendar');
-  await getButton(page, 'Make my calendar link').click();
+  await page.getByRole('button', { name: 'Make my calendar link' }).click();
   const feedUrl = toRelativeUrl(await page.getByLabel('Your private link').inputValue());
   await expectAccessible(page);
   expect(await app.signedOut.get(feedUrl)).toContain('BEGIN:VCALENDAR');
 
-  await getButton(page, 'Turn off this link').click();
-  await getButton(page, 'Yes, turn it off').click();
+  await page.getByRole('button', { name: 'Turn off this link' }).click();
+  await page.getByRole('button', { name: 'Yes, turn it off' }).click();
 
   await expect(page.getByText('The link is turned off.')).toBeVisible();
   await expect(app.signedOut.get(feedUrl)).rejects.toMatchObject({ status: 404 });

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from '../support/browser';
-import { atTime, createTask, readTask } from '../support/task-fixtures';
+import { atTime, createTask, readSignup } from '../support/task-fixtures';
 import { createTodaySignup, getVisibleText, waitForServiceWorker } from './offline-steps';
 
 test.use({ serviceWorkers: 'allow' });
@@ -31,7 +31,7 @@ test('check-ins made offline earn the right dates once, after the no-show job ha
   await expect(page.getByText('once you’re online')).toBeVisible();
 
   await app.advanceTo(atTime('15:00'));
-  expect((await readTask(volunteer, task)).mySignup.status).toBe('no_show');
+  expect((await readSignup(volunteer, task)).status).toBe('no_show');
 
   await context.setOffline(false);
   await page.getByRole('link', { name: 'Tell us how it went' }).click();

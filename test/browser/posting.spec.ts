@@ -1,8 +1,10 @@
-import { copyTask, editTask, listOwnTasks } from '../api/posting/posting-requests';
+import { copyTask, listOwnTasks } from '../api/posting/posting-requests';
 import { expect, expectAccessible, test } from '../support/browser';
 import {
   atTime,
   createTask,
+  editTask,
+  getTaskHours,
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
@@ -227,6 +229,6 @@ test('30 evenings with differing hours are published across the March clock chan
     '2027-04-09': '19:28',
   };
   for (const [day, startTime] of Object.entries(expectedStartTimes)) {
-    expect(tasks).toContainEqual({ startsAt: atTime(startTime, day), endsAt: atTime('20:30', day) });
+    expect(tasks).toContainEqual(getTaskHours(day, startTime, '20:30'));
   }
 });

@@ -7,6 +7,7 @@ import {
   FLEXIBLE_TASK,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
 } from '../support/task-fixtures';
 
 const KEYBOARD_HEIGHT = 340;
@@ -161,7 +162,7 @@ test('a walk-in adds to the coverage from the time of arrival', async ({ app, pa
 
 test('an organiser marks a pledge as received', async ({ page, openAs }) => {
   const task = await createTask(organiser, { ...ITEMS_TASK, capacity: 0 });
-  await volunteer.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity: 2 });
+  await pledgeFirstItem(volunteer, task, 2);
   await openAs(organiser, `/organise/${task.id}`);
 
   await page.getByRole('checkbox', { name: 'Ayşe' }).click();

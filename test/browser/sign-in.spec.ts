@@ -1,4 +1,3 @@
-import { addMinutes } from '@volunteer/core/time/instant';
 import { expect, expectAccessible, test } from '../support/browser';
 import { getLatestCode, getWrongCode } from '../support/code-fixtures';
 import { signInThroughScreens, submitContact, submitProfile } from '../support/sign-in-steps';
@@ -62,7 +61,7 @@ test('the code screen survives a restart, and offers a resend after 60 seconds',
   const resendButton = page.getByRole('button', { name: 'Send a new code' });
   await expect(resendButton).toBeDisabled();
 
-  app.clock.setNow(addMinutes(app.clock.getNow(), 2));
+  app.addClockMinutes(2);
   await page.clock.setFixedTime(Date.now() + 120_000);
   await resendButton.click();
   await expect(page.getByText('We have sent a new code')).toBeVisible();

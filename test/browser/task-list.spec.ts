@@ -1,11 +1,11 @@
 import { addDays } from '@volunteer/core/time/london';
 import { expect, expectAccessible, test } from '../support/browser';
-import { atTime, CHILDREN_TASK, createTask, TASK_DAY } from '../support/task-fixtures';
+import { CHILDREN_TASK, createTask, getTaskHours, TASK_DAY } from '../support/task-fixtures';
 
 const getTaskCards = (page) => page.locator('a[href^="/tasks/"]');
 
 function createTaskOnDay(organiser, day, title) {
-  return createTask(organiser, { title, startsAt: atTime('10:00', day), endsAt: atTime('12:00', day) });
+  return createTask(organiser, { title, ...getTaskHours(day) });
 }
 
 let organiser;

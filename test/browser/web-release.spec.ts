@@ -2,7 +2,7 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, wri
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect, WEB_DIRECTORY } from '../support/browser';
-import { readTask } from '../support/task-fixtures';
+import { readSignup } from '../support/task-fixtures';
 import { createTodaySignup, getVisibleText, setPageVisibility, waitForServiceWorker } from './offline-steps';
 
 /** Serves a private copy of the web build, which a test can replace. */
@@ -65,7 +65,7 @@ test('a hidden page moves to a new release and keeps its queue', async ({
   await expect(getVisibleText(page, 'Saved on this phone')).toBeVisible();
   await page.unrouteAll();
   await page.reload();
-  await expect.poll(async () => (await readTask(volunteer, task)).mySignup.status).toBe('started');
+  await expect.poll(async () => (await readSignup(volunteer, task)).status).toBe('started');
 });
 
 test('a page with a form stays on its release and still loads its own chunks', async ({

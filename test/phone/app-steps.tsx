@@ -1,6 +1,7 @@
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { App } from '../../app/src/app';
+import { getLatestCode } from '../support/code-fixtures';
 import { createFakeDevice } from '../support/fake-device';
 
 // Replies come from a real server, so a loaded machine must not cause a failure.
@@ -45,5 +46,5 @@ export async function signIn(app, contact) {
   await enterText('Mobile number or e-mail address', contact);
   await pressControl('button', 'Send code');
   await screen.findByLabelText('6-digit code');
-  await enterText('6-digit code', app.messages.findLast((message) => message.code).code);
+  await enterText('6-digit code', getLatestCode(app));
 }

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { atTime, CHILDREN_TASK, createTask, joinTask, readTask } from '../support/task-fixtures';
+import { atTime, CHILDREN_TASK, createTask, joinTask, readSignup } from '../support/task-fixtures';
 import { createFakePhone, enterText, launchApp, pressControl, signIn } from './app-steps';
 
 const ADDRESS = /1 Example Street/;
@@ -62,7 +62,7 @@ test('an organiser follows a link, signs in and approves a request', async () =>
   await pressControl('button', /^Approve .*Amina/);
 
   await screen.findByText('Approved. We have told them.');
-  expect((await readTask(volunteer, task)).mySignup.status).toBe('confirmed');
+  expect((await readSignup(volunteer, task)).status).toBe('confirmed');
 });
 
 test("a cold start with no network shows today's address and queues the check-in", async () => {
@@ -82,5 +82,5 @@ test("a cold start with no network shows today's address and queues the check-in
 
   await act(async () => device.hasNetwork.set(true));
   await waitFor(() => expect(screen.queryAllByText('Saved on this phone').length).toBe(0));
-  expect((await readTask(volunteer, task)).mySignup.status).toBe('started');
+  expect((await readSignup(volunteer, task)).status).toBe('started');
 });

@@ -1,4 +1,4 @@
-/** The most recent one-time code that the fake sender was handed. */
+/** The most recent one-time code that the fake sender received. */
 export function getLatestCode(app) {
   return app.messages.findLast((message) => message.code).code;
 }

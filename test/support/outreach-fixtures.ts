@@ -1,14 +1,4 @@
 import ICAL from 'ical.js';
-import { readTask } from './task-fixtures';
-
-export async function changeTask(organiser, task, changes) {
-  const { version } = await readTask(organiser, task);
-  return organiser.patch(`/api/tasks/${task.id}`, { version, ...changes });
-}
-
-export function pledgeFirstItem(person, task, quantity = 1) {
-  return person.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity });
-}
 
 export function sendHelpRequest(organiser, task) {
   return organiser.post(`/api/tasks/${task.id}/help-request`);
@@ -16,7 +6,7 @@ export function sendHelpRequest(organiser, task) {
 
 /** Runs the sweep at the current time, and resolves to every message sent to `person`. */
 export async function deliverMessages(app, person) {
-  await app.advanceTo(app.clock.getNow());
+  await app.runDueWork();
   return app.messages.filter((message) => message.to === person.contact);
 }
 

@@ -6,6 +6,10 @@ export function readRoster(person, task) {
   return person.get(`/api/tasks/${task.id}/signups`);
 }
 
+export function handOverTask(coordinator, task, successor) {
+  return coordinator.put(`/api/tasks/${task.id}/organiser`, { organiserId: successor.id });
+}
+
 /** Resolves to the fresh roster. */
 export function addGuest(organiser, task, fields = {}) {
   return organiser.post(`/api/tasks/${task.id}/guests`, { id: randomUUID(), name: 'Sam Guest', ...fields });

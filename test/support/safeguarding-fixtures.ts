@@ -1,4 +1,10 @@
-import { atTime, CHILDREN_TASK, createSignup, createTask, HOME_TASK } from './task-fixtures';
+import { CHILDREN_TASK, createSignup, createTask, getTaskHours, HOME_TASK } from './task-fixtures';
+
+export const DBS_RECORD = { verified: true, expiry: '2030-01-31', covers: 'both' };
+
+export function saveDbs(coordinator, person, fields = {}) {
+  return coordinator.put(`/api/people/${person.id}/dbs`, { ...DBS_RECORD, ...fields });
+}
 
 /** Posts `HOME_TASK` and confirms two checked volunteers. Each has the `signupUrl` of their signup. */
 export async function createVisit(app, organiser, fields = {}) {
@@ -15,8 +21,7 @@ export async function createVisit(app, organiser, fields = {}) {
 export async function confirmChildrenDay(organiser, volunteer, day) {
   const task = await createTask(organiser, {
     ...CHILDREN_TASK,
-    startsAt: atTime('10:00', day),
-    endsAt: atTime('12:00', day),
+    ...getTaskHours(day),
   });
   await organiser.post(`${await createSignup(volunteer, task)}/approve`);
   return task;

@@ -8,6 +8,11 @@ export function atTime(time, day = TASK_DAY) {
   return getLondonInstant(day, time);
 }
 
+/** The `{startsAt, endsAt}` of a task on `day`, from London wall-clock times. */
+export function getTaskHours(day, startTime = '10:00', endTime = '12:00') {
+  return { startsAt: atTime(startTime, day), endsAt: atTime(endTime, day) };
+}
+
 export const CLEANING_TASK = {
   title: 'Clean the hall',
   category: 'hall_cleaning',
@@ -59,6 +64,23 @@ export function createTask(organiser, fields = {}) {
 
 export function readTask(person, task) {
   return person.get(`/api/tasks/${task.id}`);
+}
+
+export async function readSignup(person, task) {
+  return (await readTask(person, task)).mySignup;
+}
+
+/** Sends the version of `task`, so the edit is rejected if that copy is stale. */
+export function editTask(person, task, changes) {
+  return person.patch(`/api/tasks/${task.id}`, { version: task.version, ...changes });
+}
+
+export async function editLatestTask(person, task, changes) {
+  return editTask(person, await readTask(person, task), changes);
+}
+
+export function pledgeFirstItem(person, task, quantity = 1) {
+  return person.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity });
 }
 
 /** Resolves to the fresh task. */

@@ -1,4 +1,4 @@
-import { toInstant } from '@volunteer/core/time/instant';
+import { addMinutes, toInstant } from '@volunteer/core/time/instant';
 import { serveWebApp } from '@volunteer/server/web/serve-web-app';
 import { createDevServer } from '../../dev/dev-server';
 import { runDueWork } from '../../dev/run-due-work';
@@ -74,6 +74,8 @@ export async function createTestServer({ webDirectory = undefined, environment =
       clock.setNow(instant);
       await runDueWork(services);
     },
+    runDueWork: () => runDueWork(services),
+    addClockMinutes: (minutes) => clock.setNow(addMinutes(clock.getNow(), minutes)),
     /** The kinds of the notices that `person` has received, oldest first. */
     async listNoticeKinds(person) {
       const notices = await services.db

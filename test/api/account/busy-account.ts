@@ -5,6 +5,7 @@ import {
   CHILDREN_TASK,
   createSignup,
   createTask,
+  getTaskHours,
   HOME_TASK,
   ITEMS_TASK,
 } from '../../support/task-fixtures';
@@ -18,7 +19,7 @@ export const BUSY_PERSON = {
   feedbackText: 'The kettle was broken.',
 };
 
-const NEXT_WEEK = { startsAt: atTime('10:00', '2027-06-19'), endsAt: atTime('12:00', '2027-06-19') };
+const NEXT_WEEK = getTaskHours('2027-06-19');
 
 async function completeHomeVisit(app, { person, partner, coordinator }) {
   const task = await createTask(coordinator, HOME_TASK);

@@ -1,4 +1,4 @@
-import { addMinutes, DAY } from '@volunteer/core/time/instant';
+import { DAY } from '@volunteer/core/time/instant';
 import { resetCodeLimits } from '@volunteer/server/auth/code-counters';
 import { describe, expect, test } from 'vitest';
 import { getWrongCode, requestSignInCode, signInWithCode } from '../../support/code-fixtures';
@@ -10,7 +10,6 @@ const CONTACT = 'amina@example.org';
 
 const requestCode = (contact = CONTACT) => requestSignInCode(app, contact);
 const verifyCode = (attempt) => app.signedOut.post('/api/auth/verify', attempt);
-const advanceMinutes = (minutes) => app.clock.setNow(addMinutes(app.clock.getNow(), minutes));
 
 /** Resolves to the error codes of `count` simultaneous wrong attempts. */
 function submitWrongCodes(attempt, count) {
@@ -26,7 +25,7 @@ async function reachDailyCap() {
   for (let codeIndex = 0; codeIndex < 5; codeIndex += 1) {
     attempt = await requestCode(codeIndex % 2 === 0 ? CONTACT : CONTACT.toUpperCase());
     await submitWrongCodes(attempt, 4);
-    advanceMinutes(1);
+    app.addClockMinutes(1);
   }
   return attempt;
 }
@@ -81,9 +80,9 @@ describe('a code', () => {
 
   test('works until 10 minutes have passed', async () => {
     const [early, late] = [await requestCode(), await requestCode('late@example.org')];
-    advanceMinutes(9.99);
+    app.addClockMinutes(9.99);
     await verifyCode(early);
-    advanceMinutes(0.01);
+    app.addClockMinutes(0.01);
     await expect(verifyCode(late)).rejects.toMatchObject({ status: 400, code: 'code_expired' });
   });
 
@@ -116,7 +115,7 @@ describe('a code', () => {
 describe('resending', () => {
   test('is refused for 60 seconds, under any spelling', async () => {
     await requestCode();
-    advanceMinutes(0.75);
+    app.addClockMinutes(0.75);
     await expect(requestCode('AMINA@example.org')).rejects.toMatchObject({
       status: 429,
       code: 'resend_too_soon',
@@ -131,14 +130,14 @@ describe('resending', () => {
 
   test('invalidates the previous code', async () => {
     const previous = await requestCode();
-    advanceMinutes(1);
+    app.addClockMinutes(1);
     await requestCode();
     await expect(verifyCode(previous)).rejects.toMatchObject({ code: 'code_expired' });
   });
 
   test('is not blocked by a clock that was set back', async () => {
     await requestCode();
-    advanceMinutes(-DAY);
+    app.addClockMinutes(-DAY);
     await requestCode();
     expect(app.messages).toHaveLength(2);
   });
@@ -165,7 +164,7 @@ describe('twenty wrong codes in a day', () => {
 
   test('stop counting after 24 hours', async () => {
     await reachDailyCap();
-    advanceMinutes(DAY);
+    app.addClockMinutes(DAY);
     expect((await signInWithCode(app, CONTACT)).user.contactEmail).toBe(CONTACT);
   });
 

@@ -1,4 +1,3 @@
-import { addMinutes } from '@volunteer/core/time/instant';
 import { pino } from 'pino';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { requestSignInCode, signInWithCode } from '../../support/code-fixtures';
@@ -13,7 +12,6 @@ const app = useTestServer({
 afterEach(() => vi.restoreAllMocks());
 
 const requestCode = (contact) => requestSignInCode(app, contact);
-const advanceOneMinute = () => app.clock.setNow(addMinutes(app.clock.getNow(), 1));
 
 function failNextSend() {
   vi.spyOn(app.services.codeSender, 'sendCode').mockRejectedValueOnce(new Error('Provider unavailable'));
@@ -36,7 +34,7 @@ describe('a failed send', () => {
 
   test('leaves the previous code valid', async () => {
     const previous = await requestCode('amina@example.org');
-    advanceOneMinute();
+    app.addClockMinutes(1);
     failNextSend();
     await expect(requestCode('amina@example.org')).rejects.toMatchObject({ code: 'code_send_failed' });
     expect(await app.signedOut.post('/api/auth/verify', previous)).toHaveProperty('accessToken');
@@ -72,7 +70,7 @@ describe('SMS', () => {
   test('stops after ten unused codes to one number', async () => {
     for (let index = 0; index < 10; index += 1) {
       await requestCode('07700 900123');
-      advanceOneMinute();
+      app.addClockMinutes(1);
     }
     await expect(requestCode('07700 900123')).rejects.toMatchObject({ code: 'code_daily_limit' });
   });

@@ -1,4 +1,4 @@
-import { addMinutes, DAY } from '@volunteer/core/time/instant';
+import { DAY } from '@volunteer/core/time/instant';
 import { describe, expect, test } from 'vitest';
 import { createApiClient } from '../../support/api-client';
 import { useTestServer } from '../../support/use-test-server';
@@ -12,10 +12,9 @@ const signIn = (fields = {}) =>
   app.signedOut.post('/dev/people', { contact: 'amina@example.org', ...fields });
 const refreshSession = ({ refreshToken }) => app.signedOut.post('/api/auth/refresh', { refreshToken });
 const createClient = ({ accessToken }) => createApiClient(app.server, () => accessToken);
-const advanceMinutes = (minutes) => app.clock.setNow(addMinutes(app.clock.getNow(), minutes));
 
 function refreshAfterMinutes(minutes, credentials) {
-  advanceMinutes(minutes);
+  app.addClockMinutes(minutes);
   return refreshSession(credentials);
 }
 

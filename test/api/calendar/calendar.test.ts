@@ -1,21 +1,16 @@
-import { addMinutes } from '@volunteer/core/time/instant';
 import { createLogger } from '@volunteer/server/logger';
 import { beforeEach, describe, expect, test } from 'vitest';
-import {
-  changeTask,
-  parseCalendar,
-  parseEvents,
-  pledgeFirstItem,
-  toRelativeUrl,
-} from '../../support/outreach-fixtures';
+import { parseCalendar, parseEvents, toRelativeUrl } from '../../support/outreach-fixtures';
 import {
   atTime,
   createSignup,
   createTask,
+  editLatestTask,
   FLEXIBLE_TASK,
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
@@ -61,7 +56,7 @@ describe('the feed', () => {
     await organiser.post(`${signupUrl}/approve`);
     expect(await readEvents()).toMatchObject([{ uid, sequence: 1, status: 'CONFIRMED' }]);
 
-    await changeTask(organiser, task, { startsAt: atTime('09:00') });
+    await editLatestTask(organiser, task, { startsAt: atTime('09:00') });
     expect(await readEvents()).toMatchObject([{ uid, sequence: 2, startsAt: atTime('09:00') }]);
 
     await volunteer.post(`${signupUrl}/cancel`);
@@ -152,7 +147,7 @@ describe('an event link', () => {
   });
 
   test('expires after 10 minutes', async () => {
-    app.clock.setNow(addMinutes(app.clock.getNow(), 10));
+    app.addClockMinutes(10);
     await expect(app.signedOut.get(path)).rejects.toMatchObject({ status: 404 });
   });
 

@@ -2,7 +2,7 @@ import { getDeliveryStatus } from '@volunteer/server/delivery/delivery-status';
 import { createJobContext } from '@volunteer/server/services';
 import { describe, expect, test } from 'vitest';
 import { insertNotices, registerPhone } from '../../support/notice-fixtures';
-import { atTime, createTask, joinTask } from '../../support/task-fixtures';
+import { atTime, createTask, getTaskHours, joinTask } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer({ environment: { SMS_DAILY_BUDGET: '1' } });
@@ -111,8 +111,7 @@ describe('someone with only a phone number', () => {
 
     await organiser.patch(`/api/tasks/${task.id}`, {
       version: task.version,
-      startsAt: atTime('10:00', '2027-06-19'),
-      endsAt: atTime('12:00', '2027-06-19'),
+      ...getTaskHours('2027-06-19'),
     });
 
     expect(await deliverNotices()).toEqual(['sms']);

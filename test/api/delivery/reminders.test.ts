@@ -4,6 +4,7 @@ import {
   createSignup,
   createTask,
   FLEXIBLE_TASK,
+  getTaskHours,
   ITEMS_TASK,
   joinTask,
 } from '../../support/task-fixtures';
@@ -128,10 +129,7 @@ describe('signup reminders', () => {
     ['autumn', '2027-10-31', '23:30', atTime('00:30', '2027-10-31')],
   ])('24 hours is elapsed time across the %s clock change', async (_name, day, time, expectedAt) => {
     app.clock.setNow(atTime('09:00', `${day.slice(0, 7)}-20`));
-    const { volunteer, task } = await setUpTask({
-      startsAt: atTime(time, day),
-      endsAt: atTime('23:45', day),
-    });
+    const { volunteer, task } = await setUpTask(getTaskHours(day, time, '23:45'));
     await joinTask(volunteer, task);
 
     await app.advanceTo(expectedAt);

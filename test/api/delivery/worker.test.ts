@@ -80,7 +80,7 @@ describe('retries', () => {
 
     await waitForJob('retry');
     await skipRetryDelay();
-    await app.advanceTo(app.clock.getNow());
+    await app.runDueWork();
 
     expect(listRecipients()).toEqual([people[1].contact, people[0].contact]);
   });
@@ -100,7 +100,7 @@ describe('retries', () => {
 
     await volunteer.post(`${signupUrl}/cancel`);
     await skipRetryDelay();
-    await app.advanceTo(app.clock.getNow());
+    await app.runDueWork();
 
     expect(listRecipients()).not.toContain(volunteer.contact);
   });
@@ -118,7 +118,7 @@ describe('retries', () => {
 
     await organiser.patch(`/api/tasks/${task.id}`, { version: task.version, startsAt: atTime('11:00') });
     await skipRetryDelay();
-    await app.advanceTo(app.clock.getNow());
+    await app.runDueWork();
 
     expect(app.messages.map(({ title }) => title)).toEqual(['Your task has a new time']);
   });

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createDataClient } from '../../../app/src/data/data-client';
-import { atTime, createTask, joinTask, readTask } from '../../support/task-fixtures';
+import { atTime, createTask, joinTask, readSignup } from '../../support/task-fixtures';
 import { useDataClients } from './use-data-clients';
 
 const { app, signIn, launchAs } = useDataClients();
@@ -33,8 +33,6 @@ async function reconnectAt(instant) {
   await client.checkInQueue.flush();
 }
 
-const readSignup = async () => (await readTask(volunteer, task)).mySignup;
-
 beforeEach(async () => {
   setTime(atTime('08:00'));
   organiser = await app.createPerson({ role: 'organiser' });
@@ -52,7 +50,7 @@ test('queued entries survive a restart and replay in order with corrected times'
   client = createDataClient(device);
   await reconnectAt(atTime('18:00'));
 
-  expect(await readSignup()).toMatchObject({
+  expect(await readSignup(volunteer, task)).toMatchObject({
     status: 'finished',
     startedAt: atTime('10:05'),
     finishedAt: atTime('11:35'),
@@ -65,7 +63,7 @@ test('an online check-in is timed by the server', async () => {
 
   await client.checkInQueue.enqueue({ action: 'start', signupId: task.mySignup.id, taskId: task.id });
 
-  expect((await readSignup()).startedAt).toBe(atTime('10:10'));
+  expect((await readSignup(volunteer, task)).startedAt).toBe(atTime('10:10'));
 });
 
 test('an online rejection is returned and not queued', async () => {
@@ -80,7 +78,7 @@ test('a repeated tap keeps the time of the first', async () => {
 
   await reconnectAt(atTime('11:00'));
 
-  expect((await readSignup()).startedAt).toBe(atTime('10:05'));
+  expect((await readSignup(volunteer, task)).startedAt).toBe(atTime('10:05'));
 });
 
 test('an entry whose response was lost is replayed without effect', async () => {
@@ -96,7 +94,7 @@ test('an entry whose response was lost is replayed without effect', async () => 
   device.fetch = fetchFromNetwork;
   await reconnectAt(atTime('11:00'));
 
-  expect((await readSignup()).startedAt).toBe(atTime('10:05'));
+  expect((await readSignup(volunteer, task)).startedAt).toBe(atTime('10:05'));
   expect(client.checkInQueue.entries.get()).toEqual([]);
 });
 
@@ -115,7 +113,7 @@ test('an entry for a cancelled signup is kept as rejected', async () => {
 
   await reconnectAt(atTime('11:00'));
 
-  expect((await readSignup()).status).toBe('cancelled');
+  expect((await readSignup(volunteer, task)).status).toBe('cancelled');
   expect(client.checkInQueue.entries.get()).toMatchObject([{ rejection: { code: 'signup_not_confirmed' } }]);
 });
 
@@ -136,7 +134,7 @@ test('the queue survives a forced sign-out', async () => {
   await signIn(client, volunteer);
   await client.checkInQueue.flush();
 
-  expect((await readSignup()).startedAt).toBe(atTime('10:05'));
+  expect((await readSignup(volunteer, task)).startedAt).toBe(atTime('10:05'));
 });
 
 test('the queue is not replayed for another user', async () => {

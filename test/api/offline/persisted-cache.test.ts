@@ -3,7 +3,7 @@ import { reconcileWithOverview, reconcileWithTask } from '../../../app/src/data/
 import { createDataClient } from '../../../app/src/data/data-client';
 import { fetchQuery, serializeQueryKey } from '../../../app/src/data/query-key';
 import { dumpStorage } from '../../support/fake-device';
-import { atTime, createTask, HOME_TASK, joinTask, readTask } from '../../support/task-fixtures';
+import { atTime, createTask, getTaskHours, HOME_TASK, joinTask, readTask } from '../../support/task-fixtures';
 import { useDataClients } from './use-data-clients';
 
 const { app, launchAs } = useDataClients();
@@ -38,7 +38,7 @@ function restartAt(instant) {
 }
 
 async function joinLaterTask() {
-  const times = { startsAt: atTime('10:00', '2027-06-19'), endsAt: atTime('12:00', '2027-06-19') };
+  const times = getTaskHours('2027-06-19');
   return joinTask(volunteer, await createTask(organiser, times));
 }
 

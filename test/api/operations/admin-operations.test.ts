@@ -1,7 +1,7 @@
 import { resetCodeLimit, verifyCoordinatorDbs } from '@volunteer/server/production/admin-commands';
 import { createJobContext } from '@volunteer/server/services';
-import { addMinutes } from '@volunteer/core/time/instant';
 import { expect, test } from 'vitest';
+import { getLatestCode, getWrongCode } from '../../support/code-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -29,11 +29,11 @@ test('reset-code-limit lifts the cap on wrong codes', async () => {
     app.signedOut.post('/api/auth/code', { contact: 'new@example.org', locale: 'en' });
   for (let requestCount = 0; requestCount < 4; requestCount++) {
     const { requestId } = await requestCode();
-    const code = app.messages.at(-1).code === '000000' ? '111111' : '000000';
+    const code = getWrongCode(getLatestCode(app));
     for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
       await app.signedOut.request('POST', '/api/auth/verify', { requestId, code });
     }
-    app.clock.setNow(addMinutes(app.clock.getNow(), 2));
+    app.addClockMinutes(2);
   }
   await expect(requestCode()).rejects.toMatchObject({ status: 429 });
 

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { deliverMessages, pledgeFirstItem } from '../../support/outreach-fixtures';
+import { deliverMessages } from '../../support/outreach-fixtures';
 import {
   atTime,
   createSignup,
@@ -7,6 +7,7 @@ import {
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
   readTask,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';

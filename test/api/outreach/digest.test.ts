@@ -1,12 +1,12 @@
 import { beforeEach, expect, test } from 'vitest';
 import { deliverMessages } from '../../support/outreach-fixtures';
-import { atTime, createTask, HOME_TASK, joinTask } from '../../support/task-fixtures';
+import { atTime, createTask, getTaskHours, HOME_TASK, joinTask } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
 const THURSDAY = '2027-06-10';
 const DIGEST_AT = atTime('10:00', THURSDAY);
-const NEXT_WEEK = { startsAt: atTime('10:00', '2027-06-19'), endsAt: atTime('12:00', '2027-06-19') };
+const NEXT_WEEK = getTaskHours('2027-06-19');
 
 let organiser;
 let subscriber;

@@ -1,20 +1,18 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import {
-  changeTask,
-  deliverMessages,
-  pledgeFirstItem,
-  sendHelpRequest,
-} from '../../support/outreach-fixtures';
+import { deliverMessages, sendHelpRequest } from '../../support/outreach-fixtures';
 import {
   atTime,
   CHILDREN_TASK,
   CLEANING_TASK,
   createSignup,
   createTask,
+  editLatestTask,
   FLEXIBLE_TASK,
+  getTaskHours,
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
@@ -57,8 +55,7 @@ describe('the audience', () => {
     for (const day of ['2027-06-08', '2027-06-09', '2027-06-10']) {
       const task = await createTask(organiser, {
         ...CHILDREN_TASK,
-        startsAt: atTime('10:00', day),
-        endsAt: atTime('11:00', day),
+        ...getTaskHours(day, '10:00', '11:00'),
       });
       await organiser.post(`${await createSignup(volunteer, task)}/approve`);
     }
@@ -135,7 +132,7 @@ describe('a volunteer', () => {
   test('is notified again after the task moves', async () => {
     await sendHelpRequest(organiser, task);
     app.clock.setNow(atTime('09:00', '2027-06-10'));
-    await sendHelpRequest(organiser, await changeTask(organiser, task, { startsAt: atTime('09:00') }));
+    await sendHelpRequest(organiser, await editLatestTask(organiser, task, { startsAt: atTime('09:00') }));
     expect(await app.listNoticeKinds(volunteer)).toEqual(['help_needed', 'help_needed']);
   });
 

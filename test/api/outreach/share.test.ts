@@ -1,6 +1,12 @@
 import { beforeEach, expect, test } from 'vitest';
-import { pledgeFirstItem } from '../../support/outreach-fixtures';
-import { CHILDREN_TASK, createTask, HOME_TASK, ITEMS_TASK, joinTask } from '../../support/task-fixtures';
+import {
+  CHILDREN_TASK,
+  createTask,
+  HOME_TASK,
+  ITEMS_TASK,
+  joinTask,
+  pledgeFirstItem,
+} from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();

@@ -1,11 +1,16 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { changeTask } from '../../support/outreach-fixtures';
-import { atTime, createSignup, createTask, joinTask, readTask } from '../../support/task-fixtures';
+import {
+  atTime,
+  createSignup,
+  createTask,
+  editLatestTask,
+  joinTask,
+  readTask,
+} from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
 const joinWaitlist = (person, { id }) => person.put(`/api/tasks/${id}/waitlist`);
-const runSweep = () => app.advanceTo(app.clock.getNow());
 
 let organiser;
 let occupant;
@@ -31,39 +36,39 @@ describe('a waitlisted volunteer', () => {
   });
 
   test('is notified immediately of a capacity increase', async () => {
-    await changeTask(organiser, task, { capacity: 2 });
+    await editLatestTask(organiser, task, { capacity: 2 });
     expect(await app.listNoticeKinds(volunteer)).toEqual(['place_opened']);
   });
 
   test('is notified by the sweep of a vacancy with another cause', async () => {
     await app.db.updateTable('signups').set({ status: 'no_show' }).execute();
-    await runSweep();
+    await app.runDueWork();
     expect(await app.listNoticeKinds(volunteer)).toEqual(['place_opened']);
   });
 
   test('is never booked automatically', async () => {
     await occupant.post(`${signupUrl}/cancel`);
-    await runSweep();
+    await app.runDueWork();
     expect(await readTask(volunteer, task)).toMatchObject({ mySignup: null, placesLeft: 1 });
   });
 
   test('is notified once each time the task reopens', async () => {
     await occupant.post(`${signupUrl}/cancel`);
-    await runSweep();
+    await app.runDueWork();
     await occupant.post(`${await createSignup(occupant, task)}/cancel`);
-    await runSweep();
+    await app.runDueWork();
     expect(await app.listNoticeKinds(volunteer)).toEqual(['place_opened', 'place_opened']);
   });
 
   test('is not notified after leaving the waitlist', async () => {
     await volunteer.delete(`/api/tasks/${task.id}/waitlist`);
-    await changeTask(organiser, task, { capacity: 2 });
+    await editLatestTask(organiser, task, { capacity: 2 });
     expect(await app.listNoticeKinds(volunteer)).toEqual([]);
   });
 
   test('is not notified when the whole task is cancelled', async () => {
     await organiser.post(`/api/tasks/${task.id}/cancel`);
-    await runSweep();
+    await app.runDueWork();
     expect(await app.listNoticeKinds(volunteer)).toEqual([]);
   });
 
@@ -93,7 +98,7 @@ describe('joining the waitlist is rejected', () => {
   });
 
   test('for someone who is not eligible', async () => {
-    await changeTask(organiser, task, { needsDbs: true });
+    await editLatestTask(organiser, task, { needsDbs: true });
     await expect(joinWaitlist(volunteer, task)).rejects.toMatchObject({ code: 'dbs_required' });
   });
 });

@@ -1,11 +1,15 @@
 import { addDays } from '@volunteer/core/time/london';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { confirmChildrenDay, countNotices, listAttentionIds } from '../../support/safeguarding-fixtures';
-import { atTime, CHILDREN_TASK, createTask, HOME_TASK } from '../../support/task-fixtures';
+import {
+  confirmChildrenDay,
+  countNotices,
+  listAttentionIds,
+  saveDbs,
+} from '../../support/safeguarding-fixtures';
+import { atTime, CHILDREN_TASK, createTask, getTaskHours, HOME_TASK } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
-const CHECK = { verified: true, expiry: '2030-01-31', covers: 'both' };
 let coordinator, organiser, volunteer;
 
 beforeEach(async () => {
@@ -14,15 +18,11 @@ beforeEach(async () => {
   volunteer = await app.createPerson();
 });
 
-function saveDbs(person, fields = {}) {
-  return coordinator.put(`/api/people/${person.id}/dbs`, { ...CHECK, ...fields });
-}
-
 describe('an expiring check', () => {
   const expiry = '2027-08-20';
   const advanceToDaysLeft = (dayCount) => app.advanceTo(atTime('00:30', addDays(expiry, -dayCount)));
 
-  beforeEach(() => saveDbs(volunteer, { expiry }));
+  beforeEach(() => saveDbs(coordinator, volunteer, { expiry }));
 
   test('warns the volunteer and coordinators 60, 30 and 7 London days before', async () => {
     const noticeCounts = [];
@@ -45,7 +45,7 @@ describe('an expiring check', () => {
     await advanceToDaysLeft(60);
     expect(await listAttentionIds(coordinator, 'dbs_expiries')).toEqual([volunteer.id]);
 
-    await saveDbs(volunteer);
+    await saveDbs(coordinator, volunteer);
 
     expect(await listAttentionIds(coordinator, 'dbs_expiries')).toEqual([]);
   });
@@ -70,7 +70,7 @@ describe('asking about a check', () => {
   });
 
   test.each([
-    ['a check is recorded', () => saveDbs(volunteer)],
+    ['a check is recorded', () => saveDbs(coordinator, volunteer)],
     ['it is marked as answered', () => coordinator.delete(`/api/people/${volunteer.id}/dbs-request`)],
   ])('needs attention until %s', async (_name, resolveRequest) => {
     await volunteer.put('/api/me/dbs-request');
@@ -101,8 +101,7 @@ describe('days with children', () => {
 
     await coordinator.patch(`/api/tasks/${id}`, {
       version,
-      startsAt: atTime('10:00', '2027-06-14'),
-      endsAt: atTime('12:00', '2027-06-14'),
+      ...getTaskHours('2027-06-14'),
     });
 
     expect(await countNotices(app, coordinator, 'children_limit_near')).toBe(1);
@@ -115,7 +114,7 @@ describe('days with children', () => {
   });
 
   test('are not reported for a volunteer whose check covers children', async () => {
-    await saveDbs(volunteer, { covers: 'children' });
+    await saveDbs(coordinator, volunteer, { covers: 'children' });
 
     await confirmDays(['2027-06-10', '2027-06-11', '2027-06-12']);
 
@@ -125,7 +124,7 @@ describe('days with children', () => {
 
 describe('the lead of a children’s task', () => {
   test('is reported when their check covers only adults', async () => {
-    await saveDbs(organiser, { covers: 'adults' });
+    await saveDbs(coordinator, organiser, { covers: 'adults' });
 
     await createTask(organiser, CHILDREN_TASK);
 
@@ -144,7 +143,7 @@ describe('the lead of a children’s task', () => {
     const otherCoordinator = await app.createPerson({ role: 'coordinator' });
     await createTask(organiser, CHILDREN_TASK);
 
-    await saveDbs(organiser, { verified: false });
+    await saveDbs(coordinator, organiser, { verified: false });
 
     expect(await app.listNoticeKinds(otherCoordinator)).toEqual(['lead_unchecked']);
   });

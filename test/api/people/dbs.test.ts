@@ -1,12 +1,11 @@
 import { recordDbs } from '@volunteer/server/people/record-dbs';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { confirmChildrenDay, createVisit } from '../../support/safeguarding-fixtures';
-import { atTime, createTask, HOME_TASK, joinTask, readTask } from '../../support/task-fixtures';
+import { confirmChildrenDay, createVisit, DBS_RECORD, saveDbs } from '../../support/safeguarding-fixtures';
+import { createTask, getTaskHours, HOME_TASK, joinTask, readSignup } from '../../support/task-fixtures';
 import { INITIAL_NOW } from '../../support/test-server';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
-const CHECK = { verified: true, expiry: '2030-01-31', covers: 'both' };
 let coordinator, organiser, volunteer;
 
 beforeEach(async () => {
@@ -15,17 +14,13 @@ beforeEach(async () => {
   volunteer = await app.createPerson();
 });
 
-function saveDbs(person, fields = {}) {
-  return coordinator.put(`/api/people/${person.id}/dbs`, { ...CHECK, ...fields });
-}
-
 function listStatuses(tasks) {
-  return Promise.all(tasks.map(async (task) => (await readTask(volunteer, task)).mySignup.status));
+  return Promise.all(tasks.map(async (task) => (await readSignup(volunteer, task)).status));
 }
 
 describe('recording a check', () => {
   test('stores who verified it and when', async () => {
-    expect(await saveDbs(volunteer)).toMatchObject({
+    expect(await saveDbs(coordinator, volunteer)).toMatchObject({
       dbsVerified: true,
       dbsExpiry: '2030-01-31',
       dbsCovers: 'both',
@@ -36,7 +31,7 @@ describe('recording a check', () => {
 
   test('keeps the verifier’s name after their account is deleted', async () => {
     const successor = await app.createPerson({ role: 'coordinator' });
-    await saveDbs(volunteer);
+    await saveDbs(coordinator, volunteer);
 
     await coordinator.delete('/api/me');
 
@@ -44,25 +39,27 @@ describe('recording a check', () => {
   });
 
   test('accepts the day as people type it', async () => {
-    expect(await saveDbs(volunteer, { expiry: '1/2/2030' })).toMatchObject({ dbsExpiry: '2030-02-01' });
+    expect(await saveDbs(coordinator, volunteer, { expiry: '1/2/2030' })).toMatchObject({
+      dbsExpiry: '2030-02-01',
+    });
   });
 
   test('names the cause of an ambiguous day', async () => {
-    await expect(saveDbs(volunteer, { expiry: '1/2/30' })).rejects.toMatchObject({
+    await expect(saveDbs(coordinator, volunteer, { expiry: '1/2/30' })).rejects.toMatchObject({
       code: 'day_needs_full_year',
       field: 'expiry',
     });
   });
 
   test('is rejected for oneself, however the id is spelled', async () => {
-    await expect(saveDbs({ id: coordinator.id.toUpperCase() })).rejects.toMatchObject({
+    await expect(saveDbs(coordinator, { id: coordinator.id.toUpperCase() })).rejects.toMatchObject({
       status: 403,
       code: 'self_verification',
     });
   });
 
   test('works without a viewer, for a sole coordinator', async () => {
-    await recordDbs({ ...app.services, now: INITIAL_NOW, viewer: null }, coordinator.id, CHECK);
+    await recordDbs({ ...app.services, now: INITIAL_NOW, viewer: null }, coordinator.id, DBS_RECORD);
 
     expect(await coordinator.get(`/api/people/${coordinator.id}`)).toMatchObject({
       dbsVerified: true,
@@ -75,8 +72,7 @@ describe('losing eligibility', () => {
   async function joinOnDay(fields, day) {
     const task = await createTask(organiser, {
       ...fields,
-      startsAt: atTime('22:00', day),
-      endsAt: atTime('23:59', day),
+      ...getTaskHours(day, '22:00', '23:59'),
     });
     return joinTask(volunteer, task);
   }
@@ -87,26 +83,26 @@ describe('losing eligibility', () => {
     [{ expiry: '2027-06-12' }, ['confirmed', 'cancelled', 'confirmed']],
     [{ covers: 'adults' }, ['confirmed', 'confirmed', 'confirmed']],
   ])('through %j cancels exactly the signups that it affects', async (change, expectedStatuses) => {
-    await saveDbs(volunteer);
+    await saveDbs(coordinator, volunteer);
     const tasks = [
       await joinOnDay(HOME_TASK, '2027-06-12'),
       await joinOnDay(HOME_TASK, '2027-06-13'),
       await joinOnDay({}, '2027-06-14'),
     ];
 
-    await saveDbs(volunteer, change);
+    await saveDbs(coordinator, volunteer, change);
 
     expect(await listStatuses(tasks)).toEqual(expectedStatuses);
   });
 
   test('keeps the first 3 days in 30 with children', async () => {
-    await saveDbs(volunteer);
+    await saveDbs(coordinator, volunteer);
     const tasks = [];
     for (const day of ['2027-06-10', '2027-06-11', '2027-06-12', '2027-06-13', '2027-07-10']) {
       tasks.push(await confirmChildrenDay(organiser, volunteer, day));
     }
 
-    await saveDbs(volunteer, { verified: false });
+    await saveDbs(coordinator, volunteer, { verified: false });
 
     expect(await listStatuses(tasks)).toEqual([
       'confirmed',
@@ -120,7 +116,7 @@ describe('losing eligibility', () => {
   test('tells the partner not to go alone, without the reason', async () => {
     const { first, second } = await createVisit(app, organiser);
 
-    await saveDbs(first, { verified: false });
+    await saveDbs(coordinator, first, { verified: false });
 
     expect(await app.listNoticeKinds(second)).toEqual(['pair_broken']);
   });

@@ -1,7 +1,14 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { atTime, createSignup, createTask, ITEMS_TASK, readTask } from '../../support/task-fixtures';
+import {
+  atTime,
+  createSignup,
+  createTask,
+  ITEMS_TASK,
+  pledgeFirstItem,
+  readSignup,
+  readTask,
+} from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
-import { pledgeFirstItem } from './posting-requests';
 
 const app = useTestServer();
 let organiser, volunteer, pledger, task, signupUrl;
@@ -57,7 +64,7 @@ describe('cancelling a task', () => {
 
     await cancelTask();
 
-    expect((await readTask(volunteer, task)).mySignup.status).toBe('finished');
+    expect((await readSignup(volunteer, task)).status).toBe('finished');
   });
 
   test('is rejected once the task is done', async () => {

@@ -6,13 +6,15 @@ import {
   atTime,
   CHILDREN_TASK,
   createTask,
+  editTask,
+  getTaskHours,
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
   readTask,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
-import { editTask, listOwnTasks } from './posting-requests';
+import { listOwnTasks } from './posting-requests';
 
 const app = useTestServer();
 let organiser;
@@ -25,11 +27,7 @@ describe('creating a task', () => {
   test.each([
     ['end_not_after_start', 'endsAt', { endsAt: atTime('10:00') }],
     ['task_too_long', 'endsAt', { endsAt: atTime('10:00', '2028-06-12') }],
-    [
-      'time_in_past',
-      'startsAt',
-      { startsAt: atTime('10:00', '2027-06-01'), endsAt: atTime('12:00', '2027-06-01') },
-    ],
+    ['time_in_past', 'startsAt', getTaskHours('2027-06-01')],
     ['pair_needs_two', 'capacity', { needsPair: true, capacity: 1 }],
     ['pair_needs_fixed_hours', 'flexible', { ...HOME_TASK, flexible: true }],
     ['minimum_too_long', 'minMinutes', { flexible: true, minMinutes: 135 }],

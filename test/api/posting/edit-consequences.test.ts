@@ -4,18 +4,22 @@ import {
   CHILDREN_TASK,
   createSignup,
   createTask,
+  editTask,
   FLEXIBLE_TASK,
+  getTaskHours,
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
+  readSignup,
   readTask,
   TASK_DAY,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
-import { editTask, listNoticeBodies, pledgeFirstItem, previewEdit } from './posting-requests';
+import { listNoticeBodies, previewEdit } from './posting-requests';
 
 const AFTERNOON = { startsAt: atTime('14:00'), endsAt: atTime('16:00') };
-const NEXT_WEEK = { startsAt: atTime('10:00', '2027-06-19'), endsAt: atTime('12:00', '2027-06-19') };
+const NEXT_WEEK = getTaskHours('2027-06-19');
 
 const app = useTestServer();
 let organiser, volunteer;
@@ -29,17 +33,13 @@ async function createJoinedTask(fields = {}, request = {}) {
   return joinTask(volunteer, await createTask(organiser, fields), request);
 }
 
-async function readSignup(task, person = volunteer) {
-  return (await readTask(person, task)).mySignup;
-}
-
 describe('a new time', () => {
   test('moves fixed slots', async () => {
     const task = await createJoinedTask();
 
     await editTask(organiser, task, AFTERNOON);
 
-    expect(await readSignup(task)).toMatchObject({
+    expect(await readSignup(volunteer, task)).toMatchObject({
       status: 'confirmed',
       slotStart: atTime('14:00'),
       slotEnd: atTime('16:00'),
@@ -102,7 +102,10 @@ describe('a new time', () => {
 
     await editTask(organiser, task, { endsAt: atTime('14:15') });
 
-    expect(await readSignup(task)).toMatchObject({ status: 'cancelled', cancelReason: 'rescheduled' });
+    expect(await readSignup(volunteer, task)).toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'rescheduled',
+    });
     expect(await app.listNoticeKinds(volunteer)).toEqual(['signup_rescheduled']);
   });
 
@@ -112,7 +115,7 @@ describe('a new time', () => {
 
     await editTask(organiser, task, { endsAt: atTime('00:15', '2027-06-13') });
 
-    expect(await readSignup(task, checkedVolunteer)).toMatchObject({ cancelReason: 'ineligible' });
+    expect(await readSignup(checkedVolunteer, task)).toMatchObject({ cancelReason: 'ineligible' });
   });
 
   test('cancels an unchecked volunteer’s request when a children’s task becomes overnight', async () => {
@@ -120,7 +123,7 @@ describe('a new time', () => {
 
     await editTask(organiser, task, { startsAt: atTime('05:00') });
 
-    expect(await readSignup(task)).toMatchObject({ cancelReason: 'ineligible' });
+    expect(await readSignup(volunteer, task)).toMatchObject({ cancelReason: 'ineligible' });
   });
 
   test('that breaks a pair tells the remaining volunteer not to go alone', async () => {
@@ -142,7 +145,7 @@ describe('a new time', () => {
 
     await editTask(organiser, task, { endsAt: atTime('13:00') });
 
-    expect(await readSignup(task)).toMatchObject({ status: 'started', slotEnd: atTime('13:00') });
+    expect(await readSignup(volunteer, task)).toMatchObject({ status: 'started', slotEnd: atTime('13:00') });
   });
 });
 
@@ -159,7 +162,7 @@ describe('chosen hours', () => {
 
     await editTask(organiser, task, changes);
 
-    expect(await readSignup(task)).toMatchObject({ ...slot, status });
+    expect(await readSignup(volunteer, task)).toMatchObject({ ...slot, status });
   });
 });
 
@@ -208,7 +211,7 @@ describe('a new safety flag', () => {
 
     await editTask(organiser, task, { [flag]: true });
 
-    expect(await readSignup(task)).toMatchObject({ status: 'cancelled', cancelReason });
+    expect(await readSignup(volunteer, task)).toMatchObject({ status: 'cancelled', cancelReason });
   });
 
   test('removes guests', async () => {

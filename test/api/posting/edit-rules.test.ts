@@ -3,13 +3,14 @@ import {
   atTime,
   createSignup,
   createTask,
+  editTask,
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
   readTask,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
-import { editTask, pledgeFirstItem } from './posting-requests';
 
 const app = useTestServer();
 let organiser, volunteer;

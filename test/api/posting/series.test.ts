@@ -1,7 +1,16 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { atTime, createTask, ITEMS_TASK, joinTask, readTask } from '../../support/task-fixtures';
+import {
+  atTime,
+  createTask,
+  editTask,
+  getTaskHours,
+  ITEMS_TASK,
+  joinTask,
+  pledgeFirstItem,
+  readTask,
+} from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
-import { copyTask, editTask, listOwnTasks, pledgeFirstItem, previewEdit } from './posting-requests';
+import { copyTask, listOwnTasks, previewEdit } from './posting-requests';
 
 const app = useTestServer();
 let organiser, volunteer;
@@ -54,10 +63,7 @@ describe('editing this and later tasks', () => {
   test('moves each task’s own hours by the same amount on the wall clock', async () => {
     const [first] = await createSeries({}, [{ day: '2027-10-30', startTime: '18:00', endTime: '20:00' }]);
 
-    await editSeries(first, {
-      startsAt: atTime('09:30', '2027-06-13'),
-      endsAt: atTime('12:00', '2027-06-13'),
-    });
+    await editSeries(first, getTaskHours('2027-06-13', '09:30', '12:00'));
 
     expect((await listOwnTasks(organiser))[1]).toMatchObject({
       startsAt: '2027-10-31T17:30:00.000Z',
@@ -71,7 +77,7 @@ describe('editing this and later tasks', () => {
       const tasks = await createSeries();
       for (const task of tasks) await joinTask(volunteer, task);
 
-      await editSeries(tasks[0], { startsAt: atTime('10:00', day), endsAt: atTime('12:00', day) });
+      await editSeries(tasks[0], getTaskHours(day));
 
       expect(await listOwnValues('placesLeft')).toEqual([1, 1, 1]);
     },

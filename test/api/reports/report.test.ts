@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addGuest, createDoneTask, readRoster } from '../../support/roster-fixtures';
-import { atTime, createTask, ITEMS_TASK } from '../../support/task-fixtures';
+import { atTime, createTask, ITEMS_TASK, pledgeFirstItem } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -25,7 +25,7 @@ async function createHistory() {
 
 async function createDoneItemsTask(quantity) {
   const task = await createTask(coordinator, { ...ITEMS_TASK, capacity: 0 });
-  await volunteer.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity });
+  await pledgeFirstItem(volunteer, task, quantity);
   await app.advanceTo(atTime('14:00'));
 }
 
@@ -131,7 +131,7 @@ describe('the report', () => {
 
   test('keeps the items received from an account that is deleted before the task', async () => {
     const task = await createTask(coordinator, ITEMS_TASK);
-    await volunteer.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity: 2 });
+    await pledgeFirstItem(volunteer, task, 2);
     const [pledge] = (await readRoster(coordinator, task)).itemNeeds[0].pledges;
     await coordinator.put(`/api/tasks/${task.id}/receipts/${pledge.id}`, { received: true });
 

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@volunteer/server/http/pagination';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { handOverTask } from '../../support/roster-fixtures';
 import { CHILDREN_TASK, createTask, joinTask, readTask } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
@@ -12,15 +13,11 @@ beforeEach(async () => {
   successor = await app.createPerson({ role: 'organiser', displayName: 'İsmail' });
 });
 
-function handOverTask(task, person = successor) {
-  return coordinator.put(`/api/tasks/${task.id}/organiser`, { organiserId: person.id });
-}
-
 describe('handing a task over', () => {
   test('moves the right to manage it', async () => {
     const task = await createTask(organiser);
 
-    await handOverTask(task);
+    await handOverTask(coordinator, task, successor);
 
     expect((await readTask(successor, task)).canManage).toBe(true);
     expect((await readTask(organiser, task)).canManage).toBe(false);
@@ -29,8 +26,8 @@ describe('handing a task over', () => {
   test('notifies each organiser once, even when retried', async () => {
     const task = await createTask(organiser);
 
-    await handOverTask(task);
-    await handOverTask(task);
+    await handOverTask(coordinator, task, successor);
+    await handOverTask(coordinator, task, successor);
 
     expect(await app.listNoticeKinds(successor)).toEqual(['task_assigned']);
     expect(await app.listNoticeKinds(organiser)).toEqual(['task_unassigned']);
@@ -39,7 +36,7 @@ describe('handing a task over', () => {
   test('removes the previous organiser’s contact', async () => {
     const task = await createTask(organiser, { organiserContactPrivate: 'omar@example.org' });
 
-    await handOverTask(task);
+    await handOverTask(coordinator, task, successor);
 
     expect(task.organiserContactPrivate).toBe('omar@example.org');
     expect(await readTask(successor, task)).not.toHaveProperty('organiserContactPrivate');
@@ -51,7 +48,7 @@ describe('handing a task over', () => {
   ])('to %s is rejected', async (_recipient, change) => {
     await coordinator.patch(`/api/people/${successor.id}`, change);
 
-    await expect(handOverTask(await createTask(organiser))).rejects.toMatchObject({
+    await expect(handOverTask(coordinator, await createTask(organiser), successor)).rejects.toMatchObject({
       code: 'organiser_not_active',
     });
   });
@@ -65,14 +62,14 @@ describe('the lead of a children’s task', () => {
   });
 
   test('is vacant after a hand-over, which blocks joining', async () => {
-    await handOverTask(task);
+    await handOverTask(coordinator, task, successor);
 
     expect(await app.listNoticeKinds(successor)).toEqual(['task_assigned_without_lead']);
     await expect(joinTask(await app.createPerson(), task)).rejects.toMatchObject({ code: 'lead_missing' });
   });
 
   test('reopens the task when accepted', async () => {
-    await handOverTask(task);
+    await handOverTask(coordinator, task, successor);
 
     await successor.post(`/api/tasks/${task.id}/lead`);
 
@@ -83,7 +80,7 @@ describe('the lead of a children’s task', () => {
   });
 
   test('is reported to coordinators when accepted without a DBS check', async () => {
-    await handOverTask(task);
+    await handOverTask(coordinator, task, successor);
     const newCoordinator = await app.createPerson({ role: 'coordinator' });
 
     await successor.post(`/api/tasks/${task.id}/lead`);

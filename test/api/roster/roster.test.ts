@@ -7,6 +7,7 @@ import {
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
   readTask,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
@@ -124,7 +125,7 @@ describe('the average rating', () => {
 describe('pledges', () => {
   async function createPledge() {
     const task = await createTask(organiser, ITEMS_TASK);
-    await volunteer.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity: 2 });
+    await pledgeFirstItem(volunteer, task, 2);
     const [need] = (await readRoster(organiser, task)).itemNeeds;
     return { task, need, pledgeId: need.pledges[0].id };
   }

@@ -4,7 +4,9 @@ import {
   CHILDREN_TASK,
   createSignup,
   createTask,
+  getTaskHours,
   joinTask,
+  readSignup,
   readTask,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
@@ -22,8 +24,7 @@ beforeEach(async () => {
 function createChildrenTaskOn(day) {
   return createTask(organiser, {
     ...CHILDREN_TASK,
-    startsAt: atTime('10:00', day),
-    endsAt: atTime('11:00', day),
+    ...getTaskHours(day, '10:00', '11:00'),
   });
 }
 
@@ -77,7 +78,7 @@ test('a withdrawn request cannot be approved', async () => {
 test('a request lapses at its start', async () => {
   await app.advanceTo(atTime('10:00'));
 
-  expect((await readTask(volunteer, task)).mySignup).toMatchObject({
+  expect(await readSignup(volunteer, task)).toMatchObject({
     status: 'cancelled',
     cancelReason: 'lapsed',
   });

@@ -5,6 +5,7 @@ import {
   createTask,
   FLEXIBLE_TASK,
   joinTask,
+  readSignup,
   readTask,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
@@ -24,15 +25,11 @@ function postAt(time, action, body = {}) {
   return volunteer.post(`${signupUrl}/${action}`, body);
 }
 
-async function readSignup() {
-  return (await readTask(volunteer, task)).mySignup;
-}
-
 describe('checking in', () => {
   test.each(['09:30', '12:00'])('is accepted at %s', async (time) => {
     await postAt(time, 'start');
 
-    expect(await readSignup()).toMatchObject({ status: 'started', startedAt: atTime(time) });
+    expect(await readSignup(volunteer, task)).toMatchObject({ status: 'started', startedAt: atTime(time) });
   });
 
   test.each([
@@ -52,13 +49,16 @@ describe('a queued event', () => {
     await postAt('13:00', 'start', { at: atTime('10:04') });
     await postAt('13:00', 'finish', { at: atTime('11:50') });
 
-    expect(await readSignup()).toMatchObject({ startedAt: atTime('10:04'), finishedAt: atTime('11:50') });
+    expect(await readSignup(volunteer, task)).toMatchObject({
+      startedAt: atTime('10:04'),
+      finishedAt: atTime('11:50'),
+    });
   });
 
   test('is never later than now', async () => {
     await postAt('10:00', 'start', { at: atTime('11:00') });
 
-    expect(await readSignup()).toMatchObject({ startedAt: atTime('10:00') });
+    expect(await readSignup(volunteer, task)).toMatchObject({ startedAt: atTime('10:00') });
   });
 
   test('changes nothing when replayed', async () => {
@@ -67,7 +67,10 @@ describe('a queued event', () => {
     await postAt('12:00', 'start', { at: atTime('09:45') });
     await postAt('12:00', 'finish', { at: atTime('11:45') });
 
-    expect(await readSignup()).toMatchObject({ startedAt: atTime('10:00'), finishedAt: atTime('11:00') });
+    expect(await readSignup(volunteer, task)).toMatchObject({
+      startedAt: atTime('10:00'),
+      finishedAt: atTime('11:00'),
+    });
   });
 
   test('reverses a no-show within 7 days', async () => {
@@ -75,7 +78,7 @@ describe('a queued event', () => {
 
     await volunteer.post(`${signupUrl}/start`, { at: atTime('10:00') });
 
-    expect(await readSignup()).toMatchObject({ status: 'started' });
+    expect(await readSignup(volunteer, task)).toMatchObject({ status: 'started' });
   });
 
   test('is rejected after 7 days', async () => {
@@ -125,10 +128,10 @@ describe('a queued event', () => {
 describe('two hours after the slot', () => {
   test('a signup with no check-in becomes a no-show, and not before', async () => {
     await app.advanceTo(atTime('13:59'));
-    expect(await readSignup()).toMatchObject({ status: 'confirmed' });
+    expect(await readSignup(volunteer, task)).toMatchObject({ status: 'confirmed' });
 
     await app.advanceTo(atTime('14:00'));
-    expect(await readSignup()).toMatchObject({ status: 'no_show' });
+    expect(await readSignup(volunteer, task)).toMatchObject({ status: 'no_show' });
   });
 
   test('the task is done', async () => {
@@ -141,7 +144,7 @@ describe('two hours after the slot', () => {
     await postAt('10:00', 'start');
     await app.advanceTo(atTime('14:00'));
 
-    expect(await readSignup()).toMatchObject({
+    expect(await readSignup(volunteer, task)).toMatchObject({
       status: 'finished',
       finishedAt: atTime('12:00'),
       finishEstimated: true,
@@ -155,7 +158,7 @@ describe('two hours after the slot', () => {
 
     await postAt('16:00', 'finish', { at: atTime('13:10') });
 
-    expect(await readSignup()).toMatchObject({
+    expect(await readSignup(volunteer, task)).toMatchObject({
       finishedAt: atTime('13:10'),
       finishEstimated: false,
       datesAwarded: 4,
@@ -166,7 +169,10 @@ describe('two hours after the slot', () => {
     await postAt('10:00', 'start');
     await postAt('20:00', 'finish');
 
-    expect(await readSignup()).toMatchObject({ finishedAt: atTime('12:00'), finishEstimated: true });
+    expect(await readSignup(volunteer, task)).toMatchObject({
+      finishedAt: atTime('12:00'),
+      finishEstimated: true,
+    });
   });
 });
 
@@ -241,7 +247,7 @@ describe('the organiser’s record', () => {
       finishedAt: atTime('12:00'),
     });
 
-    expect(await readSignup()).toMatchObject({ status: 'finished', finishEstimated: false });
+    expect(await readSignup(volunteer, task)).toMatchObject({ status: 'finished', finishEstimated: false });
   });
 
   test.each([

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { atTime, createSignup, createTask } from '../../support/task-fixtures';
+import { createSignup, createTask, getTaskHours } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -8,7 +8,7 @@ async function joinOnDay({ now, day, start, end }) {
   app.clock.setNow(now);
   const organiser = await app.createPerson({ role: 'organiser' });
   const volunteer = await app.createPerson();
-  const task = await createTask(organiser, { startsAt: atTime(start, day), endsAt: atTime(end, day) });
+  const task = await createTask(organiser, getTaskHours(day, start, end));
   return { volunteer, task, signupUrl: await createSignup(volunteer, task) };
 }
 

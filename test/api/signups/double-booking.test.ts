@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { atTime, createSignup, createTask, joinTask, readTask } from '../../support/task-fixtures';
+import { atTime, createSignup, createTask, joinTask, readSignup } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -24,7 +24,7 @@ test('extending a task does not extend a started slot into the volunteer’s nex
 
   await organiser.patch(`/api/tasks/${task.id}`, { version: task.version, endsAt: atTime('13:00') });
 
-  expect((await readTask(volunteer, task)).mySignup).toMatchObject({
+  expect(await readSignup(volunteer, task)).toMatchObject({
     status: 'started',
     slotEnd: atTime('12:00'),
   });
@@ -58,6 +58,6 @@ describe('a no-show who has since joined an overlapping task', () => {
 
     await recordAttendance();
 
-    expect((await readTask(volunteer, task)).mySignup.status).toBe('finished');
+    expect((await readSignup(volunteer, task)).status).toBe('finished');
   });
 });

@@ -3,6 +3,7 @@ import {
   atTime,
   createTask,
   FLEXIBLE_TASK,
+  getTaskHours,
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
@@ -120,8 +121,7 @@ describe('filters', () => {
     await createTask(organiser, { title: 'Saturday' });
     await createTask(organiser, {
       title: 'Sunday',
-      startsAt: atTime('00:00', '2027-06-13'),
-      endsAt: atTime('00:45', '2027-06-13'),
+      ...getTaskHours('2027-06-13', '00:00', '00:45'),
     });
 
     expect(await listTitles('?day=2027-06-13')).toEqual(['Sunday']);

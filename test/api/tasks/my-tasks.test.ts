@@ -1,6 +1,6 @@
 import { addDays } from '@volunteer/core/time/london';
 import { beforeEach, expect, test } from 'vitest';
-import { atTime, createSignup, createTask, TASK_DAY } from '../../support/task-fixtures';
+import { atTime, createSignup, createTask, getTaskHours, TASK_DAY } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -14,8 +14,7 @@ beforeEach(async () => {
 async function joinOnDay(dayOffset, fields) {
   const day = addDays(TASK_DAY, dayOffset);
   const task = await createTask(organiser, {
-    startsAt: atTime('10:00', day),
-    endsAt: atTime('11:00', day),
+    ...getTaskHours(day, '10:00', '11:00'),
     ...fields,
   });
   return createSignup(volunteer, task);
