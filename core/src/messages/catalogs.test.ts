@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { LOCALES } from '../locales';
 import { ar } from './ar';
 import { en } from './en';
 import { tr } from './tr';
 
+const TRANSLATIONS = { tr, ar };
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 function flattenCatalog(node, prefix = '') {
@@ -24,7 +26,32 @@ function listPlaceholders(key, text) {
 
 const english = flattenCatalog(en);
 
-describe.each(Object.entries({ en, tr, ar }))('the %s catalog', (locale, catalog) => {
+function listKeysByEnglishText(text) {
+  return [...english.keys()].filter((key) => english.get(key) === text);
+}
+
+test('these tests cover every locale', () => {
+  expect(['en', ...Object.keys(TRANSLATIONS)]).toEqual(LOCALES);
+});
+
+// The catalog spreads these exports into one object, where a duplicate key would replace the first.
+test.each(['Errors', 'Notices'])('no two topics export the same key in their %s', (suffix) => {
+  const keys = Object.values(import.meta.glob('./en/*.ts', { eager: true }))
+    .flatMap((topic) => Object.entries(topic))
+    .filter(([exportName]) => exportName.endsWith(suffix))
+    .flatMap(([, messages]) => Object.keys(messages));
+
+  expect(keys.length).toBeGreaterThan(0);
+  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+});
+
+test('no Turkish placeholder has a suffix, whose vowels would depend on the value', () => {
+  const suffixed = [...flattenCatalog(tr)].filter(([, text]) => /\}\}[’'”]?\p{Letter}/u.test(text));
+
+  expect(suffixed).toEqual([]);
+});
+
+describe.each(Object.entries({ en, ...TRANSLATIONS }))('the %s catalog', (locale, catalog) => {
   const messages = flattenCatalog(catalog);
 
   test('has every message, in every plural form of its language', () => {
@@ -48,7 +75,7 @@ describe.each(Object.entries({ en, tr, ar }))('the %s catalog', (locale, catalog
   });
 });
 
-describe.each(Object.entries({ tr, ar }))('the %s translation', (_locale, catalog) => {
+describe.each(Object.entries(TRANSLATIONS))('the %s translation', (_locale, catalog) => {
   const messages = [...flattenCatalog(catalog)];
 
   test('leaves no English phrase as it is', () => {
@@ -57,6 +84,22 @@ describe.each(Object.entries({ tr, ar }))('the %s translation', (_locale, catalo
     );
 
     expect(untranslated).toEqual([]);
+  });
+
+  test('quotes a button or screen by its translated label', () => {
+    const translations = new Map(messages);
+    const quotations = [...english]
+      .flatMap(([key, text]) =>
+        [...text.matchAll(/“(.+?)”/g)].map(([, label]) => ({ key, labelKeys: listKeysByEnglishText(label) })),
+      )
+      .filter(({ labelKeys }) => labelKeys.length > 0);
+    const mismatches = quotations.filter(
+      ({ key, labelKeys }) =>
+        !labelKeys.some((labelKey) => translations.get(key).includes(translations.get(labelKey))),
+    );
+
+    expect(quotations.length).toBeGreaterThan(0);
+    expect(mismatches).toEqual([]);
   });
 
   test('never calls the fruit a calendar date', () => {
