@@ -14,7 +14,7 @@ export function ContactRows({ phone, email }: { phone: string | null; email: str
           icon={Phone}
           text={phone}
           direction="ltr"
-          action={{ label: t('people.call'), onPress: () => void dialPhone(phone) }}
+          action={{ label: t('common.call'), onPress: () => void dialPhone(phone) }}
         />
       ) : null}
       {email ? (
@@ -22,7 +22,7 @@ export function ContactRows({ phone, email }: { phone: string | null; email: str
           icon={Mail}
           text={email}
           direction="ltr"
-          action={{ label: t('people.sendEmail'), onPress: () => void openUrl(`mailto:${email}`) }}
+          action={{ label: t('common.sendEmail'), onPress: () => void openUrl(`mailto:${email}`) }}
         />
       ) : null}
     </>

@@ -29,7 +29,7 @@ export function OfflineBanner() {
           message={`${translateError(t, checkIn.rejection)} ${t('offline.rejectedHint')}`}
         >
           <Row wrap>
-            <Button label={t('offline.openTask')} href={`/tasks/${checkIn.taskId}`} />
+            <Button label={t('common.openTask')} href={`/tasks/${checkIn.taskId}`} />
             <Button label={t('offline.dismiss')} onPress={() => dismiss(checkIn)} />
           </Row>
         </Banner>

@@ -22,11 +22,7 @@ export function SetupScreen() {
             <Column minWidth={MIN_COLUMN_WIDTH}>
               <Stack gap="xl">
                 <CommunityForm community={setup.community} />
-                <ListRow
-                  icon={ShieldCheck}
-                  title={t('community.setup.safeguardingContacts')}
-                  href="/safeguarding"
-                />
+                <ListRow icon={ShieldCheck} title={t('safeguarding.contacts.title')} href="/safeguarding" />
                 <PostcodesSection
                   postcodeEdition={setup.postcodeEdition}
                   addedPostcodes={setup.addedPostcodes}

@@ -41,7 +41,7 @@ export function DatesScreen() {
       {total > 0 && (
         <>
           <DatesCard large count={total} />
-          <Button icon={FileText} label={t('dates.statement')} href="/statement" />
+          <Button icon={FileText} label={t('reports.statement.title')} href="/statement" />
         </>
       )}
     </ListScreen>

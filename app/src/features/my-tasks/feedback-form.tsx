@@ -32,11 +32,7 @@ export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
       footer={
         <>
           <FormError control={control} />
-          <Button
-            variant="filled"
-            label={t('myTasks.feedback.send')}
-            onPress={createSubmitHandler(onSubmit)}
-          />
+          <Button variant="filled" label={t('common.send')} onPress={createSubmitHandler(onSubmit)} />
         </>
       }
     >

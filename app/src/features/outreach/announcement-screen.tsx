@@ -37,7 +37,7 @@ export function AnnouncementScreen() {
     <>
       <FormError control={form.control} />
       {hasSent && !isDirty && !errors.text && <Banner tone="success" message={t('outreach.announce.sent')} />}
-      <Button variant="filled" label={t('outreach.announce.send')} onPress={submitForm} />
+      <Button variant="filled" label={t('common.send')} onPress={submitForm} />
     </>
   );
   return (

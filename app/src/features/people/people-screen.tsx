@@ -52,7 +52,7 @@ function PeopleList() {
         onChange={setSearch}
       />
       <SingleSelectChips
-        label={t('people.group')}
+        label={t('common.show')}
         options={PEOPLE_GROUPS.map((value) => ({ value, label: t(`people.groups.${value}`) }))}
         value={group}
         onChange={setGroup}

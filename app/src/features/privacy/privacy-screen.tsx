@@ -40,7 +40,7 @@ function ControllerSection() {
             text={contactEmail}
             direction="ltr"
             action={{
-              label: t('privacy.controller.email'),
+              label: t('common.sendEmail'),
               onPress: () => void openUrl(`mailto:${contactEmail}`),
             }}
           />
@@ -50,7 +50,7 @@ function ControllerSection() {
             icon={Phone}
             text={contactPhone}
             direction="ltr"
-            action={{ label: t('privacy.controller.call'), onPress: () => void dialPhone(contactPhone) }}
+            action={{ label: t('common.call'), onPress: () => void dialPhone(contactPhone) }}
           />
         ) : null}
         <Text>{t('privacy.controller.complaints')}</Text>

@@ -25,7 +25,7 @@ function TaskHeading({ task }: { task: RosterTask }) {
       text={task.title}
       direction="auto"
       hint={formatDayAndTimeRange(task.startsAt, task.endsAt, locale)}
-      action={{ label: t('roster.approvals.openTask'), onPress: () => router.push(`/organise/${task.id}`) }}
+      action={{ label: t('common.openTask'), onPress: () => router.push(`/organise/${task.id}`) }}
     />
   );
 }

@@ -38,14 +38,18 @@ export function ManageView({ task }: { task: RosterTask }) {
             <ListRow icon={Share2} title={t('roster.manage.share')} href={`/tasks/${id}/share`} />
           )}
           {isActive && (
-            <ListRow icon={Megaphone} title={t('roster.manage.announce')} href={`/organise/${id}/announce`} />
+            <ListRow
+              icon={Megaphone}
+              title={t('outreach.announce.title')}
+              href={`/organise/${id}/announce`}
+            />
           )}
           <ListRow icon={Printer} title={t('roster.register.link')} href={`/organise/${id}/register`} />
         </Section>
       )}
       <Section title={t('roster.manage.task')}>
         {isActive && <ListRow icon={Pencil} title={t('roster.manage.edit')} href={`/organise/${id}/edit`} />}
-        <ListRow icon={Repeat} title={t('roster.manage.repeat')} href={`/organise/${id}/repeat`} />
+        <ListRow icon={Repeat} title={t('posting.repeat.title')} href={`/organise/${id}/repeat`} />
         <ListRow icon={Copy} title={t('roster.manage.copy')} href={`/organise/new?from=${id}`} />
         <ListRow icon={FileText} title={t('roster.manage.preview')} href={`/tasks/${id}`} />
         {isCoordinator && (isActive || isDraft) && (

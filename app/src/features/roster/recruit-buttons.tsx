@@ -19,7 +19,7 @@ export function RecruitButtons({ taskId }: { taskId: string }) {
         <Button icon={Share2} label={t('roster.manage.share')} href={`/tasks/${taskId}/share`} />
       </Column>
       <Column minWidth={180}>
-        <Button icon={HandHeart} label={t('roster.manage.ask')} href={`/organise/${taskId}/ask`} />
+        <Button icon={HandHeart} label={t('outreach.ask.title')} href={`/organise/${taskId}/ask`} />
       </Column>
     </Row>
   );

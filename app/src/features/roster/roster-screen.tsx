@@ -73,7 +73,7 @@ function TaskRoster({ taskId }: { taskId: string }) {
           {!people.isSearching && <RosterSummary roster={roster} entries={entries} />}
           {!people.isSearching && views.length > 1 && (
             <SegmentedControl
-              label={t('roster.views.label')}
+              label={t('common.show')}
               options={views.map((value) => ({ value, label: t(`roster.views.${value}`) }))}
               value={view}
               onChange={setSelectedView}

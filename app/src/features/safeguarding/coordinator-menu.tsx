@@ -20,7 +20,7 @@ const DESTINATIONS = [
   { href: '/coordinate/disclosures', icon: Eye, titleKey: 'safeguarding.disclosures.title' },
   { href: '/coordinate/audit', icon: ScrollText, titleKey: 'safeguarding.audit.title' },
   { href: '/safeguarding', icon: LifeBuoy, titleKey: 'safeguarding.contacts.title' },
-  { href: '/coordinate/report', icon: ChartColumn, titleKey: 'safeguarding.attention.report' },
+  { href: '/coordinate/report', icon: ChartColumn, titleKey: 'reports.title' },
   { href: '/coordinate/setup', icon: Wrench, titleKey: 'community.setup.title' },
 ] as const;
 

@@ -50,7 +50,7 @@ function FeedbackCard({ taskId, taskTitle, rating, text, personId, personName, c
         <Button
           variant="quiet"
           icon={ClipboardList}
-          label={t('safeguarding.openTask')}
+          label={t('common.openTask')}
           href={`/organise/${taskId}`}
         />
         {concernId ? (

@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 export const community: Translation<typeof en.community, 'ar'> = {
   setup: {
     title: 'الإعداد وحالة الخدمة',
-    safeguardingContacts: 'مسؤولو الحماية',
   },
   details: {
     title: 'مجتمعك',

@@ -13,5 +13,4 @@ export const dates: Translation<typeof en.dates, 'ar'> = {
   emptyTitle: 'لا تمرات بعد',
   awaitingFeedback: 'بانتظار رأيك',
   collect: 'تصلك تمراتك بعد إبداء رأيك',
-  statement: 'بيان تطوعي',
 };

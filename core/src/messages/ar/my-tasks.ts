@@ -50,7 +50,6 @@ export const myTasks: Translation<typeof en.myTasks, 'ar'> = {
     textHint: 'يقرؤه المنسّقون فقط. عدد الأحرف: {{length}} من {{maximum}}.',
     issue: 'لديّ مشكلة أريد الإبلاغ عنها',
     issueHint: 'يصل البلاغ إلى المنسّقين، ولا يصل أبدًا إلى الشخص المعنيّ.',
-    send: 'إرسال',
     concernSent: 'وصلنا رأيك، وتم تسجيل بلاغك.',
     seeDates: 'عرض تمراتي',
     sent: 'وصلنا رأيك.',

@@ -9,7 +9,6 @@ export const offline: Translation<typeof en.offline, 'ar'> = {
   startRejected: 'تعذّر تسجيل وقت البدء ({{time}})',
   finishRejected: 'تعذّر تسجيل وقت الانتهاء ({{time}})',
   rejectedHint: 'إن كنت قد حضرت، فيمكن للمنظّم تسجيل ذلك عنك.',
-  openTask: 'فتح المهمة',
   dismiss: 'حسنًا',
 };
 

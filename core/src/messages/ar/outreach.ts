@@ -70,7 +70,6 @@ export const outreach: Translation<typeof en.outreach, 'ar'> = {
     recipients_many: 'تصل إلى {{count}} شخصًا ممن انضموا أو وعدوا بأغراض.',
     recipients_other: 'تصل إلى {{count}} شخص ممن انضموا أو وعدوا بأغراض.',
     noRecipients: 'لا يوجد من نبلغه بعد. من ينضم لاحقًا سيرى التنويه في صفحة المهمة.',
-    send: 'إرسال',
     sent: 'تم إرسال التنويه.',
     history: 'ما أُرسل حتى الآن',
   },

@@ -6,7 +6,6 @@ export const people: Translation<typeof en.people, 'ar'> = {
   personTitle: 'الشخص',
   search: 'بحث',
   searchHint: 'جزء من الاسم، أو رقم الهاتف أو البريد الإلكتروني كاملًا',
-  group: 'عرض',
   groups: {
     all: 'الجميع',
     organisers: 'المنظّمون',
@@ -22,8 +21,6 @@ export const people: Translation<typeof en.people, 'ar'> = {
   joined: 'يوم الانضمام: {{day}}',
   appLanguage: 'لغة التطبيق: {{language}}',
   speaks: 'اللغات: {{languages}}',
-  call: 'اتصال',
-  sendEmail: 'إرسال بريد إلكتروني',
   concerns: 'بلاغات عن هذا الشخص',
   auditLink: 'ما يخصّ هذا الشخص في سجل التدقيق',
   dbs: {

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const roster: Translation<typeof en.roster, 'ar'> = {
   task: 'المهمة',
   countOfTotal: '{{number}} من {{total}}',
-  views: { label: 'عرض', people: 'الأشخاص', hours: 'الساعات', items: 'الأغراض', manage: 'الإدارة' },
+  views: { people: 'الأشخاص', hours: 'الساعات', items: 'الأغراض', manage: 'الإدارة' },
   summary: {
     label: 'نظرة سريعة',
     published: 'نُشرت المهمة، ويمكن للمتطوعين رؤيتها الآن.',
@@ -127,13 +127,10 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
     safeguarding: 'الحماية',
     publish: 'الإكمال والنشر',
     edit: 'تعديل',
-    repeat: 'تكرار في أيام أخرى',
     copy: 'نسخ',
     cancel: 'إلغاء هذه المهمة',
     discard: 'حذف هذه المسودة',
     share: 'مشاركة الرابط',
-    ask: 'دعوة للمساعدة',
-    announce: 'إرسال تنويه',
     preview: 'فتح الصفحة التي يراها المتطوعون',
     audit: 'من اطّلع على العنوان',
   },
@@ -150,7 +147,6 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
     title: 'الموافقات',
     emptyTitle: 'لا توجد طلبات في الانتظار',
     emptyMessage: 'تظهر الطلبات الجديدة هنا فور تقديمها.',
-    openTask: 'فتح المهمة',
   },
   register: {
     title: 'سجل الحضور',

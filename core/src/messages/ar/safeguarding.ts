@@ -8,7 +8,6 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     call: 'الاتصال بالرقم 999',
   },
   serverCommand: 'مسؤول الخادم',
-  openTask: 'فتح المهمة',
   subject: {
     label: 'بمن يتعلق البلاغ؟',
     hint: 'نسأل كي يحجبه التطبيق عن ذلك الشخص.',
@@ -26,7 +25,6 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
       'لا يوجد منسّق غير {{name}}، وسيُحجب البلاغ عن هذا الشخص، لذا لن يتابعه أحد في التطبيق. يُرجى التحدث إلى أحد مسؤولي الحماية.',
   },
   raise: {
-    title: 'تقديم بلاغ',
     subtitle: 'إن كان هناك ما يقلقك فيهمّنا أن نعرفه، ولا يلزم التأكد منه. لا يقرأ البلاغ إلا المنسّقون.',
     text: 'ماذا حدث؟',
     textHint: 'ما رأيته أو سمعته، ومتى وأين، بأي لغة.',
@@ -96,7 +94,6 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     },
     links: 'مجتمعك',
     findPerson: 'البحث عن شخص',
-    report: 'التقرير',
     sections: {
       visit_alerts: 'زيارات منزلية: لم يصلنا خبر',
       concerns: 'بلاغات مفتوحة',
@@ -193,7 +190,6 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     forTask: 'المعروض يخصّ مهمة واحدة فقط.',
     forPerson: 'المعروض يخصّ شخصًا واحدًا فقط.',
     showAll: 'عرض السجل كاملًا',
-    topic: 'عرض',
     topics: {
       all: 'الكل',
       disclosures: 'العناوين',

@@ -1,7 +1,6 @@
 export const community = {
   setup: {
     title: 'Set-up and health',
-    safeguardingContacts: 'Safeguarding contacts',
   },
   details: {
     title: 'Your community',

@@ -7,5 +7,4 @@ export const dates = {
   emptyTitle: 'No dates yet',
   awaitingFeedback: 'Waiting for your feedback',
   collect: 'Tell us how it went to get your dates',
-  statement: 'My volunteering statement',
 };

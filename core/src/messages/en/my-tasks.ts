@@ -47,7 +47,6 @@ export const myTasks = {
     textHint: 'Only coordinators read this. {{length}} of {{maximum}} characters.',
     issue: 'I have an issue to report',
     issueHint: 'It goes to the coordinators, never to the person it is about.',
-    send: 'Send',
     concernSent: 'We have your feedback, and your concern is recorded.',
     seeDates: 'See my dates',
     sent: 'We have your feedback.',

@@ -6,7 +6,6 @@ export const offline = {
   startRejected: 'Your start ({{time}}) could not be recorded',
   finishRejected: 'Your finish ({{time}}) could not be recorded',
   rejectedHint: 'If you were there, the organiser can record it for you.',
-  openTask: 'Open the task',
   dismiss: 'OK',
 };
 

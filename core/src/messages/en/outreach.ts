@@ -47,7 +47,6 @@ export const outreach = {
     recipients_one: 'Goes to {{count}} person who joined or is bringing something.',
     recipients_other: 'Goes to {{count}} people who joined or are bringing something.',
     noRecipients: 'Nobody to tell yet. Anyone who joins later will see it on the task.',
-    send: 'Send',
     sent: 'Your announcement is sent.',
     history: 'Sent so far',
   },

@@ -3,7 +3,6 @@ export const people = {
   personTitle: 'Person',
   search: 'Search',
   searchHint: 'Part of a name, or a whole phone number or e-mail address',
-  group: 'Show',
   groups: {
     all: 'Everyone',
     organisers: 'Organisers',
@@ -19,8 +18,6 @@ export const people = {
   joined: 'Joined on {{day}}',
   appLanguage: 'Uses the app in {{language}}',
   speaks: 'Speaks {{languages}}',
-  call: 'Call',
-  sendEmail: 'Send an e-mail',
   concerns: 'Concerns about this person',
   auditLink: 'Their entries in the audit log',
   dbs: {

@@ -74,8 +74,6 @@ export const privacy = {
     title: 'Questions and complaints',
     message:
       'The community that runs this service is responsible for your data. Contact us, or speak to any coordinator.',
-    email: 'Send an e-mail',
-    call: 'Call',
     complaints:
       'We acknowledge a complaint within 30 days. You can also complain to the Information Commissioner’s Office (ICO).',
     regulator: 'Open the ICO’s website',

@@ -1,7 +1,7 @@
 export const roster = {
   task: 'Task',
   countOfTotal: '{{number}} of {{total}}',
-  views: { label: 'Show', people: 'People', hours: 'Hours', items: 'Items', manage: 'Manage' },
+  views: { people: 'People', hours: 'Hours', items: 'Items', manage: 'Manage' },
   summary: {
     label: 'At a glance',
     published: 'Published. Volunteers can see it now.',
@@ -121,13 +121,10 @@ export const roster = {
     safeguarding: 'Safeguarding',
     publish: 'Finish and publish',
     edit: 'Edit',
-    repeat: 'Repeat on other days',
     copy: 'Copy',
     cancel: 'Cancel this task',
     discard: 'Discard this draft',
     share: 'Share',
-    ask: 'Ask for help',
-    announce: 'Send an announcement',
     preview: 'Open the page volunteers see',
     audit: 'Who has seen the address',
   },
@@ -145,7 +142,6 @@ export const roster = {
     title: 'Approvals',
     emptyTitle: 'No requests are waiting',
     emptyMessage: 'New requests appear here as soon as they are made.',
-    openTask: 'Open the task',
   },
   register: {
     title: 'Register',

@@ -5,7 +5,6 @@ export const safeguarding = {
     call: 'Call 999',
   },
   serverCommand: 'the server’s operator',
-  openTask: 'Open the task',
   subject: {
     label: 'Who is it about?',
     hint: 'We ask so that the app can keep it from that person.',
@@ -23,7 +22,6 @@ export const safeguarding = {
       '{{name}} is the only coordinator and will not be shown this, so nobody can act on it in the app. Please speak to a safeguarding contact.',
   },
   raise: {
-    title: 'Raise a concern',
     subtitle:
       'If something did not feel right, tell us. You do not need to be sure. Only coordinators read it.',
     text: 'What happened?',
@@ -104,7 +102,6 @@ export const safeguarding = {
     },
     links: 'Your community',
     findPerson: 'Find a person',
-    report: 'Report',
     sections: {
       visit_alerts: 'Home visits: not heard from',
       concerns: 'Open concerns',
@@ -201,7 +198,6 @@ export const safeguarding = {
     forTask: 'Showing one task only.',
     forPerson: 'Showing one person only.',
     showAll: 'Show the whole log',
-    topic: 'Show',
     topics: {
       all: 'Everything',
       disclosures: 'Addresses',

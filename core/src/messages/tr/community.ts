@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 export const community: Translation<typeof en.community, 'tr'> = {
   setup: {
     title: 'Kurulum ve durum',
-    safeguardingContacts: 'Koruma yetkilileri',
   },
   details: {
     title: 'Topluluğunuz',

@@ -10,5 +10,4 @@ export const dates: Translation<typeof en.dates, 'tr'> = {
   emptyTitle: 'Henüz hurmanız yok',
   awaitingFeedback: 'Değerlendirmenizi bekleyenler',
   collect: 'Nasıl geçtiğini anlatın, hurmalarınızı alın',
-  statement: 'Gönüllülük belgem',
 };

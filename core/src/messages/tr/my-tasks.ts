@@ -51,7 +51,6 @@ export const myTasks: Translation<typeof en.myTasks, 'tr'> = {
     textHint: 'Bunu yalnızca koordinatörler okur. {{length}}/{{maximum}} karakter.',
     issue: 'Bildirmek istediğim bir sorun var',
     issueHint: 'Koordinatörlere iletilir; söz ettiğiniz kişiye asla gösterilmez.',
-    send: 'Gönder',
     concernSent: 'Değerlendirmeniz bize ulaştı, endişeniz de kaydedildi.',
     seeDates: 'Hurmalarıma git',
     sent: 'Değerlendirmeniz bize ulaştı.',

@@ -9,7 +9,6 @@ export const offline: Translation<typeof en.offline, 'tr'> = {
   startRejected: 'Başlama saatiniz ({{time}}) kaydedilemedi',
   finishRejected: 'Bitirme saatiniz ({{time}}) kaydedilemedi',
   rejectedHint: 'Geldiyseniz organizatör bunu sizin yerinize kaydedebilir.',
-  openTask: 'Görevi aç',
   dismiss: 'Tamam',
 };
 

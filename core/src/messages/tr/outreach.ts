@@ -50,7 +50,6 @@ export const outreach: Translation<typeof en.outreach, 'tr'> = {
     recipients_one: 'Katılan veya bir şey getiren {{count}} kişiye gider.',
     recipients_other: 'Katılan veya bir şey getiren {{count}} kişiye gider.',
     noRecipients: 'Henüz haber verilecek kimse yok. Sonradan katılanlar duyuruyu görevde görür.',
-    send: 'Gönder',
     sent: 'Duyurunuz gönderildi.',
     history: 'Gönderilenler',
   },

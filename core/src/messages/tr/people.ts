@@ -6,7 +6,6 @@ export const people: Translation<typeof en.people, 'tr'> = {
   personTitle: 'Kişi',
   search: 'Ara',
   searchHint: 'Adın bir kısmı ya da telefon numarasının veya e-posta adresinin tamamı',
-  group: 'Göster',
   groups: {
     all: 'Herkes',
     organisers: 'Organizatörler',
@@ -22,8 +21,6 @@ export const people: Translation<typeof en.people, 'tr'> = {
   joined: 'Katıldığı gün: {{day}}',
   appLanguage: 'Uygulama dili: {{language}}',
   speaks: 'Konuştuğu diller: {{languages}}',
-  call: 'Telefon et',
-  sendEmail: 'E-posta gönder',
   concerns: 'Bu kişiyle ilgili endişeler',
   auditLink: 'Denetim kaydındaki işlemleri',
   dbs: {

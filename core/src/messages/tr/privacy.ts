@@ -77,8 +77,6 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     title: 'Sorular ve şikâyetler',
     message:
       'Verilerinizden bu hizmeti yürüten topluluk sorumludur. Bize ulaşın ya da bir koordinatörle konuşun.',
-    email: 'E-posta gönder',
-    call: 'Ara',
     complaints:
       'Şikâyetinizi aldığımızı 30 gün içinde bildiririz. Birleşik Krallık veri koruma kurumuna (ICO) da şikâyette bulunabilirsiniz.',
     regulator: 'ICO’nun sitesini aç',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const roster: Translation<typeof en.roster, 'tr'> = {
   task: 'Görev',
   countOfTotal: '{{number}} / {{total}}',
-  views: { label: 'Göster', people: 'Kişiler', hours: 'Saatler', items: 'Getirilecekler', manage: 'Yönet' },
+  views: { people: 'Kişiler', hours: 'Saatler', items: 'Getirilecekler', manage: 'Yönet' },
   summary: {
     label: 'Bir bakışta',
     published: 'Yayımlandı. Gönüllüler artık görebilir.',
@@ -125,13 +125,10 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     safeguarding: 'Koruma ve güvenlik',
     publish: 'Tamamla ve yayımla',
     edit: 'Düzenle',
-    repeat: 'Başka günlerde tekrarla',
     copy: 'Kopyala',
     cancel: 'Bu görevi iptal et',
     discard: 'Bu taslağı sil',
     share: 'Paylaş',
-    ask: 'Yardım iste',
-    announce: 'Duyuru gönder',
     preview: 'Gönüllülerin gördüğü sayfayı aç',
     audit: 'Adresi kimler gördü',
   },
@@ -149,7 +146,6 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     title: 'Onaylar',
     emptyTitle: 'Bekleyen başvuru yok',
     emptyMessage: 'Yeni başvurular gelir gelmez burada görünür.',
-    openTask: 'Görevi aç',
   },
   register: {
     title: 'Yoklama listesi',

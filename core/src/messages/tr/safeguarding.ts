@@ -8,7 +8,6 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     call: '999’u ara',
   },
   serverCommand: 'sunucu yöneticisi',
-  openTask: 'Görevi aç',
   subject: {
     label: 'Kiminle ilgili?',
     hint: 'Uygulama bunu o kişiden gizleyebilsin diye soruyoruz.',
@@ -26,7 +25,6 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
       'Tek koordinatör {{name}} ve yazdıklarınız ona gösterilmeyecek; bu yüzden uygulamada kimse ilgilenemez. Lütfen bir koruma yetkilisiyle görüşün.',
   },
   raise: {
-    title: 'Endişe bildir',
     subtitle:
       'İçinize sinmeyen bir şey olduysa bize anlatın. Emin olmanız gerekmez. Yalnızca koordinatörler okur.',
     text: 'Ne oldu?',
@@ -110,7 +108,6 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     },
     links: 'Topluluğunuz',
     findPerson: 'Kişi bul',
-    report: 'Rapor',
     sections: {
       visit_alerts: 'Ev ziyaretleri: haber alınamadı',
       concerns: 'Açık endişeler',
@@ -207,7 +204,6 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     forTask: 'Yalnızca bir görev gösteriliyor.',
     forPerson: 'Yalnızca bir kişi gösteriliyor.',
     showAll: 'Tüm kaydı göster',
-    topic: 'Göster',
     topics: {
       all: 'Tümü',
       disclosures: 'Adresler',

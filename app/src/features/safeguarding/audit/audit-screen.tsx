@@ -64,7 +64,7 @@ function AuditLog() {
         </Banner>
       ) : null}
       <SingleSelectChips
-        label={t('safeguarding.audit.topic')}
+        label={t('common.show')}
         options={TOPIC_OPTIONS.map((value) => ({ value, label: t(`safeguarding.audit.topics.${value}`) }))}
         value={topic}
         onChange={setTopic}

@@ -57,7 +57,7 @@ export function ConcernForm({ taskId, isCall, onSubmit }: ConcernFormProps) {
   );
   return (
     <Screen
-      title={t(isCall ? 'safeguarding.raise.callTitle' : 'safeguarding.raise.title')}
+      title={t(isCall ? 'safeguarding.raise.callTitle' : 'common.raiseConcern')}
       subtitle={t(isCall ? 'safeguarding.raise.callSubtitle' : 'safeguarding.raise.subtitle')}
       footer={footer}
     >

@@ -14,7 +14,7 @@ export function ContactsScreen() {
       title={t('safeguarding.contacts.title')}
       subtitle={t('safeguarding.contacts.subtitle')}
       backHref="/settings"
-      footer={<Button variant="filled" label={t('safeguarding.raise.title')} href="/concerns/new" />}
+      footer={<Button variant="filled" label={t('common.raiseConcern')} href="/concerns/new" />}
     >
       <EmergencyBanner />
       <ContactList />
