@@ -1,9 +1,8 @@
-import { parseContact, type Contact } from '@volunteer/core/contacts';
+import type { Contact } from '@volunteer/core/contacts';
 import { getTranslator } from '@volunteer/core/messages/all-translators';
 import { CHANNELS, type Channel } from '@volunteer/core/schemas/delivery';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { assertAllowed } from '../http/api-error';
 import { toDeliveryError } from './delivery-error';
 import { recordSuccess } from './delivery-status';
 import type { WebPushKeys } from './notifier';
@@ -20,12 +19,6 @@ interface TestResult {
   channel: Channel;
   status: 'sent' | 'failed' | 'not_configured' | 'no_recipient';
   reason?: string;
-}
-
-function parseValidContact(text: string): Contact {
-  const decision = parseContact(text);
-  assertAllowed(decision);
-  return decision.contact;
 }
 
 function listDevices({ db }: Context, contacts: Contact[]): Promise<Recipient[]> {
@@ -60,9 +53,8 @@ async function sendTestMessage(context: Context, { channel, address, keys }: Rec
   return { channel, status: 'sent' };
 }
 
-/** Sends a message to each of `contactTexts` and to the devices of their accounts. Reports on every channel. */
-export async function sendTestMessages(context: Context, contactTexts: string[]): Promise<TestResult[]> {
-  const contacts = contactTexts.map(parseValidContact);
+/** Sends a message to each of `contacts` and to the devices of their accounts. Reports on every channel. */
+export async function sendTestMessages(context: Context, contacts: Contact[]): Promise<TestResult[]> {
   const recipients = [...contacts, ...(await listDevices(context, contacts))];
 
   async function testChannel(channel: Channel): Promise<TestResult[]> {

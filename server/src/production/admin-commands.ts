@@ -64,7 +64,7 @@ export async function resetCodeLimit(context: Context, contactText: string): Pro
 
 /** Fails if any message was rejected, so that a script can check the exit status. */
 export async function testChannels(context: Context, ...contactTexts: string[]): Promise<string> {
-  const results = await sendTestMessages(context, contactTexts);
+  const results = await sendTestMessages(context, contactTexts.map(parseContactArgument));
   const report = results
     .map(({ channel, status, reason }) =>
       [channel, status.replace('_', ' '), reason].filter(Boolean).join(': '),

@@ -138,7 +138,9 @@ describe('operating', () => {
     const person = await app.createPerson();
     await registerPhone(person);
 
-    const results = await sendTestMessages(createJobContext(services), [person.contact]);
+    const results = await sendTestMessages(createJobContext(services), [
+      { channel: 'email', address: person.contact },
+    ]);
 
     expect(results.map(({ status }) => status)).toEqual(['sent', 'not_configured', 'sent', 'not_configured']);
     expect(smtp.emails).toMatchObject([{ subject: 'Test message' }]);
