@@ -13,8 +13,13 @@ function listMoveIssues(stored: EditableTask, next: TaskFields, now: Instant): T
   if (stored.hasCheckIns && !isSameInstant(stored.startsAt, next.startsAt)) {
     return [createIssue('startsAt', 'task_under_way')];
   }
-  return (['startsAt', 'endsAt'] as const)
-    .filter((field) => !isSameInstant(stored[field], next[field]) && !isAfter(next[field], now))
+  const movedFields = (['startsAt', 'endsAt'] as const).filter(
+    (field) => !isSameInstant(stored[field], next[field]),
+  );
+  // Suspensions and deletions leave an ended task's signups and pledges in place, so it must stay in the past.
+  if (!isAfter(stored.endsAt, now)) return movedFields.map((field) => createIssue(field, 'ended_task_moved'));
+  return movedFields
+    .filter((field) => !isAfter(next[field], now))
     .map((field) => createIssue(field, 'time_in_past'));
 }
 

@@ -185,6 +185,8 @@ export const postingErrors = {
   task_is_draft: 'This is still a draft. You can discard it instead.',
   task_ended: 'This task is over, so it can no longer be changed.',
   task_under_way: 'A volunteer has already started, so the start can no longer move.',
+  ended_task_moved:
+    'This task has ended, so its times can no longer change. Use “Repeat on other days” to post it again.',
   stale_version: 'Someone else has changed this task. Check the latest version and save again.',
   flag_locked: 'This stays on, because someone has already signed up.',
   capacity_below_confirmed: 'Enter {{minimum}} or more, as that many are already confirmed.',

@@ -189,6 +189,8 @@ export const postingErrors: Translation<typeof en.postingErrors, 'tr'> = {
   task_is_draft: 'Bu henüz bir taslak. İsterseniz silebilirsiniz.',
   task_ended: 'Bu görev sona erdiği için artık değiştirilemez.',
   task_under_way: 'Bir gönüllü başladığı için başlangıç artık değiştirilemez.',
+  ended_task_moved:
+    'Bu görev sona erdiği için saatleri artık değiştirilemez. Yeniden yayımlamak için “Başka günlerde tekrarla” seçeneğini kullanın.',
   stale_version: 'Bu görevi başka biri değiştirdi. Son hâlini kontrol edip yeniden kaydedin.',
   flag_locked: 'Göreve katılan olduğu için bu seçenek açık kalır.',
   capacity_below_confirmed: '{{minimum}} kişinin yeri kesinleşti. Bundan az yazamazsınız.',
