@@ -96,7 +96,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         keyExtractor={getKey}
         renderItem={renderRow}
         initialNumToRender={6}
-        windowSize={7}
+        windowSize={5}
         // Android's default detaches clipped views, which takes the focus from a text field in the header.
         removeClippedSubviews={false}
         onEndReached={loadMoreError ? undefined : loadMore}

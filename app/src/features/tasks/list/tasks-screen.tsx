@@ -1,9 +1,9 @@
-import type { TaskFilter, TaskPin } from '@volunteer/core/schemas/tasks';
+import type { TaskCard as TaskCardData, TaskFilter, TaskPin } from '@volunteer/core/schemas/tasks';
 import { getLater } from '@volunteer/core/time/instant';
 import { getLondonDay } from '@volunteer/core/time/london';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { TaskCard } from '../../../components/task-card';
 import { getTaskStatusLine } from '../../../components/task-status-line';
@@ -22,6 +22,12 @@ import { MapSection } from './map-section';
 import { FilterPanel, FilterSummary } from './task-filters';
 
 type TaskView = 'list' | 'map';
+
+// Memoized, so that a tap on a filter or the arrival of a page does not render every card again.
+const ListedTask = memo(function ListedTask({ task }: { task: TaskCardData }) {
+  const { t } = useI18n();
+  return <TaskCard task={task} statusLine={getTaskStatusLine(t, task)} />;
+});
 
 export function TasksScreen() {
   const { t, locale } = useI18n();
@@ -68,7 +74,7 @@ export function TasksScreen() {
       getKey={(task) => task.id}
       // A task that began on an earlier day and is still open belongs under Today.
       getHeading={(task) => formatRelativeDay(t, locale, getLondonDay(getLater(task.startsAt, now)), today)}
-      renderItem={(task) => <TaskCard task={task} statusLine={getTaskStatusLine(t, task)} />}
+      renderItem={(task) => <ListedTask task={task} />}
       empty={
         <EmptyState
           icon={Sprout}
