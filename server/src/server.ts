@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import fastify, { LogController } from 'fastify';
@@ -28,10 +29,14 @@ const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 /** A smaller reply fits in about one packet as it is. */
 const COMPRESSION_THRESHOLD_BYTES = 2048;
+/** Up to this size, one call costs less time and memory than a compression stream. */
+const SYNC_COMPRESSION_LIMIT_BYTES = 64 * 1024;
 
 async function registerApi(api: Api, services: Services): Promise<void> {
   await api.register(compress, {
     threshold: COMPRESSION_THRESHOLD_BYTES,
+    syncThreshold: SYNC_COMPRESSION_LIMIT_BYTES,
+    zlibOptions: { level: constants.Z_BEST_SPEED },
     encodings: ['gzip'],
     globalDecompression: false,
   });

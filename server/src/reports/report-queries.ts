@@ -55,11 +55,15 @@ export function selectWorkByCategory(period: Period) {
         count(${column}) - ${countRepeats(period, category)} as person_count
       from minutes_by_person`;
   });
+  const selectMinutes = sql`
+    select sum(${minutesWorked}) as all_categories, ${sql.join(categoryColumns)}
+    from signups join tasks on tasks.id = signups.task_id where ${isWorkInPeriod(period)}`;
+  // The union equals grouping by `personKey`, for which the planner has no statistics and so sorts every row.
   return sql<TotalsRow>`
     with minutes_by_person as (
-      select sum(${minutesWorked}) as all_categories, ${sql.join(categoryColumns)}
-      from signups join tasks on tasks.id = signups.task_id
-      where ${isWorkInPeriod(period)} group by ${personKey}
+      ${selectMinutes} and signups.user_id is not null group by signups.user_id
+      union all
+      ${selectMinutes} and signups.user_id is null group by signups.id
     )
     ${sql.join(totalsQueries, sql` union all `)}`;
 }

@@ -9,7 +9,7 @@ const selectPins = precompileQuery(
   (filter) => sql<TaskPin>`
     select area_postcode, area_name, area_lat, area_lng, count(*) as task_count
     from tasks where ${matchesFilter(filter)}
-    group by area_postcode, area_name, area_lat, area_lng`,
+    group by area_lat, area_lng, area_postcode, area_name`,
 );
 
 /** Returns one pin per location, with the number of matching tasks there. */

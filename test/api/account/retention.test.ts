@@ -39,6 +39,14 @@ describe('30 days after a task', () => {
     ]);
   });
 
+  test('postponing the task postpones the erasure', async () => {
+    const coordinator = await createCoordinator();
+    const { id, version, endsAt } = await createTask(coordinator, HOME_TASK);
+    await coordinator.patch(`/api/tasks/${id}`, { version, endsAt: addMinutes(endsAt, 60) });
+    await app.advanceTo(ERASURE_AT);
+    expect(await listRows('taskPrivate')).toMatchObject([{ address: HOME_TASK.addressPrivate }]);
+  });
+
   test('an open concern holds the recipient’s details until it is closed', async () => {
     const coordinator = await createCoordinator();
     const task = await createTask(coordinator, HOME_TASK);
