@@ -16,7 +16,7 @@ interface SampleRequest {
 }
 
 /** What a release's dump contains, as that release's own code read it at `now`. */
-export interface ReleaseManifest {
+interface ReleaseManifest {
   now: Instant;
   migrationHashes: Record<string, string>;
   rowCounts: Record<string, number>;

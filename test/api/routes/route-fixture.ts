@@ -5,8 +5,10 @@ import {
   atTime,
   CHILDREN_TASK,
   createTask,
+  getTaskHours,
   HOME_TASK,
   joinTask,
+  pledgeFirstItem,
   TASK_DAY,
 } from '../../support/task-fixtures';
 import { createTestServer } from '../../support/test-server';
@@ -15,10 +17,6 @@ import { createTableSnapshot } from './table-snapshot';
 const PREVIOUS_DAY = '2027-06-11';
 const NEXT_WEEK_DAY = '2027-06-19';
 const PARTICIPANT_POSTCODE = 'LS8 5QR';
-
-function getHours(day, startTime, endTime) {
-  return { startsAt: atTime(startTime, day), endsAt: atTime(endTime, day) };
-}
 
 /** `organiser` owns every task. `participant` owns the signups and is the only person with dates. */
 async function createCallers(app) {
@@ -48,7 +46,7 @@ async function createHomeTask(organiser, volunteers, fields) {
 /** Leaves the clock at 10:20 on `TASK_DAY`, while `currentVisit` is under way. */
 async function createVisits(app, { organiser, participant, suspended }, partner) {
   const createVisit = (otherVolunteer, ...hours) =>
-    createHomeTask(organiser, [participant, otherVolunteer], getHours(...hours));
+    createHomeTask(organiser, [participant, otherVolunteer], getTaskHours(...hours));
   const awardedVisit = await createVisit(partner, PREVIOUS_DAY, '08:00', '13:00');
   const finishedVisit = await createVisit(suspended, TASK_DAY, '08:00', '09:00');
   const startedVisit = await createVisit(partner, TASK_DAY, '09:00', '10:00');
@@ -70,8 +68,8 @@ async function createVisits(app, { organiser, participant, suspended }, partner)
 
 async function createUpcomingTasks(app, callers, partner) {
   const { organiser, otherOrganiser, coordinator, participant, volunteer } = callers;
-  const morning = getHours(NEXT_WEEK_DAY, '10:00', '12:00');
-  const afternoon = getHours(NEXT_WEEK_DAY, '14:00', '16:00');
+  const morning = getTaskHours(NEXT_WEEK_DAY, '10:00', '12:00');
+  const afternoon = getTaskHours(NEXT_WEEK_DAY, '14:00', '16:00');
   const items = [{ name: 'Shopping bags', quantityNeeded: 10 }];
   const fields = { ...morning, capacity: 3, needsApproval: true, items, dropOff: 'The hall' };
 
@@ -80,7 +78,7 @@ async function createUpcomingTasks(app, callers, partner) {
   await organiser.post(`/api/tasks/${task.id}/help-request`);
   // A pledge gives a person a calendar entry and the announcements, but never the private fields.
   for (const pledger of [volunteer, organiser, otherOrganiser, coordinator]) {
-    await pledger.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity: 1 });
+    await pledgeFirstItem(pledger, task);
   }
   await organiser.post(`/api/tasks/${task.id}/announcements`, { text: 'Bring a bag.' });
 
