@@ -91,7 +91,7 @@ export function OrganiserTaskList({ selectedId }: { selectedId?: string }) {
         <Button
           variant={selectedId ? 'outline' : 'filled'}
           icon={Plus}
-          label={t('posting.list.post')}
+          label={t('posting.form.newTitle')}
           href="/organise/new"
         />
       }
@@ -99,7 +99,7 @@ export function OrganiserTaskList({ selectedId }: { selectedId?: string }) {
       {pendingCount ? (
         <ListRow
           icon={Hourglass}
-          title={t('posting.list.approvals')}
+          title={t('roster.approvals.title')}
           subtitle={t('posting.list.pending', { count: pendingCount })}
           href="/organise/approvals"
         />

@@ -34,7 +34,7 @@ export interface PinMapProps {
 
 function getClusterLabel(t: Translator, { pins, taskCount }: PinCluster): string {
   const { areaName, areaPostcode } = pins[0];
-  const tasks = t('map.taskCount', { count: taskCount });
+  const tasks = t('common.taskCount', { count: taskCount });
   return pins.length === 1
     ? t('map.pinLabel', { areaName, areaPostcode, tasks })
     : t('map.clusterLabel', { areaName, tasks });
@@ -120,7 +120,7 @@ export function PinMap({ pins, selectedPostcode, onSelect, ...mapProps }: PinMap
           options={overlappingPins.map((pin) => ({
             value: pin.areaPostcode,
             label: isolateLeftToRight(pin.areaPostcode),
-            hint: t('map.taskCount', { count: pin.taskCount }),
+            hint: t('common.taskCount', { count: pin.taskCount }),
           }))}
         />
       )}

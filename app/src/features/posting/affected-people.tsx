@@ -23,7 +23,7 @@ export function AffectedPeople({ title, hint, impact, outcome }: AffectedPeopleP
 
   function getPersonHint({ isGuest, taskCount }: AffectedPerson) {
     if (isGuest) return t('posting.impact.guest');
-    return impact.taskCount > 1 ? t('posting.impact.personTaskCount', { count: taskCount }) : undefined;
+    return impact.taskCount > 1 ? t('common.taskCount', { count: taskCount }) : undefined;
   }
 
   return (

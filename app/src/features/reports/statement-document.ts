@@ -20,13 +20,7 @@ export function createStatementDocument(
   const { entries, minutesWorked } = statement;
   const totalTable = {
     headers: [t('roster.columns.name'), t('reports.total'), t('reports.statement.duration')],
-    rows: [
-      [
-        displayName,
-        t('reports.statement.taskCount', { count: entries.length }),
-        formatDuration(t, minutesWorked),
-      ],
-    ],
+    rows: [[displayName, t('common.taskCount', { count: entries.length }), formatDuration(t, minutesWorked)]],
   };
   const entryTable = {
     headers: [t('reports.statement.day'), t('reports.statement.task'), t('reports.statement.duration')],

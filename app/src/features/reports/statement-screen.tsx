@@ -23,7 +23,7 @@ function TotalCard({ statement }: { statement: Statement }) {
       <Text variant="title" color="primary">
         {formatDuration(t, statement.minutesWorked)}
       </Text>
-      <Text bold>{t('reports.statement.taskCount', { count: statement.entries.length })}</Text>
+      <Text bold>{t('common.taskCount', { count: statement.entries.length })}</Text>
       <Text variant="small">{formatPeriod(t, locale, statement)}</Text>
     </Card>
   );

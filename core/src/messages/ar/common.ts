@@ -38,6 +38,12 @@ export const common: Translation<typeof en.common, 'ar'> = {
   minutes_many: '{{count}} دقيقة',
   minutes_other: '{{count}} دقيقة',
   hoursAndMinutes: '{{hours}} و{{minutes}}',
+  taskCount_zero: 'لا مهام',
+  taskCount_one: 'مهمة واحدة',
+  taskCount_two: 'مهمتان',
+  taskCount_few: '{{count}} مهام',
+  taskCount_many: '{{count}} مهمة',
+  taskCount_other: '{{count}} مهمة',
   listSeparator: '، ',
   discard: {
     question: 'المغادرة دون حفظ؟',

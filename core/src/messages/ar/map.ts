@@ -3,12 +3,6 @@ import type { Translation } from '../translation';
 
 export const map: Translation<typeof en.map, 'ar'> = {
   label: 'خريطة المهام',
-  taskCount_zero: 'لا مهام',
-  taskCount_one: 'مهمة واحدة',
-  taskCount_two: 'مهمتان',
-  taskCount_few: '{{count}} مهام',
-  taskCount_many: '{{count}} مهمة',
-  taskCount_other: '{{count}} مهمة',
   pinLabel: '{{areaName}}، {{areaPostcode}}: {{tasks}}',
   clusterLabel: '{{areaName}} وما حولها: {{tasks}}',
   zoomIn: 'تكبير',

@@ -3,11 +3,9 @@ import type { Translation } from '../translation';
 
 export const posting: Translation<typeof en.posting, 'ar'> = {
   list: {
-    post: 'نشر مهمة',
     viewLabel: 'المهام المعروضة',
     views: { upcoming: 'القادمة', drafts: 'المسودات', past: 'السابقة' },
     everyone: 'عرض مهام جميع المنظّمين',
-    approvals: 'الموافقات',
     pending_zero: 'لا أحد ينتظر الرد',
     pending_one: 'شخص واحد ينتظر الرد',
     pending_two: 'شخصان ينتظران الرد',
@@ -119,12 +117,6 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     taskCount_few: 'ستتغيّر {{count}} مهام.',
     taskCount_many: 'ستتغيّر {{count}} مهمة.',
     taskCount_other: 'ستتغيّر {{count}} مهمة.',
-    personTaskCount_zero: 'لا مهام',
-    personTaskCount_one: 'مهمة واحدة',
-    personTaskCount_two: 'مهمتان',
-    personTaskCount_few: '{{count}} مهام',
-    personTaskCount_many: '{{count}} مهمة',
-    personTaskCount_other: '{{count}} مهمة',
     nobody: 'لن يتأثر أي متطوع.',
     cancelled: { title: 'ستُلغى مشاركتهم', hint: 'سنبلغهم بأنه لم تعد هناك حاجة إلى حضورهم.' },
     notified: { title: 'سنبلغهم بالتغيير', hint: 'يمكنهم الإلغاء إن لم يعد ذلك يناسبهم.' },

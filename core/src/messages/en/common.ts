@@ -27,6 +27,8 @@ export const common = {
   minutes_one: '{{count}} minute',
   minutes_other: '{{count}} minutes',
   hoursAndMinutes: '{{hours}} {{minutes}}',
+  taskCount_one: '{{count}} task',
+  taskCount_other: '{{count}} tasks',
   listSeparator: ', ',
   discard: {
     question: 'Leave without saving?',

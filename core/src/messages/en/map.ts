@@ -1,7 +1,5 @@
 export const map = {
   label: 'Map of tasks',
-  taskCount_one: '{{count}} task',
-  taskCount_other: '{{count}} tasks',
   pinLabel: '{{areaName}}, {{areaPostcode}}: {{tasks}}',
   clusterLabel: '{{areaName}} and nearby: {{tasks}}',
   zoomIn: 'Zoom in',

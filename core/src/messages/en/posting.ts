@@ -1,10 +1,8 @@
 export const posting = {
   list: {
-    post: 'Post a task',
     viewLabel: 'Which tasks to show',
     views: { upcoming: 'Upcoming', drafts: 'Drafts', past: 'Past' },
     everyone: 'Show every organiser’s tasks',
-    approvals: 'Approvals',
     pending_one: '{{count}} person is waiting for an answer',
     pending_other: '{{count}} people are waiting for an answer',
     filled: 'Places filled: {{filled}} of {{capacity}}',
@@ -111,8 +109,6 @@ export const posting = {
     confirm: 'Confirm and save',
     taskCount_one: '{{count}} task will change.',
     taskCount_other: '{{count}} tasks will change.',
-    personTaskCount_one: '{{count}} task',
-    personTaskCount_other: '{{count}} tasks',
     nobody: 'No volunteer is affected.',
     cancelled: {
       title: 'Will lose their place',

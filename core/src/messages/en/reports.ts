@@ -39,8 +39,6 @@ export const reports = {
     title: 'My volunteering hours',
     subtitle: 'A private record of your volunteering, to print for a college or an employer.',
     documentTitle: 'Statement of volunteering',
-    taskCount_one: '{{count}} task',
-    taskCount_other: '{{count}} tasks',
     listsTasks: 'List each task when printing',
     listsTasksHint: 'Untick to print only the total.',
     day: 'Day',

@@ -30,6 +30,8 @@ export const common: Translation<typeof en.common, 'tr'> = {
   minutes_one: '{{count}} dakika',
   minutes_other: '{{count}} dakika',
   hoursAndMinutes: '{{hours}} {{minutes}}',
+  taskCount_one: '{{count}} görev',
+  taskCount_other: '{{count}} görev',
   listSeparator: ', ',
   discard: {
     question: 'Kaydetmeden çıkılsın mı?',

@@ -3,8 +3,6 @@ import type { Translation } from '../translation';
 
 export const map: Translation<typeof en.map, 'tr'> = {
   label: 'Görev haritası',
-  taskCount_one: '{{count}} görev',
-  taskCount_other: '{{count}} görev',
   pinLabel: '{{areaName}}, {{areaPostcode}}: {{tasks}}',
   clusterLabel: '{{areaName}} ve çevresi: {{tasks}}',
   zoomIn: 'Yakınlaş',

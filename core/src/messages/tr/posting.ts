@@ -3,11 +3,9 @@ import type { Translation } from '../translation';
 
 export const posting: Translation<typeof en.posting, 'tr'> = {
   list: {
-    post: 'Görev oluştur',
     viewLabel: 'Gösterilecek görevler',
     views: { upcoming: 'Yaklaşanlar', drafts: 'Taslaklar', past: 'Geçmiş' },
     everyone: 'Tüm organizatörlerin görevlerini göster',
-    approvals: 'Onaylar',
     pending_one: '{{count}} kişi yanıt bekliyor',
     pending_other: '{{count}} kişi yanıt bekliyor',
     filled: 'Dolan yer: {{filled}} / {{capacity}}',
@@ -118,8 +116,6 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     confirm: 'Onayla ve kaydet',
     taskCount_one: '{{count}} görev değişecek.',
     taskCount_other: '{{count}} görev değişecek.',
-    personTaskCount_one: '{{count}} görev',
-    personTaskCount_other: '{{count}} görev',
     nobody: 'Hiçbir gönüllü etkilenmiyor.',
     cancelled: { title: 'Yeri iptal edilecekler', hint: 'Artık gelmelerine gerek olmadığını bildireceğiz.' },
     notified: { title: 'Haber verilecekler', hint: 'Kendilerine artık uymuyorsa iptal edebilirler.' },

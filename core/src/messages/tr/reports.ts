@@ -42,8 +42,6 @@ export const reports: Translation<typeof en.reports, 'tr'> = {
     title: 'Gönüllülük saatlerim',
     subtitle: 'Gönüllülüğünüzün size özel kaydı. Okul veya işveren için yazdırabilirsiniz.',
     documentTitle: 'Gönüllülük belgesi',
-    taskCount_one: '{{count}} görev',
-    taskCount_other: '{{count}} görev',
     listsTasks: 'Yazdırırken her görevi listele',
     listsTasksHint: 'Yalnızca toplamı yazdırmak için işareti kaldırın.',
     day: 'Gün',
