@@ -13,15 +13,13 @@ interface Credentials {
   user: Me;
 }
 
-export type Session = ReturnType<typeof createSession>;
-
 const isUnauthorized = (error: unknown) => error instanceof ApiError && error.status === 401;
 
 function addBearerToken<Result>(request: ApiRequest<Result>, accessToken: string): ApiRequest<Result> {
   return { ...request, headers: { ...request.headers, authorization: `Bearer ${accessToken}` } };
 }
 
-/** Holds the signed-in user and their tokens. Only `signOut` or a 401 from the server ends a session. */
+/** Holds the signed-in user and their tokens. Only `signOut` or a rejected refresh ends a session. */
 export function createSession({ storage, secrets }: Device, transport: Transport) {
   const user = createPersistedStore<Me | null>(storage, 'user', null);
   /** True from a sign-out until the server has been told, which may be after a restart. */
@@ -30,6 +28,7 @@ export function createSession({ storage, secrets }: Device, transport: Transport
   // signed out even if the keychain has a token, because on iOS the keychain survives a reinstall.
   const isRestoring = createStore(!secrets && !user.get() && !needsRevocation.get());
   let credentials: Credentials | null = null;
+  let isSigningIn = false;
 
   async function requestCredentials(path: string, body: object): Promise<Credentials> {
     const issued = await transport.sendRequest({
@@ -80,16 +79,12 @@ export function createSession({ storage, secrets }: Device, transport: Transport
     }
     // A concurrent request may have refreshed the credentials already.
     if (credentials === initialCredentials) await refreshCredentials();
-    try {
-      return await sendAsUser(userId, request);
-    } catch (error) {
-      if (isUnauthorized(error) && user.get()?.id === userId) setCredentials(null);
-      throw error;
-    }
+    return sendAsUser(userId, request);
   };
 
   const revokeIfNeeded = deduplicateCalls(async () => {
-    if (!needsRevocation.get()) return;
+    // During a sign-in, rotating the previous session's token could overwrite the new one.
+    if (!needsRevocation.get() || isSigningIn) return;
     try {
       const { accessToken } = await rotateTokens();
       const request = {
@@ -109,10 +104,15 @@ export function createSession({ storage, secrets }: Device, transport: Transport
 
   async function signIn(verification: { requestId: string; code: string }): Promise<Me> {
     await revokeIfNeeded();
-    const issued = await requestCredentials('/api/auth/verify', verification);
-    needsRevocation.set(false);
-    setCredentials(issued);
-    return issued.user;
+    isSigningIn = true;
+    try {
+      const issued = await requestCredentials('/api/auth/verify', verification);
+      needsRevocation.set(false);
+      setCredentials(issued);
+      return issued.user;
+    } finally {
+      isSigningIn = false;
+    }
   }
 
   async function signOut(): Promise<void> {
