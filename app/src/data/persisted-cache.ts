@@ -54,8 +54,8 @@ const removeUnboundedFields: TaskUpdate = (task) =>
   task.privateExpiresAt && !task.canManage ? task : removePrivateFields(task);
 
 /** SWR keeps the last data after an error, but a response such as 403 or 404 invalidates it. */
-function getValidData(state: State<unknown> | undefined): unknown {
-  return state?.error instanceof ApiError && !state.error.isTransient ? undefined : state?.data;
+function getValidData(state: State<unknown>): unknown {
+  return state.error instanceof ApiError && !state.error.isTransient ? undefined : state.data;
 }
 
 /** An SWR cache that writes the signed-in user's own screens through to `storage`, newest first. */
@@ -99,9 +99,10 @@ export function createPersistedCache(storage: KeyValueStorage, user: Observable<
     get: (key) => states.get(key),
     delete: (key) => void states.delete(key),
     set(key, state) {
-      const previousData = getValidData(states.get(key));
-      states.set(key, state);
-      if (getValidData(state) !== previousData) persistEntry(key, getValidData(state));
+      const previousData = states.get(key)?.data;
+      const data = getValidData(state);
+      states.set(key, { ...state, data });
+      if (data !== previousData) persistEntry(key, data);
     },
   };
 
