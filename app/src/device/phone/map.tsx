@@ -3,13 +3,16 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
 import type { MapProps } from '../map';
-import { getSpan, getZoom, type Camera, type Position, type Size } from '../map-geometry';
+import { getSpan, getZoom, MAX_ZOOM, type Camera, type Position, type Size } from '../map-geometry';
 
 // Without a Google Maps key, mounting the map on Android crashes the app.
 const CAN_MOUNT_MAP = Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
 
 // react-native-maps has no error callback, so a map that is not ready by then counts as failed.
 const READY_TIMEOUT_MS = 10_000;
+
+// Native zoom levels count 256-pixel tiles, and `Camera.zoom` counts 512-pixel ones.
+const MAX_NATIVE_ZOOM = MAX_ZOOM + 1;
 
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
 const TRAVEL_AREA_ALPHA = '14';
@@ -46,6 +49,11 @@ export function PhoneMap(props: MapProps) {
     if (isReady) moveCamera(targetCamera);
   }, [isReady, targetCamera]);
 
+  function handleRegionChange(region: Region): void {
+    // Android reports east minus west, which is 0 before layout and negative across the antimeridian.
+    if (region.longitudeDelta > 0) onCameraChange(toCamera(region, size));
+  }
+
   if (!CAN_MOUNT_MAP) return null;
   return (
     <MapView
@@ -53,6 +61,7 @@ export function PhoneMap(props: MapProps) {
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       initialRegion={toRegion(targetCamera, size)}
+      maxZoomLevel={MAX_NATIVE_ZOOM}
       showsUserLocation={false}
       showsMyLocationButton={false}
       toolbarEnabled={false}
@@ -60,7 +69,7 @@ export function PhoneMap(props: MapProps) {
       pitchEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={(region) => onCameraChange(toCamera(region, size))}
+      onRegionChangeComplete={handleRegionChange}
     >
       {travelArea && (
         <Circle
