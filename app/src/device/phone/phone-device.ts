@@ -1,13 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { File, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { printAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
-import type { Device, FileContent, Observable } from '../device';
+import type { Device, Observable } from '../device';
 import { createStore } from '../store';
+import { deleteSavedFiles, printHtml, saveFile } from './documents';
 import { PhoneMap } from './map';
 import { DayPicker, TimePicker } from './pickers';
 import { createPhonePush } from './push';
@@ -36,27 +34,12 @@ function observeForeground(): Observable<boolean> {
   return isForeground;
 }
 
-async function saveFile({ name, mimeType, bytes }: FileContent): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(bytes);
-  await shareAsync(file.uri, { mimeType });
-}
-
-async function printHtml(html: string): Promise<void> {
-  try {
-    await printAsync({ html });
-  } catch (error) {
-    // iOS rejects when the dialog is closed without printing.
-    if (!(error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE')) throw error;
-  }
-}
-
 async function openUrl(url: string): Promise<void> {
   await Linking.openURL(url);
 }
 
 export function createPhoneDevice(): Device {
+  deleteSavedFiles();
   const storage = createEncryptedStorage();
   return {
     serverUrl: getServerUrl(),
