@@ -1,7 +1,12 @@
 import { expect, test } from '../support/browser';
 import { signInThroughScreens } from '../support/sign-in-steps';
 import { atTime, HOME_TASK } from '../support/task-fixtures';
-import { createTodaySignup, dumpLocalStorage, getVisibleText, setPageVisibility } from './offline-steps';
+import {
+  createTodaySignup,
+  dumpLocalStorage,
+  getVisibleText,
+  setPageVisibility,
+} from '../support/offline-steps';
 
 async function signOutThroughSettings(page) {
   await page.getByRole('link', { name: 'Settings' }).click();
@@ -110,6 +115,7 @@ test('signing out in one tab clears the other', async ({ app, context, page, ope
   await otherTab.goto('/');
   await expect(otherTab.getByText(task.addressPrivate)).toBeVisible();
 
+  await page.bringToFront();
   await signOutThroughSettings(page);
 
   await expect(otherTab.getByRole('button', { name: 'Send code' })).toBeVisible();

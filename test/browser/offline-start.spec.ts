@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from '../support/browser';
 import { atTime, createTask, readSignup } from '../support/task-fixtures';
-import { createTodaySignup, getVisibleText, waitForServiceWorker } from './offline-steps';
+import { createTodaySignup, getVisibleText, waitForServiceWorker } from '../support/offline-steps';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -66,4 +66,27 @@ test('links open offline in a new tab, including My tasks if it was never visite
 
   await newTab.goto('/my-tasks');
   await expect(getVisibleText(newTab, task.addressPrivate)).toBeVisible();
+});
+
+test('a task joined on Monday has its today card on Saturday, with no connection in between', async ({
+  app,
+  context,
+  page,
+  openAs,
+}) => {
+  const task = await createTask(await app.createPerson({ role: 'organiser' }));
+  await page.clock.setFixedTime(app.clock.getNow());
+  await openAs(await app.createPerson());
+  await page.getByRole('link', { name: task.title }).click();
+  await page.getByRole('button', { name: 'I’ll do it' }).click();
+  await expect.poll(() => page.evaluate(() => localStorage['query-cache'])).toContain('"upcoming":[{');
+  await waitForServiceWorker(page);
+
+  await context.setOffline(true);
+  await page.clock.setFixedTime(atTime('10:00'));
+  await page.goto('/');
+
+  await expect(getVisibleText(page, task.addressPrivate)).toBeVisible();
+  await page.getByRole('button', { name: 'I’ve started' }).click();
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
 });

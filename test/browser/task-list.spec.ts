@@ -1,6 +1,6 @@
 import { addDays } from '@volunteer/core/time/london';
 import { expect, expectAccessible, test } from '../support/browser';
-import { CHILDREN_TASK, createTask, getTaskHours, TASK_DAY } from '../support/task-fixtures';
+import { CHILDREN_TASK, createTask, getTaskHours, joinTask, TASK_DAY } from '../support/task-fixtures';
 
 const getTaskCards = (page) => page.locator('a[href^="/tasks/"]');
 
@@ -108,4 +108,17 @@ test('a request that hangs for 10 seconds offers a retry', async ({ page, openAs
   await retryButton.click();
 
   await expect(page.getByRole('button', { name: 'I’ll do it' })).toBeEnabled();
+});
+
+test('returning to the list shows the places that were taken meanwhile', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser);
+  await openAs(volunteer, '/my-tasks');
+  await page.getByRole('link', { name: 'Tasks', exact: true }).click();
+  await getTaskCards(page).filter({ hasText: '2 places left' }).click();
+  await page.getByRole('button', { name: 'I’ll do it' }).waitFor();
+  await joinTask(await app.createPerson(), task);
+
+  await page.goBack();
+
+  await expect(page.getByRole('link', { name: task.title })).toContainText('1 place left');
 });

@@ -3,7 +3,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect, WEB_DIRECTORY } from '../support/browser';
 import { readSignup } from '../support/task-fixtures';
-import { createTodaySignup, getVisibleText, setPageVisibility, waitForServiceWorker } from './offline-steps';
+import {
+  createTodaySignup,
+  getVisibleText,
+  setPageVisibility,
+  waitForServiceWorker,
+} from '../support/offline-steps';
 
 /** Serves a private copy of the web build, which a test can replace. */
 const test = base.extend({
@@ -86,4 +91,21 @@ test('a page with a form stays on its release and still loads its own chunks', a
 
   await expect(page.getByRole('button', { name: /^Kod/ })).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveValue('ayse@example.org');
+});
+
+test('a changed Content Security Policy reaches a cached page without a release', async ({
+  context,
+  page,
+}) => {
+  const policy = "connect-src 'self' https://tiles.example.org";
+  await page.goto('/sign-in');
+  await waitForServiceWorker(page);
+
+  await context.route('**/index.html', async (route) => {
+    const body = await (await route.fetch()).text();
+    await route.fulfill({ body, contentType: 'text/html', headers: { 'content-security-policy': policy } });
+  });
+
+  await expect.poll(async () => (await page.reload()).headers()['content-security-policy']).toBe(policy);
+  await context.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -5,6 +5,7 @@ import { useApiList } from './use-api-list';
 import { useApiMutation } from './use-api-mutation';
 import { useApiQuery } from './use-api-query';
 import { useQueryCache } from './use-query-cache';
+import { useRefreshOnRefocus } from './use-refresh-on-refocus';
 
 type Pledge = NonNullable<JoinRequest['pledges']>[number];
 
@@ -18,7 +19,9 @@ function toQuery({ fitsAvailability, widen, ...filter }: TaskFilter) {
 
 /** Pass null as `filter` to skip the request. */
 export function useTaskList(filter: TaskFilter | null) {
-  return useApiList('/api/tasks', filter && { query: toQuery(filter) });
+  const list = useApiList('/api/tasks', filter && { query: toQuery(filter) });
+  useRefreshOnRefocus(list.refresh);
+  return list;
 }
 
 export function useTaskPins(filter: TaskFilter) {

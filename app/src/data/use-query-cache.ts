@@ -52,6 +52,12 @@ export function useQueryCache() {
       }
     }
 
+    /** Reads the cached result of `useApiQuery(path, params)`, without fetching or subscribing. */
+    function getQueryData<Path extends QueryPath>(path: Path, params: QueryParams<Path>) {
+      const key = serializeQueryKey({ userId, path, params, isPaged: false });
+      return cache.get(key)?.data as QueryData<Path> | undefined;
+    }
+
     /** Stores `data` as the result of `useApiQuery(path, params)`. */
     function setQueryData<Path extends QueryPath>(
       path: Path,
@@ -63,6 +69,6 @@ export function useQueryCache() {
       reconcileTasks(key, data);
     }
 
-    return { revalidateQueries, setQueryData, updateTasks, reconcileTasks };
+    return { revalidateQueries, getQueryData, setQueryData, updateTasks, reconcileTasks };
   }, [cache, mutate, clock, persistedCache, userId]);
 }

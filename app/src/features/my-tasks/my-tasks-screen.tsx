@@ -9,6 +9,7 @@ import { SignupCard } from '../../components/signup-card';
 import { TaskCard } from '../../components/task-card';
 import { TodayCard } from '../../components/today-card';
 import { useMyTasks } from '../../data/tasks';
+import { useTodayTasks } from '../../data/use-today-tasks';
 import { formatList } from '../../i18n/format';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
@@ -37,7 +38,8 @@ function PledgeCard({ task }: { task: PledgedTask }) {
 export function MyTasksScreen() {
   const { t } = useI18n();
   const list = useMyTasks();
-  const { today = [], upcoming = [], pending = [], pledged = [] } = list.data ?? {};
+  const today = useTodayTasks(list.data?.today);
+  const { upcoming = [], pending = [], pledged = [] } = list.data ?? {};
   const hasNoTodayCard = (task: MyTask) => !today.some(({ mySignup }) => mySignup.id === task.mySignup.id);
   const entries = [
     ...upcoming.filter(hasNoTodayCard).map((task): Entry => ({ section: 'upcoming', task })),

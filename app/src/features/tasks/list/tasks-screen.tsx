@@ -10,6 +10,7 @@ import { getTaskStatusLine } from '../../../components/task-status-line';
 import { TodayCard } from '../../../components/today-card';
 import { useTaskList } from '../../../data/tasks';
 import { useNow } from '../../../data/use-now';
+import { useTodayTasks } from '../../../data/use-today-tasks';
 import { formatRelativeDay } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
@@ -45,6 +46,7 @@ export function TasksScreen() {
   const unfilteredList = useTaskList({});
   const filteredList = useTaskList(isFiltered ? listFilter : null);
   const list = isFiltered ? filteredList : unfilteredList;
+  const todayTasks = useTodayTasks(unfilteredList.data?.today);
   const moreCount = list.lastPage?.moreCount ?? 0;
 
   function changeFilter(newFilter: TaskFilter) {
@@ -95,8 +97,7 @@ export function TasksScreen() {
         )
       }
     >
-      {view === 'list' &&
-        unfilteredList.data?.today.map((task) => <TodayCard key={task.mySignup.id} task={task} />)}
+      {view === 'list' && todayTasks.map((task) => <TodayCard key={task.mySignup.id} task={task} />)}
       <Row wrap>
         <Column>
           <SegmentedControl

@@ -1,5 +1,5 @@
-import { expect } from '../support/browser';
-import { atTime, createTask, joinTask } from '../support/task-fixtures';
+import { expect } from './browser';
+import { atTime, createTask, joinTask } from './task-fixtures';
 
 /** Sets the server's clock to 10:00 on the task's day, and confirms a new volunteer for that task. */
 export async function createTodaySignup(app, taskFields?, personFields?) {
