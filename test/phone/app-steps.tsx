@@ -1,11 +1,23 @@
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
+import { Dimensions, FlatList, TextInput } from 'react-native';
 import { App } from '../../app/src/app';
 import { getLatestCode } from '../support/code-fixtures';
 import { createFakeDevice } from '../support/fake-device';
 
 // Replies come from a real server, so a loaded machine must not cause a failure.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The preset's window is a tablet's, with text at 200%.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+export const routeContext = getMockContext('app/src/app');
+
+// Jest compiles a module on first use. That blocks the server, which shares this process, past its timeouts.
+beforeAll(() => {
+  for (const file of routeContext.keys()) routeContext(file);
+  render(<FlatList data={[]} ListHeaderComponent={<TextInput />} />).unmount();
+});
 
 /** `pendingUrls` lists the requests whose responses have not fully arrived, event streams aside. */
 export function createFakePhone(serverUrl) {
@@ -31,7 +43,7 @@ export function createFakePhone(serverUrl) {
 export function launchApp(device, path = '/') {
   // Responses arrive at any moment, so their updates cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  render(<App device={device} context={getMockContext('app/src/app')} location={path} />);
+  render(<App device={device} context={routeContext} location={path} />);
 }
 
 export async function pressControl(role, name) {

@@ -14,7 +14,8 @@ const COMPILED_PACKAGES = [
 
 function createProject(platform, { watchPlugins, ...preset }) {
   const babelOptions = {
-    presets: ['expo/internal/babel-preset'],
+    // The app defines no worklets, and their plugin slows the compilation of every file.
+    presets: [['expo/internal/babel-preset', { reanimated: false }]],
     // Metro implements import() itself. Jest needs it compiled to require().
     plugins: ['@babel/plugin-transform-dynamic-import'],
     caller: { name: 'metro', bundler: 'metro', platform },
@@ -32,6 +33,8 @@ function createProject(platform, { watchPlugins, ...preset }) {
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${COMPILED_PACKAGES.join('|')})`,
+      // React's renderer is large and already compiled.
+      '/react-native/Libraries/Renderer/implementations/',
       ...preset.transformIgnorePatterns.slice(1),
     ],
   };

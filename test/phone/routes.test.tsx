@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
 import { createTask, ITEMS_TASK, joinTask } from '../support/task-fixtures';
-import { createFakePhone, launchApp, signIn } from './app-steps';
+import { createFakePhone, launchApp, routeContext, signIn } from './app-steps';
 
-const routePatterns = getMockContext('app/src/app')
+const routePatterns = routeContext
   .keys()
   .filter((file) => !/[_+]/.test(file))
   .map((file) => file.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');

@@ -11,6 +11,8 @@ const adminUrl = replaceDatabaseName(process.env.DATABASE_URL ?? getLocalDatabas
 export async function createTestDatabase(template = process.env.TEST_TEMPLATE_DATABASE) {
   const name = `volunteer_test_${randomBytes(6).toString('hex')}`;
   await runStatement(adminUrl, `create database ${name} template ${template}`);
+  // No test crashes PostgreSQL itself, so commits need not wait for the disk.
+  await runStatement(adminUrl, `alter database ${name} set synchronous_commit = off`);
   return {
     name,
     url: replaceDatabaseName(adminUrl, name),
