@@ -35,7 +35,7 @@ const MAX_LNG_OFFSET = 0.007;
  * Puts `areaPostcode` at a stable offset from the centre of `district`. Any other district counts as the
  * city centre, so that a newcomer's own postcode matches the sample tasks. ZZ99 does not exist.
  */
-function inventArea(district: string, areaPostcode: string): Area | null {
+function generateArea(district: string, areaPostcode: string): Area | null {
   if (district === 'ZZ99') return null;
   const [areaName, lat, lng] = LEEDS_DISTRICTS[district] ?? CITY_CENTRE;
   const hash = createHash('sha256').update(areaPostcode).digest();
@@ -48,8 +48,8 @@ function inventArea(district: string, areaPostcode: string): Area | null {
 }
 
 const fakeGeocoder: Geocoder = {
-  locatePostcode: (postcode) => Promise.resolve(inventArea(getDistrict(postcode), postcode)),
-  locateSector: (postcode) => Promise.resolve(inventArea(getDistrict(postcode), getSector(postcode))),
+  locatePostcode: (postcode) => Promise.resolve(generateArea(getDistrict(postcode), postcode)),
+  locateSector: (postcode) => Promise.resolve(generateArea(getDistrict(postcode), getSector(postcode))),
 };
 
 /** Uses the postcode table as soon as it has rows, without a restart, and the fake until then. */

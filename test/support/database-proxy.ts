@@ -9,7 +9,7 @@ export async function startDatabaseProxy(databaseUrl) {
   const sockets = new Set();
   let state = 'forwarding';
 
-  function forward(source, destination) {
+  function forwardData(source, destination) {
     sockets.add(source.setNoDelay());
     source.on('data', (data) => state === 'forwarding' && destination.write(data));
     source.on('error', () => undefined);
@@ -22,8 +22,8 @@ export async function startDatabaseProxy(databaseUrl) {
   const server = createServer((downstream) => {
     if (state === 'disconnected') return downstream.destroy();
     const upstream = connect(target);
-    forward(downstream, upstream);
-    forward(upstream, downstream);
+    forwardData(downstream, upstream);
+    forwardData(upstream, downstream);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

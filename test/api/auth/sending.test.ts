@@ -17,7 +17,7 @@ function failNextSend() {
   vi.spyOn(app.services.codeSender, 'sendCode').mockRejectedValueOnce(new Error('Provider unavailable'));
 }
 
-async function spendSmsBudget() {
+async function exhaustSmsBudget() {
   for (let index = 0; index < SMS_BUDGET; index += 1) await requestCode(`07700 900${100 + index}`);
 }
 
@@ -43,7 +43,7 @@ describe('a failed send', () => {
   test('spends none of the SMS budget', async () => {
     failNextSend();
     await expect(requestCode('07700 900001')).rejects.toMatchObject({ code: 'code_send_failed' });
-    await spendSmsBudget();
+    await exhaustSmsBudget();
     expect(app.messages).toHaveLength(SMS_BUDGET);
   });
 });
@@ -62,7 +62,7 @@ describe('SMS', () => {
   });
 
   test('stops at the daily budget, while e-mail carries on', async () => {
-    await spendSmsBudget();
+    await exhaustSmsBudget();
     await expect(requestCode('07700 900999')).rejects.toMatchObject({ code: 'sms_codes_unavailable' });
     expect(await requestCode('amina@example.org')).toHaveProperty('requestId');
   });

@@ -4,14 +4,16 @@ import {
   atTime,
   CHILDREN_TASK,
   createTask,
+  getTaskHours,
   HOME_TASK,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
   readTask,
   TASK_DAY,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
-import { copyTask, listOwnTasks, pledgeFirstItem } from './posting-requests';
+import { copyTask, listOwnTasks } from './posting-requests';
 
 const app = useTestServer();
 let organiser;
@@ -60,7 +62,7 @@ describe('a copy', () => {
     const days = [{ day: '2027-06-13', startTime: '18:05', endTime: '20:00' }];
 
     expect(await copyTask(organiser, await createTask(organiser), days)).toMatchObject([
-      { startsAt: atTime('18:05', '2027-06-13'), endsAt: atTime('20:00', '2027-06-13') },
+      getTaskHours('2027-06-13', '18:05', '20:00'),
     ]);
   });
 

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
-import { atTime, createTask } from '../../support/task-fixtures';
+import { atTime, createTask, editTask } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
-import { editTask } from './posting-requests';
 
 const app = useTestServer();
 

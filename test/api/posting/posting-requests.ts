@@ -1,10 +1,6 @@
 import { renderNotice } from '@volunteer/core/notices';
 import { stripDirectionMarks } from '@volunteer/core/text/bidi';
 
-export function editTask(person, task, changes) {
-  return person.patch(`/api/tasks/${task.id}`, { version: task.version, ...changes });
-}
-
 export function previewEdit(person, task, changes) {
   return person.post(`/api/tasks/${task.id}/edit-preview`, { version: task.version, ...changes });
 }
@@ -12,10 +8,6 @@ export function previewEdit(person, task, changes) {
 /** Resolves to the copies, earliest first. */
 export async function copyTask(person, task, days) {
   return (await person.post(`/api/tasks/${task.id}/copies`, { days })).items;
-}
-
-export function pledgeFirstItem(person, task, quantity) {
-  return person.put(`/api/tasks/${task.id}/pledges/${task.items[0].id}`, { quantity });
 }
 
 export async function listOwnTasks(person, view = 'upcoming') {

@@ -1,6 +1,14 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { handOverTask } from '../../support/roster-fixtures';
 import { countNotices } from '../../support/safeguarding-fixtures';
-import { atTime, CHILDREN_TASK, createSignup, createTask, readTask } from '../../support/task-fixtures';
+import {
+  atTime,
+  CHILDREN_TASK,
+  createSignup,
+  createTask,
+  readSignup,
+  readTask,
+} from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -17,10 +25,6 @@ beforeEach(async () => {
   await organiser.post(`${signupUrl}/approve`);
 });
 
-function handOverTask() {
-  return coordinator.put(`/api/tasks/${task.id}/organiser`, { organiserId: successor.id });
-}
-
 function acceptLead(person) {
   return person.post(`/api/tasks/${task.id}/lead`);
 }
@@ -29,7 +33,7 @@ describe.each([
   ['is suspended', () => coordinator.patch(`/api/people/${organiser.id}`, { suspended: true })],
   ['is demoted', () => coordinator.patch(`/api/people/${organiser.id}`, { role: 'volunteer' })],
   ['deletes their account', () => organiser.delete('/api/me')],
-  ['is replaced as organiser', handOverTask],
+  ['is replaced as organiser', () => handOverTask(coordinator, task, successor)],
 ])('when the lead %s', (_cause, removeLead) => {
   beforeEach(removeLead);
 
@@ -49,13 +53,13 @@ describe.each([
 
 test('nobody is approved while there is no lead', async () => {
   const pendingUrl = await createSignup(await app.createPerson(), task);
-  await handOverTask();
+  await handOverTask(coordinator, task, successor);
 
   await expect(successor.post(`${pendingUrl}/approve`)).rejects.toMatchObject({ code: 'lead_missing' });
 });
 
 test('the volunteers are told once when someone accepts the lead', async () => {
-  await handOverTask();
+  await handOverTask(coordinator, task, successor);
 
   await acceptLead(successor);
   await acceptLead(successor);
@@ -66,7 +70,7 @@ test('the volunteers are told once when someone accepts the lead', async () => {
 describe('when the lead is lost after the start', () => {
   beforeEach(async () => {
     app.clock.setNow(atTime('10:10'));
-    await handOverTask();
+    await handOverTask(coordinator, task, successor);
     await app.advanceTo(atTime('10:20'));
   });
 
@@ -93,11 +97,11 @@ test('a volunteer who could not start for lack of a lead is not a no-show', asyn
   await organiser.post(`${earlyUrl}/approve`);
   app.clock.setNow(atTime('09:45'));
   await earlyVolunteer.post(`${earlyUrl}/start`);
-  await handOverTask();
+  await handOverTask(coordinator, task, successor);
 
   await app.advanceTo(atTime('14:00'));
 
-  expect((await readTask(volunteer, task)).mySignup).toMatchObject({ cancelReason: 'called_off' });
+  expect(await readSignup(volunteer, task)).toMatchObject({ cancelReason: 'called_off' });
 });
 
 test('a task is not called off when its lead deletes their account after the end', async () => {
@@ -121,7 +125,7 @@ test('a lead who is suspended after the end does not lead the task if it is then
 
 describe('a coordinator who leads another organiser’s task', () => {
   beforeEach(async () => {
-    await handOverTask();
+    await handOverTask(coordinator, task, successor);
     await acceptLead(coordinator);
   });
 

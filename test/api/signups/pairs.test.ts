@@ -1,5 +1,13 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { atTime, createSignup, createTask, HOME_TASK, joinTask, readTask } from '../../support/task-fixtures';
+import {
+  atTime,
+  createSignup,
+  createTask,
+  HOME_TASK,
+  joinTask,
+  readSignup,
+  readTask,
+} from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -179,7 +187,7 @@ describe('with two volunteers', () => {
     test('the other is not recorded as a no-show', async () => {
       await app.advanceTo(atTime('14:00'));
 
-      expect((await readTask(first, task)).mySignup).toMatchObject({
+      expect(await readSignup(first, task)).toMatchObject({
         status: 'cancelled',
         cancelReason: 'called_off',
       });

@@ -23,7 +23,7 @@ export async function startExpoProvider() {
     return { status: 'ok', id };
   }
 
-  function answerSend(messages) {
+  function createSendResponse(messages) {
     if (messages.length > 100) return createRequestError('PUSH_TOO_MANY_NOTIFICATIONS');
     const projects = new Set(messages.map(({ to }) => to.includes('other-project')));
     if (projects.size > 1) return createRequestError('PUSH_TOO_MANY_EXPERIENCE_IDS');
@@ -35,13 +35,16 @@ export async function startExpoProvider() {
     return error ? createMessageError(to, error) : { status: 'ok' };
   }
 
-  function answerGetReceipts({ ids }) {
+  function createReceiptsResponse({ ids }) {
     const knownIds = ids.filter((id) => messagesByTicketId.has(id));
     const entries = knownIds.map((id) => [id, createReceipt(messagesByTicketId.get(id))]);
     return { status: 200, body: { data: Object.fromEntries(entries) } };
   }
 
-  const handlers = { '/--/api/v2/push/send': answerSend, '/--/api/v2/push/getReceipts': answerGetReceipts };
+  const handlers = {
+    '/--/api/v2/push/send': createSendResponse,
+    '/--/api/v2/push/getReceipts': createReceiptsResponse,
+  };
   const provider = await startHttpProvider(({ path, body }) => handlers[path](JSON.parse(body)));
   return Object.assign(provider, {
     environment: { EXPO_BASE_URL: provider.origin, EXPO_ACCESS_TOKEN: 'test-access-token' },

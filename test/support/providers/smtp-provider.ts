@@ -4,7 +4,7 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 /** A recipient such as reply-550@example.org gets that reply code, and silent@example.org gets no reply. */
-function answerRecipient({ address }, _session, callback) {
+function handleRecipient({ address }, _session, callback) {
   if (address.startsWith('silent@')) return;
   const responseCode = Number(/^reply-(\d{3})@/.exec(address)?.[1]);
   callback(responseCode ? Object.assign(new Error(`Rejected ${address}`), { responseCode }) : null);
@@ -24,7 +24,7 @@ export async function startSmtpProvider() {
       logins.push({ username, password });
       callback(null, { user: username });
     },
-    onRcptTo: answerRecipient,
+    onRcptTo: handleRecipient,
     async onData(stream, _session, callback) {
       try {
         emails.push(await PostalMime.parse(await buffer(stream)));

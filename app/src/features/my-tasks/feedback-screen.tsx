@@ -18,12 +18,12 @@ function FinishedTaskFeedback({ title, signup }: { title: string; signup: MyTask
   const submitFeedback = useSubmitFeedback(signup.id);
   const [hasRaisedConcern, setHasRaisedConcern] = useState(false);
 
-  function submit(feedback: Feedback) {
+  function handleSubmit(feedback: Feedback) {
     setHasRaisedConcern(feedback.issue === true);
     return submitFeedback.run(feedback);
   }
 
-  if (signup.datesAwarded === null) return <FeedbackForm taskTitle={title} onSubmit={submit} />;
+  if (signup.datesAwarded === null) return <FeedbackForm taskTitle={title} onSubmit={handleSubmit} />;
   return (
     <Screen title={t('myTasks.attendance.thanks')} subtitle={title} backHref="/my-tasks">
       <Banner

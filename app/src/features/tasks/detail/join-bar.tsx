@@ -43,7 +43,7 @@ export function JoinBar({ task, decision: joinDecision, pledgeChoice }: JoinBarP
   const summary = listTimeParts({ startsAt: slot.slotStart, endsAt: slot.slotEnd }, locale, true);
   if (extraCount > 0) summary.push(t('tasks.items.summary', { count: extraCount }));
 
-  async function join() {
+  async function submitSignup() {
     const result = await joinTask.run({ ...slot, pledges });
     if (result.ok) pledgeChoice.clear();
   }
@@ -52,7 +52,7 @@ export function JoinBar({ task, decision: joinDecision, pledgeChoice }: JoinBarP
     <>
       <ErrorBanner error={joinTask.error} />
       <Phrases phrases={summary} />
-      <Button variant="filled" label={t('tasks.join')} onPress={join} />
+      <Button variant="filled" label={t('tasks.join')} onPress={submitSignup} />
     </>
   );
 }

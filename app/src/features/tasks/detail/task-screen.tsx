@@ -45,7 +45,7 @@ function getMainAction(
   return task.capacity > 0 ? 'join' : null;
 }
 
-/** The way on for someone who followed an old link. */
+/** The next step for someone who followed an old link. */
 function FindTaskButton() {
   const { t } = useI18n();
   return <Button variant="filled" label={t('common.findTask')} href="/" dismissTo />;
