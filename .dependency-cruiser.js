@@ -2,6 +2,13 @@ export default {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
     {
+      // No other rule can see an import that does not resolve.
+      name: 'workspace-imports-resolve',
+      severity: 'error',
+      from: {},
+      to: { path: '^@volunteer/', couldNotResolve: true },
+    },
+    {
       name: 'core-is-self-contained',
       severity: 'error',
       from: { path: '^core/' },
@@ -42,6 +49,12 @@ export default {
       severity: 'error',
       from: { path: '^app/src/ui/' },
       to: { path: '^app/src/(components|data)/' },
+    },
+    {
+      name: 'platform-code-is-reached-only-through-the-device',
+      severity: 'error',
+      from: { path: '^app/src/', pathNot: '^app/src/device/(browser|phone)/' },
+      to: { path: '^app/src/device/(browser|phone)/' },
     },
   ],
   options: {

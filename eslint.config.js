@@ -3,6 +3,15 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
+const generatedFiles = [
+  '**/dist',
+  '**/.expo',
+  'test-results',
+  'app/entry/route-files.js',
+  'app/public/*.mjs',
+  'app/src/data/api-types.d.ts',
+];
+
 const testFiles = ['test/**', '**/*.test.ts'];
 
 // Node and browsers implement these, so only a phone would reveal their use.
@@ -19,6 +28,17 @@ const propertiesMissingFromHermes = [
   })),
 ];
 
+const globalsMissingFromPhones = [
+  'crypto',
+  'document',
+  'history',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+].map((name) => ({ name, message: 'Only a browser provides this. Add a member to the Device.' }));
+
 const noEnvironmentBranches = {
   selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
   message: 'Production code has no development branches. Inject the dependency from dev/.',
@@ -31,13 +51,14 @@ const noSystemClock = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'test-results', 'app/src/data/api-types.d.ts', 'app/public/*.mjs']),
+  globalIgnores(generatedFiles),
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   {
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       eqeqeq: 'error',
+      'max-lines': ['error', 300],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
@@ -66,10 +87,25 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: ['app/src/device/browser/**'],
+    rules: { 'no-restricted-globals': ['error', ...globalsMissingFromPhones] },
+  },
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
+    // These files have no type annotations and are in no TypeScript project. Their globals vary by runner.
     files: [...testFiles, '**/*.{js,cjs}'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: { 'no-undef': 'off' },
+  },
+  {
+    files: ['test/browser/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'waitForTimeout', message: 'Wait for a condition, not for a duration.' },
+      ],
+    },
   },
 );

@@ -58,6 +58,7 @@ const config: ExpoConfig = {
   scheme: 'volunteer-tasks',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: settings.APP_ID,
     supportsTablet: true,

@@ -22,7 +22,7 @@ const DEV_ENVIRONMENT = {
   SMS_ALLOW_DRAMA_NUMBERS: 'true',
 };
 
-export interface DevServerOptions extends Partial<Pick<Dependencies, 'codeSender' | 'notifier' | 'logger'>> {
+interface DevServerOptions extends Partial<Pick<Dependencies, 'codeSender' | 'notifier' | 'logger'>> {
   /** Settings by their environment names. `DATABASE_URL` is required. */
   environment: Record<string, string | undefined>;
   clock?: FakeClock;

@@ -25,11 +25,7 @@ const DEFAULT_PROFILE: ProfileUpdate = {
 };
 
 /** Signs in without a code. A new person gets a complete profile, which the fields of `person` override. */
-export async function signInAs(
-  context: Context,
-  person: z.infer<typeof personSchema>,
-  device?: ClientDevice,
-) {
+async function signInAs(context: Context, person: z.infer<typeof personSchema>, device?: ClientDevice) {
   const { contact, role, ...profile } = person;
   const parsed = parseContact(contact);
   assertAllowed(parsed);

@@ -26,7 +26,7 @@ type TaskSummary = Pick<TaskCardData, 'id' | 'title' | 'category' | 'startsAt' |
 
 interface TaskCardProps {
   task: TaskSummary;
-  /** The closing line: places left, items wanted or the viewer's own status. */
+  /** The closing line: places left, items needed or the viewer's own status. */
   statusLine?: StatusLine;
   /** Adds the day to the time, for a card that is not under a day heading. */
   showDay?: boolean;

@@ -2,8 +2,6 @@ import { DEFAULT_LOCALE, isLocale, type Locale } from '@volunteer/core/locales';
 import type { Device } from '../device/device';
 import { createPersistedStore } from '../device/store';
 
-export type LocalePreference = ReturnType<typeof createLocalePreference>;
-
 /** The interface language. The account's locale wins, except over a selection that it has yet to receive. */
 export function createLocalePreference({ storage, languageCodes }: Device) {
   const locale = createPersistedStore(storage, 'locale', languageCodes.find(isLocale) ?? DEFAULT_LOCALE);

@@ -38,7 +38,7 @@ export function useMarkNoticesRead() {
   const { setQueryData } = useQueryCache();
   return useCallback(
     async (throughId: number) => {
-      // An unread notice may announce a new role, without which its link would be refused.
+      // An unread notice may announce a new role, without which its link would be rejected.
       void refreshUser();
       // After a failure the notices stay unread, and the next visit to the inbox marks them.
       const result = await api.POST('/api/me/notices/read', { body: { throughId } }).catch(() => undefined);

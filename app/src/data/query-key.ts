@@ -11,7 +11,7 @@ export interface RequestParams {
   query?: object;
 }
 
-export interface QueryKey {
+interface QueryKey {
   /** Part of every key, so that one user's data is never served to another. */
   userId: string | null;
   path: QueryPath;

@@ -21,7 +21,7 @@ interface Page {
 type ItemOf<Data> = Data extends { items: (infer Item)[] } ? Item : never;
 
 /** `data` is the first page, which carries any fields besides `items`. */
-export interface PagedQuery<Data> extends Query<Data> {
+interface PagedQuery<Data> extends Query<Data> {
   /** The items of every loaded page. */
   items: ItemOf<Data>[];
   lastPage: Data | undefined;

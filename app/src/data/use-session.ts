@@ -10,7 +10,7 @@ export function useSession() {
     isLoading: useObservable(session.isRestoring),
     /** Verifies a one-time code and starts the session. Rejects with an `ApiError`. */
     signIn: session.signIn,
-    /** Takes effect at once, offline too, and wipes the cache. */
+    /** Takes effect at once, offline too, and clears the cache. */
     signOut: session.signOut,
     /** Stores the user that a profile update returned. */
     updateUser: session.updateUser,

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { KeyValueStorage, Observable } from './device';
 
-export interface Store<Value> extends Observable<Value> {
+interface Store<Value> extends Observable<Value> {
   set: (value: Value) => void;
 }
 

@@ -53,7 +53,7 @@ export function DayField({ minDay, maxDay, ...props }: DayFieldProps) {
   );
 }
 
-export type TimeFieldProps = PickerFieldProps<TimeOfDay> & Pick<TimePickerProps, 'minuteInterval'>;
+type TimeFieldProps = PickerFieldProps<TimeOfDay> & Pick<TimePickerProps, 'minuteInterval'>;
 
 export function TimeField({ minuteInterval, ...props }: TimeFieldProps) {
   const { TimePicker } = useDevice();

@@ -7,7 +7,10 @@ export function BrowserMap(props: MapProps) {
   const reportError = useEffectEvent(props.onError);
 
   useEffect(() => {
-    import('./maplibre-map').then(setLibrary, () => reportError());
+    import('./maplibre-map').then(
+      ({ MaplibreMap }) => setLibrary({ MaplibreMap }),
+      () => reportError(),
+    );
   }, []);
 
   return library ? <library.MaplibreMap {...props} /> : null;

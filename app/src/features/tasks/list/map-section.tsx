@@ -24,7 +24,10 @@ export function MapSection({ filter, selectedPin, onSelect }: MapSectionProps) {
 
   // The dynamic import keeps the map out of the web app's first load.
   useEffect(() => {
-    import('../../../components/task-map').then(setMapModule, () => setHasMapFailed(true));
+    import('../../../components/task-map').then(
+      ({ TaskMap }) => setMapModule({ TaskMap }),
+      () => setHasMapFailed(true),
+    );
   }, []);
 
   function renderMap() {
