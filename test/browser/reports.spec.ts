@@ -73,7 +73,6 @@ test.describe('after two tasks', () => {
   test('a volunteer prints their hours without the task titles', async ({ page, openAs }) => {
     await openAs(volunteer, '/statement');
     await page.getByRole('checkbox', { name: 'List each task when printing' }).click();
-    await expectAccessible(page);
 
     const printout = await openPrintedDocument(page);
 

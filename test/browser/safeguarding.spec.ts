@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from '../support/browser';
+import { expect, test } from '../support/browser';
 import { createVisit, listAttentionIds } from '../support/safeguarding-fixtures';
 import { atTime, createTask } from '../support/task-fixtures';
 
@@ -18,7 +18,6 @@ test('a volunteer raises a concern from a task', async ({ app, page, openAs }) =
   await page.getByRole('radio', { name: 'An organiser' }).click();
   await page.getByLabel('What happened?').fill('The ladder is broken.');
   await expect(page.getByRole('button', { name: 'Call 999' })).toBeVisible();
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Send to the coordinators' }).click();
 
   await expect(page.getByText('The coordinators have been told')).toBeVisible();

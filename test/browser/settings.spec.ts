@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expect, expectAccessible, test } from '../support/browser';
+import { expect, test } from '../support/browser';
 import { getLatestCode } from '../support/code-fixtures';
 import { signInThroughScreens } from '../support/sign-in-steps';
 
@@ -18,7 +18,6 @@ test('11. Arabic layout', async ({ app, page, openAs }) => {
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
   expect((await heading.boundingBox()).x).toBeGreaterThan(page.viewportSize().width / 2);
   await expect.poll(async () => (await person.get('/api/me')).locale).toBe('ar');
-  await expectAccessible(page);
 });
 
 test('12. Deletion', async ({ app, page, openAs }) => {

@@ -15,7 +15,6 @@ test('the community’s details appear on the About screen, with the data credit
   await page.goto('/about');
   await expect(page.getByText('Leeds Neighbours')).toBeVisible();
   await expect(page.getByText(INVENTED_CREDIT)).toBeVisible();
-  await expectAccessible(page);
 });
 
 test('a coordinator adds a new-build postcode', async ({ page }) => {

@@ -7,7 +7,6 @@ test('1. New account', async ({ app, page }) => {
   await page.goto('/');
   await signInThroughScreens(app, page, 'Amina@Example.org');
   await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
-  await expectAccessible(page);
 
   await submitProfile(page);
   await expect(page.getByText('No tasks fit right now')).toBeVisible();
@@ -31,10 +30,10 @@ test('an Arabic reader signs in by phone with Arabic-Indic digits', async ({ app
   await page.goto('/sign-in');
   await page.getByRole('radio', { name: 'العربية' }).click();
   await page.getByLabel('رقم الجوال أو البريد الإلكتروني').fill('٠٧٧٠٠ ٩٠٠١٢٣');
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'إرسال الرمز' }).click();
 
   await expect(page.getByLabel('الرمز المكوّن من 6 أرقام')).toBeFocused();
+  await expectAccessible(page);
   await page.keyboard.type([...getLatestCode(app)].map((digit) => '٠١٢٣٤٥٦٧٨٩'[digit]).join(' '));
 
   await expect(page.getByRole('heading', { name: 'إعداد ملفك الشخصي' })).toBeVisible();

@@ -78,6 +78,8 @@ export const test = base.extend({
 /** Asserts that axe finds no WCAG 2.2 A or AA violation on `page`. */
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page for cross-origin frames, of which the app has none.
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   expect(violations.map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }))).toEqual([]);

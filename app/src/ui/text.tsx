@@ -65,7 +65,11 @@ export function Text({
       maxFontSizeMultiplier={maxFontScale}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
-      style={[textStyle, { color: colors[color], textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1 }, style]}
+      style={[
+        textStyle,
+        { color: colors[color], textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
     >
       {direction && align !== 'natural' ? (
         <>

@@ -153,6 +153,12 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
   },
   join: 'سأقوم بها',
   cancel: {
+    request: {
+      label: 'سحب طلبي',
+      question: 'سحب طلبك؟',
+      message: 'لا بأس. يمكن تقديم الطلب مرة أخرى لاحقًا.',
+      confirm: 'نعم، سحب الطلب',
+    },
     withdrawn: {
       label: 'إلغاء مشاركتي',
       question: 'إلغاء مشاركتك؟',

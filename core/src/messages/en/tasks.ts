@@ -131,6 +131,12 @@ export const tasks = {
   },
   join: 'I’ll do it',
   cancel: {
+    request: {
+      label: 'Withdraw my request',
+      question: 'Withdraw your request?',
+      message: 'That is fine. You can ask again later.',
+      confirm: 'Yes, withdraw',
+    },
     withdrawn: {
       label: 'Cancel my place',
       question: 'Cancel your place?',

@@ -134,6 +134,12 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
   },
   join: 'Ben yaparım',
   cancel: {
+    request: {
+      label: 'İsteğimi geri çek',
+      question: 'İsteğiniz geri çekilsin mi?',
+      message: 'Hiç sorun değil. Daha sonra yeniden isteyebilirsiniz.',
+      confirm: 'Evet, geri çek',
+    },
     withdrawn: {
       label: 'Katılımımı iptal et',
       question: 'Katılımınız iptal edilsin mi?',

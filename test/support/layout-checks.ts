@@ -1,0 +1,34 @@
+const MIN_TARGET_SIZE = 48;
+const TARGET_SELECTOR =
+  'a[href], button, input, select, textarea, [role=button], [role=checkbox], [role=radio]';
+
+/** Describes each visible control on `page` that is under `MIN_TARGET_SIZE` in either dimension. */
+export function listSmallTargets(page) {
+  return page.locator(TARGET_SELECTOR).evaluateAll(
+    (elements, minSize) =>
+      elements
+        .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+        .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+        .map(
+          (element) =>
+            `${element.ariaLabel ?? element.textContent}: ${element.offsetWidth} × ${element.offsetHeight}`,
+        ),
+    MIN_TARGET_SIZE,
+  );
+}
+
+/** Returns the text of each element on `page` that extends sideways beyond its parent. */
+export function listOverflowingElements(page) {
+  return page.locator('#root *:not(svg *)').evaluateAll((elements) =>
+    elements
+      .filter((element) => element.checkVisibility() && getComputedStyle(element).position !== 'absolute')
+      .filter((element) => {
+        const box = element.getBoundingClientRect();
+        const parentBox = element.parentElement.getBoundingClientRect();
+        // A parent with `display: contents` has no box. The tolerance allows for rounding.
+        return parentBox.width > 0 && (box.left < parentBox.left - 1 || box.right > parentBox.right + 1);
+      })
+      .filter((element) => getComputedStyle(element).display !== 'inline')
+      .map((element) => element.textContent || element.outerHTML.slice(0, 100)),
+  );
+}
