@@ -14,8 +14,7 @@ const COMPILED_PACKAGES = [
 
 function createProject(platform, { watchPlugins, ...preset }) {
   const babelOptions = {
-    // The app defines no worklets, and their plugin slows the compilation of every file.
-    presets: [['expo/internal/babel-preset', { reanimated: false }]],
+    presets: ['expo/internal/babel-preset'],
     // Metro implements import() itself. Jest needs it compiled to require().
     plugins: ['@babel/plugin-transform-dynamic-import'],
     caller: { name: 'metro', bundler: 'metro', platform },
