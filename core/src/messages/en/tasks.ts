@@ -57,7 +57,7 @@ export const tasks = {
     waitingForPartner: 'Waiting for a second volunteer',
     doNotGoAlone: 'Do not go alone. We will tell you when someone joins you.',
     partnerGone: 'You no longer have a partner',
-    leaveNow: 'Do not stay alone. Please say goodbye, leave and mark the task as finished.',
+    leaveNow: 'Do not stay alone. Please say goodbye, leave, and tap “I’ve finished”.',
     seeMyTasks: 'See my tasks',
   },
   cancelReasons: {
