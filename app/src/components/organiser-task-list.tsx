@@ -32,7 +32,7 @@ function getStatusLine(t: Translator, task: OrganiserTask): StatusLine {
   const lines = [
     capacity > 0 && t('posting.list.filled', { filled: capacity - placesLeft, capacity }),
     itemsRemaining > 0 && t('posting.list.itemsRemaining', { remaining: itemsRemaining }),
-    capacity === 0 && itemsRemaining === 0 && t('posting.list.allPledged'),
+    capacity === 0 && itemsRemaining === 0 && t('common.allPledged'),
     pendingCount > 0 && t('posting.list.pending', { count: pendingCount }),
   ];
   const text = lines.filter(Boolean).join('\n');

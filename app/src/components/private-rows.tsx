@@ -47,7 +47,7 @@ export function VisitNotesRow({ task }: { task: PrivateFields }) {
       icon={NotebookPen}
       text={task.visitNotesPrivate}
       direction="auto"
-      hint={t('tasks.facts.visitNotes')}
+      hint={t('common.visitNotes')}
     />
   );
 }

@@ -27,5 +27,5 @@ export function getTaskStatusLine(t: Translator, task: TaskCard): StatusLine {
     task.itemsRemaining > 0 && t('tasks.itemsWanted', { count: task.itemsRemaining }),
   ].filter(Boolean);
   if (needs.length > 0) return { tone: 'success', text: needs.join(' · ') };
-  return { tone: 'neutral', text: t(task.capacity === 0 ? 'tasks.allPledged' : 'tasks.full') };
+  return { tone: 'neutral', text: t(task.capacity === 0 ? 'common.allPledged' : 'tasks.full') };
 }

@@ -23,7 +23,7 @@ export function createStatementDocument(
     rows: [[displayName, t('common.taskCount', { count: entries.length }), formatDuration(t, minutesWorked)]],
   };
   const entryTable = {
-    headers: [t('reports.statement.day'), t('reports.statement.task'), t('reports.statement.duration')],
+    headers: [t('common.taskDay'), t('common.task'), t('reports.statement.duration')],
     rows: entries.map((entry) => [
       formatDayWithYear(entry.day, locale),
       entry.title,

@@ -29,7 +29,7 @@ export function CoverageView({ task, entries }: { task: RosterTask; entries: Ros
     <Section title={t('roster.coverage.title')} hint={t('roster.coverage.hint')}>
       {days.length > 1 && (
         <SingleSelectChips
-          label={t('roster.coverage.day')}
+          label={t('common.taskDay')}
           options={days.map((value) => ({ value, label: formatDay(value, locale) }))}
           value={day}
           onChange={setSelectedDay}
@@ -40,7 +40,7 @@ export function CoverageView({ task, entries }: { task: RosterTask; entries: Ros
           <BarRow
             key={slotStart}
             label={formatTimeRange(slotStart, slotEnd)}
-            valueText={count === 0 ? t('roster.coverage.nobody') : t('roster.coverage.people', { count })}
+            valueText={count === 0 ? t('common.nobody') : t('common.personCount', { count })}
             value={count}
             maxValue={maxCount}
             color={count === 0 ? 'danger' : 'primary'}

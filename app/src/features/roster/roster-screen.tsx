@@ -54,7 +54,7 @@ function TaskRoster({ taskId }: { taskId: string }) {
 
   return (
     <ListScreen
-      title={roster?.task.title ?? t('roster.task')}
+      title={roster?.task.title ?? t('common.task')}
       overline={roster && <Phrases bold phrases={listTimeParts(roster.task, locale, true)} />}
       backHref="/organise"
       list={{ ...list, items: view === 'people' ? people.rows : [] }}
@@ -96,7 +96,7 @@ export function RosterScreen() {
     <SplitView
       list={<OrganiserTaskList selectedId={id} />}
       detail={<TaskRoster key={id} taskId={id} />}
-      placeholder={t('roster.task')}
+      placeholder={t('common.task')}
     />
   );
 }

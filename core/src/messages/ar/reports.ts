@@ -44,8 +44,6 @@ export const reports: Translation<typeof en.reports, 'ar'> = {
     documentTitle: 'بيان بالعمل التطوعي',
     listsTasks: 'ذكر كل مهمة عند الطباعة',
     listsTasksHint: 'عند إزالة العلامة يُطبع الإجمالي فقط.',
-    day: 'يوم المهمة',
-    task: 'المهمة',
     duration: 'مدة التطوع',
     estimatedDuration: '{{duration}} (تقديريًا)',
     method:

@@ -2,7 +2,6 @@ import type * as en from '../en/roster';
 import type { Translation } from '../translation';
 
 export const roster: Translation<typeof en.roster, 'ar'> = {
-  task: 'المهمة',
   countOfTotal: '{{number}} من {{total}}',
   views: { people: 'الأشخاص', hours: 'الساعات', items: 'الأغراض', manage: 'الإدارة' },
   summary: {
@@ -102,14 +101,6 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
   coverage: {
     title: 'عدد المتطوعين في كل ساعة',
     hint: 'أقل عدد من الحاضرين في أي لحظة من كل ساعة.',
-    day: 'يوم المهمة',
-    nobody: 'لا أحد',
-    people_zero: 'لا أحد',
-    people_one: 'شخص واحد',
-    people_two: 'شخصان',
-    people_few: '{{count}} أشخاص',
-    people_many: '{{count}} شخصًا',
-    people_other: '{{count}} شخص',
   },
   items: {
     hint: 'يُرجى وضع علامة على كل غرض عند وصوله.',

@@ -2,7 +2,6 @@ import type * as en from '../en/tasks';
 import type { Translation } from '../translation';
 
 export const tasks: Translation<typeof en.tasks, 'ar'> = {
-  task: 'المهمة',
   view: {
     label: 'طريقة العرض',
     list: 'قائمة',
@@ -12,7 +11,6 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
   allAreas: 'عرض كل المناطق',
   filters: {
     title: 'تصفية',
-    day: 'يوم المهمة',
     anyDay: 'أي يوم',
     otherDay: 'يوم آخر',
     chooseDay: 'في أي يوم؟',
@@ -58,7 +56,6 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
   itemsWanted_many: 'مطلوب {{count}} غرضًا',
   itemsWanted_other: 'مطلوب {{count}} غرض',
   full: 'اكتمل العدد',
-  allPledged: 'اكتملت الأغراض',
   closed: {
     draft: 'مسودة لم تُنشر بعد',
     cancelled: 'أُلغيت هذه المهمة',
@@ -93,7 +90,6 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
     phoneHidden: 'يظهر في يوم المهمة لمن تأكدت مشاركتهم',
     callNeighbour: 'الاتصال بالجار',
     visiting: 'ستكون زيارتك عند {{name}}',
-    visitNotes: 'ملاحظات للزيارة',
     partners: 'برفقتك: {{names}}',
     goingAhead: 'المهمة قائمة: تأكدت مشاركة متطوعَين',
     notGoingAhead: 'تُنفَّذ بعد تأكيد مشاركة متطوعَين',
@@ -123,13 +119,6 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
     coverage: 'المشاركون حتى الآن',
     coverageHint: 'يمكنك الضغط على ساعة للبدء منها.',
     leastCovered: 'أكثر الأوقات حاجة إلى المساعدة: {{hours}}',
-    nobody: 'لا أحد',
-    people_zero: 'لا أحد',
-    people_one: 'شخص واحد',
-    people_two: 'شخصان',
-    people_few: '{{count}} أشخاص',
-    people_many: '{{count}} شخصًا',
-    people_other: '{{count}} شخص',
     mine: 'ساعاتك: {{hours}}',
   },
   items: {
@@ -174,7 +163,6 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
     keepPledges: 'سأُحضر ما وعدتُ به على أي حال',
   },
   links: {
-    share: 'مشاركة رابط المهمة',
     manage: 'إدارة المهمة',
   },
 };

@@ -41,8 +41,6 @@ export const reports = {
     documentTitle: 'Statement of volunteering',
     listsTasks: 'List each task when printing',
     listsTasksHint: 'Untick to print only the total.',
-    day: 'Day',
-    task: 'Task',
     duration: 'Time given',
     estimatedDuration: '{{duration}} (estimated)',
     method:

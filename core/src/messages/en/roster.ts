@@ -1,5 +1,4 @@
 export const roster = {
-  task: 'Task',
   countOfTotal: '{{number}} of {{total}}',
   views: { people: 'People', hours: 'Hours', items: 'Items', manage: 'Manage' },
   summary: {
@@ -100,10 +99,6 @@ export const roster = {
   coverage: {
     title: 'Cover by hour',
     hint: 'The fewest people you will have at any point in each hour.',
-    day: 'Day',
-    nobody: 'Nobody',
-    people_one: '{{count}} person',
-    people_other: '{{count}} people',
   },
   items: {
     hint: 'Tick each one as it arrives.',

@@ -1,5 +1,4 @@
 export const tasks = {
-  task: 'Task',
   view: {
     label: 'Show as',
     list: 'List',
@@ -9,7 +8,6 @@ export const tasks = {
   allAreas: 'Show all areas',
   filters: {
     title: 'Filters',
-    day: 'Day',
     anyDay: 'Any day',
     otherDay: 'Another day',
     chooseDay: 'Which day?',
@@ -43,7 +41,6 @@ export const tasks = {
   itemsWanted_one: '{{count}} item wanted',
   itemsWanted_other: '{{count}} items wanted',
   full: 'No places left',
-  allPledged: 'Everything is promised',
   closed: {
     draft: 'Draft, not yet published',
     cancelled: 'This task is cancelled',
@@ -78,7 +75,6 @@ export const tasks = {
     phoneHidden: 'Shown to confirmed volunteers on the day',
     callNeighbour: 'Call your neighbour',
     visiting: 'You are visiting {{name}}',
-    visitNotes: 'Notes for the visit',
     partners: 'You are going with {{names}}',
     goingAhead: 'Going ahead: the pair is complete',
     notGoingAhead: 'Goes ahead once two volunteers are confirmed',
@@ -109,9 +105,6 @@ export const tasks = {
     coverage: 'Who is coming so far',
     coverageHint: 'Tap an hour to start then.',
     leastCovered: 'Help is needed most at {{hours}}',
-    nobody: 'Nobody',
-    people_one: '{{count}} person',
-    people_other: '{{count}} people',
     mine: 'Your hours: {{hours}}',
   },
   items: {
@@ -152,7 +145,6 @@ export const tasks = {
     keepPledges: 'I will still bring what I promised',
   },
   links: {
-    share: 'Share this task',
     manage: 'Manage this task',
   },
 };

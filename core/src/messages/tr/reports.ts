@@ -44,8 +44,6 @@ export const reports: Translation<typeof en.reports, 'tr'> = {
     documentTitle: 'Gönüllülük belgesi',
     listsTasks: 'Yazdırırken her görevi listele',
     listsTasksHint: 'Yalnızca toplamı yazdırmak için işareti kaldırın.',
-    day: 'Gün',
-    task: 'Görev',
     duration: 'Ayrılan süre',
     estimatedDuration: '{{duration}} (tahminî)',
     method:

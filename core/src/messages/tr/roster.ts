@@ -2,7 +2,6 @@ import type * as en from '../en/roster';
 import type { Translation } from '../translation';
 
 export const roster: Translation<typeof en.roster, 'tr'> = {
-  task: 'Görev',
   countOfTotal: '{{number}} / {{total}}',
   views: { people: 'Kişiler', hours: 'Saatler', items: 'Getirilecekler', manage: 'Yönet' },
   summary: {
@@ -104,10 +103,6 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
   coverage: {
     title: 'Saat saat kişi sayısı',
     hint: 'Her saat içinde en az kaç kişinin orada olacağı.',
-    day: 'Gün',
-    nobody: 'Kimse yok',
-    people_one: '{{count}} kişi',
-    people_other: '{{count}} kişi',
   },
   items: {
     hint: 'Teslim aldıklarınızı işaretleyin.',

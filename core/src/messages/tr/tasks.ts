@@ -2,7 +2,6 @@ import type * as en from '../en/tasks';
 import type { Translation } from '../translation';
 
 export const tasks: Translation<typeof en.tasks, 'tr'> = {
-  task: 'Görev',
   view: {
     label: 'Görünüm',
     list: 'Liste',
@@ -12,7 +11,6 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
   allAreas: 'Tüm bölgeleri göster',
   filters: {
     title: 'Filtreler',
-    day: 'Gün',
     anyDay: 'Fark etmez',
     otherDay: 'Başka bir gün',
     chooseDay: 'Hangi gün?',
@@ -46,7 +44,6 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
   itemsWanted_one: 'Getirilecek {{count}} şey var',
   itemsWanted_other: 'Getirilecek {{count}} şey var',
   full: 'Yer kalmadı',
-  allPledged: 'Hepsi için söz verildi',
   closed: {
     draft: 'Taslak, henüz yayımlanmadı',
     cancelled: 'Bu görev iptal edildi',
@@ -81,7 +78,6 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
     phoneHidden: 'Görev günü, yeri kesinleşen gönüllülere gösterilir',
     callNeighbour: 'Komşunuzu arayın',
     visiting: 'Ziyaret edeceğiniz kişi: {{name}}',
-    visitNotes: 'Ziyaret notları',
     partners: 'Birlikte gideceksiniz: {{names}}',
     goingAhead: 'Görev yapılacak: iki gönüllü de hazır',
     notGoingAhead: 'İki gönüllü kesinleşince yapılacak',
@@ -112,9 +108,6 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
     coverage: 'Şimdilik kaç kişi geliyor',
     coverageHint: 'Başlamak istediğiniz saate dokunun.',
     leastCovered: 'En çok yardım gereken saatler: {{hours}}',
-    nobody: 'Kimse yok',
-    people_one: '{{count}} kişi',
-    people_other: '{{count}} kişi',
     mine: 'Saatleriniz: {{hours}}',
   },
   items: {
@@ -155,7 +148,6 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
     keepPledges: 'Söz verdiklerimi yine de getireceğim',
   },
   links: {
-    share: 'Bu görevi paylaş',
     manage: 'Bu görevi yönet',
   },
 };

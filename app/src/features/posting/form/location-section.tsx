@@ -86,7 +86,7 @@ export function RecipientSection({ form: { control } }: { form: TaskForm }) {
       <FormTextField
         control={control}
         name="visitNotesPrivate"
-        label={t('posting.form.visitNotes')}
+        label={t('common.visitNotes')}
         hint={t('common.optional')}
         autoComplete="off"
         multiline

@@ -73,7 +73,7 @@ export function HourlyCoverage({ task, choice }: { task: Task; choice: SlotChoic
                 {getLondonTime(hour.slotStart)}
               </Text>
               <Text variant="small" color={isLeastCovered ? 'fruit' : 'muted'} align="center">
-                {count === 0 ? t('tasks.hours.nobody') : t('tasks.hours.people', { count })}
+                {count === 0 ? t('common.nobody') : t('common.personCount', { count })}
               </Text>
             </Touchable>
           );

@@ -27,7 +27,7 @@ export function TaskLinks({ task }: { task: Task }) {
         <Button
           variant="quiet"
           icon={Share2}
-          label={t('tasks.links.share')}
+          label={t('outreach.share.title')}
           href={`/tasks/${task.id}/share`}
         />
       )}

@@ -128,7 +128,7 @@ export function TaskScreen() {
   if (task) return <TaskDetail key={task.id} task={task} onRefresh={refresh} />;
   if (error?.status === 404 || error?.status === 400) {
     return (
-      <Screen title={t('tasks.task')}>
+      <Screen title={t('common.task')}>
         <EmptyState
           icon={Signpost}
           title={t('common.notFound.heading')}
@@ -140,7 +140,7 @@ export function TaskScreen() {
     );
   }
   return (
-    <Screen title={t('tasks.task')}>
+    <Screen title={t('common.task')}>
       {error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />}
     </Screen>
   );

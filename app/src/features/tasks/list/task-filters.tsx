@@ -36,7 +36,7 @@ function DayFilter({ filter, today, onChange }: FilterProps) {
   return (
     <Stack>
       <SingleSelectChips
-        label={t('tasks.filters.day')}
+        label={t('common.taskDay')}
         options={[
           { value: ANY, label: t('tasks.filters.anyDay') },
           { value: today, label: t('common.today') },
