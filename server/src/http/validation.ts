@@ -19,7 +19,8 @@ function assertStorable(value: unknown, path: string[]): void {
 export const compileValidator: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
   return (input: unknown) => {
     assertStorable(input, []);
-    const result = schema.safeParse(input, { reportInput: true });
+    // A request without a body is one with no fields.
+    const result = schema.safeParse(input ?? {}, { reportInput: true });
     if (result.success) return { value: result.data };
 
     const [issue] = result.error.issues;

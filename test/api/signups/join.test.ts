@@ -29,6 +29,12 @@ describe('joining', () => {
     });
   });
 
+  test('needs no request body', async () => {
+    const task = await createTask(organiser);
+
+    expect(await volunteer.request('POST', `/api/tasks/${task.id}/signups`)).toMatchObject({ status: 200 });
+  });
+
   test('gives a double tap the same signup', async () => {
     const task = await createTask(organiser);
 
