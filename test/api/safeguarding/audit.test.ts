@@ -95,3 +95,9 @@ describe('the search for who has seen an address', () => {
     expect(await listEntries({ topic: 'disclosures', taskId: task.id })).toHaveLength(4);
   });
 });
+
+test('a home is still found after its task is moved to another postcode', async () => {
+  await organiser.patch(`/api/tasks/${task.id}`, { version: task.version, areaPostcode: 'LS7 3PD' });
+
+  expect((await searchDisclosures()).visits).toMatchObject([{ id: task.id }]);
+});

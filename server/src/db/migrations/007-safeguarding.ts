@@ -126,7 +126,6 @@ create index tasks_leaderless on tasks (starts_at) where needs_lead;
 create index tasks_led on tasks (lead_id) include (starts_at, ends_at) where children and status in ('open', 'full');
 create index tasks_at_home on tasks (ends_at) where at_home;
 create index tasks_at_home_area on tasks (area_postcode, starts_at) where at_home;
-create index task_private_postcode on task_private (postcode) where not erased;
 create index feedback_created on feedback (created_at, signup_id);
 create index feedback_low on feedback (created_at, signup_id) where rating <= 2;
 create index audit_entries_created on audit_entries (created_at);
@@ -135,9 +134,21 @@ create index audit_entries_attendance on audit_entries (id) where disclosure_day
 create index audit_entries_returns on audit_entries (created_at) where kind = 'suspended_contact_returned';
 create index signups_no_show on signups (slot_end) where status = 'no_show';
 
+-- A home stays findable after an edit moves its task elsewhere, until retention erases the postcode.
+alter table task_private add postcode_history text[] not null default '{}';
+create index task_private_postcodes on task_private using gin (postcode_history) where not erased;
+create function record_postcode() returns trigger language plpgsql as $$
+begin
+  new.postcode_history := case when new.postcode is null then '{}'
+    else array_remove(new.postcode_history, new.postcode) || new.postcode end;
+  return new;
+end $$;
+create trigger record_postcode before insert or update of postcode on task_private
+  for each row execute function record_postcode();
+
 -- Neither function discloses a field.
 create function find_unerased_tasks(full_postcode text) returns uuid[] language sql stable
-  as $$ select array(select task_id from task_private where postcode = full_postcode and not erased) $$;
+  as $$ select array(select task_id from task_private where postcode_history @> array[full_postcode] and not erased) $$;
 create function has_private_postcode(target_id uuid) returns boolean language sql stable
   as $$ select postcode is not null from task_private where task_id = target_id $$;
 
