@@ -27,7 +27,7 @@ test("a sign-out that is retried during the next person's sign-in leaves them th
   const { device, client } = await launchAs(await app.createPerson());
   const nextPerson = await app.createPerson();
   const fetchFromNetwork = device.fetch;
-  let signingIn, retryingSignOut;
+  let retryingSignOut;
   device.fetch = async (url, init) => {
     if (url.endsWith('/sign-out')) throw new TypeError('Network request failed');
     if (url.endsWith('/verify')) retryingSignOut = client.session.revokeIfNeeded();
@@ -36,7 +36,7 @@ test("a sign-out that is retried during the next person's sign-in leaves them th
   };
   await client.session.signOut();
 
-  signingIn = signIn(client, nextPerson);
+  const signingIn = signIn(client, nextPerson);
   await signingIn;
   await retryingSignOut;
 

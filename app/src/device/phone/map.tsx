@@ -61,6 +61,7 @@ export function PhoneMap(props: MapProps) {
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       initialRegion={toRegion(targetCamera, size)}
+      // eslint-disable-next-line @typescript-eslint/no-deprecated -- Android lacks its replacement.
       maxZoomLevel={MAX_NATIVE_ZOOM}
       showsUserLocation={false}
       showsMyLocationButton={false}
