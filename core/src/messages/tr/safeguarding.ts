@@ -42,8 +42,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
   },
   contacts: {
     title: 'Koruma yetkilileri',
-    subtitle:
-      'Endişeniz bir koordinatörle ilgili olsa bile, herhangi birinin güvenliği hakkında konuşabileceğiniz kişiler.',
+    subtitle: 'Konu bir koordinatör olsa bile, birinin güvenliği için bu kişilerle konuşabilirsiniz.',
     emptyTitle: 'Henüz kimse belirlenmedi',
     fallback: 'Belediyenizin koruma (safeguarding) ekibini ya da 101’den polisi de arayabilirsiniz.',
     edit: 'Yetkilileri düzenle',
@@ -81,8 +80,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
   },
   invitation: {
     label: 'Davet et',
-    message:
-      'Müsait olduğunuzda, tek bir görevle bile topluluğumuza destek olabilirsiniz. Buradan katılın:\n{{url}}',
+    message: 'Müsait oldukça tek seferlik görevlerle topluluğumuza yardım edin. Katılmak için:\n{{url}}',
   },
   attention: {
     title: 'İlgi bekleyenler',
@@ -250,12 +248,10 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
 
 export const safeguardingErrors: Translation<typeof en.safeguardingErrors, 'tr'> = {
   concern_coordinator_required: 'Ondan gizleyebilmemiz için hangi koordinatörle ilgili olduğunu seçin.',
-  concern_limit_reached:
-    'Bugün çok sayıda endişe bildirdiniz. Bu endişeniz için lütfen bir koruma yetkilisine telefon edin.',
+  concern_limit_reached: 'Bugün çok endişe bildirdiniz. Bunun için lütfen bir koruma yetkilisini arayın.',
   contact_phone_unreadable: 'Rakamlarla tek bir telefon numarası yazın.',
   contact_unreachable: 'Bir telefon numarası veya e-posta adresi yazın.',
-  concern_about_self:
-    'Bunun sizinle ilgili olduğunu kaydetmesini ve konuyu üstlenmesini başka bir koordinatörden isteyin.',
+  concern_about_self: 'Başka bir koordinatöre söyleyin; sizinle ilgili olduğunu kaydedip konuyu üstlensin.',
   person_required: 'Kişinin adını yazın, sonra listeden seçin.',
 };
 
