@@ -25,12 +25,6 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-const CHROMIUM_ARGS = [
-  `--disable-features=${DISABLED_FEATURES.join(',')}`,
-  // A test's page closes before V8's optimising compilers and collector threads repay their CPU time.
-  '--js-flags=--max-optimized-bytecode-size=0 --no-maglev --single-threaded-gc',
-];
-
 function findChromium(): string {
   const directories = [...(process.env.PATH?.split(delimiter) ?? []), '/usr/bin', '/snap/bin'];
   const pathCandidates = directories.flatMap((directory) =>
@@ -54,7 +48,7 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath: findChromium(),
-      args: CHROMIUM_ARGS,
+      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
     },
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
