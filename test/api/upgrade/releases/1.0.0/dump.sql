@@ -244,7 +244,7 @@ end $$;
 
 CREATE FUNCTION public.find_unerased_tasks(full_postcode text) RETURNS uuid[]
     LANGUAGE sql STABLE
-    AS $$ select array(select task_id from task_private where postcode = full_postcode and not erased) $$;
+    AS $$ select array(select task_id from task_private where postcode_history @> array[full_postcode] and not erased) $$;
 
 
 --
@@ -401,6 +401,20 @@ begin
   where id in (nullif(old.organiser_id, new.organiser_id), nullif(old.lead_id, new.lead_id))
   on conflict do nothing;
   return null;
+end $$;
+
+
+--
+-- Name: record_postcode(); Type: FUNCTION; Schema: public; Owner: -
+--
+
+CREATE FUNCTION public.record_postcode() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+begin
+  new.postcode_history := case when new.postcode is null then '{}'
+    else array_remove(new.postcode_history, new.postcode) || new.postcode end;
+  return new;
 end $$;
 
 
@@ -1293,7 +1307,8 @@ CREATE TABLE public.task_private (
     visit_notes text,
     organiser_contact text,
     task_ends_at timestamp with time zone NOT NULL,
-    erased boolean DEFAULT false NOT NULL
+    erased boolean DEFAULT false NOT NULL,
+    postcode_history text[] DEFAULT '{}'::text[] NOT NULL
 );
 
 
@@ -1510,10 +1525,10 @@ ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.je5d86f75ef6411d6af576081194
 --
 
 INSERT INTO pgboss.queue VALUES
-	('expo', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j29687f88a96fadac52250dd167fea98b7107b6cb4285f5065f5b3201', '2027-01-08 19:39:15.48967+00', '2027-01-08 19:39:15.48967+00'),
-	('web', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j4d47af4dd66b83fa6f527d9ca1cfa1de1907b6c8d4c2d4e7050c0e31', '2027-01-08 19:39:15.507708+00', '2027-01-08 19:39:15.507708+00'),
-	('email', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'je5d86f75ef6411d6af5760811945499fac12f4e3dc2b23a9bf903adb', '2027-01-08 19:39:15.543602+00', '2027-01-08 19:39:15.543602+00'),
-	('sms', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j34d759b94654e23fddfea9e54fe2bc2b74560d2ed40a8802bfb8e0e5', '2027-01-08 19:39:15.569354+00', '2027-01-08 19:39:15.569354+00');
+	('expo', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j29687f88a96fadac52250dd167fea98b7107b6cb4285f5065f5b3201', '2027-01-08 20:03:34.575272+00', '2027-01-08 20:03:34.575272+00'),
+	('web', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j4d47af4dd66b83fa6f527d9ca1cfa1de1907b6c8d4c2d4e7050c0e31', '2027-01-08 20:03:34.594392+00', '2027-01-08 20:03:34.594392+00'),
+	('email', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'je5d86f75ef6411d6af5760811945499fac12f4e3dc2b23a9bf903adb', '2027-01-08 20:03:34.608285+00', '2027-01-08 20:03:34.608285+00'),
+	('sms', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j34d759b94654e23fddfea9e54fe2bc2b74560d2ed40a8802bfb8e0e5', '2027-01-08 20:03:34.630015+00', '2027-01-08 20:03:34.630015+00');
 
 
 --
@@ -1553,22 +1568,22 @@ INSERT INTO pgboss.version VALUES
 --
 
 INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'dbs_changed', '57a709bb-0aec-40c6-96b7-a35048fc798f', 'Maryam Khan', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'Yusuf Demir', NULL, '{"covers": "both", "expiry": "2028-12-08", "verified": true}', NULL, '2026-11-09 19:39:15.77+00'),
-	(2, 'dbs_changed', '57a709bb-0aec-40c6-96b7-a35048fc798f', 'Maryam Khan', 'eb24699a-c64d-4535-886a-7d606379265c', 'Huda Saleh', NULL, '{"covers": "both", "expiry": "2028-02-12", "verified": true}', NULL, '2026-11-09 19:39:15.874+00'),
-	(3, 'dbs_changed', '57a709bb-0aec-40c6-96b7-a35048fc798f', 'Maryam Khan', 'b3752730-424d-4cf1-9976-b73a49429ae5', 'Zeynep Yılmaz', NULL, '{"covers": "both", "expiry": "2027-02-02", "verified": true}', NULL, '2026-11-09 19:39:15.958+00'),
-	(4, 'dbs_changed', '57a709bb-0aec-40c6-96b7-a35048fc798f', 'Maryam Khan', 'ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', 'محمود الحسن', NULL, '{"covers": "both", "expiry": "2029-06-26", "verified": true}', NULL, '2026-11-09 19:39:16.016+00'),
-	(5, 'address_shown', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'Yusuf Demir', NULL, NULL, 'b5a847f4-ccc8-4c74-9c91-a3652834e437', '{}', '2027-01-01', '2027-01-01 13:00:00.013+00'),
-	(6, 'phone_shown', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'Yusuf Demir', NULL, NULL, 'b5a847f4-ccc8-4c74-9c91-a3652834e437', '{}', '2027-01-01', '2027-01-01 13:00:00.013+00'),
-	(7, 'address_shown', 'b3752730-424d-4cf1-9976-b73a49429ae5', 'Zeynep Yılmaz', NULL, NULL, 'b5a847f4-ccc8-4c74-9c91-a3652834e437', '{}', '2027-01-01', '2027-01-01 13:00:00.08+00'),
-	(8, 'phone_shown', 'b3752730-424d-4cf1-9976-b73a49429ae5', 'Zeynep Yılmaz', NULL, NULL, 'b5a847f4-ccc8-4c74-9c91-a3652834e437', '{}', '2027-01-01', '2027-01-01 13:00:00.08+00'),
-	(9, 'address_shown', 'ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', 'محمود الحسن', NULL, NULL, 'b5a847f4-ccc8-4c74-9c91-a3652834e437', '{}', '2027-01-01', '2027-01-01 13:00:00.081+00'),
-	(10, 'phone_shown', 'ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', 'محمود الحسن', NULL, NULL, 'b5a847f4-ccc8-4c74-9c91-a3652834e437', '{}', '2027-01-01', '2027-01-01 13:00:00.081+00'),
-	(23, 'address_shown', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'Yusuf Demir', NULL, NULL, 'efb1e6b4-5d13-466b-8788-66d3c0177540', '{}', '2027-01-08', '2027-01-08 18:39:15.629+00'),
-	(24, 'phone_shown', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'Yusuf Demir', NULL, NULL, 'efb1e6b4-5d13-466b-8788-66d3c0177540', '{}', '2027-01-08', '2027-01-08 18:39:15.629+00'),
-	(25, 'address_shown', 'b3752730-424d-4cf1-9976-b73a49429ae5', 'Zeynep Yılmaz', NULL, NULL, 'efb1e6b4-5d13-466b-8788-66d3c0177540', '{}', '2027-01-08', '2027-01-08 18:39:15.657+00'),
-	(26, 'address_shown', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'Yusuf Demir', NULL, NULL, '8805ad12-33da-42bc-b488-8185f97d26dc', '{}', '2027-01-08', '2027-01-08 18:39:15.609+00'),
-	(27, 'phone_shown', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'Yusuf Demir', NULL, NULL, '8805ad12-33da-42bc-b488-8185f97d26dc', '{}', '2027-01-08', '2027-01-08 18:39:15.609+00'),
-	(28, 'contacts_changed', '57a709bb-0aec-40c6-96b7-a35048fc798f', 'Maryam Khan', NULL, NULL, NULL, '{}', NULL, '2027-01-08 18:39:15.668+00');
+	(1, 'dbs_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, '{"covers": "both", "expiry": "2028-12-08", "verified": true}', NULL, '2026-11-09 20:03:34.891+00'),
+	(2, 'dbs_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', 'Huda Saleh', NULL, '{"covers": "both", "expiry": "2028-02-12", "verified": true}', NULL, '2026-11-09 20:03:35.074+00'),
+	(3, 'dbs_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, '{"covers": "both", "expiry": "2027-02-02", "verified": true}', NULL, '2026-11-09 20:03:35.223+00'),
+	(4, 'dbs_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', 'b32d63fb-d47b-4d51-b947-558f9a73946b', 'محمود الحسن', NULL, '{"covers": "both", "expiry": "2029-06-26", "verified": true}', NULL, '2026-11-09 20:03:35.318+00'),
+	(5, 'address_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.017+00'),
+	(6, 'phone_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.017+00'),
+	(7, 'address_shown', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.085+00'),
+	(8, 'phone_shown', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.085+00'),
+	(9, 'address_shown', 'b32d63fb-d47b-4d51-b947-558f9a73946b', 'محمود الحسن', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.102+00'),
+	(10, 'phone_shown', 'b32d63fb-d47b-4d51-b947-558f9a73946b', 'محمود الحسن', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.102+00'),
+	(23, 'address_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, '0c5a7c1f-85c3-4015-8f41-cf04760280fe', '{}', '2027-01-08', '2027-01-08 19:03:34.673+00'),
+	(24, 'phone_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, '0c5a7c1f-85c3-4015-8f41-cf04760280fe', '{}', '2027-01-08', '2027-01-08 19:03:34.673+00'),
+	(25, 'address_shown', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, NULL, '0c5a7c1f-85c3-4015-8f41-cf04760280fe', '{}', '2027-01-08', '2027-01-08 19:03:34.736+00'),
+	(26, 'address_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, 'b04491e7-ede5-4bb2-8f9b-af4c71e0d052', '{}', '2027-01-08', '2027-01-08 19:03:34.68+00'),
+	(27, 'phone_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, 'b04491e7-ede5-4bb2-8f9b-af4c71e0d052', '{}', '2027-01-08', '2027-01-08 19:03:34.68+00'),
+	(28, 'contacts_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', NULL, NULL, NULL, '{}', NULL, '2027-01-08 19:03:34.718+00');
 
 
 --
@@ -1582,7 +1597,7 @@ INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.channel_activity VALUES
-	('email', '2027-01-08 19:39:18.577+00');
+	('email', '2027-01-08 20:03:39.111+00');
 
 
 --
@@ -1620,7 +1635,7 @@ INSERT INTO public.channel_activity VALUES
 --
 
 INSERT INTO public.concerns VALUES
-	('65805350-4a8b-4cf7-8393-0912f540c443', 'P0XzE-j1CZpCHD8C6ZLesK_fDSZsWkvXTyJ8RfVIryM', 'app', 'b3752730-424d-4cf1-9976-b73a49429ae5', 'Zeynep Yılmaz', NULL, NULL, NULL, 'neighbour', NULL, 'The house we shopped for last week was very cold. The boiler may be broken.', 'open', NULL, '2027-01-08 18:39:15.739+00', NULL);
+	('beede048-2933-4355-9a91-776f65d2747c', 'P0XzE-j1CZpCHD8C6ZLesK_fDSZsWkvXTyJ8RfVIryM', 'app', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, NULL, NULL, 'neighbour', NULL, 'The house we shopped for last week was very cold. The boiler may be broken.', 'open', NULL, '2027-01-08 19:03:34.776+00', NULL);
 
 
 --
@@ -1628,18 +1643,18 @@ INSERT INTO public.concerns VALUES
 --
 
 INSERT INTO public.date_awards VALUES
-	('19aa06b3-2945-448d-857c-0ecab9ace7c3', 3, '2026-11-29 16:00:00.095+00'),
-	('64b26757-cf3e-44a5-a50e-c9ad9c3bf3ec', 3, '2026-11-29 16:00:00.215+00'),
-	('7c2a8087-74e8-4577-a665-c03629b91fa3', 3, '2026-11-29 16:00:00.332+00'),
-	('325918b8-94d2-47c3-bc39-bca35ad17732', 3, '2026-11-29 16:00:00.453+00'),
-	('6deee1d1-d325-4498-a68e-1b5741c5633d', 2, '2026-12-25 19:30:00.082+00'),
-	('8141983c-c6dd-4428-85cd-2dc3e3c1e59d', 2, '2026-12-25 19:30:00.162+00'),
-	('4af779b2-59f2-4030-8e72-9be658ffb3a5', 2, '2026-12-25 19:30:00.268+00'),
-	('840b1d9d-9417-41d2-80f5-043cf2e6023f', 2, '2026-12-25 19:30:00.436+00'),
-	('7184a89a-e836-4a9b-b846-1da7cf135b5b', 2, '2027-01-01 15:30:00.071+00'),
-	('91e4d3bd-d3ab-453f-94f6-80e258d29966', 2, '2027-01-01 15:30:00.178+00'),
-	('be06d15d-b199-48cc-b839-28d23f2e51e8', 3, '2027-01-05 09:30:00.046+00'),
-	('af54a541-2bfd-4258-b421-f92bcd761bd5', 3, '2027-01-05 09:30:00.139+00');
+	('02eb5fb2-1c3e-42b8-90a6-2411722bd575', 3, '2026-11-29 16:00:00.107+00'),
+	('bd543b1b-008c-4f1b-82b9-770da0ad082f', 3, '2026-11-29 16:00:00.349+00'),
+	('2e06b7c6-e417-4ed8-8a6a-43aeb6ff0727', 3, '2026-11-29 16:00:00.572+00'),
+	('c8890389-a63c-4a19-905d-62a563417930', 3, '2026-11-29 16:00:00.793+00'),
+	('a437b52c-3f0e-45d5-bc03-02551ac9b7b3', 2, '2026-12-25 19:30:00.177+00'),
+	('ea2a44b4-821f-4b92-89f2-2fb4c64b6f11', 2, '2026-12-25 19:30:00.335+00'),
+	('e2c7355b-cc7e-4b39-98ab-8326c0ba69e9', 2, '2026-12-25 19:30:00.478+00'),
+	('2d178790-f506-4614-b0e4-a3d7a155b86c', 2, '2026-12-25 19:30:00.61+00'),
+	('083f4a8a-7112-4e1a-819a-4dc23d805fac', 2, '2027-01-01 15:30:00.133+00'),
+	('d9d8c87e-0a26-47f8-9de9-2bb45a0f1077', 2, '2027-01-01 15:30:00.211+00'),
+	('dc57cbfd-a639-40ea-8a3e-81d0edc0ebea', 3, '2027-01-05 09:30:00.085+00'),
+	('d5958152-e5d9-4120-b938-f1577d165f89', 3, '2027-01-05 09:30:00.199+00');
 
 
 --
@@ -1647,7 +1662,7 @@ INSERT INTO public.date_awards VALUES
 --
 
 INSERT INTO public.dbs_expiry_warnings VALUES
-	('b3752730-424d-4cf1-9976-b73a49429ae5', '2027-02-02', 30);
+	('501063e2-2ed8-4636-b4c6-d33b71593cd1', '2027-02-02', 30);
 
 
 --
@@ -1655,7 +1670,7 @@ INSERT INTO public.dbs_expiry_warnings VALUES
 --
 
 INSERT INTO public.dbs_requests VALUES
-	('ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', NULL, '2027-01-08 18:39:15.702+00');
+	('52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2027-01-08 19:03:34.746+00');
 
 
 --
@@ -1675,18 +1690,18 @@ INSERT INTO public.dbs_requests VALUES
 --
 
 INSERT INTO public.feedback VALUES
-	('19aa06b3-2945-448d-857c-0ecab9ace7c3', 5, NULL, false, '2026-11-29 16:00:00.095+00'),
-	('64b26757-cf3e-44a5-a50e-c9ad9c3bf3ec', 4, NULL, false, '2026-11-29 16:00:00.215+00'),
-	('7c2a8087-74e8-4577-a665-c03629b91fa3', 5, NULL, false, '2026-11-29 16:00:00.332+00'),
-	('325918b8-94d2-47c3-bc39-bca35ad17732', 4, NULL, false, '2026-11-29 16:00:00.453+00'),
-	('6deee1d1-d325-4498-a68e-1b5741c5633d', 5, NULL, false, '2026-12-25 19:30:00.082+00'),
-	('8141983c-c6dd-4428-85cd-2dc3e3c1e59d', 4, NULL, false, '2026-12-25 19:30:00.162+00'),
-	('4af779b2-59f2-4030-8e72-9be658ffb3a5', 5, NULL, false, '2026-12-25 19:30:00.268+00'),
-	('840b1d9d-9417-41d2-80f5-043cf2e6023f', 4, NULL, false, '2026-12-25 19:30:00.436+00'),
-	('7184a89a-e836-4a9b-b846-1da7cf135b5b', 5, NULL, false, '2027-01-01 15:30:00.071+00'),
-	('91e4d3bd-d3ab-453f-94f6-80e258d29966', 4, NULL, false, '2027-01-01 15:30:00.178+00'),
-	('be06d15d-b199-48cc-b839-28d23f2e51e8', 5, NULL, false, '2027-01-05 09:30:00.046+00'),
-	('af54a541-2bfd-4258-b421-f92bcd761bd5', 4, NULL, false, '2027-01-05 09:30:00.139+00');
+	('02eb5fb2-1c3e-42b8-90a6-2411722bd575', 5, NULL, false, '2026-11-29 16:00:00.107+00'),
+	('bd543b1b-008c-4f1b-82b9-770da0ad082f', 4, NULL, false, '2026-11-29 16:00:00.349+00'),
+	('2e06b7c6-e417-4ed8-8a6a-43aeb6ff0727', 5, NULL, false, '2026-11-29 16:00:00.572+00'),
+	('c8890389-a63c-4a19-905d-62a563417930', 4, NULL, false, '2026-11-29 16:00:00.793+00'),
+	('a437b52c-3f0e-45d5-bc03-02551ac9b7b3', 5, NULL, false, '2026-12-25 19:30:00.177+00'),
+	('ea2a44b4-821f-4b92-89f2-2fb4c64b6f11', 4, NULL, false, '2026-12-25 19:30:00.335+00'),
+	('e2c7355b-cc7e-4b39-98ab-8326c0ba69e9', 5, NULL, false, '2026-12-25 19:30:00.478+00'),
+	('2d178790-f506-4614-b0e4-a3d7a155b86c', 4, NULL, false, '2026-12-25 19:30:00.61+00'),
+	('083f4a8a-7112-4e1a-819a-4dc23d805fac', 5, NULL, false, '2027-01-01 15:30:00.133+00'),
+	('d9d8c87e-0a26-47f8-9de9-2bb45a0f1077', 4, NULL, false, '2027-01-01 15:30:00.211+00'),
+	('dc57cbfd-a639-40ea-8a3e-81d0edc0ebea', 5, NULL, false, '2027-01-05 09:30:00.085+00'),
+	('d5958152-e5d9-4120-b938-f1577d165f89', 4, NULL, false, '2027-01-05 09:30:00.199+00');
 
 
 --
@@ -1706,11 +1721,11 @@ INSERT INTO public.feedback VALUES
 --
 
 INSERT INTO public.item_needs VALUES
-	('b3c8c9b5-4bc5-42d1-b7a2-5893a5fee076', '472bda45-d3c7-4749-bacd-ee401dae99cf', 0, 'Trays of börek', '{"ar": "صواني بوريك", "tr": "Tepsi börek"}', 3, 2),
-	('f433947b-5202-43e7-85fc-0738b5ba3e29', '472bda45-d3c7-4749-bacd-ee401dae99cf', 1, 'Folding tables', '{"ar": "طاولات قابلة للطي", "tr": "Katlanır masa"}', 4, 2),
-	('07cd5e96-7561-4d6c-b949-c9b3141a7ee1', '8e352d94-1e6c-4339-8c10-76808a0c11f3', 0, 'Cakes', '{"ar": "قوالب كعك", "tr": "Kek"}', 10, 0),
-	('841a05ff-1c1a-40bc-9282-a83f6d4df66f', 'fc39b8e5-57f4-4502-b759-cd77e275fa9d', 0, 'Trays of börek', '{"ar": "صواني بوريك", "tr": "Tepsi börek"}', 3, 2),
-	('bfabb226-7697-4aab-a9fc-5778eccd87b8', 'fc39b8e5-57f4-4502-b759-cd77e275fa9d', 1, 'Folding tables', '{"ar": "طاولات قابلة للطي", "tr": "Katlanır masa"}', 4, 2);
+	('acd6039c-fdeb-4cee-9c0f-aa19f340fb93', '945e64f0-ffda-451b-931a-d607ffb713f2', 0, 'Trays of börek', '{"ar": "صواني بوريك", "tr": "Tepsi börek"}', 3, 2),
+	('7b59c717-775d-4701-ab82-86995fde8421', '945e64f0-ffda-451b-931a-d607ffb713f2', 1, 'Folding tables', '{"ar": "طاولات قابلة للطي", "tr": "Katlanır masa"}', 4, 2),
+	('73df7255-74a4-45a7-bc6c-60ed656ded40', '2858d504-f9b2-4e38-a28c-773cb8a7bb9f', 0, 'Cakes', '{"ar": "قوالب كعك", "tr": "Kek"}', 10, 0),
+	('49a4b5d8-377f-4b91-b607-a8379d2b8b1e', 'f5296bfb-79b9-4eec-9452-32435eec47bf', 0, 'Trays of börek', '{"ar": "صواني بوريك", "tr": "Tepsi börek"}', 3, 2),
+	('0bb6b67e-3ddf-44d6-bbab-40b737fccacf', 'f5296bfb-79b9-4eec-9452-32435eec47bf', 1, 'Folding tables', '{"ar": "طاولات قابلة للطي", "tr": "Katlanır masa"}', 4, 2);
 
 
 --
@@ -1718,16 +1733,16 @@ INSERT INTO public.item_needs VALUES
 --
 
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-08T19:39:15.108Z'),
-	('002-tasks', '2027-01-08T19:39:15.184Z'),
-	('003-signups', '2027-01-08T19:39:15.276Z'),
-	('004-disclosure', '2027-01-08T19:39:15.292Z'),
-	('005-postcodes', '2027-01-08T19:39:15.305Z'),
-	('006-delivery', '2027-01-08T19:39:15.328Z'),
-	('007-safeguarding', '2027-01-08T19:39:15.390Z'),
-	('008-outreach', '2027-01-08T19:39:15.421Z'),
-	('009-community', '2027-01-08T19:39:15.430Z'),
-	('010-reports', '2027-01-08T19:39:15.442Z');
+	('001-accounts', '2027-01-08T20:03:34.157Z'),
+	('002-tasks', '2027-01-08T20:03:34.210Z'),
+	('003-signups', '2027-01-08T20:03:34.259Z'),
+	('004-disclosure', '2027-01-08T20:03:34.275Z'),
+	('005-postcodes', '2027-01-08T20:03:34.291Z'),
+	('006-delivery', '2027-01-08T20:03:34.326Z'),
+	('007-safeguarding', '2027-01-08T20:03:34.495Z'),
+	('008-outreach', '2027-01-08T20:03:34.527Z'),
+	('009-community', '2027-01-08T20:03:34.536Z'),
+	('010-reports', '2027-01-08T20:03:34.542Z');
 
 
 --
@@ -1749,18 +1764,18 @@ INSERT INTO public.kysely_migration_lock VALUES
 --
 
 INSERT INTO public.notices OVERRIDING SYSTEM VALUE VALUES
-	(2, 'eb24699a-c64d-4535-886a-7d606379265c', 'dbs_recorded', '{"day": "2028-02-12"}', NULL, NULL, '2026-11-09 19:39:15.874+00', NULL, true),
-	(8, 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'signup_requested', '{"endsAt": "2027-01-10T12:00:00.000Z", "startsAt": "2027-01-10T10:00:00.000Z", "phoneRecipient": false}', '4a39e5b7-c72a-4667-a0d5-81d58a5b8dbb', NULL, '2027-01-08 18:39:15.668+00', NULL, true),
-	(7, 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'signup_requested', '{"endsAt": "2027-01-10T12:00:00.000Z", "startsAt": "2027-01-10T10:00:00.000Z", "phoneRecipient": false}', '4a39e5b7-c72a-4667-a0d5-81d58a5b8dbb', NULL, '2027-01-08 18:39:15.66+00', NULL, true),
-	(6, 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'pair_made', '{"endsAt": "2027-01-01T15:30:00.000Z", "startsAt": "2027-01-01T14:00:00.000Z", "phoneRecipient": true}', 'b5a847f4-ccc8-4c74-9c91-a3652834e437', NULL, '2027-01-01 13:00:00.081+00', NULL, true),
-	(1, 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'dbs_recorded', '{"day": "2028-12-08"}', NULL, NULL, '2026-11-09 19:39:15.77+00', NULL, true),
-	(11, 'b3752730-424d-4cf1-9976-b73a49429ae5', 'dbs_expiring', '{"day": "2027-02-02"}', NULL, NULL, '2027-01-08 19:39:18.577+00', NULL, true),
-	(5, 'b3752730-424d-4cf1-9976-b73a49429ae5', 'pair_made', '{"endsAt": "2027-01-01T15:30:00.000Z", "startsAt": "2027-01-01T14:00:00.000Z"}', 'b5a847f4-ccc8-4c74-9c91-a3652834e437', '7184a89a-e836-4a9b-b846-1da7cf135b5b', '2027-01-01 13:00:00.081+00', NULL, true),
-	(3, 'b3752730-424d-4cf1-9976-b73a49429ae5', 'dbs_recorded', '{"day": "2027-02-02"}', NULL, NULL, '2026-11-09 19:39:15.958+00', NULL, true),
-	(12, '57a709bb-0aec-40c6-96b7-a35048fc798f', 'dbs_renewal_due', '{"day": "2027-02-02"}', NULL, NULL, '2027-01-08 19:39:18.577+00', NULL, true),
-	(10, '57a709bb-0aec-40c6-96b7-a35048fc798f', 'concern_raised', '{}', NULL, NULL, '2027-01-08 18:39:15.739+00', NULL, true),
-	(9, '57a709bb-0aec-40c6-96b7-a35048fc798f', 'dbs_requested', '{}', NULL, NULL, '2027-01-08 18:39:15.702+00', NULL, true),
-	(4, 'ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', 'dbs_recorded', '{"day": "2029-06-26"}', NULL, NULL, '2026-11-09 19:39:16.016+00', NULL, true);
+	(2, 'edf72631-1397-4e69-b381-6b7afe5d3d9d', 'dbs_recorded', '{"day": "2028-02-12"}', NULL, NULL, '2026-11-09 20:03:35.074+00', NULL, true),
+	(4, 'b32d63fb-d47b-4d51-b947-558f9a73946b', 'dbs_recorded', '{"day": "2029-06-26"}', NULL, NULL, '2026-11-09 20:03:35.318+00', NULL, true),
+	(8, '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'signup_requested', '{"endsAt": "2027-01-10T12:00:00.000Z", "startsAt": "2027-01-10T10:00:00.000Z", "phoneRecipient": false}', '6e4d5679-5184-4c6d-9e4a-c610806b320f', NULL, '2027-01-08 19:03:34.75+00', NULL, true),
+	(7, '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'signup_requested', '{"endsAt": "2027-01-10T12:00:00.000Z", "startsAt": "2027-01-10T10:00:00.000Z", "phoneRecipient": false}', '6e4d5679-5184-4c6d-9e4a-c610806b320f', NULL, '2027-01-08 19:03:34.739+00', NULL, true),
+	(6, '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'pair_made', '{"endsAt": "2027-01-01T15:30:00.000Z", "startsAt": "2027-01-01T14:00:00.000Z", "phoneRecipient": true}', 'bef45778-b590-49ed-affc-c478cce06ee6', NULL, '2027-01-01 13:00:00.102+00', NULL, true),
+	(1, '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'dbs_recorded', '{"day": "2028-12-08"}', NULL, NULL, '2026-11-09 20:03:34.891+00', NULL, true),
+	(11, '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'dbs_expiring', '{"day": "2027-02-02"}', NULL, NULL, '2027-01-08 20:03:39.111+00', NULL, true),
+	(5, '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'pair_made', '{"endsAt": "2027-01-01T15:30:00.000Z", "startsAt": "2027-01-01T14:00:00.000Z"}', 'bef45778-b590-49ed-affc-c478cce06ee6', '083f4a8a-7112-4e1a-819a-4dc23d805fac', '2027-01-01 13:00:00.102+00', NULL, true),
+	(3, '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'dbs_recorded', '{"day": "2027-02-02"}', NULL, NULL, '2026-11-09 20:03:35.223+00', NULL, true),
+	(12, '464b34d4-a214-4e4d-8fe3-6763b00de324', 'dbs_renewal_due', '{"day": "2027-02-02"}', NULL, NULL, '2027-01-08 20:03:39.111+00', NULL, true),
+	(10, '464b34d4-a214-4e4d-8fe3-6763b00de324', 'concern_raised', '{}', NULL, NULL, '2027-01-08 19:03:34.776+00', NULL, true),
+	(9, '464b34d4-a214-4e4d-8fe3-6763b00de324', 'dbs_requested', '{}', NULL, NULL, '2027-01-08 19:03:34.746+00', NULL, true);
 
 
 --
@@ -1780,10 +1795,10 @@ INSERT INTO public.notices OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.pledges VALUES
-	('c73182ce-4353-43b0-b314-2e2b915a285e', '472bda45-d3c7-4749-bacd-ee401dae99cf', 'b3c8c9b5-4bc5-42d1-b7a2-5893a5fee076', '68b362cd-13c1-4341-8bf0-7698e2b7ea21', 2, false, false, '2026-11-29 09:00:00.089+00'),
-	('2fd58095-3a60-4c25-814e-ebfbe9a11968', '472bda45-d3c7-4749-bacd-ee401dae99cf', 'f433947b-5202-43e7-85fc-0738b5ba3e29', 'ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', 2, false, false, '2026-11-29 09:00:00.153+00'),
-	('43151929-3760-4bc1-a0fb-7c36a3b63266', 'fc39b8e5-57f4-4502-b759-cd77e275fa9d', '841a05ff-1c1a-40bc-9282-a83f6d4df66f', 'ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', 2, false, false, '2027-01-08 18:39:15.641+00'),
-	('ae229f37-56da-482d-b521-794a09d7fd94', 'fc39b8e5-57f4-4502-b759-cd77e275fa9d', 'bfabb226-7697-4aab-a9fc-5778eccd87b8', 'b3752730-424d-4cf1-9976-b73a49429ae5', 2, false, false, '2027-01-08 18:39:15.648+00');
+	('b23f255e-4acb-45a7-a4a9-ba67e370deba', '945e64f0-ffda-451b-931a-d607ffb713f2', 'acd6039c-fdeb-4cee-9c0f-aa19f340fb93', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', 2, false, false, '2026-11-29 09:00:00.108+00'),
+	('5a980213-00ef-4b8f-ba37-6ea8259acf99', '945e64f0-ffda-451b-931a-d607ffb713f2', '7b59c717-775d-4701-ab82-86995fde8421', '52bf789f-3bf8-45c8-9460-598971cb58ad', 2, false, false, '2026-11-29 09:00:00.191+00'),
+	('90b03e89-55be-46af-935d-1b84824a6f67', 'f5296bfb-79b9-4eec-9452-32435eec47bf', '49a4b5d8-377f-4b91-b607-a8379d2b8b1e', '52bf789f-3bf8-45c8-9460-598971cb58ad', 2, false, false, '2027-01-08 19:03:34.724+00'),
+	('9fbd1293-ed5d-4f0a-89ac-9ccc881a813d', 'f5296bfb-79b9-4eec-9452-32435eec47bf', '0bb6b67e-3ddf-44d6-bbab-40b737fccacf', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 2, false, false, '2027-01-08 19:03:34.737+00');
 
 
 --
@@ -1821,21 +1836,21 @@ INSERT INTO public.pledges VALUES
 --
 
 INSERT INTO public.reminders VALUES
-	('5d6d86a2-df44-4007-a354-555ad8c6bba2', 'two_hours', '2027-01-09 05:30:00+00'),
-	('f04af6f2-96a9-4556-9010-598f31934133', 'day_before', '2027-01-09 14:00:00+00'),
-	('f04af6f2-96a9-4556-9010-598f31934133', 'two_hours', '2027-01-10 12:00:00+00'),
-	('c93e00e1-48a2-4a0b-aaef-beb003084533', 'day_before', '2027-01-12 10:00:00+00'),
-	('c93e00e1-48a2-4a0b-aaef-beb003084533', 'two_hours', '2027-01-13 08:00:00+00'),
-	('eb860530-4084-4077-abdd-17d7b27578ec', 'day_before', '2027-01-12 11:00:00+00'),
-	('eb860530-4084-4077-abdd-17d7b27578ec', 'two_hours', '2027-01-13 09:00:00+00'),
-	('8004d10d-ccaa-41b4-a76e-527203f8f1a0', 'day_before', '2027-01-12 12:00:00+00'),
-	('8004d10d-ccaa-41b4-a76e-527203f8f1a0', 'two_hours', '2027-01-13 10:00:00+00'),
-	('01301a14-9137-417c-90d6-d5a6870d8c9c', 'day_before', '2027-01-15 07:30:00+00'),
-	('01301a14-9137-417c-90d6-d5a6870d8c9c', 'two_hours', '2027-01-16 05:30:00+00'),
-	('92273db7-628f-4725-8bbf-cd7d430624b6', 'day_before', '2027-01-15 07:30:00+00'),
-	('92273db7-628f-4725-8bbf-cd7d430624b6', 'two_hours', '2027-01-16 05:30:00+00'),
-	('0b9f4d0f-68a3-4f4f-ae6e-b5b7d4e56dfc', 'day_before', '2027-01-15 07:30:00+00'),
-	('0b9f4d0f-68a3-4f4f-ae6e-b5b7d4e56dfc', 'two_hours', '2027-01-16 05:30:00+00');
+	('7a29d08f-4299-4197-ba66-72de711dacb8', 'two_hours', '2027-01-09 05:30:00+00'),
+	('29486e5a-e21a-422a-a720-f078744eae27', 'day_before', '2027-01-09 14:00:00+00'),
+	('29486e5a-e21a-422a-a720-f078744eae27', 'two_hours', '2027-01-10 12:00:00+00'),
+	('b9d4afb4-b101-459f-8138-a98fcf87f65d', 'day_before', '2027-01-12 10:00:00+00'),
+	('b9d4afb4-b101-459f-8138-a98fcf87f65d', 'two_hours', '2027-01-13 08:00:00+00'),
+	('ed75149b-6b37-47f9-ad04-89f05fc4a05c', 'day_before', '2027-01-12 11:00:00+00'),
+	('ed75149b-6b37-47f9-ad04-89f05fc4a05c', 'two_hours', '2027-01-13 09:00:00+00'),
+	('e53b2e50-3129-4dcf-9197-1193ab6e8f25', 'day_before', '2027-01-12 12:00:00+00'),
+	('e53b2e50-3129-4dcf-9197-1193ab6e8f25', 'two_hours', '2027-01-13 10:00:00+00'),
+	('d193b248-4364-439a-9fe8-e3d33c3a0a76', 'day_before', '2027-01-15 07:30:00+00'),
+	('d193b248-4364-439a-9fe8-e3d33c3a0a76', 'two_hours', '2027-01-16 05:30:00+00'),
+	('529a681f-a831-4cb9-892b-cd2863ad00f3', 'day_before', '2027-01-15 07:30:00+00'),
+	('529a681f-a831-4cb9-892b-cd2863ad00f3', 'two_hours', '2027-01-16 05:30:00+00'),
+	('c03af0e1-2a62-4e57-9906-aaa2471bf9ef', 'day_before', '2027-01-15 07:30:00+00'),
+	('c03af0e1-2a62-4e57-9906-aaa2471bf9ef', 'two_hours', '2027-01-16 05:30:00+00');
 
 
 --
@@ -1863,30 +1878,30 @@ INSERT INTO public.safeguarding_contacts VALUES
 --
 
 INSERT INTO public.signups OVERRIDING SYSTEM VALUE VALUES
-	('19aa06b3-2945-448d-857c-0ecab9ace7c3', 1, '472bda45-d3c7-4749-bacd-ee401dae99cf', '68b362cd-13c1-4341-8bf0-7698e2b7ea21', NULL, '2026-11-29 10:00:00+00', '2026-11-29 12:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.089+00', NULL, '2026-11-29 10:00:00+00', '2026-11-29 12:00:00+00', false, '2026-11-29 09:00:00.089+00'),
-	('64b26757-cf3e-44a5-a50e-c9ad9c3bf3ec', 4, '472bda45-d3c7-4749-bacd-ee401dae99cf', 'ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', NULL, '2026-11-29 11:00:00+00', '2026-11-29 13:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.153+00', NULL, '2026-11-29 11:00:00+00', '2026-11-29 13:00:00+00', false, '2026-11-29 09:00:00.153+00'),
-	('7c2a8087-74e8-4577-a665-c03629b91fa3', 2, '472bda45-d3c7-4749-bacd-ee401dae99cf', '0246f2fb-606a-453e-8b01-75dbd41e667a', NULL, '2026-11-29 12:00:00+00', '2026-11-29 14:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.135+00', NULL, '2026-11-29 12:00:00+00', '2026-11-29 14:00:00+00', false, '2026-11-29 09:00:00.135+00'),
-	('325918b8-94d2-47c3-bc39-bca35ad17732', 3, '472bda45-d3c7-4749-bacd-ee401dae99cf', 'b3752730-424d-4cf1-9976-b73a49429ae5', NULL, '2026-11-29 13:00:00+00', '2026-11-29 15:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.146+00', NULL, '2026-11-29 13:00:00+00', '2026-11-29 15:00:00+00', false, '2026-11-29 09:00:00.146+00'),
-	('6deee1d1-d325-4498-a68e-1b5741c5633d', 5, 'ed2d6ce0-a1c0-4b9f-a1bd-62616f1f2b17', '68b362cd-13c1-4341-8bf0-7698e2b7ea21', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.062+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.062+00'),
-	('8141983c-c6dd-4428-85cd-2dc3e3c1e59d', 7, 'ed2d6ce0-a1c0-4b9f-a1bd-62616f1f2b17', 'ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.07+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.07+00'),
-	('4af779b2-59f2-4030-8e72-9be658ffb3a5', 6, 'ed2d6ce0-a1c0-4b9f-a1bd-62616f1f2b17', 'ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.067+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.067+00'),
-	('840b1d9d-9417-41d2-80f5-043cf2e6023f', 8, 'ed2d6ce0-a1c0-4b9f-a1bd-62616f1f2b17', '0246f2fb-606a-453e-8b01-75dbd41e667a', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.071+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.071+00'),
-	('7184a89a-e836-4a9b-b846-1da7cf135b5b', 9, 'b5a847f4-ccc8-4c74-9c91-a3652834e437', 'b3752730-424d-4cf1-9976-b73a49429ae5', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', 'finished', NULL, '2027-01-01 13:00:00.08+00', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', false, '2027-01-01 13:00:00.08+00'),
-	('91e4d3bd-d3ab-453f-94f6-80e258d29966', 10, 'b5a847f4-ccc8-4c74-9c91-a3652834e437', 'ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', 'finished', NULL, '2027-01-01 13:00:00.081+00', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', false, '2027-01-01 13:00:00.081+00'),
-	('be06d15d-b199-48cc-b839-28d23f2e51e8', 12, 'fce50c60-a984-4de6-9941-1a185fc28446', '68b362cd-13c1-4341-8bf0-7698e2b7ea21', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', 'finished', NULL, '2027-01-05 06:30:00.037+00', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', false, '2027-01-05 06:30:00.037+00'),
-	('af54a541-2bfd-4258-b421-f92bcd761bd5', 11, 'fce50c60-a984-4de6-9941-1a185fc28446', '0246f2fb-606a-453e-8b01-75dbd41e667a', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', 'finished', NULL, '2027-01-05 06:30:00.032+00', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', false, '2027-01-05 06:30:00.032+00'),
-	('389c48f6-bcf2-4ad2-94c2-3722d28f61ed', 13, '081526f5-70a2-4c74-9242-5a660d34f88d', '68b362cd-13c1-4341-8bf0-7698e2b7ea21', NULL, '2027-01-08 20:00:00+00', '2027-01-08 21:30:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.636+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.636+00'),
-	('5417aa43-7582-4349-9748-f991e20761d8', 14, '081526f5-70a2-4c74-9242-5a660d34f88d', 'ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', NULL, '2027-01-08 20:00:00+00', '2027-01-08 21:30:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.647+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.647+00'),
-	('5d6d86a2-df44-4007-a354-555ad8c6bba2', 15, 'd796f17c-8852-4e72-8c1e-5512d44a7a48', '0246f2fb-606a-453e-8b01-75dbd41e667a', NULL, '2027-01-09 07:30:00+00', '2027-01-09 09:30:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.673+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.673+00'),
-	('05c8749b-ff47-4289-a7a8-36b49c9eec82', 16, '4a39e5b7-c72a-4667-a0d5-81d58a5b8dbb', 'ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', NULL, '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', 'pending', NULL, NULL, NULL, NULL, NULL, false, '2027-01-08 18:39:15.66+00'),
-	('bc4ffed2-9741-4936-9398-8f2f55f33836', 17, '4a39e5b7-c72a-4667-a0d5-81d58a5b8dbb', '0246f2fb-606a-453e-8b01-75dbd41e667a', NULL, '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', 'pending', NULL, NULL, NULL, NULL, NULL, false, '2027-01-08 18:39:15.668+00'),
-	('f04af6f2-96a9-4556-9010-598f31934133', 18, 'efb1e6b4-5d13-466b-8788-66d3c0177540', 'b3752730-424d-4cf1-9976-b73a49429ae5', NULL, '2027-01-10 14:00:00+00', '2027-01-10 15:30:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.657+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.657+00'),
-	('c93e00e1-48a2-4a0b-aaef-beb003084533', 19, 'fc39b8e5-57f4-4502-b759-cd77e275fa9d', 'ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', NULL, '2027-01-13 10:00:00+00', '2027-01-13 12:00:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.641+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.641+00'),
-	('eb860530-4084-4077-abdd-17d7b27578ec', 20, 'fc39b8e5-57f4-4502-b759-cd77e275fa9d', 'b3752730-424d-4cf1-9976-b73a49429ae5', NULL, '2027-01-13 11:00:00+00', '2027-01-13 13:00:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.648+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.648+00'),
-	('8004d10d-ccaa-41b4-a76e-527203f8f1a0', 21, 'fc39b8e5-57f4-4502-b759-cd77e275fa9d', 'ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', NULL, '2027-01-13 12:00:00+00', '2027-01-13 14:00:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.657+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.657+00'),
-	('01301a14-9137-417c-90d6-d5a6870d8c9c', 22, 'c2e21416-4ee8-41f3-ab39-f1a26455b871', '0246f2fb-606a-453e-8b01-75dbd41e667a', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.649+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.649+00'),
-	('92273db7-628f-4725-8bbf-cd7d430624b6', 23, 'c2e21416-4ee8-41f3-ab39-f1a26455b871', 'ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.661+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.661+00'),
-	('0b9f4d0f-68a3-4f4f-ae6e-b5b7d4e56dfc', 24, 'c2e21416-4ee8-41f3-ab39-f1a26455b871', 'b3752730-424d-4cf1-9976-b73a49429ae5', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 18:39:15.678+00', NULL, NULL, NULL, false, '2027-01-08 18:39:15.678+00');
+	('02eb5fb2-1c3e-42b8-90a6-2411722bd575', 1, '945e64f0-ffda-451b-931a-d607ffb713f2', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', NULL, '2026-11-29 10:00:00+00', '2026-11-29 12:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.108+00', NULL, '2026-11-29 10:00:00+00', '2026-11-29 12:00:00+00', false, '2026-11-29 09:00:00.108+00'),
+	('bd543b1b-008c-4f1b-82b9-770da0ad082f', 2, '945e64f0-ffda-451b-931a-d607ffb713f2', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2026-11-29 11:00:00+00', '2026-11-29 13:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.191+00', NULL, '2026-11-29 11:00:00+00', '2026-11-29 13:00:00+00', false, '2026-11-29 09:00:00.191+00'),
+	('2e06b7c6-e417-4ed8-8a6a-43aeb6ff0727', 3, '945e64f0-ffda-451b-931a-d607ffb713f2', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2026-11-29 12:00:00+00', '2026-11-29 14:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.235+00', NULL, '2026-11-29 12:00:00+00', '2026-11-29 14:00:00+00', false, '2026-11-29 09:00:00.235+00'),
+	('c8890389-a63c-4a19-905d-62a563417930', 4, '945e64f0-ffda-451b-931a-d607ffb713f2', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2026-11-29 13:00:00+00', '2026-11-29 15:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.224+00', NULL, '2026-11-29 13:00:00+00', '2026-11-29 15:00:00+00', false, '2026-11-29 09:00:00.224+00'),
+	('a437b52c-3f0e-45d5-bc03-02551ac9b7b3', 7, 'b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.148+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.148+00'),
+	('ea2a44b4-821f-4b92-89f2-2fb4c64b6f11', 5, 'b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.119+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.119+00'),
+	('e2c7355b-cc7e-4b39-98ab-8326c0ba69e9', 6, 'b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', 'b32d63fb-d47b-4d51-b947-558f9a73946b', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.14+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.14+00'),
+	('2d178790-f506-4614-b0e4-a3d7a155b86c', 8, 'b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.146+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.146+00'),
+	('083f4a8a-7112-4e1a-819a-4dc23d805fac', 9, 'bef45778-b590-49ed-affc-c478cce06ee6', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', 'finished', NULL, '2027-01-01 13:00:00.085+00', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', false, '2027-01-01 13:00:00.085+00'),
+	('d9d8c87e-0a26-47f8-9de9-2bb45a0f1077', 10, 'bef45778-b590-49ed-affc-c478cce06ee6', 'b32d63fb-d47b-4d51-b947-558f9a73946b', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', 'finished', NULL, '2027-01-01 13:00:00.102+00', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', false, '2027-01-01 13:00:00.102+00'),
+	('dc57cbfd-a639-40ea-8a3e-81d0edc0ebea', 12, '4a976022-6d36-42a2-b07a-9b1c70e8bf05', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', 'finished', NULL, '2027-01-05 06:30:00.128+00', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', false, '2027-01-05 06:30:00.128+00'),
+	('d5958152-e5d9-4120-b938-f1577d165f89', 11, '4a976022-6d36-42a2-b07a-9b1c70e8bf05', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', 'finished', NULL, '2027-01-05 06:30:00.125+00', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', false, '2027-01-05 06:30:00.125+00'),
+	('9745d2d2-260a-43ba-b0be-cd336b3e9db7', 13, '247f56a8-1c17-4564-8f57-160a2969942c', 'b32d63fb-d47b-4d51-b947-558f9a73946b', NULL, '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.712+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.712+00'),
+	('4bca9d5a-dd73-4089-b6ee-9dec944b6963', 14, '247f56a8-1c17-4564-8f57-160a2969942c', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', NULL, '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.715+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.715+00'),
+	('7a29d08f-4299-4197-ba66-72de711dacb8', 15, 'a5573198-0e5e-4efc-ad7f-56dcd8cb4481', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2027-01-09 07:30:00+00', '2027-01-09 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.705+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.705+00'),
+	('6c94f1d8-51ff-42fa-b63b-9a5bd672d64e', 16, '6e4d5679-5184-4c6d-9e4a-c610806b320f', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', 'pending', NULL, NULL, NULL, NULL, NULL, false, '2027-01-08 19:03:34.739+00'),
+	('ba1107b2-1514-465d-9906-a53d1704cd1e', 17, '6e4d5679-5184-4c6d-9e4a-c610806b320f', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', 'pending', NULL, NULL, NULL, NULL, NULL, false, '2027-01-08 19:03:34.75+00'),
+	('29486e5a-e21a-422a-a720-f078744eae27', 18, '0c5a7c1f-85c3-4015-8f41-cf04760280fe', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2027-01-10 14:00:00+00', '2027-01-10 15:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.736+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.736+00'),
+	('b9d4afb4-b101-459f-8138-a98fcf87f65d', 19, 'f5296bfb-79b9-4eec-9452-32435eec47bf', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2027-01-13 10:00:00+00', '2027-01-13 12:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.724+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.724+00'),
+	('ed75149b-6b37-47f9-ad04-89f05fc4a05c', 20, 'f5296bfb-79b9-4eec-9452-32435eec47bf', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2027-01-13 11:00:00+00', '2027-01-13 13:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.737+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.737+00'),
+	('e53b2e50-3129-4dcf-9197-1193ab6e8f25', 21, 'f5296bfb-79b9-4eec-9452-32435eec47bf', 'b32d63fb-d47b-4d51-b947-558f9a73946b', NULL, '2027-01-13 12:00:00+00', '2027-01-13 14:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.74+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.74+00'),
+	('d193b248-4364-439a-9fe8-e3d33c3a0a76', 22, 'c6d34df5-eae3-4872-8914-ae76a3de3e1b', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.812+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.812+00'),
+	('529a681f-a831-4cb9-892b-cd2863ad00f3', 23, 'c6d34df5-eae3-4872-8914-ae76a3de3e1b', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.804+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.804+00'),
+	('c03af0e1-2a62-4e57-9906-aaa2471bf9ef', 24, 'c6d34df5-eae3-4872-8914-ae76a3de3e1b', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.824+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.824+00');
 
 
 --
@@ -1900,7 +1915,7 @@ INSERT INTO public.signups OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.sweep_heartbeat VALUES
-	(true, '2027-01-08 19:39:18.577+00');
+	(true, '2027-01-08 20:03:39.111+00');
 
 
 --
@@ -1908,22 +1923,22 @@ INSERT INTO public.sweep_heartbeat VALUES
 --
 
 INSERT INTO public.task_private VALUES
-	('ed2d6ce0-a1c0-4b9f-a1bd-62616f1f2b17', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2026-12-25 19:30:00+00', false),
-	('b5a847f4-ccc8-4c74-9c91-a3652834e437', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-01 15:30:00+00', false),
-	('fce50c60-a984-4de6-9941-1a185fc28446', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-05 09:30:00+00', false),
-	('081526f5-70a2-4c74-9242-5a660d34f88d', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-08 21:30:00+00', false),
-	('d796f17c-8852-4e72-8c1e-5512d44a7a48', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-09 09:30:00+00', false),
-	('4a39e5b7-c72a-4667-a0d5-81d58a5b8dbb', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-10 12:00:00+00', false),
-	('efb1e6b4-5d13-466b-8788-66d3c0177540', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-10 15:30:00+00', false),
-	('156385ee-5ca0-424b-8f78-eedc2b996f9e', 'LS8 5AJ', 'Upstairs classroom, 7 Example Avenue', NULL, NULL, NULL, NULL, '2027-01-11 18:00:00+00', false),
-	('8e352d94-1e6c-4339-8c10-76808a0c11f3', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-12 19:00:00+00', false),
-	('fc39b8e5-57f4-4502-b759-cd77e275fa9d', 'LS1 3AD', 'The marquee, Example Square', NULL, NULL, NULL, NULL, '2027-01-13 16:00:00+00', false),
-	('2824a428-e6a4-4490-b282-64c2486ad2d6', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-15 19:30:00+00', false),
-	('c2e21416-4ee8-41f3-ab39-f1a26455b871', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-16 09:30:00+00', false),
-	('a0db3261-36d9-497a-9bde-a7a82aeb3c52', 'LS8 2ER', 'The bandstand, Example Park', NULL, NULL, NULL, NULL, '2027-01-17 15:00:00+00', false),
-	('8805ad12-33da-42bc-b488-8185f97d26dc', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-20 15:30:00+00', false),
-	('897b6126-bedf-4e38-b46c-873999d3b538', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-22 19:30:00+00', false),
-	('472bda45-d3c7-4749-bacd-ee401dae99cf', 'LS1 3AD', 'The marquee, Example Square', NULL, NULL, NULL, NULL, '2026-11-29 16:00:00+00', true);
+	('b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2026-12-25 19:30:00+00', false, '{"LS6 2UE"}'),
+	('bef45778-b590-49ed-affc-c478cce06ee6', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-01 15:30:00+00', false, '{"LS7 3PD"}'),
+	('4a976022-6d36-42a2-b07a-9b1c70e8bf05', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-05 09:30:00+00', false, '{"LS2 9JT"}'),
+	('247f56a8-1c17-4564-8f57-160a2969942c', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-08 22:00:00+00', false, '{"LS6 2UE"}'),
+	('a5573198-0e5e-4efc-ad7f-56dcd8cb4481', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-09 09:30:00+00', false, '{"LS2 9JT"}'),
+	('6e4d5679-5184-4c6d-9e4a-c610806b320f', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-10 12:00:00+00', false, '{"LS6 2UE"}'),
+	('0c5a7c1f-85c3-4015-8f41-cf04760280fe', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-10 15:30:00+00', false, '{"LS7 3PD"}'),
+	('aacd650e-39ef-4e7a-a1eb-659cfff95462', 'LS8 5AJ', 'Upstairs classroom, 7 Example Avenue', NULL, NULL, NULL, NULL, '2027-01-11 18:00:00+00', false, '{"LS8 5AJ"}'),
+	('2858d504-f9b2-4e38-a28c-773cb8a7bb9f', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-12 19:00:00+00', false, '{"LS6 2UE"}'),
+	('f5296bfb-79b9-4eec-9452-32435eec47bf', 'LS1 3AD', 'The marquee, Example Square', NULL, NULL, NULL, NULL, '2027-01-13 16:00:00+00', false, '{"LS1 3AD"}'),
+	('591738c6-a33f-4dd7-bd4d-36482ea2b5be', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-15 19:30:00+00', false, '{"LS6 2UE"}'),
+	('c6d34df5-eae3-4872-8914-ae76a3de3e1b', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-16 09:30:00+00', false, '{"LS2 9JT"}'),
+	('df9273fd-31ec-4ce0-af51-18b3b15acbd4', 'LS8 2ER', 'The bandstand, Example Park', NULL, NULL, NULL, NULL, '2027-01-17 15:00:00+00', false, '{"LS8 2ER"}'),
+	('b04491e7-ede5-4bb2-8f9b-af4c71e0d052', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-20 15:30:00+00', false, '{"LS7 3PD"}'),
+	('f9446c9e-50ef-4418-9d3e-f9ee0346f4c0', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-22 19:30:00+00', false, '{"LS6 2UE"}'),
+	('945e64f0-ffda-451b-931a-d607ffb713f2', 'LS1 3AD', 'The marquee, Example Square', NULL, NULL, NULL, NULL, '2026-11-29 16:00:00+00', true, '{"LS1 3AD"}');
 
 
 --
@@ -1931,22 +1946,22 @@ INSERT INTO public.task_private VALUES
 --
 
 INSERT INTO public.tasks VALUES
-	('ed2d6ce0-a1c0-4b9f-a1bd-62616f1f2b17', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'done', '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', '2026-12-25 19:30:00+00', 4, 4, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2026-12-25 17:00:00.02+00', '2026-12-25 17:00:00.02+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('d796f17c-8852-4e72-8c1e-5512d44a7a48', 'eb24699a-c64d-4535-886a-7d606379265c', NULL, NULL, 1, 'open', '2027-01-09 07:30:00+00', '2027-01-09 09:30:00+00', '2027-01-09 09:30:00+00', 3, 1, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 32768, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-08 18:39:15.625+00', '2027-01-08 18:39:15.625+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('4a39e5b7-c72a-4667-a0d5-81d58a5b8dbb', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, 1, 'open', '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', '2027-01-10 10:00:00+00', 3, 0, 0, false, true, false, false, true, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'children_science', '{}', 262144, NULL, NULL, 'Science morning for children', '{"ar": "صباح العلوم للأطفال", "tr": "Çocuklarla bilim sabahı"}', 'Help a table of children build a baking-soda volcano. No science needed.', '{"ar": "نساعد الأطفال في صنع بركان من بيكربونات الصوديوم. لا حاجة إلى خبرة علمية.", "tr": "Çocukların karbonatla yanardağ yapmasına yardım edin. Fen bilgisi gerekmez."}', NULL, NULL, NULL, '2027-01-08 18:39:15.625+00', '2027-01-08 18:39:15.625+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('b5a847f4-ccc8-4c74-9c91-a3652834e437', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'done', '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', '2027-01-01 14:00:00+00', 2, 2, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 8192, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-01 13:00:00.013+00', '2027-01-01 13:00:00.013+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('081526f5-70a2-4c74-9242-5a660d34f88d', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'open', '2027-01-08 20:00:00+00', '2027-01-08 21:30:00+00', '2027-01-08 21:30:00+00', 4, 2, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 18:39:15.614+00', '2027-01-08 18:39:15.614+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('efb1e6b4-5d13-466b-8788-66d3c0177540', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'open', '2027-01-10 14:00:00+00', '2027-01-10 15:30:00+00', '2027-01-10 14:00:00+00', 2, 1, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 524288, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-08 18:39:15.629+00', '2027-01-08 18:39:15.629+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('472bda45-d3c7-4749-bacd-ee401dae99cf', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'done', '2026-11-29 10:00:00+00', '2026-11-29 16:00:00+00', '2026-11-29 15:00:00+00', 12, 4, 3, true, false, false, false, false, false, 53.797031249999996, -1.5471796875000001, 'LS1 3AD', 'City Centre', 'stall', '{}', 786432, '{262144,524288}', 60, 'Charity bazaar', '{"ar": "السوق الخيري", "tr": "Hayır kermesi"}', 'Help on the cake stall. No experience needed.', '{"ar": "نحتاج إلى مساعدة في ركن الحلويات. لا حاجة إلى خبرة.", "tr": "Pasta standında yardım edin. Deneyim gerekmez."}', 'The cake stall, from 09:30', NULL, NULL, '2026-11-29 09:00:00.024+00', '2026-11-29 09:00:00.024+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('fce50c60-a984-4de6-9941-1a185fc28446', 'eb24699a-c64d-4535-886a-7d606379265c', NULL, NULL, 1, 'done', '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', '2027-01-05 09:30:00+00', 3, 2, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 8, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-05 06:30:00.013+00', '2027-01-05 06:30:00.013+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('156385ee-5ca0-424b-8f78-eedc2b996f9e', 'eb24699a-c64d-4535-886a-7d606379265c', 'eb24699a-c64d-4535-886a-7d606379265c', NULL, 1, 'open', '2027-01-11 17:00:00+00', '2027-01-11 18:00:00+00', '2027-01-11 17:00:00+00', 2, 0, 0, false, true, false, false, true, false, 53.82428125, -1.5079375, 'LS8 5AJ', 'Harehills', 'quran', '{ar}', 4, NULL, NULL, 'Listen to young readers', '{"ar": "الاستماع إلى تلاوة الصغار", "tr": "Çocukların okumasını dinleyin"}', 'Sit with the teacher and listen to beginners read their short surahs.', '{"ar": "نجلس مع المعلّم ونستمع إلى المبتدئين وهم يقرؤون قصار السور.", "tr": "Öğretmenle birlikte, yeni başlayanların kısa sureleri okumasını dinleyin."}', NULL, NULL, NULL, '2027-01-08 18:39:15.622+00', '2027-01-08 18:39:15.622+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('2824a428-e6a4-4490-b282-64c2486ad2d6', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'open', '2027-01-15 18:00:00+00', '2027-01-15 19:30:00+00', '2027-01-15 19:30:00+00', 4, 0, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 18:39:15.613+00', '2027-01-08 18:39:15.613+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('c2e21416-4ee8-41f3-ab39-f1a26455b871', 'eb24699a-c64d-4535-886a-7d606379265c', NULL, NULL, 1, 'full', '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', '2027-01-16 09:30:00+00', 3, 3, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 32768, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-08 18:39:15.618+00', '2027-01-08 18:39:15.618+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('8e352d94-1e6c-4339-8c10-76808a0c11f3', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'open', '2027-01-12 16:00:00+00', '2027-01-12 19:00:00+00', '2027-01-12 19:00:00+00', 0, 0, 10, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'bazaar_cooking', '{}', 0, NULL, NULL, 'Bake for the bazaar', '{"ar": "حلويات للسوق الخيري", "tr": "Kermes için kek yapın"}', 'Bake at home and drop it off. Please list the ingredients.', '{"ar": "تُخبز في البيت ثم تُسلَّم لنا. يُرجى كتابة المكوّنات.", "tr": "Evde pişirip getirin. Lütfen içindekileri yazın."}', 'The side door of the community hall', NULL, NULL, '2027-01-08 18:39:15.622+00', '2027-01-08 18:39:15.622+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('fc39b8e5-57f4-4502-b759-cd77e275fa9d', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'open', '2027-01-13 10:00:00+00', '2027-01-13 16:00:00+00', '2027-01-13 15:00:00+00', 12, 3, 3, true, false, false, false, false, false, 53.797031249999996, -1.5471796875000001, 'LS1 3AD', 'City Centre', 'stall', '{}', 192, '{64,128}', 60, 'Charity bazaar', '{"ar": "السوق الخيري", "tr": "Hayır kermesi"}', 'Help on the cake stall. No experience needed.', '{"ar": "نحتاج إلى مساعدة في ركن الحلويات. لا حاجة إلى خبرة.", "tr": "Pasta standında yardım edin. Deneyim gerekmez."}', 'The cake stall, from 09:30', NULL, NULL, '2027-01-08 18:39:15.609+00', '2027-01-08 18:39:15.609+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('a0db3261-36d9-497a-9bde-a7a82aeb3c52', 'eb24699a-c64d-4535-886a-7d606379265c', 'eb24699a-c64d-4535-886a-7d606379265c', NULL, 1, 'open', '2027-01-17 11:00:00+00', '2027-01-17 15:00:00+00', '2027-01-17 11:00:00+00', 5, 0, 0, false, true, false, false, true, false, 53.81875, -1.5102890624999998, 'LS8 2ER', 'Harehills', 'children_outdoor', '{}', 786432, NULL, NULL, 'Nature walk and picnic', '{"ar": "نزهة في الطبيعة", "tr": "Doğa yürüyüşü ve piknik"}', 'Walk round the lake with the children and help with lunch. Bring a raincoat.', '{"ar": "نمشي مع الأطفال حول البحيرة ونساعد في الغداء. يُستحسن إحضار معطف للمطر.", "tr": "Çocuklarla gölün çevresinde yürüyüp öğle yemeğine yardım edin. Yağmurluk getirin."}', NULL, NULL, NULL, '2027-01-08 18:39:15.612+00', '2027-01-08 18:39:15.612+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('8805ad12-33da-42bc-b488-8185f97d26dc', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'open', '2027-01-20 14:00:00+00', '2027-01-20 15:30:00+00', '2027-01-20 14:00:00+00', 2, 0, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 128, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-08 18:39:15.609+00', '2027-01-08 18:39:15.609+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('897b6126-bedf-4e38-b46c-873999d3b538', 'b0fd58cd-1d34-479d-b3ad-8f26e7888292', NULL, NULL, 1, 'open', '2027-01-22 18:00:00+00', '2027-01-22 19:30:00+00', '2027-01-22 19:30:00+00', 4, 0, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 18:39:15.617+00', '2027-01-08 18:39:15.617+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT);
+	('b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'done', '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', '2026-12-25 19:30:00+00', 4, 4, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2026-12-25 17:00:00.044+00', '2026-12-25 17:00:00.044+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('a5573198-0e5e-4efc-ad7f-56dcd8cb4481', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, NULL, 1, 'open', '2027-01-09 07:30:00+00', '2027-01-09 09:30:00+00', '2027-01-09 09:30:00+00', 3, 1, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 32768, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-08 19:03:34.67+00', '2027-01-08 19:03:34.67+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('6e4d5679-5184-4c6d-9e4a-c610806b320f', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, 1, 'open', '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', '2027-01-10 10:00:00+00', 3, 0, 0, false, true, false, false, true, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'children_science', '{}', 262144, NULL, NULL, 'Science morning for children', '{"ar": "صباح العلوم للأطفال", "tr": "Çocuklarla bilim sabahı"}', 'Help a table of children build a baking-soda volcano. No science needed.', '{"ar": "نساعد الأطفال في صنع بركان من بيكربونات الصوديوم. لا حاجة إلى خبرة علمية.", "tr": "Çocukların karbonatla yanardağ yapmasına yardım edin. Fen bilgisi gerekmez."}', NULL, NULL, NULL, '2027-01-08 19:03:34.686+00', '2027-01-08 19:03:34.686+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('bef45778-b590-49ed-affc-c478cce06ee6', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'done', '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', '2027-01-01 14:00:00+00', 2, 2, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 8192, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-01 13:00:00.017+00', '2027-01-01 13:00:00.017+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('247f56a8-1c17-4564-8f57-160a2969942c', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', '2027-01-08 22:00:00+00', 4, 2, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:03:34.671+00', '2027-01-08 19:03:34.671+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('0c5a7c1f-85c3-4015-8f41-cf04760280fe', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-10 14:00:00+00', '2027-01-10 15:30:00+00', '2027-01-10 14:00:00+00', 2, 1, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 524288, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-08 19:03:34.673+00', '2027-01-08 19:03:34.673+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('945e64f0-ffda-451b-931a-d607ffb713f2', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'done', '2026-11-29 10:00:00+00', '2026-11-29 16:00:00+00', '2026-11-29 15:00:00+00', 12, 4, 3, true, false, false, false, false, false, 53.797031249999996, -1.5471796875000001, 'LS1 3AD', 'City Centre', 'stall', '{}', 786432, '{262144,524288}', 60, 'Charity bazaar', '{"ar": "السوق الخيري", "tr": "Hayır kermesi"}', 'Help on the cake stall. No experience needed.', '{"ar": "نحتاج إلى مساعدة في ركن الحلويات. لا حاجة إلى خبرة.", "tr": "Pasta standında yardım edin. Deneyim gerekmez."}', 'The cake stall, from 09:30', NULL, NULL, '2026-11-29 09:00:00.019+00', '2026-11-29 09:00:00.019+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('4a976022-6d36-42a2-b07a-9b1c70e8bf05', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, NULL, 1, 'done', '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', '2027-01-05 09:30:00+00', 3, 2, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 8, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-05 06:30:00.014+00', '2027-01-05 06:30:00.014+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('aacd650e-39ef-4e7a-a1eb-659cfff95462', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, 1, 'open', '2027-01-11 17:00:00+00', '2027-01-11 18:00:00+00', '2027-01-11 17:00:00+00', 2, 0, 0, false, true, false, false, true, false, 53.82428125, -1.5079375, 'LS8 5AJ', 'Harehills', 'quran', '{ar}', 4, NULL, NULL, 'Listen to young readers', '{"ar": "الاستماع إلى تلاوة الصغار", "tr": "Çocukların okumasını dinleyin"}', 'Sit with the teacher and listen to beginners read their short surahs.', '{"ar": "نجلس مع المعلّم ونستمع إلى المبتدئين وهم يقرؤون قصار السور.", "tr": "Öğretmenle birlikte, yeni başlayanların kısa sureleri okumasını dinleyin."}', NULL, NULL, NULL, '2027-01-08 19:03:34.689+00', '2027-01-08 19:03:34.689+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('2858d504-f9b2-4e38-a28c-773cb8a7bb9f', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-12 16:00:00+00', '2027-01-12 19:00:00+00', '2027-01-12 19:00:00+00', 0, 0, 10, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'bazaar_cooking', '{}', 0, NULL, NULL, 'Bake for the bazaar', '{"ar": "حلويات للسوق الخيري", "tr": "Kermes için kek yapın"}', 'Bake at home and drop it off. Please list the ingredients.', '{"ar": "تُخبز في البيت ثم تُسلَّم لنا. يُرجى كتابة المكوّنات.", "tr": "Evde pişirip getirin. Lütfen içindekileri yazın."}', 'The side door of the community hall', NULL, NULL, '2027-01-08 19:03:34.681+00', '2027-01-08 19:03:34.681+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('f5296bfb-79b9-4eec-9452-32435eec47bf', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-13 10:00:00+00', '2027-01-13 16:00:00+00', '2027-01-13 15:00:00+00', 12, 3, 3, true, false, false, false, false, false, 53.797031249999996, -1.5471796875000001, 'LS1 3AD', 'City Centre', 'stall', '{}', 192, '{64,128}', 60, 'Charity bazaar', '{"ar": "السوق الخيري", "tr": "Hayır kermesi"}', 'Help on the cake stall. No experience needed.', '{"ar": "نحتاج إلى مساعدة في ركن الحلويات. لا حاجة إلى خبرة.", "tr": "Pasta standında yardım edin. Deneyim gerekmez."}', 'The cake stall, from 09:30', NULL, NULL, '2027-01-08 19:03:34.672+00', '2027-01-08 19:03:34.672+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('df9273fd-31ec-4ce0-af51-18b3b15acbd4', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, 1, 'open', '2027-01-17 11:00:00+00', '2027-01-17 15:00:00+00', '2027-01-17 11:00:00+00', 5, 0, 0, false, true, false, false, true, false, 53.81875, -1.5102890624999998, 'LS8 2ER', 'Harehills', 'children_outdoor', '{}', 786432, NULL, NULL, 'Nature walk and picnic', '{"ar": "نزهة في الطبيعة", "tr": "Doğa yürüyüşü ve piknik"}', 'Walk round the lake with the children and help with lunch. Bring a raincoat.', '{"ar": "نمشي مع الأطفال حول البحيرة ونساعد في الغداء. يُستحسن إحضار معطف للمطر.", "tr": "Çocuklarla gölün çevresinde yürüyüp öğle yemeğine yardım edin. Yağmurluk getirin."}', NULL, NULL, NULL, '2027-01-08 19:03:34.688+00', '2027-01-08 19:03:34.688+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('591738c6-a33f-4dd7-bd4d-36482ea2b5be', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-15 18:00:00+00', '2027-01-15 19:30:00+00', '2027-01-15 19:30:00+00', 4, 0, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:03:34.705+00', '2027-01-08 19:03:34.705+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('c6d34df5-eae3-4872-8914-ae76a3de3e1b', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, NULL, 1, 'full', '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', '2027-01-16 09:30:00+00', 3, 3, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 32768, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-08 19:03:34.699+00', '2027-01-08 19:03:34.699+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('b04491e7-ede5-4bb2-8f9b-af4c71e0d052', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-20 14:00:00+00', '2027-01-20 15:30:00+00', '2027-01-20 14:00:00+00', 2, 0, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 128, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-08 19:03:34.68+00', '2027-01-08 19:03:34.68+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('f9446c9e-50ef-4418-9d3e-f9ee0346f4c0', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-22 18:00:00+00', '2027-01-22 19:30:00+00', '2027-01-22 19:30:00+00', 4, 0, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:03:34.684+00', '2027-01-08 19:03:34.684+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT);
 
 
 --
@@ -1954,14 +1969,14 @@ INSERT INTO public.tasks VALUES
 --
 
 INSERT INTO public.users VALUES
-	('ba6f2861-0ba3-46da-8cb3-ba238f1b3c1d', 'ismail@example.org', NULL, 'volunteer', 'tr', 'İsmail Çelik', 'ismail celik', 'LS7 4EE', 'Chapel Allerton', 53.817625, -1.5398046875, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'digest', DEFAULT, '2026-11-09 19:39:15.972+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 19:39:15.972+00'),
-	('eb24699a-c64d-4535-886a-7d606379265c', 'huda@example.org', NULL, 'organiser', 'en', 'Huda Saleh', 'huda saleh', 'LS8 5AJ', 'Harehills', 53.82428125, -1.5079375, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 19:39:15.809+00', true, '2028-02-12', 'both', '57a709bb-0aec-40c6-96b7-a35048fc798f', '2026-11-09 19:39:15.874+00', false, NULL, '2026-11-09 19:39:15.809+00'),
-	('b0fd58cd-1d34-479d-b3ad-8f26e7888292', 'yusuf@example.org', NULL, 'organiser', 'en', 'Yusuf Demir', 'yusuf demir', 'LS6 2UE', 'Headingley', 53.81953125, -1.575015625, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 19:39:15.71+00', true, '2028-12-08', 'both', '57a709bb-0aec-40c6-96b7-a35048fc798f', '2026-11-09 19:39:15.77+00', false, NULL, '2026-11-09 19:39:15.71+00'),
-	('0246f2fb-606a-453e-8b01-75dbd41e667a', 'layla@example.org', NULL, 'volunteer', 'ar', 'ليلى عبد الله', 'ليلي عبد الله', 'LS2 9JT', 'Woodhouse', 53.80665625, -1.5549609375, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 19:39:16.046+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 19:39:16.046+00'),
-	('b3752730-424d-4cf1-9976-b73a49429ae5', 'zeynep@example.org', NULL, 'volunteer', 'tr', 'Zeynep Yılmaz', 'zeynep yilmaz', 'LS4 2PR', 'Burley', 53.805218749999995, -1.5856796874999999, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 19:39:15.919+00', true, '2027-02-02', 'both', '57a709bb-0aec-40c6-96b7-a35048fc798f', '2026-11-09 19:39:15.958+00', false, NULL, '2026-11-09 19:39:15.919+00'),
-	('57a709bb-0aec-40c6-96b7-a35048fc798f', 'maryam@example.org', NULL, 'coordinator', 'en', 'Maryam Khan', 'maryam khan', 'LS7 3PD', 'Chapel Allerton', 53.819375, -1.539640625, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 19:39:15.647+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 19:39:15.647+00'),
-	('68b362cd-13c1-4341-8bf0-7698e2b7ea21', 'sam@example.org', NULL, 'volunteer', 'en', 'Sam Taylor', 'sam taylor', 'LS6 1JD', 'Headingley', 53.817, -1.5700937499999998, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 19:39:15.895+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 19:39:15.895+00'),
-	('ff485ee7-96e7-4f6f-9dc5-bd38f93d263d', 'mahmoud@example.org', NULL, 'volunteer', 'ar', 'محمود الحسن', 'محمود الحسن', 'LS8 4DX', 'Harehills', 53.82090625, -1.5059687499999999, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 19:39:15.985+00', true, '2029-06-26', 'both', '57a709bb-0aec-40c6-96b7-a35048fc798f', '2026-11-09 19:39:16.016+00', false, NULL, '2026-11-09 19:39:15.985+00');
+	('9c493097-ebaf-4bc6-88ab-df8ddc378f53', 'sam@example.org', NULL, 'volunteer', 'en', 'Sam Taylor', 'sam taylor', 'LS6 1JD', 'Headingley', 53.817, -1.5700937499999998, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:03:35.123+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:03:35.123+00'),
+	('52bf789f-3bf8-45c8-9460-598971cb58ad', 'ismail@example.org', NULL, 'volunteer', 'tr', 'İsmail Çelik', 'ismail celik', 'LS7 4EE', 'Chapel Allerton', 53.817625, -1.5398046875, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'digest', DEFAULT, '2026-11-09 20:03:35.255+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:03:35.255+00'),
+	('edf72631-1397-4e69-b381-6b7afe5d3d9d', 'huda@example.org', NULL, 'organiser', 'en', 'Huda Saleh', 'huda saleh', 'LS8 5AJ', 'Harehills', 53.82428125, -1.5079375, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:03:34.96+00', true, '2028-02-12', 'both', '464b34d4-a214-4e4d-8fe3-6763b00de324', '2026-11-09 20:03:35.074+00', false, NULL, '2026-11-09 20:03:34.96+00'),
+	('b32d63fb-d47b-4d51-b947-558f9a73946b', 'mahmoud@example.org', NULL, 'volunteer', 'ar', 'محمود الحسن', 'محمود الحسن', 'LS8 4DX', 'Harehills', 53.82090625, -1.5059687499999999, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:03:35.281+00', true, '2029-06-26', 'both', '464b34d4-a214-4e4d-8fe3-6763b00de324', '2026-11-09 20:03:35.318+00', false, NULL, '2026-11-09 20:03:35.281+00'),
+	('485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'yusuf@example.org', NULL, 'organiser', 'en', 'Yusuf Demir', 'yusuf demir', 'LS6 2UE', 'Headingley', 53.81953125, -1.575015625, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:03:34.817+00', true, '2028-12-08', 'both', '464b34d4-a214-4e4d-8fe3-6763b00de324', '2026-11-09 20:03:34.891+00', false, NULL, '2026-11-09 20:03:34.817+00'),
+	('501063e2-2ed8-4636-b4c6-d33b71593cd1', 'zeynep@example.org', NULL, 'volunteer', 'tr', 'Zeynep Yılmaz', 'zeynep yilmaz', 'LS4 2PR', 'Burley', 53.805218749999995, -1.5856796874999999, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:03:35.167+00', true, '2027-02-02', 'both', '464b34d4-a214-4e4d-8fe3-6763b00de324', '2026-11-09 20:03:35.223+00', false, NULL, '2026-11-09 20:03:35.167+00'),
+	('464b34d4-a214-4e4d-8fe3-6763b00de324', 'maryam@example.org', NULL, 'coordinator', 'en', 'Maryam Khan', 'maryam khan', 'LS7 3PD', 'Chapel Allerton', 53.819375, -1.539640625, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:03:34.698+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:03:34.698+00'),
+	('98bfe9c4-4d67-47d4-ba13-3b9c01e12286', 'layla@example.org', NULL, 'volunteer', 'ar', 'ليلى عبد الله', 'ليلي عبد الله', 'LS2 9JT', 'Woodhouse', 53.80665625, -1.5549609375, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:03:35.348+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:03:35.348+00');
 
 
 --
@@ -2968,10 +2983,10 @@ CREATE INDEX signups_user ON public.signups USING btree (user_id, slot_end);
 
 
 --
--- Name: task_private_postcode; Type: INDEX; Schema: public; Owner: -
+-- Name: task_private_postcodes; Type: INDEX; Schema: public; Owner: -
 --
 
-CREATE INDEX task_private_postcode ON public.task_private USING btree (postcode) WHERE (NOT erased);
+CREATE INDEX task_private_postcodes ON public.task_private USING gin (postcode_history) WHERE (NOT erased);
 
 
 --
@@ -3238,6 +3253,13 @@ CREATE TRIGGER no_truncate BEFORE TRUNCATE ON public.concern_notes FOR EACH STAT
 --
 
 CREATE TRIGGER record_former_organisers AFTER UPDATE OF organiser_id, lead_id ON public.tasks FOR EACH ROW WHEN ((old.status = ANY (ARRAY['open'::text, 'full'::text]))) EXECUTE FUNCTION public.record_former_organisers();
+
+
+--
+-- Name: task_private record_postcode; Type: TRIGGER; Schema: public; Owner: -
+--
+
+CREATE TRIGGER record_postcode BEFORE INSERT OR UPDATE OF postcode ON public.task_private FOR EACH ROW EXECUTE FUNCTION public.record_postcode();
 
 
 --
