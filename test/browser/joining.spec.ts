@@ -58,6 +58,17 @@ test('5. DBS block', async ({ page, openAs }) => {
   await expect(page.getByRole('button', { name: 'Ask about a DBS check' })).toBeEnabled();
 });
 
+test('the bottom bar of a DBS block takes under a quarter of a small screen', async ({ page, openAs }) => {
+  const viewport = { width: 320, height: 600 };
+  await page.setViewportSize(viewport);
+  const task = await createTask(organiser, HOME_TASK);
+  await openAs(volunteer, `/tasks/${task.id}`);
+
+  const barBox = await page.locator('[aria-live]', { has: getJoinButton(page) }).boundingBox();
+
+  expect(barBox.height).toBeLessThan(viewport.height / 4);
+});
+
 test('6. Phone timing', async ({ app, page, openAs }) => {
   const task = await createTask(organiser, HOME_TASK);
   const checkedVolunteer = await app.createPerson({ dbs: {} });

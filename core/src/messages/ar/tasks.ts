@@ -140,6 +140,7 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
     summary_many: 'إحضار {{count}} غرضًا',
     summary_other: 'إحضار {{count}} غرض',
   },
+  dbsNeeded: 'يلزم أولًا فحص DBS ساري المفعول.',
   join: 'سأقوم بها',
   cancel: {
     request: {

@@ -122,6 +122,7 @@ export const tasks = {
     summary_one: 'Bringing {{count}} item',
     summary_other: 'Bringing {{count}} items',
   },
+  dbsNeeded: 'You need a valid DBS check first.',
   join: 'I’ll do it',
   cancel: {
     request: {

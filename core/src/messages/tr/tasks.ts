@@ -117,7 +117,7 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
     mine: '{{quantity}} tane getiriyorsunuz',
     howManyMore: 'Kaç tane daha?',
     oneFewer: 'Bir tane azalt',
-    withdraw: 'Bunu getiremeyeceğim',
+    withdraw: 'Bunu getiremem',
     dropOff: 'Nereye getirilecek',
     bring: 'Bunları getiririm',
     bringOnly: 'Yalnızca bunları getiririm',
@@ -125,6 +125,7 @@ export const tasks: Translation<typeof en.tasks, 'tr'> = {
     summary_one: '{{count}} şey getiriyorum',
     summary_other: '{{count}} şey getiriyorum',
   },
+  dbsNeeded: 'Geçerli bir DBS kontrolü gerekiyor.',
   join: 'Ben yaparım',
   cancel: {
     request: {

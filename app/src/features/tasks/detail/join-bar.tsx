@@ -1,7 +1,6 @@
 import { translateError, type Decision } from '@volunteer/core/errors';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import type { Slot } from '@volunteer/core/signups/slot';
-import { DbsRequestButton } from '../../../components/dbs-request-button';
 import { listTimeParts } from '../../../components/task-time';
 import { WaitlistButton } from '../../../components/waitlist-button';
 import { useJoinTask } from '../../../data/tasks';
@@ -9,6 +8,8 @@ import { useI18n } from '../../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Phrases } from '../../../ui/phrases';
+import { Text } from '../../../ui/text';
+import { isDbsRejection } from './dbs-notice';
 import type { PledgeChoice } from './use-pledge-choice';
 
 interface JoinBarProps {
@@ -27,8 +28,11 @@ export function JoinBar({ task, decision: joinDecision, pledgeChoice }: JoinBarP
     if (decision.code === 'task_full' && task.onWaitlist) return <WaitlistButton task={task} />;
     return (
       <>
-        <Banner message={translateError(t, decision)} />
-        {decision.code.startsWith('dbs_') && <DbsRequestButton taskId={task.id} />}
+        {isDbsRejection(decision) ? (
+          <Text>{t('tasks.dbsNeeded')}</Text>
+        ) : (
+          <Banner message={translateError(t, decision)} />
+        )}
         {decision.code === 'task_full' ? (
           <WaitlistButton task={task} variant="filled" />
         ) : (

@@ -19,6 +19,7 @@ import { Screen } from '../../../ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { CancelSignup } from './cancel-signup';
+import { DbsNotice } from './dbs-notice';
 import { HoursSection } from './hours-section';
 import { ItemsSection } from './items-section';
 import { JoinBar } from './join-bar';
@@ -100,6 +101,7 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
         </Banner>
       )}
       {mySignup && <MyStatus ref={statusRef} task={{ ...task, mySignup }} />}
+      {mainAction === 'join' && <DbsNotice taskId={task.id} decision={decision} />}
       <TaskFacts task={task} />
       {mainAction === 'pledge' && !decision.ok && decision.code === 'task_full' && (
         <WaitlistButton task={task} variant="outline" />
