@@ -5,6 +5,7 @@ import {
 } from '@volunteer/core/schemas/safeguarding';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray } from 'react-hook-form';
 import { useApiMutation } from '../../../data/use-api-mutation';
 import { useApiQuery } from '../../../data/use-api-query';
@@ -75,6 +76,7 @@ function ContactsForm({ contacts }: { contacts: SafeguardingContact[] }) {
           />
           <Button
             variant="quiet"
+            icon={Trash}
             label={t('safeguarding.contacts.remove', { number: index + 1 })}
             onPress={() => remove(index)}
           />

@@ -1,7 +1,9 @@
 import { translateError } from '@volunteer/core/errors';
 import { decidePledge } from '@volunteer/core/pledges/decide-pledge';
 import type { ItemNeed, Task } from '@volunteer/core/schemas/tasks';
+import Minus from 'lucide-react-native/icons/minus';
 import Package from 'lucide-react-native/icons/package';
+import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactNode } from 'react';
 import { useSetPledge } from '../../../data/tasks';
 import { useNow } from '../../../data/use-now';
@@ -37,6 +39,7 @@ function ItemRow({ task, item, choice }: { task: Task; item: ItemNeed; choice: P
     return (
       <Button
         variant="quiet"
+        icon={quantity === 0 ? X : Minus}
         label={label}
         accessibilityLabel={`${label}: ${item.name}`}
         onPress={reducePledge}
