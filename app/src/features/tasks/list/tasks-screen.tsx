@@ -27,7 +27,9 @@ type TaskView = 'list' | 'map';
 // Memoized, so that a tap on a filter or the arrival of a page does not render every card again.
 const ListedTask = memo(function ListedTask({ task }: { task: TaskCardData }) {
   const { t } = useI18n();
-  return <TaskCard task={task} statusLine={getTaskStatusLine(t, task)} />;
+  // A volunteer who has joined has already chosen their hours.
+  const flexible = task.flexible && !task.myStatus;
+  return <TaskCard task={{ ...task, flexible }} statusLine={getTaskStatusLine(t, task)} />;
 });
 
 export function TasksScreen() {
