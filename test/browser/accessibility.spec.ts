@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { getTranslator } from '@volunteer/core/messages/all-translators';
 import { expect, expectAccessible, test } from '../support/browser';
-import { listOverflowingElements, listSmallTargets } from '../support/layout-checks';
+import { listBrokenButtonWords, listOverflowingElements, listSmallTargets } from '../support/layout-checks';
 import { completeTask } from '../support/safeguarding-fixtures';
 import {
   atTime,
@@ -157,6 +157,7 @@ for (const locale of ['en', 'ar'] as const) {
             await expectAccessible(page);
             expect.soft(await listSmallTargets(page)).toEqual([]);
             expect.soft(await listOverflowingElements(page)).toEqual([]);
+            expect.soft(await listBrokenButtonWords(page)).toEqual([]);
           });
         }
       });

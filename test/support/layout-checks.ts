@@ -32,3 +32,24 @@ export function listOverflowingElements(page) {
       .map((element) => element.textContent || element.outerHTML.slice(0, 100)),
   );
 }
+
+/** Returns each word in a button on `page` that is broken across lines. */
+export function listBrokenButtonWords(page) {
+  return page.getByRole('button').evaluateAll((buttons) => {
+    const textNodes = buttons
+      .flatMap((button) => [...button.querySelectorAll('*')])
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node.nodeType === Node.TEXT_NODE);
+    return textNodes.flatMap((node) =>
+      [...node.data.matchAll(/[\p{L}\p{M}]+/gu)]
+        .filter((match) => {
+          const range = new Range();
+          range.setStart(node, match.index);
+          range.setEnd(node, match.index + match[0].length);
+          const boxes = [...range.getClientRects()].filter((box) => box.width > 0);
+          return boxes.some((box) => box.top !== boxes[0].top);
+        })
+        .map(([word]) => word),
+    );
+  });
+}

@@ -20,7 +20,9 @@ export function AddressRow({ task }: { task: PrivateFields }) {
   const includesPostcode = addressPrivate.toUpperCase().includes(postcodePrivate);
   const address = includesPostcode ? addressPrivate : `${addressPrivate}, ${postcodePrivate}`;
   const action = { label: t('tasks.facts.openInMaps'), onPress: () => void openInMaps(address) };
-  return <FactRow icon={MapPin} text={address} direction="ltr" action={action} />;
+  // A no-break space keeps both halves of the postcode on one line.
+  const text = address.replace(postcodePrivate, postcodePrivate.replace(' ', '\u00A0'));
+  return <FactRow icon={MapPin} text={text} direction="ltr" action={action} />;
 }
 
 export function RecipientPhoneRow({ task }: { task: PrivateFields }) {

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from './font-scale';
 import { Icon, type IconSource } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
@@ -23,6 +24,7 @@ interface ListRowProps {
 
 export function ListRow({ title, subtitle, icon, href, onPress, selected, danger, children }: ListRowProps) {
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       href={href}
@@ -35,7 +37,7 @@ export function ListRow({ title, subtitle, icon, href, onPress, selected, danger
           : { backgroundColor: colors.card, borderColor: colors.line },
       ]}
     >
-      {icon && <Icon icon={icon} color={danger ? 'danger' : 'fruit'} />}
+      {icon && !isNarrow && <Icon icon={icon} color={danger ? 'danger' : 'fruit'} />}
       <Stack gap="xs" grow>
         <Text bold direction="auto" color={danger ? 'danger' : 'text'}>
           {title}

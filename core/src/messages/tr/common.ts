@@ -68,7 +68,7 @@ export const common: Translation<typeof en.common, 'tr'> = {
     message:
       'Şimdilik görev alamazsınız; yaklaşan görevleriniz iptal edildi. Konuyu bir koordinatörle konuşabilirsiniz.',
     reason: 'Belirtilen neden',
-    contacts: 'Kime başvurabilirsiniz',
+    contacts: 'Kime başvurmalı',
   },
   roles: {
     volunteer: 'Gönüllü',

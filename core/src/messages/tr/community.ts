@@ -38,7 +38,7 @@ export const community: Translation<typeof en.community, 'tr'> = {
     lastSent: 'Son gönderim: {{when}}',
   },
   failures: {
-    title: 'Son 7 günde gönderilemeyenler',
+    title: 'Son 7 günde iletilemeyen mesajlar',
     hint: 'Bunlar sürerse sunucu yöneticisine gösterin.',
     none: 'Yok',
     summary_one: '{{channel}}: {{count}} mesaj',

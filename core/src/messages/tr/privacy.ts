@@ -25,7 +25,7 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     profile:
       'Profiliniz: cep numarası ya da e-posta adresi, ad, posta kodu ve haritadaki noktası, gidebileceğiniz mesafe, diller, müsait zamanlar, ilgi alanları, rol ve ayarlar.',
     activity:
-      'Gönüllülüğünüz: aldığınız, yer beklediğiniz ya da düzenlediğiniz görevler, getirmeye söz verdikleriniz, başlama ve bitirme saatleri, değerlendirmeleriniz, kazandığınız hurmalar ve size gönderdiğimiz mesajlar.',
+      'Gönüllülüğünüz: aldığınız, yer beklediğiniz ya da düzenlediğiniz görevler, getirmeye söz verdikleriniz, başlama ve bitirme saatleri, puan ve yorumlarınız, kazandığınız hurmalar ve size gönderdiğimiz mesajlar.',
     safeguarding:
       'Güvenlik kayıtları: DBS kontrolünüz ya da talebiniz olup olmadığı, kapsamı ve bitişi; belgenin kendisi asla saklanmaz. Ayrıca endişeler, ev ziyareti uyarıları, hesabın askıya alınması ve denetim kaydı. Denetim kaydında rol, DBS ve katılım değişiklikleri ile bir ev adresinin ya da telefon numarasının kime gösterildiği yazar.',
     devices:
@@ -46,7 +46,7 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     organisers:
       'Görevinizin organizatörü adınızı, saatlerinizi, getireceklerinizi, katılımınızı ve görevin koşullarını karşılayıp karşılamadığınızı görür. İletişim bilgilerinizi, posta kodunuzu, DBS ayrıntılarınızı ve hurmalarınızı asla görmez.',
     coordinators:
-      'Koordinatörler adınızı, iletişim bilgilerinizi, geçmişinizi, değerlendirmelerinizi, hurmalarınızı ve güvenlik kayıtlarını görür. Destekçilere verilen raporlarda yalnızca toplamlar bulunur.',
+      'Koordinatörler adınızı, iletişim bilgilerinizi, geçmişinizi, puan ve yorumlarınızı, hurmalarınızı ve güvenlik kayıtlarını görür. Destekçilere verilen raporlarda yalnızca toplamlar bulunur.',
     providers:
       'Bu hizmeti barındıran, e-posta, kısa mesaj ve bildirimleri ileten ya da haritayı veya takviminizi sağlayan şirketler, bunun için gereken verileri işler. Bazıları Birleşik Krallık dışındadır.',
     authorities: 'Biri risk altındaysa ya da yasa gerektiriyorsa polise veya belediyeye bilgi verebiliriz.',
@@ -89,7 +89,7 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
       commitments:
         'Yaklaşan görevlerdeki yerleriniz ve getirme sözleriniz iptal edilir, etkilenenlere haber verilir. Düzenlediğiniz görevler bir koordinatöre geçer.',
       profile:
-        'Profilinizi, iletişim bilgilerinizi, cihazlarınızı, mesajlarınızı ve değerlendirmelerdeki yorumlarınızı siler, her yerde oturumunuzu kapatırız.',
+        'Profilinizi, iletişim bilgilerinizi, cihazlarınızı, mesajlarınızı ve değerlendirme yorumlarınızı siler, her yerde oturumunuzu kapatırız.',
     },
     keptTitle: 'Ne kalır',
     kept: {

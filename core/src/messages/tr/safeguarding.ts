@@ -184,7 +184,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     reopen: 'Yeniden aç',
   },
   feedback: {
-    title: 'Değerlendirmeler',
+    title: 'Puanlar ve yorumlar',
     subtitle: 'Bunları yalnızca koordinatörler okur. Organizatörler ortalamayı görür.',
     filters: {
       all: 'Tümü',

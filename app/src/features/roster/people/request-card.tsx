@@ -59,7 +59,7 @@ function RequestActions({ task, entry, onAnswer }: RequestProps) {
       {blockingReason !== null && <Banner announced={false} message={blockingReason} />}
       <ErrorBanner error={approve.error} />
       <Row wrap>
-        <Column minWidth={120}>
+        <Column minWidth={142}>
           <Button
             icon={Check}
             label={t('roster.request.approve')}
