@@ -12,9 +12,10 @@ import type { Context } from '../context';
 import { getReport } from './get-report';
 
 /** The report as one table. Its first column names the grouping, so that a spreadsheet can filter by it. */
-export async function getReportTable({ db, locale }: Context, period: Period): Promise<Table> {
+export async function getReportTable(context: Context, period: Period): Promise<Table> {
+  const { locale } = context;
   const t = getTranslator(locale);
-  const report = await getReport(db, period);
+  const report = await getReport(context, period);
   const groupings = [
     { name: t('reports.period'), rows: [{ label: formatPeriod(t, locale, period), totals: report.totals }] },
     { name: t('reports.month'), rows: listMonthRows(report, locale) },

@@ -48,24 +48,25 @@ export function selectWorkByCategory(period: Period) {
     (category) =>
       sql`sum(${minutesWorked}) filter (where tasks.category = ${sql.lit(category)}) as ${sql.id(category)}`,
   );
-  const totalsQueries = [null, ...CATEGORIES].map((category) => {
-    const column = sql.id(category ?? 'all_categories');
-    return sql`
-      select null as month, ${sql.lit(category)} as category, coalesce(sum(${column}), 0) as minutes_worked,
-        count(${column}) - ${countRepeats(period, category)} as person_count
-      from minutes_by_person`;
-  });
+  const categoryMinutes = CATEGORIES.map((category) => sql`coalesce(sum(${sql.id(category)}), 0)`);
+  const personCounts = [null, ...CATEGORIES].map(
+    (category) => sql`count(${category ? sql.id(category) : sql`*`}) - ${countRepeats(period, category)}`,
+  );
   const selectMinutes = sql`
-    select sum(${minutesWorked}) as all_categories, ${sql.join(categoryColumns)}
+    select ${sql.join(categoryColumns)}
     from signups join tasks on tasks.id = signups.task_id where ${isWorkInPeriod(period)}`;
   // The union equals grouping by `personKey`, for which the planner has no statistics and so sorts every row.
+  // One pass over it computes every total, and `unnest` turns those columns into rows.
   return sql<TotalsRow>`
-    with minutes_by_person as (
+    select null as month,
+      unnest(${[null, ...CATEGORIES]}::text[]) as category,
+      unnest(array[${sql.join(categoryMinutes, sql` + `)}, ${sql.join(categoryMinutes)}]) as minutes_worked,
+      unnest(array[${sql.join(personCounts)}]) as person_count
+    from (
       ${selectMinutes} and signups.user_id is not null group by signups.user_id
       union all
       ${selectMinutes} and signups.user_id is null group by signups.id
-    )
-    ${sql.join(totalsQueries, sql` union all `)}`;
+    ) as minutes_by_person`;
 }
 
 /** Returns rows by month, by category and for the whole period. */

@@ -16,7 +16,7 @@ export function registerReportRoutes(api: Api): void {
         response: { 200: reportSchema },
       },
     },
-    ({ context, query }) => getReport(context.db, query),
+    ({ context, query }) => getReport(context, query),
   );
 
   api.get(
