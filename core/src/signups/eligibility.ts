@@ -66,6 +66,7 @@ export function decideEligibility(
   slot: Slot,
 ): Decision {
   if (volunteer.suspended) return createRejection('account_suspended');
+  if (!task.needsDbs && !task.children) return { ok: true };
 
   const coversAdults = hasValidDbs(volunteer, 'adults', slot.slotEnd);
   const coversChildren = hasValidDbs(volunteer, 'children', slot.slotEnd);
