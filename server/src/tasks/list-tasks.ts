@@ -4,7 +4,7 @@ import type { ViewerContext } from '../context';
 import { getFirstRow, toJsonArray } from '../db/json';
 import { precompileQuery } from '../db/precompile';
 import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
-import { FILTER_PARAMETERS, getFilterValues, isListed, matchesFilter } from './matching';
+import { FILTER_PARAMETERS, getFilterValues, matchesFilter } from './matching';
 import { selectCardColumns } from './task-columns';
 import { selectTodayTasks } from './today';
 
@@ -27,7 +27,7 @@ const selectTaskList = precompileQuery(
         `)} as cards,
         case when isfinite(${cursorAt}) then '[]' else ${selectTodayTasks(reader)} end as today,
         case when (select count(*) from page) <= ${sql.lit(PAGE_SIZE)} then
-          (select count(*) from tasks where ${isListed(filter.now, sql`true`)})
+          (select count(*) from tasks where tasks.listed_until > ${filter.now})
           - (select count(*) from page)
           - case when isfinite(${cursorAt}) then (
             select count(*) from tasks

@@ -37,7 +37,9 @@ create table tasks (
   created_at timestamptz not null,
   updated_at timestamptz not null,
   listed_until timestamptz generated always as (
-    greatest(case when capacity > 0 then join_deadline_at end, case when items_remaining > 0 then ends_at end)
+    case when status in ('open', 'full') then
+      greatest(case when capacity > 0 then join_deadline_at end, case when items_remaining > 0 then ends_at end)
+    end
   ) stored,
   places_left int generated always as (capacity - occupied_count) stored,
   needs_lead boolean generated always as (children and lead_id is null and status in ('open', 'full')) stored,
@@ -56,6 +58,7 @@ create index tasks_active on tasks (starts_at, id, area_lat, area_lng) include (
   ends_at, listed_until, window_mask, items_remaining, status, category, area_postcode, area_name, languages,
   slot_masks
 ) where status in ('open', 'full');
+create index tasks_listed on tasks (listed_until) where listed_until is not null;
 create index tasks_ended on tasks (starts_at, id) where status in ('done', 'cancelled');
 create index tasks_drafts on tasks (starts_at, id) where status = 'draft';
 create index tasks_organiser on tasks (organiser_id, starts_at);

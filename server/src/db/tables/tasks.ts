@@ -41,7 +41,7 @@ interface TasksTable extends SafetyFlags {
   updatedAt: Instant;
   occupiedCount: GeneratedAlways<number>;
   itemsRemaining: GeneratedAlways<number>;
-  /** When the widened list stops showing the task. Null if it has no capacity and needs no items. */
+  /** When the widened list stops showing the task. Null if it is not active or asks for nothing. */
   listedUntil: GeneratedAlways<Instant | null>;
   placesLeft: GeneratedAlways<number>;
   needsLead: GeneratedAlways<boolean>;

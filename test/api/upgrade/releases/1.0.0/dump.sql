@@ -1353,15 +1353,19 @@ CREATE TABLE public.tasks (
     lead_vacated_at timestamp with time zone,
     created_at timestamp with time zone NOT NULL,
     updated_at timestamp with time zone NOT NULL,
-    listed_until timestamp with time zone GENERATED ALWAYS AS (GREATEST(
+    listed_until timestamp with time zone GENERATED ALWAYS AS (
 CASE
-    WHEN (capacity > 0) THEN join_deadline_at
+    WHEN (status = ANY (ARRAY['open'::text, 'full'::text])) THEN GREATEST(
+    CASE
+        WHEN (capacity > 0) THEN join_deadline_at
+        ELSE NULL::timestamp with time zone
+    END,
+    CASE
+        WHEN (items_remaining > 0) THEN ends_at
+        ELSE NULL::timestamp with time zone
+    END)
     ELSE NULL::timestamp with time zone
-END,
-CASE
-    WHEN (items_remaining > 0) THEN ends_at
-    ELSE NULL::timestamp with time zone
-END)) STORED,
+END) STORED,
     places_left integer GENERATED ALWAYS AS ((capacity - occupied_count)) STORED,
     needs_lead boolean GENERATED ALWAYS AS ((children AND (lead_id IS NULL) AND (status = ANY (ARRAY['open'::text, 'full'::text])))) STORED,
     going_ahead boolean GENERATED ALWAYS AS (((status <> ALL (ARRAY['draft'::text, 'cancelled'::text])) AND ((NOT needs_pair) OR (occupied_count >= 2)))) STORED,
@@ -1525,10 +1529,10 @@ ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.je5d86f75ef6411d6af576081194
 --
 
 INSERT INTO pgboss.queue VALUES
-	('expo', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j29687f88a96fadac52250dd167fea98b7107b6cb4285f5065f5b3201', '2027-01-08 20:03:34.575272+00', '2027-01-08 20:03:34.575272+00'),
-	('web', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j4d47af4dd66b83fa6f527d9ca1cfa1de1907b6c8d4c2d4e7050c0e31', '2027-01-08 20:03:34.594392+00', '2027-01-08 20:03:34.594392+00'),
-	('email', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'je5d86f75ef6411d6af5760811945499fac12f4e3dc2b23a9bf903adb', '2027-01-08 20:03:34.608285+00', '2027-01-08 20:03:34.608285+00'),
-	('sms', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j34d759b94654e23fddfea9e54fe2bc2b74560d2ed40a8802bfb8e0e5', '2027-01-08 20:03:34.630015+00', '2027-01-08 20:03:34.630015+00');
+	('expo', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j29687f88a96fadac52250dd167fea98b7107b6cb4285f5065f5b3201', '2027-01-08 20:20:22.807703+00', '2027-01-08 20:20:22.807703+00'),
+	('web', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j4d47af4dd66b83fa6f527d9ca1cfa1de1907b6c8d4c2d4e7050c0e31', '2027-01-08 20:20:22.824671+00', '2027-01-08 20:20:22.824671+00'),
+	('email', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'je5d86f75ef6411d6af5760811945499fac12f4e3dc2b23a9bf903adb', '2027-01-08 20:20:22.837858+00', '2027-01-08 20:20:22.837858+00'),
+	('sms', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j34d759b94654e23fddfea9e54fe2bc2b74560d2ed40a8802bfb8e0e5', '2027-01-08 20:20:22.850382+00', '2027-01-08 20:20:22.850382+00');
 
 
 --
@@ -1568,22 +1572,22 @@ INSERT INTO pgboss.version VALUES
 --
 
 INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'dbs_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, '{"covers": "both", "expiry": "2028-12-08", "verified": true}', NULL, '2026-11-09 20:03:34.891+00'),
-	(2, 'dbs_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', 'Huda Saleh', NULL, '{"covers": "both", "expiry": "2028-02-12", "verified": true}', NULL, '2026-11-09 20:03:35.074+00'),
-	(3, 'dbs_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, '{"covers": "both", "expiry": "2027-02-02", "verified": true}', NULL, '2026-11-09 20:03:35.223+00'),
-	(4, 'dbs_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', 'b32d63fb-d47b-4d51-b947-558f9a73946b', 'محمود الحسن', NULL, '{"covers": "both", "expiry": "2029-06-26", "verified": true}', NULL, '2026-11-09 20:03:35.318+00'),
-	(5, 'address_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.017+00'),
-	(6, 'phone_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.017+00'),
-	(7, 'address_shown', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.085+00'),
-	(8, 'phone_shown', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.085+00'),
-	(9, 'address_shown', 'b32d63fb-d47b-4d51-b947-558f9a73946b', 'محمود الحسن', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.102+00'),
-	(10, 'phone_shown', 'b32d63fb-d47b-4d51-b947-558f9a73946b', 'محمود الحسن', NULL, NULL, 'bef45778-b590-49ed-affc-c478cce06ee6', '{}', '2027-01-01', '2027-01-01 13:00:00.102+00'),
-	(23, 'address_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, '0c5a7c1f-85c3-4015-8f41-cf04760280fe', '{}', '2027-01-08', '2027-01-08 19:03:34.673+00'),
-	(24, 'phone_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, '0c5a7c1f-85c3-4015-8f41-cf04760280fe', '{}', '2027-01-08', '2027-01-08 19:03:34.673+00'),
-	(25, 'address_shown', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, NULL, '0c5a7c1f-85c3-4015-8f41-cf04760280fe', '{}', '2027-01-08', '2027-01-08 19:03:34.736+00'),
-	(26, 'address_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, 'b04491e7-ede5-4bb2-8f9b-af4c71e0d052', '{}', '2027-01-08', '2027-01-08 19:03:34.68+00'),
-	(27, 'phone_shown', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'Yusuf Demir', NULL, NULL, 'b04491e7-ede5-4bb2-8f9b-af4c71e0d052', '{}', '2027-01-08', '2027-01-08 19:03:34.68+00'),
-	(28, 'contacts_changed', '464b34d4-a214-4e4d-8fe3-6763b00de324', 'Maryam Khan', NULL, NULL, NULL, '{}', NULL, '2027-01-08 19:03:34.718+00');
+	(1, 'dbs_changed', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'Maryam Khan', '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'Yusuf Demir', NULL, '{"covers": "both", "expiry": "2028-12-08", "verified": true}', NULL, '2026-11-09 20:20:22.98+00'),
+	(2, 'dbs_changed', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'Maryam Khan', 'bfad16bc-78d3-485a-95bd-f1de63e60756', 'Huda Saleh', NULL, '{"covers": "both", "expiry": "2028-02-12", "verified": true}', NULL, '2026-11-09 20:20:23.104+00'),
+	(3, 'dbs_changed', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'Maryam Khan', '43d8dd03-54bc-4553-84d3-2044da6811fc', 'Zeynep Yılmaz', NULL, '{"covers": "both", "expiry": "2027-02-02", "verified": true}', NULL, '2026-11-09 20:20:23.275+00'),
+	(4, 'dbs_changed', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'Maryam Khan', '5dcc700b-5433-414b-93e7-f1d3d45c29ce', 'محمود الحسن', NULL, '{"covers": "both", "expiry": "2029-06-26", "verified": true}', NULL, '2026-11-09 20:20:23.498+00'),
+	(5, 'address_shown', '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'Yusuf Demir', NULL, NULL, '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '{}', '2027-01-01', '2027-01-01 13:00:00.006+00'),
+	(6, 'phone_shown', '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'Yusuf Demir', NULL, NULL, '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '{}', '2027-01-01', '2027-01-01 13:00:00.006+00'),
+	(7, 'address_shown', '43d8dd03-54bc-4553-84d3-2044da6811fc', 'Zeynep Yılmaz', NULL, NULL, '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '{}', '2027-01-01', '2027-01-01 13:00:00.05+00'),
+	(8, 'phone_shown', '43d8dd03-54bc-4553-84d3-2044da6811fc', 'Zeynep Yılmaz', NULL, NULL, '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '{}', '2027-01-01', '2027-01-01 13:00:00.05+00'),
+	(9, 'address_shown', '5dcc700b-5433-414b-93e7-f1d3d45c29ce', 'محمود الحسن', NULL, NULL, '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '{}', '2027-01-01', '2027-01-01 13:00:00.056+00'),
+	(10, 'phone_shown', '5dcc700b-5433-414b-93e7-f1d3d45c29ce', 'محمود الحسن', NULL, NULL, '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '{}', '2027-01-01', '2027-01-01 13:00:00.056+00'),
+	(23, 'address_shown', '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'Yusuf Demir', NULL, NULL, '517ce6fb-0bee-4000-8cdb-4a2704b27ca1', '{}', '2027-01-08', '2027-01-08 19:20:22.872+00'),
+	(24, 'phone_shown', '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'Yusuf Demir', NULL, NULL, '517ce6fb-0bee-4000-8cdb-4a2704b27ca1', '{}', '2027-01-08', '2027-01-08 19:20:22.872+00'),
+	(25, 'address_shown', '43d8dd03-54bc-4553-84d3-2044da6811fc', 'Zeynep Yılmaz', NULL, NULL, '517ce6fb-0bee-4000-8cdb-4a2704b27ca1', '{}', '2027-01-08', '2027-01-08 19:20:22.892+00'),
+	(26, 'address_shown', '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'Yusuf Demir', NULL, NULL, '0483b751-4370-42a6-a007-6ee922ec96c4', '{}', '2027-01-08', '2027-01-08 19:20:22.878+00'),
+	(27, 'phone_shown', '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'Yusuf Demir', NULL, NULL, '0483b751-4370-42a6-a007-6ee922ec96c4', '{}', '2027-01-08', '2027-01-08 19:20:22.878+00'),
+	(28, 'contacts_changed', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'Maryam Khan', NULL, NULL, NULL, '{}', NULL, '2027-01-08 19:20:22.886+00');
 
 
 --
@@ -1597,7 +1601,7 @@ INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.channel_activity VALUES
-	('email', '2027-01-08 20:03:39.111+00');
+	('email', '2027-01-08 20:20:25.785+00');
 
 
 --
@@ -1635,7 +1639,7 @@ INSERT INTO public.channel_activity VALUES
 --
 
 INSERT INTO public.concerns VALUES
-	('beede048-2933-4355-9a91-776f65d2747c', 'P0XzE-j1CZpCHD8C6ZLesK_fDSZsWkvXTyJ8RfVIryM', 'app', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'Zeynep Yılmaz', NULL, NULL, NULL, 'neighbour', NULL, 'The house we shopped for last week was very cold. The boiler may be broken.', 'open', NULL, '2027-01-08 19:03:34.776+00', NULL);
+	('7f864ab4-23b3-40ba-bc41-542dd3e48381', 'P0XzE-j1CZpCHD8C6ZLesK_fDSZsWkvXTyJ8RfVIryM', 'app', '43d8dd03-54bc-4553-84d3-2044da6811fc', 'Zeynep Yılmaz', NULL, NULL, NULL, 'neighbour', NULL, 'The house we shopped for last week was very cold. The boiler may be broken.', 'open', NULL, '2027-01-08 19:20:22.936+00', NULL);
 
 
 --
@@ -1643,18 +1647,18 @@ INSERT INTO public.concerns VALUES
 --
 
 INSERT INTO public.date_awards VALUES
-	('02eb5fb2-1c3e-42b8-90a6-2411722bd575', 3, '2026-11-29 16:00:00.107+00'),
-	('bd543b1b-008c-4f1b-82b9-770da0ad082f', 3, '2026-11-29 16:00:00.349+00'),
-	('2e06b7c6-e417-4ed8-8a6a-43aeb6ff0727', 3, '2026-11-29 16:00:00.572+00'),
-	('c8890389-a63c-4a19-905d-62a563417930', 3, '2026-11-29 16:00:00.793+00'),
-	('a437b52c-3f0e-45d5-bc03-02551ac9b7b3', 2, '2026-12-25 19:30:00.177+00'),
-	('ea2a44b4-821f-4b92-89f2-2fb4c64b6f11', 2, '2026-12-25 19:30:00.335+00'),
-	('e2c7355b-cc7e-4b39-98ab-8326c0ba69e9', 2, '2026-12-25 19:30:00.478+00'),
-	('2d178790-f506-4614-b0e4-a3d7a155b86c', 2, '2026-12-25 19:30:00.61+00'),
-	('083f4a8a-7112-4e1a-819a-4dc23d805fac', 2, '2027-01-01 15:30:00.133+00'),
-	('d9d8c87e-0a26-47f8-9de9-2bb45a0f1077', 2, '2027-01-01 15:30:00.211+00'),
-	('dc57cbfd-a639-40ea-8a3e-81d0edc0ebea', 3, '2027-01-05 09:30:00.085+00'),
-	('d5958152-e5d9-4120-b938-f1577d165f89', 3, '2027-01-05 09:30:00.199+00');
+	('0beef748-7c08-4184-9d20-ea594be31c8d', 3, '2026-11-29 16:00:00.084+00'),
+	('91f9561f-e86b-467a-a859-692cc40c635f', 3, '2026-11-29 16:00:00.161+00'),
+	('3238db24-e8c3-4393-99e5-7e94fce0add8', 3, '2026-11-29 16:00:00.208+00'),
+	('0bf1f50f-6f2e-4347-bbdb-8151dfecacb4', 3, '2026-11-29 16:00:00.262+00'),
+	('f064ea30-6b09-49a9-adf5-06d4adde7885', 2, '2026-12-25 19:30:00.13+00'),
+	('237eb776-6ee3-4720-9d83-7cd505e51dab', 2, '2026-12-25 19:30:00.269+00'),
+	('873c6498-117b-477e-81d6-7290c64cd27e', 2, '2026-12-25 19:30:00.411+00'),
+	('d7eef1ae-00fe-4c9b-a125-609e9dd8f66b', 2, '2026-12-25 19:30:00.47+00'),
+	('da99c615-67a5-450d-8773-f07642636d31', 2, '2027-01-01 15:30:00.067+00'),
+	('d604ce43-c6e6-4a3d-9404-2abd74b7a7d2', 2, '2027-01-01 15:30:00.188+00'),
+	('706f541c-9f46-420c-8d4e-7a6b4481275f', 3, '2027-01-05 09:30:00.115+00'),
+	('1ac5df41-5ce2-4e48-b30d-5165ca48dd3f', 3, '2027-01-05 09:30:00.156+00');
 
 
 --
@@ -1662,7 +1666,7 @@ INSERT INTO public.date_awards VALUES
 --
 
 INSERT INTO public.dbs_expiry_warnings VALUES
-	('501063e2-2ed8-4636-b4c6-d33b71593cd1', '2027-02-02', 30);
+	('43d8dd03-54bc-4553-84d3-2044da6811fc', '2027-02-02', 30);
 
 
 --
@@ -1670,7 +1674,7 @@ INSERT INTO public.dbs_expiry_warnings VALUES
 --
 
 INSERT INTO public.dbs_requests VALUES
-	('52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2027-01-08 19:03:34.746+00');
+	('ffa5b56d-7add-43ec-9904-fb626ef56476', NULL, '2027-01-08 19:20:22.913+00');
 
 
 --
@@ -1690,18 +1694,18 @@ INSERT INTO public.dbs_requests VALUES
 --
 
 INSERT INTO public.feedback VALUES
-	('02eb5fb2-1c3e-42b8-90a6-2411722bd575', 5, NULL, false, '2026-11-29 16:00:00.107+00'),
-	('bd543b1b-008c-4f1b-82b9-770da0ad082f', 4, NULL, false, '2026-11-29 16:00:00.349+00'),
-	('2e06b7c6-e417-4ed8-8a6a-43aeb6ff0727', 5, NULL, false, '2026-11-29 16:00:00.572+00'),
-	('c8890389-a63c-4a19-905d-62a563417930', 4, NULL, false, '2026-11-29 16:00:00.793+00'),
-	('a437b52c-3f0e-45d5-bc03-02551ac9b7b3', 5, NULL, false, '2026-12-25 19:30:00.177+00'),
-	('ea2a44b4-821f-4b92-89f2-2fb4c64b6f11', 4, NULL, false, '2026-12-25 19:30:00.335+00'),
-	('e2c7355b-cc7e-4b39-98ab-8326c0ba69e9', 5, NULL, false, '2026-12-25 19:30:00.478+00'),
-	('2d178790-f506-4614-b0e4-a3d7a155b86c', 4, NULL, false, '2026-12-25 19:30:00.61+00'),
-	('083f4a8a-7112-4e1a-819a-4dc23d805fac', 5, NULL, false, '2027-01-01 15:30:00.133+00'),
-	('d9d8c87e-0a26-47f8-9de9-2bb45a0f1077', 4, NULL, false, '2027-01-01 15:30:00.211+00'),
-	('dc57cbfd-a639-40ea-8a3e-81d0edc0ebea', 5, NULL, false, '2027-01-05 09:30:00.085+00'),
-	('d5958152-e5d9-4120-b938-f1577d165f89', 4, NULL, false, '2027-01-05 09:30:00.199+00');
+	('0beef748-7c08-4184-9d20-ea594be31c8d', 5, NULL, false, '2026-11-29 16:00:00.084+00'),
+	('91f9561f-e86b-467a-a859-692cc40c635f', 4, NULL, false, '2026-11-29 16:00:00.161+00'),
+	('3238db24-e8c3-4393-99e5-7e94fce0add8', 5, NULL, false, '2026-11-29 16:00:00.208+00'),
+	('0bf1f50f-6f2e-4347-bbdb-8151dfecacb4', 4, NULL, false, '2026-11-29 16:00:00.262+00'),
+	('f064ea30-6b09-49a9-adf5-06d4adde7885', 5, NULL, false, '2026-12-25 19:30:00.13+00'),
+	('237eb776-6ee3-4720-9d83-7cd505e51dab', 4, NULL, false, '2026-12-25 19:30:00.269+00'),
+	('873c6498-117b-477e-81d6-7290c64cd27e', 5, NULL, false, '2026-12-25 19:30:00.411+00'),
+	('d7eef1ae-00fe-4c9b-a125-609e9dd8f66b', 4, NULL, false, '2026-12-25 19:30:00.47+00'),
+	('da99c615-67a5-450d-8773-f07642636d31', 5, NULL, false, '2027-01-01 15:30:00.067+00'),
+	('d604ce43-c6e6-4a3d-9404-2abd74b7a7d2', 4, NULL, false, '2027-01-01 15:30:00.188+00'),
+	('706f541c-9f46-420c-8d4e-7a6b4481275f', 5, NULL, false, '2027-01-05 09:30:00.115+00'),
+	('1ac5df41-5ce2-4e48-b30d-5165ca48dd3f', 4, NULL, false, '2027-01-05 09:30:00.156+00');
 
 
 --
@@ -1721,11 +1725,11 @@ INSERT INTO public.feedback VALUES
 --
 
 INSERT INTO public.item_needs VALUES
-	('acd6039c-fdeb-4cee-9c0f-aa19f340fb93', '945e64f0-ffda-451b-931a-d607ffb713f2', 0, 'Trays of börek', '{"ar": "صواني بوريك", "tr": "Tepsi börek"}', 3, 2),
-	('7b59c717-775d-4701-ab82-86995fde8421', '945e64f0-ffda-451b-931a-d607ffb713f2', 1, 'Folding tables', '{"ar": "طاولات قابلة للطي", "tr": "Katlanır masa"}', 4, 2),
-	('73df7255-74a4-45a7-bc6c-60ed656ded40', '2858d504-f9b2-4e38-a28c-773cb8a7bb9f', 0, 'Cakes', '{"ar": "قوالب كعك", "tr": "Kek"}', 10, 0),
-	('49a4b5d8-377f-4b91-b607-a8379d2b8b1e', 'f5296bfb-79b9-4eec-9452-32435eec47bf', 0, 'Trays of börek', '{"ar": "صواني بوريك", "tr": "Tepsi börek"}', 3, 2),
-	('0bb6b67e-3ddf-44d6-bbab-40b737fccacf', 'f5296bfb-79b9-4eec-9452-32435eec47bf', 1, 'Folding tables', '{"ar": "طاولات قابلة للطي", "tr": "Katlanır masa"}', 4, 2);
+	('b7885b64-6945-463c-ae02-5ed27196427d', '0ab426d0-984f-44e8-ae34-9aa7bca1035e', 0, 'Trays of börek', '{"ar": "صواني بوريك", "tr": "Tepsi börek"}', 3, 2),
+	('8b556f44-53fe-4ff9-9c61-2572c87a656e', '0ab426d0-984f-44e8-ae34-9aa7bca1035e', 1, 'Folding tables', '{"ar": "طاولات قابلة للطي", "tr": "Katlanır masa"}', 4, 2),
+	('a623daee-68ec-4ae4-b0be-3cd293fed7f4', 'cb18b8f6-29f5-4b7e-981a-1a6e397c4ba5', 0, 'Cakes', '{"ar": "قوالب كعك", "tr": "Kek"}', 10, 0),
+	('2c6bea2e-605e-4870-a0c9-ab8071ecfa09', 'b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', 0, 'Trays of börek', '{"ar": "صواني بوريك", "tr": "Tepsi börek"}', 3, 2),
+	('4ea844e0-4d95-4c87-9238-92a38fd93618', 'b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', 1, 'Folding tables', '{"ar": "طاولات قابلة للطي", "tr": "Katlanır masa"}', 4, 2);
 
 
 --
@@ -1733,16 +1737,16 @@ INSERT INTO public.item_needs VALUES
 --
 
 INSERT INTO public.kysely_migration VALUES
-	('001-accounts', '2027-01-08T20:03:34.157Z'),
-	('002-tasks', '2027-01-08T20:03:34.210Z'),
-	('003-signups', '2027-01-08T20:03:34.259Z'),
-	('004-disclosure', '2027-01-08T20:03:34.275Z'),
-	('005-postcodes', '2027-01-08T20:03:34.291Z'),
-	('006-delivery', '2027-01-08T20:03:34.326Z'),
-	('007-safeguarding', '2027-01-08T20:03:34.495Z'),
-	('008-outreach', '2027-01-08T20:03:34.527Z'),
-	('009-community', '2027-01-08T20:03:34.536Z'),
-	('010-reports', '2027-01-08T20:03:34.542Z');
+	('001-accounts', '2027-01-08T20:20:22.597Z'),
+	('002-tasks', '2027-01-08T20:20:22.642Z'),
+	('003-signups', '2027-01-08T20:20:22.670Z'),
+	('004-disclosure', '2027-01-08T20:20:22.679Z'),
+	('005-postcodes', '2027-01-08T20:20:22.685Z'),
+	('006-delivery', '2027-01-08T20:20:22.699Z'),
+	('007-safeguarding', '2027-01-08T20:20:22.738Z'),
+	('008-outreach', '2027-01-08T20:20:22.758Z'),
+	('009-community', '2027-01-08T20:20:22.765Z'),
+	('010-reports', '2027-01-08T20:20:22.771Z');
 
 
 --
@@ -1764,18 +1768,18 @@ INSERT INTO public.kysely_migration_lock VALUES
 --
 
 INSERT INTO public.notices OVERRIDING SYSTEM VALUE VALUES
-	(2, 'edf72631-1397-4e69-b381-6b7afe5d3d9d', 'dbs_recorded', '{"day": "2028-02-12"}', NULL, NULL, '2026-11-09 20:03:35.074+00', NULL, true),
-	(4, 'b32d63fb-d47b-4d51-b947-558f9a73946b', 'dbs_recorded', '{"day": "2029-06-26"}', NULL, NULL, '2026-11-09 20:03:35.318+00', NULL, true),
-	(8, '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'signup_requested', '{"endsAt": "2027-01-10T12:00:00.000Z", "startsAt": "2027-01-10T10:00:00.000Z", "phoneRecipient": false}', '6e4d5679-5184-4c6d-9e4a-c610806b320f', NULL, '2027-01-08 19:03:34.75+00', NULL, true),
-	(7, '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'signup_requested', '{"endsAt": "2027-01-10T12:00:00.000Z", "startsAt": "2027-01-10T10:00:00.000Z", "phoneRecipient": false}', '6e4d5679-5184-4c6d-9e4a-c610806b320f', NULL, '2027-01-08 19:03:34.739+00', NULL, true),
-	(6, '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'pair_made', '{"endsAt": "2027-01-01T15:30:00.000Z", "startsAt": "2027-01-01T14:00:00.000Z", "phoneRecipient": true}', 'bef45778-b590-49ed-affc-c478cce06ee6', NULL, '2027-01-01 13:00:00.102+00', NULL, true),
-	(1, '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'dbs_recorded', '{"day": "2028-12-08"}', NULL, NULL, '2026-11-09 20:03:34.891+00', NULL, true),
-	(11, '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'dbs_expiring', '{"day": "2027-02-02"}', NULL, NULL, '2027-01-08 20:03:39.111+00', NULL, true),
-	(5, '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'pair_made', '{"endsAt": "2027-01-01T15:30:00.000Z", "startsAt": "2027-01-01T14:00:00.000Z"}', 'bef45778-b590-49ed-affc-c478cce06ee6', '083f4a8a-7112-4e1a-819a-4dc23d805fac', '2027-01-01 13:00:00.102+00', NULL, true),
-	(3, '501063e2-2ed8-4636-b4c6-d33b71593cd1', 'dbs_recorded', '{"day": "2027-02-02"}', NULL, NULL, '2026-11-09 20:03:35.223+00', NULL, true),
-	(12, '464b34d4-a214-4e4d-8fe3-6763b00de324', 'dbs_renewal_due', '{"day": "2027-02-02"}', NULL, NULL, '2027-01-08 20:03:39.111+00', NULL, true),
-	(10, '464b34d4-a214-4e4d-8fe3-6763b00de324', 'concern_raised', '{}', NULL, NULL, '2027-01-08 19:03:34.776+00', NULL, true),
-	(9, '464b34d4-a214-4e4d-8fe3-6763b00de324', 'dbs_requested', '{}', NULL, NULL, '2027-01-08 19:03:34.746+00', NULL, true);
+	(1, '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'dbs_recorded', '{"day": "2028-12-08"}', NULL, NULL, '2026-11-09 20:20:22.98+00', NULL, true),
+	(2, 'bfad16bc-78d3-485a-95bd-f1de63e60756', 'dbs_recorded', '{"day": "2028-02-12"}', NULL, NULL, '2026-11-09 20:20:23.104+00', NULL, true),
+	(3, '43d8dd03-54bc-4553-84d3-2044da6811fc', 'dbs_recorded', '{"day": "2027-02-02"}', NULL, NULL, '2026-11-09 20:20:23.275+00', NULL, true),
+	(4, '5dcc700b-5433-414b-93e7-f1d3d45c29ce', 'dbs_recorded', '{"day": "2029-06-26"}', NULL, NULL, '2026-11-09 20:20:23.498+00', NULL, true),
+	(5, '43d8dd03-54bc-4553-84d3-2044da6811fc', 'pair_made', '{"endsAt": "2027-01-01T15:30:00.000Z", "startsAt": "2027-01-01T14:00:00.000Z"}', '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', 'da99c615-67a5-450d-8773-f07642636d31', '2027-01-01 13:00:00.056+00', NULL, true),
+	(6, '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'pair_made', '{"endsAt": "2027-01-01T15:30:00.000Z", "startsAt": "2027-01-01T14:00:00.000Z", "phoneRecipient": true}', '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', NULL, '2027-01-01 13:00:00.056+00', NULL, true),
+	(7, '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'signup_requested', '{"endsAt": "2027-01-10T12:00:00.000Z", "startsAt": "2027-01-10T10:00:00.000Z", "phoneRecipient": false}', 'd2e09489-fecd-4e6a-b188-88e8cfde5e3d', NULL, '2027-01-08 19:20:22.899+00', NULL, true),
+	(8, '599c5f80-ae91-4aca-bc76-7d352ca1d909', 'signup_requested', '{"endsAt": "2027-01-10T12:00:00.000Z", "startsAt": "2027-01-10T10:00:00.000Z", "phoneRecipient": false}', 'd2e09489-fecd-4e6a-b188-88e8cfde5e3d', NULL, '2027-01-08 19:20:22.901+00', NULL, true),
+	(9, '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'dbs_requested', '{}', NULL, NULL, '2027-01-08 19:20:22.913+00', NULL, true),
+	(10, '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'concern_raised', '{}', NULL, NULL, '2027-01-08 19:20:22.936+00', NULL, true),
+	(11, '43d8dd03-54bc-4553-84d3-2044da6811fc', 'dbs_expiring', '{"day": "2027-02-02"}', NULL, NULL, '2027-01-08 20:20:25.785+00', NULL, true),
+	(12, '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'dbs_renewal_due', '{"day": "2027-02-02"}', NULL, NULL, '2027-01-08 20:20:25.785+00', NULL, true);
 
 
 --
@@ -1795,10 +1799,10 @@ INSERT INTO public.notices OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.pledges VALUES
-	('b23f255e-4acb-45a7-a4a9-ba67e370deba', '945e64f0-ffda-451b-931a-d607ffb713f2', 'acd6039c-fdeb-4cee-9c0f-aa19f340fb93', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', 2, false, false, '2026-11-29 09:00:00.108+00'),
-	('5a980213-00ef-4b8f-ba37-6ea8259acf99', '945e64f0-ffda-451b-931a-d607ffb713f2', '7b59c717-775d-4701-ab82-86995fde8421', '52bf789f-3bf8-45c8-9460-598971cb58ad', 2, false, false, '2026-11-29 09:00:00.191+00'),
-	('90b03e89-55be-46af-935d-1b84824a6f67', 'f5296bfb-79b9-4eec-9452-32435eec47bf', '49a4b5d8-377f-4b91-b607-a8379d2b8b1e', '52bf789f-3bf8-45c8-9460-598971cb58ad', 2, false, false, '2027-01-08 19:03:34.724+00'),
-	('9fbd1293-ed5d-4f0a-89ac-9ccc881a813d', 'f5296bfb-79b9-4eec-9452-32435eec47bf', '0bb6b67e-3ddf-44d6-bbab-40b737fccacf', '501063e2-2ed8-4636-b4c6-d33b71593cd1', 2, false, false, '2027-01-08 19:03:34.737+00');
+	('5b96611b-b3ef-43d3-8ca9-c2783d6d0d03', '0ab426d0-984f-44e8-ae34-9aa7bca1035e', 'b7885b64-6945-463c-ae02-5ed27196427d', '6d1c1d65-39c6-4bd0-beb7-bb8988398829', 2, false, false, '2026-11-29 09:00:00.068+00'),
+	('06a83353-77d0-4163-ade0-a9f109cf9070', '0ab426d0-984f-44e8-ae34-9aa7bca1035e', '8b556f44-53fe-4ff9-9c61-2572c87a656e', 'ffa5b56d-7add-43ec-9904-fb626ef56476', 2, false, false, '2026-11-29 09:00:00.088+00'),
+	('0d917d1d-0a1f-485b-b961-a6ba18a30d02', 'b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', '2c6bea2e-605e-4870-a0c9-ab8071ecfa09', 'ffa5b56d-7add-43ec-9904-fb626ef56476', 2, false, false, '2027-01-08 19:20:22.959+00'),
+	('2621a61e-24aa-477e-aa20-9c8fb894f45b', 'b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', '4ea844e0-4d95-4c87-9238-92a38fd93618', '43d8dd03-54bc-4553-84d3-2044da6811fc', 2, false, false, '2027-01-08 19:20:22.965+00');
 
 
 --
@@ -1836,21 +1840,21 @@ INSERT INTO public.pledges VALUES
 --
 
 INSERT INTO public.reminders VALUES
-	('7a29d08f-4299-4197-ba66-72de711dacb8', 'two_hours', '2027-01-09 05:30:00+00'),
-	('29486e5a-e21a-422a-a720-f078744eae27', 'day_before', '2027-01-09 14:00:00+00'),
-	('29486e5a-e21a-422a-a720-f078744eae27', 'two_hours', '2027-01-10 12:00:00+00'),
-	('b9d4afb4-b101-459f-8138-a98fcf87f65d', 'day_before', '2027-01-12 10:00:00+00'),
-	('b9d4afb4-b101-459f-8138-a98fcf87f65d', 'two_hours', '2027-01-13 08:00:00+00'),
-	('ed75149b-6b37-47f9-ad04-89f05fc4a05c', 'day_before', '2027-01-12 11:00:00+00'),
-	('ed75149b-6b37-47f9-ad04-89f05fc4a05c', 'two_hours', '2027-01-13 09:00:00+00'),
-	('e53b2e50-3129-4dcf-9197-1193ab6e8f25', 'day_before', '2027-01-12 12:00:00+00'),
-	('e53b2e50-3129-4dcf-9197-1193ab6e8f25', 'two_hours', '2027-01-13 10:00:00+00'),
-	('d193b248-4364-439a-9fe8-e3d33c3a0a76', 'day_before', '2027-01-15 07:30:00+00'),
-	('d193b248-4364-439a-9fe8-e3d33c3a0a76', 'two_hours', '2027-01-16 05:30:00+00'),
-	('529a681f-a831-4cb9-892b-cd2863ad00f3', 'day_before', '2027-01-15 07:30:00+00'),
-	('529a681f-a831-4cb9-892b-cd2863ad00f3', 'two_hours', '2027-01-16 05:30:00+00'),
-	('c03af0e1-2a62-4e57-9906-aaa2471bf9ef', 'day_before', '2027-01-15 07:30:00+00'),
-	('c03af0e1-2a62-4e57-9906-aaa2471bf9ef', 'two_hours', '2027-01-16 05:30:00+00');
+	('a18ea59e-9e25-4973-ab0f-23586b2511a5', 'two_hours', '2027-01-09 05:30:00+00'),
+	('eae5ba29-aa9e-497d-9951-9abdd80429b2', 'day_before', '2027-01-09 14:00:00+00'),
+	('eae5ba29-aa9e-497d-9951-9abdd80429b2', 'two_hours', '2027-01-10 12:00:00+00'),
+	('255f4a4c-0f64-471f-b602-9f2f9f8963f5', 'day_before', '2027-01-12 10:00:00+00'),
+	('255f4a4c-0f64-471f-b602-9f2f9f8963f5', 'two_hours', '2027-01-13 08:00:00+00'),
+	('6451197e-a272-4159-8d12-4b13a5e98f7c', 'day_before', '2027-01-12 11:00:00+00'),
+	('6451197e-a272-4159-8d12-4b13a5e98f7c', 'two_hours', '2027-01-13 09:00:00+00'),
+	('beac3721-5de6-4d55-9c1a-3182540e2bad', 'day_before', '2027-01-12 12:00:00+00'),
+	('beac3721-5de6-4d55-9c1a-3182540e2bad', 'two_hours', '2027-01-13 10:00:00+00'),
+	('ad257931-568f-4735-aba3-ecdcaea32fa9', 'day_before', '2027-01-15 07:30:00+00'),
+	('ad257931-568f-4735-aba3-ecdcaea32fa9', 'two_hours', '2027-01-16 05:30:00+00'),
+	('271da785-90fd-4dcf-a0a4-678009312bb4', 'day_before', '2027-01-15 07:30:00+00'),
+	('271da785-90fd-4dcf-a0a4-678009312bb4', 'two_hours', '2027-01-16 05:30:00+00'),
+	('eb2bcd63-fe2f-409b-add1-c5d46fa68c90', 'day_before', '2027-01-15 07:30:00+00'),
+	('eb2bcd63-fe2f-409b-add1-c5d46fa68c90', 'two_hours', '2027-01-16 05:30:00+00');
 
 
 --
@@ -1878,30 +1882,30 @@ INSERT INTO public.safeguarding_contacts VALUES
 --
 
 INSERT INTO public.signups OVERRIDING SYSTEM VALUE VALUES
-	('02eb5fb2-1c3e-42b8-90a6-2411722bd575', 1, '945e64f0-ffda-451b-931a-d607ffb713f2', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', NULL, '2026-11-29 10:00:00+00', '2026-11-29 12:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.108+00', NULL, '2026-11-29 10:00:00+00', '2026-11-29 12:00:00+00', false, '2026-11-29 09:00:00.108+00'),
-	('bd543b1b-008c-4f1b-82b9-770da0ad082f', 2, '945e64f0-ffda-451b-931a-d607ffb713f2', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2026-11-29 11:00:00+00', '2026-11-29 13:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.191+00', NULL, '2026-11-29 11:00:00+00', '2026-11-29 13:00:00+00', false, '2026-11-29 09:00:00.191+00'),
-	('2e06b7c6-e417-4ed8-8a6a-43aeb6ff0727', 3, '945e64f0-ffda-451b-931a-d607ffb713f2', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2026-11-29 12:00:00+00', '2026-11-29 14:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.235+00', NULL, '2026-11-29 12:00:00+00', '2026-11-29 14:00:00+00', false, '2026-11-29 09:00:00.235+00'),
-	('c8890389-a63c-4a19-905d-62a563417930', 4, '945e64f0-ffda-451b-931a-d607ffb713f2', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2026-11-29 13:00:00+00', '2026-11-29 15:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.224+00', NULL, '2026-11-29 13:00:00+00', '2026-11-29 15:00:00+00', false, '2026-11-29 09:00:00.224+00'),
-	('a437b52c-3f0e-45d5-bc03-02551ac9b7b3', 7, 'b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.148+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.148+00'),
-	('ea2a44b4-821f-4b92-89f2-2fb4c64b6f11', 5, 'b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.119+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.119+00'),
-	('e2c7355b-cc7e-4b39-98ab-8326c0ba69e9', 6, 'b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', 'b32d63fb-d47b-4d51-b947-558f9a73946b', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.14+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.14+00'),
-	('2d178790-f506-4614-b0e4-a3d7a155b86c', 8, 'b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.146+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.146+00'),
-	('083f4a8a-7112-4e1a-819a-4dc23d805fac', 9, 'bef45778-b590-49ed-affc-c478cce06ee6', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', 'finished', NULL, '2027-01-01 13:00:00.085+00', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', false, '2027-01-01 13:00:00.085+00'),
-	('d9d8c87e-0a26-47f8-9de9-2bb45a0f1077', 10, 'bef45778-b590-49ed-affc-c478cce06ee6', 'b32d63fb-d47b-4d51-b947-558f9a73946b', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', 'finished', NULL, '2027-01-01 13:00:00.102+00', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', false, '2027-01-01 13:00:00.102+00'),
-	('dc57cbfd-a639-40ea-8a3e-81d0edc0ebea', 12, '4a976022-6d36-42a2-b07a-9b1c70e8bf05', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', 'finished', NULL, '2027-01-05 06:30:00.128+00', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', false, '2027-01-05 06:30:00.128+00'),
-	('d5958152-e5d9-4120-b938-f1577d165f89', 11, '4a976022-6d36-42a2-b07a-9b1c70e8bf05', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', 'finished', NULL, '2027-01-05 06:30:00.125+00', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', false, '2027-01-05 06:30:00.125+00'),
-	('9745d2d2-260a-43ba-b0be-cd336b3e9db7', 13, '247f56a8-1c17-4564-8f57-160a2969942c', 'b32d63fb-d47b-4d51-b947-558f9a73946b', NULL, '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.712+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.712+00'),
-	('4bca9d5a-dd73-4089-b6ee-9dec944b6963', 14, '247f56a8-1c17-4564-8f57-160a2969942c', '9c493097-ebaf-4bc6-88ab-df8ddc378f53', NULL, '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.715+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.715+00'),
-	('7a29d08f-4299-4197-ba66-72de711dacb8', 15, 'a5573198-0e5e-4efc-ad7f-56dcd8cb4481', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2027-01-09 07:30:00+00', '2027-01-09 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.705+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.705+00'),
-	('6c94f1d8-51ff-42fa-b63b-9a5bd672d64e', 16, '6e4d5679-5184-4c6d-9e4a-c610806b320f', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', 'pending', NULL, NULL, NULL, NULL, NULL, false, '2027-01-08 19:03:34.739+00'),
-	('ba1107b2-1514-465d-9906-a53d1704cd1e', 17, '6e4d5679-5184-4c6d-9e4a-c610806b320f', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', 'pending', NULL, NULL, NULL, NULL, NULL, false, '2027-01-08 19:03:34.75+00'),
-	('29486e5a-e21a-422a-a720-f078744eae27', 18, '0c5a7c1f-85c3-4015-8f41-cf04760280fe', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2027-01-10 14:00:00+00', '2027-01-10 15:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.736+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.736+00'),
-	('b9d4afb4-b101-459f-8138-a98fcf87f65d', 19, 'f5296bfb-79b9-4eec-9452-32435eec47bf', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2027-01-13 10:00:00+00', '2027-01-13 12:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.724+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.724+00'),
-	('ed75149b-6b37-47f9-ad04-89f05fc4a05c', 20, 'f5296bfb-79b9-4eec-9452-32435eec47bf', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2027-01-13 11:00:00+00', '2027-01-13 13:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.737+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.737+00'),
-	('e53b2e50-3129-4dcf-9197-1193ab6e8f25', 21, 'f5296bfb-79b9-4eec-9452-32435eec47bf', 'b32d63fb-d47b-4d51-b947-558f9a73946b', NULL, '2027-01-13 12:00:00+00', '2027-01-13 14:00:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.74+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.74+00'),
-	('d193b248-4364-439a-9fe8-e3d33c3a0a76', 22, 'c6d34df5-eae3-4872-8914-ae76a3de3e1b', '98bfe9c4-4d67-47d4-ba13-3b9c01e12286', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.812+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.812+00'),
-	('529a681f-a831-4cb9-892b-cd2863ad00f3', 23, 'c6d34df5-eae3-4872-8914-ae76a3de3e1b', '52bf789f-3bf8-45c8-9460-598971cb58ad', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.804+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.804+00'),
-	('c03af0e1-2a62-4e57-9906-aaa2471bf9ef', 24, 'c6d34df5-eae3-4872-8914-ae76a3de3e1b', '501063e2-2ed8-4636-b4c6-d33b71593cd1', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:03:34.824+00', NULL, NULL, NULL, false, '2027-01-08 19:03:34.824+00');
+	('0beef748-7c08-4184-9d20-ea594be31c8d', 1, '0ab426d0-984f-44e8-ae34-9aa7bca1035e', '6d1c1d65-39c6-4bd0-beb7-bb8988398829', NULL, '2026-11-29 10:00:00+00', '2026-11-29 12:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.068+00', NULL, '2026-11-29 10:00:00+00', '2026-11-29 12:00:00+00', false, '2026-11-29 09:00:00.068+00'),
+	('91f9561f-e86b-467a-a859-692cc40c635f', 2, '0ab426d0-984f-44e8-ae34-9aa7bca1035e', 'ffa5b56d-7add-43ec-9904-fb626ef56476', NULL, '2026-11-29 11:00:00+00', '2026-11-29 13:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.088+00', NULL, '2026-11-29 11:00:00+00', '2026-11-29 13:00:00+00', false, '2026-11-29 09:00:00.088+00'),
+	('3238db24-e8c3-4393-99e5-7e94fce0add8', 4, '0ab426d0-984f-44e8-ae34-9aa7bca1035e', '3f4f63f0-3a09-45a6-998a-b19d78b4091a', NULL, '2026-11-29 12:00:00+00', '2026-11-29 14:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.102+00', NULL, '2026-11-29 12:00:00+00', '2026-11-29 14:00:00+00', false, '2026-11-29 09:00:00.102+00'),
+	('0bf1f50f-6f2e-4347-bbdb-8151dfecacb4', 3, '0ab426d0-984f-44e8-ae34-9aa7bca1035e', '43d8dd03-54bc-4553-84d3-2044da6811fc', NULL, '2026-11-29 13:00:00+00', '2026-11-29 15:00:00+00', 'finished', NULL, '2026-11-29 09:00:00.091+00', NULL, '2026-11-29 13:00:00+00', '2026-11-29 15:00:00+00', false, '2026-11-29 09:00:00.091+00'),
+	('f064ea30-6b09-49a9-adf5-06d4adde7885', 5, '6f4a4714-ce0d-417e-8250-393089baa8e5', '6d1c1d65-39c6-4bd0-beb7-bb8988398829', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.042+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.042+00'),
+	('237eb776-6ee3-4720-9d83-7cd505e51dab', 8, '6f4a4714-ce0d-417e-8250-393089baa8e5', 'ffa5b56d-7add-43ec-9904-fb626ef56476', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.051+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.051+00'),
+	('873c6498-117b-477e-81d6-7290c64cd27e', 7, '6f4a4714-ce0d-417e-8250-393089baa8e5', '5dcc700b-5433-414b-93e7-f1d3d45c29ce', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.049+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.049+00'),
+	('d7eef1ae-00fe-4c9b-a125-609e9dd8f66b', 6, '6f4a4714-ce0d-417e-8250-393089baa8e5', '3f4f63f0-3a09-45a6-998a-b19d78b4091a', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', 'finished', NULL, '2026-12-25 17:00:00.045+00', NULL, '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', false, '2026-12-25 17:00:00.045+00'),
+	('da99c615-67a5-450d-8773-f07642636d31', 9, '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '43d8dd03-54bc-4553-84d3-2044da6811fc', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', 'finished', NULL, '2027-01-01 13:00:00.05+00', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', false, '2027-01-01 13:00:00.05+00'),
+	('d604ce43-c6e6-4a3d-9404-2abd74b7a7d2', 10, '20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '5dcc700b-5433-414b-93e7-f1d3d45c29ce', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', 'finished', NULL, '2027-01-01 13:00:00.056+00', NULL, '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', false, '2027-01-01 13:00:00.056+00'),
+	('706f541c-9f46-420c-8d4e-7a6b4481275f', 12, '9a82dc3c-e777-4ebb-9a48-9c3e2edab3bd', '6d1c1d65-39c6-4bd0-beb7-bb8988398829', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', 'finished', NULL, '2027-01-05 06:30:00.092+00', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', false, '2027-01-05 06:30:00.092+00'),
+	('1ac5df41-5ce2-4e48-b30d-5165ca48dd3f', 11, '9a82dc3c-e777-4ebb-9a48-9c3e2edab3bd', '3f4f63f0-3a09-45a6-998a-b19d78b4091a', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', 'finished', NULL, '2027-01-05 06:30:00.081+00', NULL, '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', false, '2027-01-05 06:30:00.081+00'),
+	('1abb3123-34d6-4db3-b26f-3623f85be52c', 13, 'fa7a613e-e449-4beb-83d3-35f0a4e0f8ef', '6d1c1d65-39c6-4bd0-beb7-bb8988398829', NULL, '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.9+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.9+00'),
+	('55cdf68a-8918-4be1-8f39-b0b090308e50', 14, 'fa7a613e-e449-4beb-83d3-35f0a4e0f8ef', '5dcc700b-5433-414b-93e7-f1d3d45c29ce', NULL, '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.902+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.902+00'),
+	('a18ea59e-9e25-4973-ab0f-23586b2511a5', 15, '972f04d9-cfe2-4576-bfb5-e929543c0ac5', '3f4f63f0-3a09-45a6-998a-b19d78b4091a', NULL, '2027-01-09 07:30:00+00', '2027-01-09 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.889+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.889+00'),
+	('9151ace1-08a5-472d-8588-f9f8d96a8cad', 16, 'd2e09489-fecd-4e6a-b188-88e8cfde5e3d', 'ffa5b56d-7add-43ec-9904-fb626ef56476', NULL, '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', 'pending', NULL, NULL, NULL, NULL, NULL, false, '2027-01-08 19:20:22.899+00'),
+	('79da7dda-7aca-4f2e-a88c-ccd55e80337c', 17, 'd2e09489-fecd-4e6a-b188-88e8cfde5e3d', '3f4f63f0-3a09-45a6-998a-b19d78b4091a', NULL, '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', 'pending', NULL, NULL, NULL, NULL, NULL, false, '2027-01-08 19:20:22.901+00'),
+	('eae5ba29-aa9e-497d-9951-9abdd80429b2', 18, '517ce6fb-0bee-4000-8cdb-4a2704b27ca1', '43d8dd03-54bc-4553-84d3-2044da6811fc', NULL, '2027-01-10 14:00:00+00', '2027-01-10 15:30:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.892+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.892+00'),
+	('255f4a4c-0f64-471f-b602-9f2f9f8963f5', 19, 'b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', 'ffa5b56d-7add-43ec-9904-fb626ef56476', NULL, '2027-01-13 10:00:00+00', '2027-01-13 12:00:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.959+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.959+00'),
+	('6451197e-a272-4159-8d12-4b13a5e98f7c', 20, 'b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', '43d8dd03-54bc-4553-84d3-2044da6811fc', NULL, '2027-01-13 11:00:00+00', '2027-01-13 13:00:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.965+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.965+00'),
+	('beac3721-5de6-4d55-9c1a-3182540e2bad', 21, 'b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', '5dcc700b-5433-414b-93e7-f1d3d45c29ce', NULL, '2027-01-13 12:00:00+00', '2027-01-13 14:00:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.969+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.969+00'),
+	('ad257931-568f-4735-aba3-ecdcaea32fa9', 22, '577301a2-dd45-46d1-b051-c5a3b00c1b0a', 'ffa5b56d-7add-43ec-9904-fb626ef56476', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.952+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.952+00'),
+	('271da785-90fd-4dcf-a0a4-678009312bb4', 23, '577301a2-dd45-46d1-b051-c5a3b00c1b0a', '3f4f63f0-3a09-45a6-998a-b19d78b4091a', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.958+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.958+00'),
+	('eb2bcd63-fe2f-409b-add1-c5d46fa68c90', 24, '577301a2-dd45-46d1-b051-c5a3b00c1b0a', '43d8dd03-54bc-4553-84d3-2044da6811fc', NULL, '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', 'confirmed', NULL, '2027-01-08 19:20:22.99+00', NULL, NULL, NULL, false, '2027-01-08 19:20:22.99+00');
 
 
 --
@@ -1915,7 +1919,7 @@ INSERT INTO public.signups OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.sweep_heartbeat VALUES
-	(true, '2027-01-08 20:03:39.111+00');
+	(true, '2027-01-08 20:20:25.785+00');
 
 
 --
@@ -1923,22 +1927,22 @@ INSERT INTO public.sweep_heartbeat VALUES
 --
 
 INSERT INTO public.task_private VALUES
-	('b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2026-12-25 19:30:00+00', false, '{"LS6 2UE"}'),
-	('bef45778-b590-49ed-affc-c478cce06ee6', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-01 15:30:00+00', false, '{"LS7 3PD"}'),
-	('4a976022-6d36-42a2-b07a-9b1c70e8bf05', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-05 09:30:00+00', false, '{"LS2 9JT"}'),
-	('247f56a8-1c17-4564-8f57-160a2969942c', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-08 22:00:00+00', false, '{"LS6 2UE"}'),
-	('a5573198-0e5e-4efc-ad7f-56dcd8cb4481', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-09 09:30:00+00', false, '{"LS2 9JT"}'),
-	('6e4d5679-5184-4c6d-9e4a-c610806b320f', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-10 12:00:00+00', false, '{"LS6 2UE"}'),
-	('0c5a7c1f-85c3-4015-8f41-cf04760280fe', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-10 15:30:00+00', false, '{"LS7 3PD"}'),
-	('aacd650e-39ef-4e7a-a1eb-659cfff95462', 'LS8 5AJ', 'Upstairs classroom, 7 Example Avenue', NULL, NULL, NULL, NULL, '2027-01-11 18:00:00+00', false, '{"LS8 5AJ"}'),
-	('2858d504-f9b2-4e38-a28c-773cb8a7bb9f', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-12 19:00:00+00', false, '{"LS6 2UE"}'),
-	('f5296bfb-79b9-4eec-9452-32435eec47bf', 'LS1 3AD', 'The marquee, Example Square', NULL, NULL, NULL, NULL, '2027-01-13 16:00:00+00', false, '{"LS1 3AD"}'),
-	('591738c6-a33f-4dd7-bd4d-36482ea2b5be', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-15 19:30:00+00', false, '{"LS6 2UE"}'),
-	('c6d34df5-eae3-4872-8914-ae76a3de3e1b', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-16 09:30:00+00', false, '{"LS2 9JT"}'),
-	('df9273fd-31ec-4ce0-af51-18b3b15acbd4', 'LS8 2ER', 'The bandstand, Example Park', NULL, NULL, NULL, NULL, '2027-01-17 15:00:00+00', false, '{"LS8 2ER"}'),
-	('b04491e7-ede5-4bb2-8f9b-af4c71e0d052', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-20 15:30:00+00', false, '{"LS7 3PD"}'),
-	('f9446c9e-50ef-4418-9d3e-f9ee0346f4c0', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-22 19:30:00+00', false, '{"LS6 2UE"}'),
-	('945e64f0-ffda-451b-931a-d607ffb713f2', 'LS1 3AD', 'The marquee, Example Square', NULL, NULL, NULL, NULL, '2026-11-29 16:00:00+00', true, '{"LS1 3AD"}');
+	('6f4a4714-ce0d-417e-8250-393089baa8e5', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2026-12-25 19:30:00+00', false, '{"LS6 2UE"}'),
+	('20a33a68-d819-4a1f-a9b0-bbf04771d6e4', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-01 15:30:00+00', false, '{"LS7 3PD"}'),
+	('9a82dc3c-e777-4ebb-9a48-9c3e2edab3bd', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-05 09:30:00+00', false, '{"LS2 9JT"}'),
+	('fa7a613e-e449-4beb-83d3-35f0a4e0f8ef', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-08 22:00:00+00', false, '{"LS6 2UE"}'),
+	('972f04d9-cfe2-4576-bfb5-e929543c0ac5', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-09 09:30:00+00', false, '{"LS2 9JT"}'),
+	('d2e09489-fecd-4e6a-b188-88e8cfde5e3d', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-10 12:00:00+00', false, '{"LS6 2UE"}'),
+	('517ce6fb-0bee-4000-8cdb-4a2704b27ca1', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-10 15:30:00+00', false, '{"LS7 3PD"}'),
+	('47d37a27-70b1-4474-8533-3feb6091d811', 'LS8 5AJ', 'Upstairs classroom, 7 Example Avenue', NULL, NULL, NULL, NULL, '2027-01-11 18:00:00+00', false, '{"LS8 5AJ"}'),
+	('cb18b8f6-29f5-4b7e-981a-1a6e397c4ba5', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-12 19:00:00+00', false, '{"LS6 2UE"}'),
+	('b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', 'LS1 3AD', 'The marquee, Example Square', NULL, NULL, NULL, NULL, '2027-01-13 16:00:00+00', false, '{"LS1 3AD"}'),
+	('19e22e48-c15c-4620-9a09-9fc39b1733b4', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-15 19:30:00+00', false, '{"LS6 2UE"}'),
+	('577301a2-dd45-46d1-b051-c5a3b00c1b0a', 'LS2 9JT', 'Student kitchen, 20 Example Lane', NULL, NULL, NULL, NULL, '2027-01-16 09:30:00+00', false, '{"LS2 9JT"}'),
+	('b30147f2-1b12-48ac-8f3e-5cd82a83d57f', 'LS8 2ER', 'The bandstand, Example Park', NULL, NULL, NULL, NULL, '2027-01-17 15:00:00+00', false, '{"LS8 2ER"}'),
+	('0483b751-4370-42a6-a007-6ee922ec96c4', 'LS7 3PD', '14 Example Road', 'Mrs Example', '07700 900123', 'Knock loudly. The list is on the fridge.', NULL, '2027-01-20 15:30:00+00', false, '{"LS7 3PD"}'),
+	('435963a4-65b1-4dba-8e07-284230e63496', 'LS6 2UE', 'Community Hall, 1 Example Street', NULL, NULL, NULL, '07700 900456', '2027-01-22 19:30:00+00', false, '{"LS6 2UE"}'),
+	('0ab426d0-984f-44e8-ae34-9aa7bca1035e', 'LS1 3AD', 'The marquee, Example Square', NULL, NULL, NULL, NULL, '2026-11-29 16:00:00+00', true, '{"LS1 3AD"}');
 
 
 --
@@ -1946,22 +1950,22 @@ INSERT INTO public.task_private VALUES
 --
 
 INSERT INTO public.tasks VALUES
-	('b7b5dc85-f6ae-422c-90e9-84f6c6ec9ece', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'done', '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', '2026-12-25 19:30:00+00', 4, 4, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2026-12-25 17:00:00.044+00', '2026-12-25 17:00:00.044+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('a5573198-0e5e-4efc-ad7f-56dcd8cb4481', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, NULL, 1, 'open', '2027-01-09 07:30:00+00', '2027-01-09 09:30:00+00', '2027-01-09 09:30:00+00', 3, 1, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 32768, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-08 19:03:34.67+00', '2027-01-08 19:03:34.67+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('6e4d5679-5184-4c6d-9e4a-c610806b320f', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, 1, 'open', '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', '2027-01-10 10:00:00+00', 3, 0, 0, false, true, false, false, true, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'children_science', '{}', 262144, NULL, NULL, 'Science morning for children', '{"ar": "صباح العلوم للأطفال", "tr": "Çocuklarla bilim sabahı"}', 'Help a table of children build a baking-soda volcano. No science needed.', '{"ar": "نساعد الأطفال في صنع بركان من بيكربونات الصوديوم. لا حاجة إلى خبرة علمية.", "tr": "Çocukların karbonatla yanardağ yapmasına yardım edin. Fen bilgisi gerekmez."}', NULL, NULL, NULL, '2027-01-08 19:03:34.686+00', '2027-01-08 19:03:34.686+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('bef45778-b590-49ed-affc-c478cce06ee6', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'done', '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', '2027-01-01 14:00:00+00', 2, 2, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 8192, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-01 13:00:00.017+00', '2027-01-01 13:00:00.017+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('247f56a8-1c17-4564-8f57-160a2969942c', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', '2027-01-08 22:00:00+00', 4, 2, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:03:34.671+00', '2027-01-08 19:03:34.671+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('0c5a7c1f-85c3-4015-8f41-cf04760280fe', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-10 14:00:00+00', '2027-01-10 15:30:00+00', '2027-01-10 14:00:00+00', 2, 1, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 524288, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-08 19:03:34.673+00', '2027-01-08 19:03:34.673+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('945e64f0-ffda-451b-931a-d607ffb713f2', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'done', '2026-11-29 10:00:00+00', '2026-11-29 16:00:00+00', '2026-11-29 15:00:00+00', 12, 4, 3, true, false, false, false, false, false, 53.797031249999996, -1.5471796875000001, 'LS1 3AD', 'City Centre', 'stall', '{}', 786432, '{262144,524288}', 60, 'Charity bazaar', '{"ar": "السوق الخيري", "tr": "Hayır kermesi"}', 'Help on the cake stall. No experience needed.', '{"ar": "نحتاج إلى مساعدة في ركن الحلويات. لا حاجة إلى خبرة.", "tr": "Pasta standında yardım edin. Deneyim gerekmez."}', 'The cake stall, from 09:30', NULL, NULL, '2026-11-29 09:00:00.019+00', '2026-11-29 09:00:00.019+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('4a976022-6d36-42a2-b07a-9b1c70e8bf05', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, NULL, 1, 'done', '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', '2027-01-05 09:30:00+00', 3, 2, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 8, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-05 06:30:00.014+00', '2027-01-05 06:30:00.014+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('aacd650e-39ef-4e7a-a1eb-659cfff95462', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, 1, 'open', '2027-01-11 17:00:00+00', '2027-01-11 18:00:00+00', '2027-01-11 17:00:00+00', 2, 0, 0, false, true, false, false, true, false, 53.82428125, -1.5079375, 'LS8 5AJ', 'Harehills', 'quran', '{ar}', 4, NULL, NULL, 'Listen to young readers', '{"ar": "الاستماع إلى تلاوة الصغار", "tr": "Çocukların okumasını dinleyin"}', 'Sit with the teacher and listen to beginners read their short surahs.', '{"ar": "نجلس مع المعلّم ونستمع إلى المبتدئين وهم يقرؤون قصار السور.", "tr": "Öğretmenle birlikte, yeni başlayanların kısa sureleri okumasını dinleyin."}', NULL, NULL, NULL, '2027-01-08 19:03:34.689+00', '2027-01-08 19:03:34.689+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('2858d504-f9b2-4e38-a28c-773cb8a7bb9f', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-12 16:00:00+00', '2027-01-12 19:00:00+00', '2027-01-12 19:00:00+00', 0, 0, 10, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'bazaar_cooking', '{}', 0, NULL, NULL, 'Bake for the bazaar', '{"ar": "حلويات للسوق الخيري", "tr": "Kermes için kek yapın"}', 'Bake at home and drop it off. Please list the ingredients.', '{"ar": "تُخبز في البيت ثم تُسلَّم لنا. يُرجى كتابة المكوّنات.", "tr": "Evde pişirip getirin. Lütfen içindekileri yazın."}', 'The side door of the community hall', NULL, NULL, '2027-01-08 19:03:34.681+00', '2027-01-08 19:03:34.681+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('f5296bfb-79b9-4eec-9452-32435eec47bf', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-13 10:00:00+00', '2027-01-13 16:00:00+00', '2027-01-13 15:00:00+00', 12, 3, 3, true, false, false, false, false, false, 53.797031249999996, -1.5471796875000001, 'LS1 3AD', 'City Centre', 'stall', '{}', 192, '{64,128}', 60, 'Charity bazaar', '{"ar": "السوق الخيري", "tr": "Hayır kermesi"}', 'Help on the cake stall. No experience needed.', '{"ar": "نحتاج إلى مساعدة في ركن الحلويات. لا حاجة إلى خبرة.", "tr": "Pasta standında yardım edin. Deneyim gerekmez."}', 'The cake stall, from 09:30', NULL, NULL, '2027-01-08 19:03:34.672+00', '2027-01-08 19:03:34.672+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('df9273fd-31ec-4ce0-af51-18b3b15acbd4', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, 1, 'open', '2027-01-17 11:00:00+00', '2027-01-17 15:00:00+00', '2027-01-17 11:00:00+00', 5, 0, 0, false, true, false, false, true, false, 53.81875, -1.5102890624999998, 'LS8 2ER', 'Harehills', 'children_outdoor', '{}', 786432, NULL, NULL, 'Nature walk and picnic', '{"ar": "نزهة في الطبيعة", "tr": "Doğa yürüyüşü ve piknik"}', 'Walk round the lake with the children and help with lunch. Bring a raincoat.', '{"ar": "نمشي مع الأطفال حول البحيرة ونساعد في الغداء. يُستحسن إحضار معطف للمطر.", "tr": "Çocuklarla gölün çevresinde yürüyüp öğle yemeğine yardım edin. Yağmurluk getirin."}', NULL, NULL, NULL, '2027-01-08 19:03:34.688+00', '2027-01-08 19:03:34.688+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('591738c6-a33f-4dd7-bd4d-36482ea2b5be', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-15 18:00:00+00', '2027-01-15 19:30:00+00', '2027-01-15 19:30:00+00', 4, 0, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:03:34.705+00', '2027-01-08 19:03:34.705+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('c6d34df5-eae3-4872-8914-ae76a3de3e1b', 'edf72631-1397-4e69-b381-6b7afe5d3d9d', NULL, NULL, 1, 'full', '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', '2027-01-16 09:30:00+00', 3, 3, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 32768, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-08 19:03:34.699+00', '2027-01-08 19:03:34.699+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('b04491e7-ede5-4bb2-8f9b-af4c71e0d052', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-20 14:00:00+00', '2027-01-20 15:30:00+00', '2027-01-20 14:00:00+00', 2, 0, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 128, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-08 19:03:34.68+00', '2027-01-08 19:03:34.68+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
-	('f9446c9e-50ef-4418-9d3e-f9ee0346f4c0', '485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', NULL, NULL, 1, 'open', '2027-01-22 18:00:00+00', '2027-01-22 19:30:00+00', '2027-01-22 19:30:00+00', 4, 0, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:03:34.684+00', '2027-01-08 19:03:34.684+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT);
+	('6f4a4714-ce0d-417e-8250-393089baa8e5', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'done', '2026-12-25 18:00:00+00', '2026-12-25 19:30:00+00', '2026-12-25 19:30:00+00', 4, 4, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2026-12-25 17:00:00.01+00', '2026-12-25 17:00:00.01+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('972f04d9-cfe2-4576-bfb5-e929543c0ac5', 'bfad16bc-78d3-485a-95bd-f1de63e60756', NULL, NULL, 1, 'open', '2027-01-09 07:30:00+00', '2027-01-09 09:30:00+00', '2027-01-09 09:30:00+00', 3, 1, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 32768, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-08 19:20:22.874+00', '2027-01-08 19:20:22.874+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('d2e09489-fecd-4e6a-b188-88e8cfde5e3d', '599c5f80-ae91-4aca-bc76-7d352ca1d909', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, 1, 'open', '2027-01-10 10:00:00+00', '2027-01-10 12:00:00+00', '2027-01-10 10:00:00+00', 3, 0, 0, false, true, false, false, true, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'children_science', '{}', 262144, NULL, NULL, 'Science morning for children', '{"ar": "صباح العلوم للأطفال", "tr": "Çocuklarla bilim sabahı"}', 'Help a table of children build a baking-soda volcano. No science needed.', '{"ar": "نساعد الأطفال في صنع بركان من بيكربونات الصوديوم. لا حاجة إلى خبرة علمية.", "tr": "Çocukların karbonatla yanardağ yapmasına yardım edin. Fen bilgisi gerekmez."}', NULL, NULL, NULL, '2027-01-08 19:20:22.878+00', '2027-01-08 19:20:22.878+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('20a33a68-d819-4a1f-a9b0-bbf04771d6e4', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'done', '2027-01-01 14:00:00+00', '2027-01-01 15:30:00+00', '2027-01-01 14:00:00+00', 2, 2, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 8192, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-01 13:00:00.006+00', '2027-01-01 13:00:00.006+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('fa7a613e-e449-4beb-83d3-35f0a4e0f8ef', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'open', '2027-01-08 20:30:00+00', '2027-01-08 22:00:00+00', '2027-01-08 22:00:00+00', 4, 2, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:20:22.879+00', '2027-01-08 19:20:22.879+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('517ce6fb-0bee-4000-8cdb-4a2704b27ca1', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'open', '2027-01-10 14:00:00+00', '2027-01-10 15:30:00+00', '2027-01-10 14:00:00+00', 2, 1, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 524288, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-08 19:20:22.872+00', '2027-01-08 19:20:22.872+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('0ab426d0-984f-44e8-ae34-9aa7bca1035e', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'done', '2026-11-29 10:00:00+00', '2026-11-29 16:00:00+00', '2026-11-29 15:00:00+00', 12, 4, 3, true, false, false, false, false, false, 53.797031249999996, -1.5471796875000001, 'LS1 3AD', 'City Centre', 'stall', '{}', 786432, '{262144,524288}', 60, 'Charity bazaar', '{"ar": "السوق الخيري", "tr": "Hayır kermesi"}', 'Help on the cake stall. No experience needed.', '{"ar": "نحتاج إلى مساعدة في ركن الحلويات. لا حاجة إلى خبرة.", "tr": "Pasta standında yardım edin. Deneyim gerekmez."}', 'The cake stall, from 09:30', NULL, NULL, '2026-11-29 09:00:00.01+00', '2026-11-29 09:00:00.01+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('9a82dc3c-e777-4ebb-9a48-9c3e2edab3bd', 'bfad16bc-78d3-485a-95bd-f1de63e60756', NULL, NULL, 1, 'done', '2027-01-05 07:30:00+00', '2027-01-05 09:30:00+00', '2027-01-05 09:30:00+00', 3, 2, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 8, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-05 06:30:00.02+00', '2027-01-05 06:30:00.02+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('47d37a27-70b1-4474-8533-3feb6091d811', 'bfad16bc-78d3-485a-95bd-f1de63e60756', 'bfad16bc-78d3-485a-95bd-f1de63e60756', NULL, 1, 'open', '2027-01-11 17:00:00+00', '2027-01-11 18:00:00+00', '2027-01-11 17:00:00+00', 2, 0, 0, false, true, false, false, true, false, 53.82428125, -1.5079375, 'LS8 5AJ', 'Harehills', 'quran', '{ar}', 4, NULL, NULL, 'Listen to young readers', '{"ar": "الاستماع إلى تلاوة الصغار", "tr": "Çocukların okumasını dinleyin"}', 'Sit with the teacher and listen to beginners read their short surahs.', '{"ar": "نجلس مع المعلّم ونستمع إلى المبتدئين وهم يقرؤون قصار السور.", "tr": "Öğretmenle birlikte, yeni başlayanların kısa sureleri okumasını dinleyin."}', NULL, NULL, NULL, '2027-01-08 19:20:22.873+00', '2027-01-08 19:20:22.873+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('cb18b8f6-29f5-4b7e-981a-1a6e397c4ba5', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'open', '2027-01-12 16:00:00+00', '2027-01-12 19:00:00+00', '2027-01-12 19:00:00+00', 0, 0, 10, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'bazaar_cooking', '{}', 0, NULL, NULL, 'Bake for the bazaar', '{"ar": "حلويات للسوق الخيري", "tr": "Kermes için kek yapın"}', 'Bake at home and drop it off. Please list the ingredients.', '{"ar": "تُخبز في البيت ثم تُسلَّم لنا. يُرجى كتابة المكوّنات.", "tr": "Evde pişirip getirin. Lütfen içindekileri yazın."}', 'The side door of the community hall', NULL, NULL, '2027-01-08 19:20:22.872+00', '2027-01-08 19:20:22.872+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('b4be9e9b-c78b-4512-b9ba-a37f9bee8dc0', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'open', '2027-01-13 10:00:00+00', '2027-01-13 16:00:00+00', '2027-01-13 15:00:00+00', 12, 3, 3, true, false, false, false, false, false, 53.797031249999996, -1.5471796875000001, 'LS1 3AD', 'City Centre', 'stall', '{}', 192, '{64,128}', 60, 'Charity bazaar', '{"ar": "السوق الخيري", "tr": "Hayır kermesi"}', 'Help on the cake stall. No experience needed.', '{"ar": "نحتاج إلى مساعدة في ركن الحلويات. لا حاجة إلى خبرة.", "tr": "Pasta standında yardım edin. Deneyim gerekmez."}', 'The cake stall, from 09:30', NULL, NULL, '2027-01-08 19:20:22.91+00', '2027-01-08 19:20:22.91+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('b30147f2-1b12-48ac-8f3e-5cd82a83d57f', 'bfad16bc-78d3-485a-95bd-f1de63e60756', 'bfad16bc-78d3-485a-95bd-f1de63e60756', NULL, 1, 'open', '2027-01-17 11:00:00+00', '2027-01-17 15:00:00+00', '2027-01-17 11:00:00+00', 5, 0, 0, false, true, false, false, true, false, 53.81875, -1.5102890624999998, 'LS8 2ER', 'Harehills', 'children_outdoor', '{}', 786432, NULL, NULL, 'Nature walk and picnic', '{"ar": "نزهة في الطبيعة", "tr": "Doğa yürüyüşü ve piknik"}', 'Walk round the lake with the children and help with lunch. Bring a raincoat.', '{"ar": "نمشي مع الأطفال حول البحيرة ونساعد في الغداء. يُستحسن إحضار معطف للمطر.", "tr": "Çocuklarla gölün çevresinde yürüyüp öğle yemeğine yardım edin. Yağmurluk getirin."}', NULL, NULL, NULL, '2027-01-08 19:20:22.893+00', '2027-01-08 19:20:22.893+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('19e22e48-c15c-4620-9a09-9fc39b1733b4', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'open', '2027-01-15 18:00:00+00', '2027-01-15 19:30:00+00', '2027-01-15 19:30:00+00', 4, 0, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:20:22.902+00', '2027-01-08 19:20:22.902+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('577301a2-dd45-46d1-b051-c5a3b00c1b0a', 'bfad16bc-78d3-485a-95bd-f1de63e60756', NULL, NULL, 1, 'full', '2027-01-16 07:30:00+00', '2027-01-16 09:30:00+00', '2027-01-16 09:30:00+00', 3, 3, 0, false, false, false, false, false, false, 53.80665625, -1.5549609375, 'LS2 9JT', 'Woodhouse', 'student_breakfast', '{}', 32768, NULL, NULL, 'Breakfast for students', '{"ar": "فطور للطلاب", "tr": "Öğrencilere kahvaltı"}', 'Make eggs, toast and tea for about thirty students who are far from home.', '{"ar": "نُعدّ البيض والخبز والشاي لنحو ثلاثين طالبًا بعيدين عن أهلهم.", "tr": "Evinden uzaktaki otuz kadar öğrenciye yumurta, ekmek ve çay hazırlayacağız."}', NULL, NULL, NULL, '2027-01-08 19:20:22.898+00', '2027-01-08 19:20:22.898+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('0483b751-4370-42a6-a007-6ee922ec96c4', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'open', '2027-01-20 14:00:00+00', '2027-01-20 15:30:00+00', '2027-01-20 14:00:00+00', 2, 0, 0, false, false, true, true, false, true, 53.8230625, -1.5419921875, 'LS7 3', 'Chapel Allerton', 'neighbour_help', '{}', 128, NULL, NULL, 'Shopping for a neighbour', '{"ar": "التسوق لأحد الجيران", "tr": "Komşu için alışveriş"}', 'Fetch the week’s groceries and stay for a cup of tea.', '{"ar": "نشتري حاجات الأسبوع ثم نجلس لشرب الشاي.", "tr": "Haftalık alışverişi yapın, sonra bir çay için kalın."}', NULL, NULL, NULL, '2027-01-08 19:20:22.878+00', '2027-01-08 19:20:22.878+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT),
+	('435963a4-65b1-4dba-8e07-284230e63496', '599c5f80-ae91-4aca-bc76-7d352ca1d909', NULL, NULL, 1, 'open', '2027-01-22 18:00:00+00', '2027-01-22 19:30:00+00', '2027-01-22 19:30:00+00', 4, 0, 0, false, false, false, false, false, false, 53.81953125, -1.575015625, 'LS6 2UE', 'Headingley', 'hall_cleaning', '{}', 16384, NULL, NULL, 'Get the hall ready', '{"ar": "تجهيز القاعة", "tr": "Salonu hazırlayalım"}', 'Sweep, mop and set out the chairs. We have gloves, and tea afterwards.', '{"ar": "سنكنس الأرض ونمسحها ونرتّب الكراسي. القفازات متوفرة، والشاي بعد العمل.", "tr": "Süpürüp sileceğiz, sandalyeleri dizeceğiz. Eldiven ve sonrasında çay bizden."}', NULL, NULL, NULL, '2027-01-08 19:20:22.873+00', '2027-01-08 19:20:22.873+00', DEFAULT, DEFAULT, DEFAULT, DEFAULT);
 
 
 --
@@ -1969,14 +1973,14 @@ INSERT INTO public.tasks VALUES
 --
 
 INSERT INTO public.users VALUES
-	('9c493097-ebaf-4bc6-88ab-df8ddc378f53', 'sam@example.org', NULL, 'volunteer', 'en', 'Sam Taylor', 'sam taylor', 'LS6 1JD', 'Headingley', 53.817, -1.5700937499999998, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:03:35.123+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:03:35.123+00'),
-	('52bf789f-3bf8-45c8-9460-598971cb58ad', 'ismail@example.org', NULL, 'volunteer', 'tr', 'İsmail Çelik', 'ismail celik', 'LS7 4EE', 'Chapel Allerton', 53.817625, -1.5398046875, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'digest', DEFAULT, '2026-11-09 20:03:35.255+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:03:35.255+00'),
-	('edf72631-1397-4e69-b381-6b7afe5d3d9d', 'huda@example.org', NULL, 'organiser', 'en', 'Huda Saleh', 'huda saleh', 'LS8 5AJ', 'Harehills', 53.82428125, -1.5079375, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:03:34.96+00', true, '2028-02-12', 'both', '464b34d4-a214-4e4d-8fe3-6763b00de324', '2026-11-09 20:03:35.074+00', false, NULL, '2026-11-09 20:03:34.96+00'),
-	('b32d63fb-d47b-4d51-b947-558f9a73946b', 'mahmoud@example.org', NULL, 'volunteer', 'ar', 'محمود الحسن', 'محمود الحسن', 'LS8 4DX', 'Harehills', 53.82090625, -1.5059687499999999, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:03:35.281+00', true, '2029-06-26', 'both', '464b34d4-a214-4e4d-8fe3-6763b00de324', '2026-11-09 20:03:35.318+00', false, NULL, '2026-11-09 20:03:35.281+00'),
-	('485f6fd7-4704-4fa1-a8fa-2a96ac9d6ed8', 'yusuf@example.org', NULL, 'organiser', 'en', 'Yusuf Demir', 'yusuf demir', 'LS6 2UE', 'Headingley', 53.81953125, -1.575015625, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:03:34.817+00', true, '2028-12-08', 'both', '464b34d4-a214-4e4d-8fe3-6763b00de324', '2026-11-09 20:03:34.891+00', false, NULL, '2026-11-09 20:03:34.817+00'),
-	('501063e2-2ed8-4636-b4c6-d33b71593cd1', 'zeynep@example.org', NULL, 'volunteer', 'tr', 'Zeynep Yılmaz', 'zeynep yilmaz', 'LS4 2PR', 'Burley', 53.805218749999995, -1.5856796874999999, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:03:35.167+00', true, '2027-02-02', 'both', '464b34d4-a214-4e4d-8fe3-6763b00de324', '2026-11-09 20:03:35.223+00', false, NULL, '2026-11-09 20:03:35.167+00'),
-	('464b34d4-a214-4e4d-8fe3-6763b00de324', 'maryam@example.org', NULL, 'coordinator', 'en', 'Maryam Khan', 'maryam khan', 'LS7 3PD', 'Chapel Allerton', 53.819375, -1.539640625, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:03:34.698+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:03:34.698+00'),
-	('98bfe9c4-4d67-47d4-ba13-3b9c01e12286', 'layla@example.org', NULL, 'volunteer', 'ar', 'ليلى عبد الله', 'ليلي عبد الله', 'LS2 9JT', 'Woodhouse', 53.80665625, -1.5549609375, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:03:35.348+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:03:35.348+00');
+	('6d1c1d65-39c6-4bd0-beb7-bb8988398829', 'sam@example.org', NULL, 'volunteer', 'en', 'Sam Taylor', 'sam taylor', 'LS6 1JD', 'Headingley', 53.817, -1.5700937499999998, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:20:23.16+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:20:23.16+00'),
+	('43d8dd03-54bc-4553-84d3-2044da6811fc', 'zeynep@example.org', NULL, 'volunteer', 'tr', 'Zeynep Yılmaz', 'zeynep yilmaz', 'LS4 2PR', 'Burley', 53.805218749999995, -1.5856796874999999, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:20:23.204+00', true, '2027-02-02', 'both', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', '2026-11-09 20:20:23.275+00', false, NULL, '2026-11-09 20:20:23.204+00'),
+	('599c5f80-ae91-4aca-bc76-7d352ca1d909', 'yusuf@example.org', NULL, 'organiser', 'en', 'Yusuf Demir', 'yusuf demir', 'LS6 2UE', 'Headingley', 53.81953125, -1.575015625, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:20:22.935+00', true, '2028-12-08', 'both', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', '2026-11-09 20:20:22.98+00', false, NULL, '2026-11-09 20:20:22.935+00'),
+	('5dcc700b-5433-414b-93e7-f1d3d45c29ce', 'mahmoud@example.org', NULL, 'volunteer', 'ar', 'محمود الحسن', 'محمود الحسن', 'LS8 4DX', 'Harehills', 53.82090625, -1.5059687499999999, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'alerts', DEFAULT, '2026-11-09 20:20:23.443+00', true, '2029-06-26', 'both', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', '2026-11-09 20:20:23.498+00', false, NULL, '2026-11-09 20:20:23.443+00'),
+	('6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', 'maryam@example.org', NULL, 'coordinator', 'en', 'Maryam Khan', 'maryam khan', 'LS7 3PD', 'Chapel Allerton', 53.819375, -1.539640625, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:20:22.887+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:20:22.887+00'),
+	('bfad16bc-78d3-485a-95bd-f1de63e60756', 'huda@example.org', NULL, 'organiser', 'en', 'Huda Saleh', 'huda saleh', 'LS8 5AJ', 'Harehills', 53.82428125, -1.5079375, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:20:23.02+00', true, '2028-02-12', 'both', '6eb3857d-5cb2-47e4-a3d0-5f3627c5b231', '2026-11-09 20:20:23.104+00', false, NULL, '2026-11-09 20:20:23.02+00'),
+	('3f4f63f0-3a09-45a6-998a-b19d78b4091a', 'layla@example.org', NULL, 'volunteer', 'ar', 'ليلى عبد الله', 'ليلي عبد الله', 'LS2 9JT', 'Woodhouse', 53.80665625, -1.5549609375, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'none', DEFAULT, '2026-11-09 20:20:23.515+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:20:23.515+00'),
+	('ffa5b56d-7add-43ec-9904-fb626ef56476', 'ismail@example.org', NULL, 'volunteer', 'tr', 'İsmail Çelik', 'ismail celik', 'LS7 4EE', 'Chapel Allerton', 53.817625, -1.5398046875, 10, '{en,tr,ar}', '{}', '{"fri": ["morning", "afternoon", "evening"], "mon": ["morning", "afternoon", "evening"], "sat": ["morning", "afternoon", "evening"], "sun": ["morning", "afternoon", "evening"], "thu": ["morning", "afternoon", "evening"], "tue": ["morning", "afternoon", "evening"], "wed": ["morning", "afternoon", "evening"]}', 2097151, 'digest', DEFAULT, '2026-11-09 20:20:23.416+00', false, NULL, NULL, NULL, NULL, false, NULL, '2026-11-09 20:20:23.416+00');
 
 
 --
@@ -3050,6 +3054,13 @@ CREATE INDEX tasks_leaderless ON public.tasks USING btree (starts_at) WHERE need
 --
 
 CREATE INDEX tasks_led ON public.tasks USING btree (lead_id) INCLUDE (starts_at, ends_at) WHERE (children AND (status = ANY (ARRAY['open'::text, 'full'::text])));
+
+
+--
+-- Name: tasks_listed; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX tasks_listed ON public.tasks USING btree (listed_until) WHERE (listed_until IS NOT NULL);
 
 
 --
