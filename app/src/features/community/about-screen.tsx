@@ -8,6 +8,7 @@ import { useDevice } from '../../device/use-device';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { DateFruit } from '../../ui/date-fruit';
 import { FactRow } from '../../ui/fact-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -66,7 +67,10 @@ export function AboutScreen() {
   const query = useApiQuery('/api/about', {});
   return (
     <Screen title={t('community.about.title')} backHref="/settings">
-      <Text>{t('community.about.summary')}</Text>
+      <Card tone="fruit">
+        <DateFruit size={56} />
+        <Text>{t('community.about.summary')}</Text>
+      </Card>
       <QueryView query={query}>
         {({ community, postcodeCredits, servesStreetMap }) => (
           <>
@@ -86,7 +90,9 @@ export function AboutScreen() {
               />
             )}
             <Section title={t('community.about.software')}>
-              <Text>{t('community.about.softwareCredits')}</Text>
+              <Card>
+                <Text>{t('community.about.softwareCredits')}</Text>
+              </Card>
             </Section>
           </>
         )}

@@ -7,8 +7,9 @@ import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { FactRow } from '../../ui/fact-row';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 
 /** Acts only on a press, because mail scanners open every link and some run its scripts. */
 function UnsubscribeForm({ token }: { token: string }) {
@@ -23,14 +24,11 @@ function UnsubscribeForm({ token }: { token: string }) {
   if (isUnsubscribed) return <Banner tone="success" message={t('outreach.unsubscribe.done')} />;
   return (
     <>
-      <Text>{t('outreach.unsubscribe.message')}</Text>
+      <Card>
+        <FactRow icon={BellOff} text={t('outreach.unsubscribe.message')} />
+      </Card>
       <ErrorBanner error={unsubscribe.error} />
-      <Button
-        variant="filled"
-        icon={BellOff}
-        label={t('outreach.unsubscribe.confirm')}
-        onPress={() => unsubscribe.run()}
-      />
+      <Button variant="filled" label={t('outreach.unsubscribe.confirm')} onPress={() => unsubscribe.run()} />
     </>
   );
 }
