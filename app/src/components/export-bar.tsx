@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
-import { useApiQuery } from '../data/use-api-query';
 import { useDownload } from '../data/use-download';
 import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
@@ -11,15 +10,16 @@ import { useAction } from '../ui/use-action';
 import { renderPrintDocument, type PrintDocument } from './print-document';
 
 interface ExportBarProps {
+  /** The screen requests it in parallel with its data, before this bar mounts. */
+  communityName: string;
   createDocument: () => PrintDocument;
   csv?: { path: string; fileName: string };
 }
 
 /** A screen's footer with Print and, if `csv` is given, Download CSV. */
-export function ExportBar({ createDocument, csv }: ExportBarProps) {
+export function ExportBar({ communityName, createDocument, csv }: ExportBarProps) {
   const { t, locale } = useI18n();
   const { printHtml } = useDevice();
-  const communityName = useApiQuery('/api/community', {}).data?.name ?? '';
   const print = useAction(() => printHtml(renderPrintDocument(createDocument(), communityName, locale)));
   const download = useDownload();
   return (

@@ -7,8 +7,12 @@ import { useSession } from './use-session';
 
 const POLL_INTERVAL_MS = 60_000;
 
+/** Also refetches the user: a notice may announce a new role, without which its link would be rejected. */
 export function useNotices() {
-  return useApiList('/api/me/notices', {});
+  const { refreshUser } = useSession();
+  const list = useApiList('/api/me/notices', {});
+  useEffect(() => void refreshUser(), [refreshUser]);
+  return { ...list, refresh: () => Promise.all([list.refresh(), refreshUser()]) };
 }
 
 /** Reads the count that `useNoticePolling` keeps current. */
@@ -34,16 +38,13 @@ export function useNoticePolling(): void {
 /** Returns a function that marks the notices up to and including `throughId` as read. */
 export function useMarkNoticesRead() {
   const { api } = useDataClient();
-  const { refreshUser } = useSession();
   const { setQueryData } = useQueryCache();
   return useCallback(
     async (throughId: number) => {
-      // An unread notice may announce a new role, without which its link would be rejected.
-      void refreshUser();
       // After a failure the notices stay unread, and the next visit to the inbox marks them.
       const result = await api.POST('/api/me/notices/read', { body: { throughId } }).catch(() => undefined);
       if (result?.data) setQueryData('/api/me/notices/unread', {}, result.data);
     },
-    [api, refreshUser, setQueryData],
+    [api, setQueryData],
   );
 }

@@ -15,25 +15,38 @@ import { EditableTaskLoader } from './editable-task-loader';
 import { ResultScreen } from './result-screen';
 import { SeriesScopeField } from './series-scope-field';
 
+/** Called before the task has loaded, so that the preview is requested in parallel with it. */
+function useCancellationScope(taskId: string) {
+  const [includeLater, setIncludeLater] = useState(false);
+  return { includeLater, setIncludeLater, preview: useCancelPreview(taskId, includeLater) };
+}
+
+type CancellationScope = ReturnType<typeof useCancellationScope>;
+
 /** Cancels a published task, or discards a draft. */
 export function CancelTaskScreen() {
   const { t } = useI18n();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const scope = useCancellationScope(id);
   return (
     <EditableTaskLoader taskId={id} title={t('posting.cancel.title')}>
-      {(task) => <CancelTask task={task} />}
+      {(task) => <CancelTask task={task} {...scope} />}
     </EditableTaskLoader>
   );
 }
 
-function CancelTask({ task }: { task: EditableTask }) {
+function CancelTask({
+  task,
+  includeLater,
+  setIncludeLater,
+  preview,
+}: CancellationScope & { task: EditableTask }) {
   const { t } = useI18n();
   const router = useRouter();
   const taskPath = `/organise/${task.id}`;
   const goBack = useGoBack(taskPath);
   const cancel = useCancelTask(task.id);
   const discard = useDiscardDraft(task.id);
-  const [includeLater, setIncludeLater] = useState(false);
   const [isCancelled, setIsCancelled] = useState(false);
   const isDraft = task.status === 'draft';
   const count = includeLater ? task.laterCount + 1 : 1;
@@ -76,15 +89,15 @@ function CancelTask({ task }: { task: EditableTask }) {
     >
       <TaskSummary task={task} />
       <SeriesScopeField laterCount={task.laterCount} includeLater={includeLater} onChange={setIncludeLater} />
-      {!isDraft && <CancellationImpact taskId={task.id} includeLater={includeLater} />}
+      {!isDraft && <CancellationImpact preview={preview} />}
     </Screen>
   );
 }
 
-function CancellationImpact({ taskId, includeLater }: { taskId: string; includeLater: boolean }) {
+function CancellationImpact({ preview }: Pick<CancellationScope, 'preview'>) {
   const { t } = useI18n();
   return (
-    <QueryView query={useCancelPreview(taskId, includeLater)}>
+    <QueryView query={preview}>
       {(impact) =>
         impact.people.length === 0 ? (
           <Text>{t('posting.impact.nobody')}</Text>

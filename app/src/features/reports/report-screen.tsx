@@ -10,6 +10,7 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import { useState } from 'react';
 import { ExportBar } from '../../components/export-bar';
 import { useApiQuery } from '../../data/use-api-query';
+import { useCommunityName } from '../../data/use-community-name';
 import { useI18n } from '../../i18n/use-i18n';
 import { SingleSelectChips } from '../../ui/chips';
 import { Row } from '../../ui/layout';
@@ -70,6 +71,7 @@ function ReportBody({ report, metric, onMetricChange }: ReportBodyProps) {
 export function ReportScreen() {
   const i18n = useI18n();
   const { t } = i18n;
+  const communityName = useCommunityName();
   const choice = usePeriodChoice();
   const [metric, setMetric] = useState<Metric>('minutesWorked');
   const query = useApiQuery('/api/report', choice.period && { query: choice.period });
@@ -86,6 +88,7 @@ export function ReportScreen() {
         report &&
         report.months.length > 0 && (
           <ExportBar
+            communityName={communityName}
             createDocument={() => createReportDocument(i18n, report, metric)}
             csv={{
               path: `/api/report.csv?firstDay=${report.firstDay}&lastDay=${report.lastDay}`,

@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { ExportBar } from '../../components/export-bar';
 import { useApiQuery } from '../../data/use-api-query';
+import { useCommunityName } from '../../data/use-community-name';
 import { useSession } from '../../data/use-session';
 import { formatDuration } from '../../i18n/format';
 import { useI18n } from '../../i18n/use-i18n';
@@ -48,6 +49,7 @@ export function StatementScreen() {
   const i18n = useI18n();
   const { t, locale } = i18n;
   const displayName = useSession().user?.displayName ?? '';
+  const communityName = useCommunityName();
   const choice = usePeriodChoice();
   const [listsTasks, setListsTasks] = useState(true);
   const query = useApiQuery('/api/me/statement', choice.period && { query: choice.period });
@@ -72,6 +74,7 @@ export function StatementScreen() {
       footer={
         statement && (
           <ExportBar
+            communityName={communityName}
             createDocument={() => createStatementDocument(i18n, statement, { displayName, listsTasks })}
           />
         )

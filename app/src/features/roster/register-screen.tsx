@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { ExportBar } from '../../components/export-bar';
 import { TaskSummary } from '../../components/task-summary';
 import { useRoster } from '../../data/roster';
+import { useCommunityName } from '../../data/use-community-name';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
@@ -18,6 +19,7 @@ export function RegisterScreen() {
   const i18n = useI18n();
   const { t, locale } = i18n;
   const { id } = useLocalSearchParams<{ id: string }>();
+  const communityName = useCommunityName();
   const list = useRoster(id);
   const { data: roster, items: entries } = list;
   const task = roster?.task;
@@ -43,6 +45,7 @@ export function RegisterScreen() {
         roster &&
         !list.hasMore && (
           <ExportBar
+            communityName={communityName}
             createDocument={() => createRegisterDocument(i18n, roster, entries)}
             csv={{
               path: `/api/tasks/${roster.task.id}/register.csv`,

@@ -18,7 +18,7 @@ import { PeopleEmptyState, PeopleTools } from './people/people-tools';
 import { RequestCard } from './people/request-card';
 import { usePeopleList, type PeopleRow } from './people/use-people-list';
 import { RosterSummary } from './roster-summary';
-import { TaskBanners } from './task-banners';
+import { HomeVisitBanner, TaskBanners } from './task-banners';
 
 const MIN_LONG_LIST_LENGTH = 8;
 
@@ -63,6 +63,8 @@ function TaskRoster({ taskId }: { taskId: string }) {
       renderItem={renderRow}
       empty={roster && view === 'people' && <PeopleEmptyState task={roster.task} people={people} />}
     >
+      {/* Mounted while the roster loads, so that its requests run in parallel. */}
+      {(list.isLoading || roster?.task.atHome) && <HomeVisitBanner taskId={taskId} />}
       {roster && (
         <>
           <TaskBanners task={roster.task} />

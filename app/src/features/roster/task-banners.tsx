@@ -28,12 +28,12 @@ function LeadBanner({ task }: { task: RosterTask }) {
 }
 
 /** Alerts and notices about a home task tell the organiser to phone the recipient, so the number is beside them. */
-function HomeVisitBanner({ taskId }: { taskId: string }) {
+export function HomeVisitBanner({ taskId }: { taskId: string }) {
   const { data: task } = useTask(taskId);
   return (
     <>
       <VisitAlertBanner taskId={taskId} />
-      {task?.recipientPhonePrivate ? <RecipientPhoneRow task={task} /> : null}
+      {task?.atHome && task.recipientPhonePrivate ? <RecipientPhoneRow task={task} /> : null}
     </>
   );
 }
@@ -44,7 +44,6 @@ export function TaskBanners({ task }: { task: RosterTask }) {
   const { id, status } = task;
   return (
     <>
-      {task.atHome && <HomeVisitBanner taskId={id} />}
       {status !== 'open' && status !== 'full' && (
         <Banner tone="neutral" message={t(`tasks.closed.${status}`)}>
           {status === 'draft' && (
