@@ -19,4 +19,14 @@ const { transformer } = config;
 // By default the minifier escapes every Arabic and Turkish letter, which enlarges the catalogs.
 const minifierConfig = { ...transformer.minifierConfig, output: { ascii_only: false, wrap_iife: true } };
 
-export default { ...config, transformer: { ...transformer, minifierConfig } };
+// Inline requires evaluate a module on first use, so a browser starts without running the whole bundle.
+const getTransformOptions: typeof transformer.getTransformOptions = async (
+  entryFiles,
+  options,
+  getDependencies,
+) => {
+  const defaults = await transformer.getTransformOptions(entryFiles, options, getDependencies);
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: options.platform === 'web' } };
+};
+
+export default { ...config, transformer: { ...transformer, minifierConfig, getTransformOptions } };

@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { useEffect } from 'react';
 import { App } from '../src/app';
 import { createBrowserDevice } from '../src/device/browser/browser-device';
 import { isServedFromCache, registerServiceWorker } from '../src/device/browser/service-worker-client';
@@ -18,4 +19,10 @@ function schedulePreload(): void {
 
 const device = createBrowserDevice();
 
-registerRootComponent(() => <App device={device} context={routeContext} onReady={schedulePreload} />);
+function Root() {
+  // Modules are evaluated on first use. This evaluates the largest while App waits for the catalog.
+  useEffect(() => void import('expo-router'), []);
+  return <App device={device} context={routeContext} onReady={schedulePreload} />;
+}
+
+registerRootComponent(Root);
