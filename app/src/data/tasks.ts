@@ -5,7 +5,6 @@ import { useApiList } from './use-api-list';
 import { useApiMutation } from './use-api-mutation';
 import { useApiQuery } from './use-api-query';
 import { useQueryCache } from './use-query-cache';
-import { useRefreshOnRefocus } from './use-refresh-on-refocus';
 
 type Pledge = NonNullable<JoinRequest['pledges']>[number];
 
@@ -19,9 +18,7 @@ function toQuery({ fitsAvailability, widen, ...filter }: TaskFilter) {
 
 /** Pass null as `filter` to skip the request. */
 export function useTaskList(filter: TaskFilter | null) {
-  const list = useApiList('/api/tasks', filter && { query: toQuery(filter) });
-  useRefreshOnRefocus(list.refresh);
-  return list;
+  return useApiList('/api/tasks', filter && { query: toQuery(filter) });
 }
 
 export function useTaskPins(filter: TaskFilter) {

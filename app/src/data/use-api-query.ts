@@ -26,10 +26,11 @@ export function useCachedQuery<Data>(
   options?: QueryOptions,
 ): Query<Data> {
   const { reconcileTasks } = useQueryCache();
-  const { data, error, isValidating, mutate } = useSWR<Data, ApiError, string | null>(key, fetchData, {
+  const result = useSWR<Data, ApiError, string | null>(key, fetchData, {
     ...options,
     onSuccess: (freshData, freshKey) => reconcileTasks(freshKey, freshData),
   });
+  const { data, error, mutate } = result;
   const refresh = useCallback(async () => {
     await mutate();
   }, [mutate]);
@@ -37,7 +38,8 @@ export function useCachedQuery<Data>(
   if (data !== undefined && (!error || error.isTransient)) {
     return { data, error: undefined, isLoading: false, refresh };
   }
-  const isLoading = key !== null && (isValidating || !error);
+  // Reading `isValidating` subscribes to it, which renders the screen twice on every refetch.
+  const isLoading = key !== null && (!error || result.isValidating);
   return { data: undefined, error: isLoading ? undefined : error, isLoading, refresh };
 }
 

@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { use } from 'react';
+import { memo, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSession } from '../data/use-session';
 import { Row } from '../ui/layout';
@@ -10,7 +10,8 @@ import { renderGuardedScreen } from './route-guard';
 import { Shortcuts } from './shortcuts';
 import { MIN_TAB_WIDTH, TabBar } from './tab-bar';
 
-export function TabsLayout() {
+// Memoized, because a new ScreenContext value on each navigation would render every tab's header again.
+export const TabsLayout = memo(function TabsLayout() {
   const { user } = useSession();
   const colors = useColors();
   const slots = use(ScreenContext);
@@ -40,4 +41,4 @@ export function TabsLayout() {
       />
     </ScreenContext>
   );
-}
+});

@@ -95,7 +95,9 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         data={items}
         keyExtractor={getKey}
         renderItem={renderRow}
-        initialNumToRender={6}
+        // About one phone screen of cards at a time, so that no render delays a tap for long.
+        initialNumToRender={3}
+        maxToRenderPerBatch={4}
         windowSize={5}
         // Android's default detaches clipped views, which takes the focus from a text field in the header.
         removeClippedSubviews={false}

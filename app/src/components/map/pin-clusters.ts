@@ -51,5 +51,6 @@ export function clusterPins(pins: TaskPin[], zoom: number): PinCluster[] {
 
 /** False for one pin, and for postcodes that overlap at every zoom, as those of one building do. */
 export function canExpandCluster(cluster: PinCluster): boolean {
-  return clusterPins(cluster.pins, MAX_ZOOM).length > 1;
+  const [seedPin, ...otherPins] = cluster.pins;
+  return otherPins.some((pin) => clusterPins([seedPin, pin], MAX_ZOOM).length > 1);
 }

@@ -5,7 +5,7 @@ import { isolateLeftToRight } from '@volunteer/core/text/bidi';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { MapMarker, TravelArea } from '../../device/map';
 import { isInView, type Size } from '../../device/map-geometry';
 import { useDevice } from '../../device/use-device';
@@ -51,8 +51,10 @@ export function PinMap({ pins, selectedPostcode, onSelect, ...mapProps }: PinMap
     size,
   );
   const [credits, setCredits] = useState('');
-  const clusters = useMemo(() => clusterPins(pins, camera.zoom), [pins, camera.zoom]);
-  const visibleClusters = clusters.filter((cluster) => isInView(cluster.position, camera, size));
+  // Deferred, so that the map starts to move before thousands of pins are clustered again.
+  const markerCamera = useDeferredValue(camera);
+  const clusters = useMemo(() => clusterPins(pins, markerCamera.zoom), [pins, markerCamera.zoom]);
+  const visibleClusters = clusters.filter((cluster) => isInView(cluster.position, markerCamera, size));
   const selectedCluster = clusters.find((cluster) =>
     cluster.pins.some((pin) => pin.areaPostcode === selectedPostcode),
   );

@@ -1,5 +1,5 @@
 import type { TaskPin } from '@volunteer/core/schemas/tasks';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { TravelArea } from '../../device/map';
 import {
   clampZoom,
@@ -34,7 +34,7 @@ function fitOverview(pins: TaskPin[], travelArea: TravelArea | null, size: Size)
 
 /** Shows all the pins and the travel area, and does so again whenever their extent changes. */
 export function useMapCamera(pins: TaskPin[], travelArea: TravelArea | null, size: Size) {
-  const overview = fitOverview(pins, travelArea, size);
+  const overview = useMemo(() => fitOverview(pins, travelArea, size), [pins, travelArea, size]);
   const overviewKey = JSON.stringify(overview);
   const [appliedOverviewKey, setAppliedOverviewKey] = useState(overviewKey);
   const [targetCamera, setTargetCamera] = useState(overview);

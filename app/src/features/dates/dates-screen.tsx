@@ -1,6 +1,7 @@
 import { formatMonth } from '@volunteer/core/time/format';
 import { getLondonDay } from '@volunteer/core/time/london';
 import FileText from 'lucide-react-native/icons/file-text';
+import { memo } from 'react';
 import { DatesCard } from '../../components/dates-card';
 import { SignupCard } from '../../components/signup-card';
 import { useMyDates } from '../../data/tasks';
@@ -11,7 +12,8 @@ import { ListScreen } from '../../ui/list-screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 
-export function DatesScreen() {
+// Memoized, because the router renders every mounted tab again on each navigation.
+export const DatesScreen = memo(function DatesScreen() {
   const { t, locale } = useI18n();
   const list = useMyDates();
   const { total = 0, awaitingFeedback = [] } = list.data ?? {};
@@ -46,4 +48,4 @@ export function DatesScreen() {
       )}
     </ListScreen>
   );
-}
+});

@@ -4,6 +4,7 @@ import { isolateText } from '@volunteer/core/text/bidi';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Package from 'lucide-react-native/icons/package';
+import { memo } from 'react';
 import { NotificationBanner } from '../../components/notification-banner';
 import { SignupCard } from '../../components/signup-card';
 import { TaskCard } from '../../components/task-card';
@@ -15,6 +16,7 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { ListScreen } from '../../ui/list-screen';
 import { EmptyState } from '../../ui/states';
+import { useHasPainted } from '../../ui/use-has-painted';
 
 type Entry =
   { section: 'upcoming' | 'pending' | 'past'; task: MyTask } | { section: 'pledged'; task: PledgedTask };
@@ -35,8 +37,10 @@ function PledgeCard({ task }: { task: PledgedTask }) {
   );
 }
 
-export function MyTasksScreen() {
+// Memoized, because the router renders every mounted tab again on each navigation.
+export const MyTasksScreen = memo(function MyTasksScreen() {
   const { t } = useI18n();
+  const hasPainted = useHasPainted();
   const list = useMyTasks();
   const today = useTodayTasks(list.data?.today);
   const { upcoming = [], pending = [], pledged = [] } = list.data ?? {};
@@ -47,6 +51,7 @@ export function MyTasksScreen() {
     ...pledged.map((task): Entry => ({ section: 'pledged', task })),
     ...list.items.filter(hasNoTodayCard).map((task): Entry => ({ section: 'past', task })),
   ];
+  const pendingList = { data: undefined, items: [], error: undefined, refresh: list.refresh };
   const calendarLink = (
     <Button variant="quiet" icon={CalendarSync} label={t('myTasks.calendar')} href="/calendar" />
   );
@@ -54,7 +59,7 @@ export function MyTasksScreen() {
   return (
     <ListScreen
       title={t('common.navigation.myTasks')}
-      list={{ ...list, items: entries }}
+      list={hasPainted ? { ...list, items: entries } : pendingList}
       getKey={({ section, task }) => (section === 'pledged' ? task.id : task.mySignup.id)}
       getHeading={({ section }) => t(`myTasks.sections.${section}`)}
       renderItem={({ section, task }) =>
@@ -75,10 +80,8 @@ export function MyTasksScreen() {
         )
       }
     >
-      {today.map((task) => (
-        <TodayCard key={task.mySignup.id} task={task} />
-      ))}
+      {hasPainted && today.map((task) => <TodayCard key={task.mySignup.id} task={task} />)}
       <NotificationBanner />
     </ListScreen>
   );
-}
+});

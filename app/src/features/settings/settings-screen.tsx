@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
 import { DownloadDataButton } from '../../components/download-data-button';
 import { LanguageSwitch } from '../../components/language-switch';
 import { NotificationStatus } from '../../components/notification-status';
@@ -23,6 +24,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { useHasPainted } from '../../ui/use-has-painted';
 import { DbsStatus } from './dbs-status';
 
 function ProfileCard({ user }: { user: Me }) {
@@ -54,9 +56,55 @@ function SuspensionBanner({ reason }: { reason: string | null }) {
   );
 }
 
-export function SettingsScreen() {
+function AccountSections({ user }: { user: Me }) {
   const { t } = useI18n();
-  const { user, refreshUser, signOut } = useSession();
+  const { signOut } = useSession();
+  return (
+    <>
+      <Stack>
+        <NotificationStatus />
+        {!user.suspended && (
+          <ListRow icon={CalendarDays} title={t('account.settings.calendar')} href="/calendar" />
+        )}
+      </Stack>
+
+      <Section title={t('account.settings.safety')}>
+        {!user.suspended && <DbsStatus record={user} />}
+        <ListRow icon={Flag} title={t('common.raiseConcern')} href="/concerns/new" />
+        <ListRow icon={Phone} title={t('safeguarding.contacts.title')} href="/safeguarding" />
+      </Section>
+
+      <Section title={t('account.settings.signingIn')}>
+        {!user.suspended && (
+          <ListRow icon={AtSign} title={t('account.contacts.title')} href="/contact-details" />
+        )}
+        <ListRow icon={MonitorSmartphone} title={t('account.sessions.title')} href="/sessions" />
+        <ConfirmButton
+          icon={LogOut}
+          label={t('account.settings.signOut')}
+          question={t('account.settings.signOutQuestion')}
+          message={t('account.settings.signOutMessage')}
+          confirmLabel={t('account.settings.signOutConfirm')}
+          onConfirm={signOut}
+        />
+      </Section>
+
+      <Section title={t('account.settings.data')}>
+        <ListRow icon={ShieldCheck} title={t('privacy.title')} href="/privacy" />
+        <DownloadDataButton />
+        <ListRow danger icon={Trash} title={t('privacy.deletion.title')} href="/delete-account" />
+      </Section>
+
+      <Button variant="quiet" icon={Info} label={t('community.about.title')} href="/about" />
+    </>
+  );
+}
+
+// Memoized, because the router renders every mounted tab again on each navigation.
+export const SettingsScreen = memo(function SettingsScreen() {
+  const { t } = useI18n();
+  const { user, refreshUser } = useSession();
+  const hasPainted = useHasPainted();
   if (!user) return null;
 
   return (
@@ -68,42 +116,8 @@ export function SettingsScreen() {
           <LanguageSwitch />
         </Section>
 
-        <Stack>
-          <NotificationStatus />
-          {!user.suspended && (
-            <ListRow icon={CalendarDays} title={t('account.settings.calendar')} href="/calendar" />
-          )}
-        </Stack>
-
-        <Section title={t('account.settings.safety')}>
-          {!user.suspended && <DbsStatus record={user} />}
-          <ListRow icon={Flag} title={t('common.raiseConcern')} href="/concerns/new" />
-          <ListRow icon={Phone} title={t('safeguarding.contacts.title')} href="/safeguarding" />
-        </Section>
-
-        <Section title={t('account.settings.signingIn')}>
-          {!user.suspended && (
-            <ListRow icon={AtSign} title={t('account.contacts.title')} href="/contact-details" />
-          )}
-          <ListRow icon={MonitorSmartphone} title={t('account.sessions.title')} href="/sessions" />
-          <ConfirmButton
-            icon={LogOut}
-            label={t('account.settings.signOut')}
-            question={t('account.settings.signOutQuestion')}
-            message={t('account.settings.signOutMessage')}
-            confirmLabel={t('account.settings.signOutConfirm')}
-            onConfirm={signOut}
-          />
-        </Section>
-
-        <Section title={t('account.settings.data')}>
-          <ListRow icon={ShieldCheck} title={t('privacy.title')} href="/privacy" />
-          <DownloadDataButton />
-          <ListRow danger icon={Trash} title={t('privacy.deletion.title')} href="/delete-account" />
-        </Section>
-
-        <Button variant="quiet" icon={Info} label={t('community.about.title')} href="/about" />
+        {hasPainted && <AccountSections user={user} />}
       </Stack>
     </Screen>
   );
-}
+});

@@ -10,6 +10,7 @@ import { CategoryTile } from '../../../components/category-tile';
 import { MoneyNotice } from '../../../components/money-notice';
 import { WaitlistButton } from '../../../components/waitlist-button';
 import { useTask } from '../../../data/tasks';
+import { useApiQuery } from '../../../data/use-api-query';
 import { useNow } from '../../../data/use-now';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
@@ -127,6 +128,8 @@ export function TaskScreen() {
   const { t } = useI18n();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: task, error, refresh } = useTask(id);
+  // Fills the cache for DbsRequestButton, which mounts only after the task has loaded.
+  useApiQuery('/api/me/dbs-request', {}, { revalidateIfStale: false });
   if (task) return <TaskDetail key={task.id} task={task} onRefresh={refresh} />;
   if (error?.status === 404 || error?.status === 400) {
     return (

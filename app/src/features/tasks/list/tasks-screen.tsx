@@ -1,28 +1,23 @@
 import type { TaskCard as TaskCardData, TaskFilter, TaskPin } from '@volunteer/core/schemas/tasks';
 import { getLater } from '@volunteer/core/time/instant';
 import { getLondonDay } from '@volunteer/core/time/london';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { memo, useRef, useState } from 'react';
-import type { View } from 'react-native';
+import { memo, useDeferredValue, useState } from 'react';
 import { TaskCard } from '../../../components/task-card';
 import { getTaskStatusLine } from '../../../components/task-status-line';
 import { TodayCard } from '../../../components/today-card';
+import { RefreshOnRefocus } from '../../../data/refresh-on-refocus';
 import { useTaskList } from '../../../data/tasks';
 import { useNow } from '../../../data/use-now';
 import { useTodayTasks } from '../../../data/use-today-tasks';
 import { formatRelativeDay } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
-import { Column, Row } from '../../../ui/layout';
 import { ListScreen } from '../../../ui/list-screen';
-import { SegmentedControl } from '../../../ui/segmented-control';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { MapSection } from './map-section';
-import { FilterPanel, FilterSummary } from './task-filters';
-
-type TaskView = 'list' | 'map';
+import { TaskToolbar, type TaskView } from './task-toolbar';
 
 // Memoized, so that a tap on a filter or the arrival of a page does not render every card again.
 const ListedTask = memo(function ListedTask({ task }: { task: TaskCardData }) {
@@ -32,17 +27,17 @@ const ListedTask = memo(function ListedTask({ task }: { task: TaskCardData }) {
   return <TaskCard task={{ ...task, flexible }} statusLine={getTaskStatusLine(t, task)} />;
 });
 
-export function TasksScreen() {
+// Memoized, because the router renders every mounted tab again on each navigation.
+export const TasksScreen = memo(function TasksScreen() {
   const { t, locale } = useI18n();
   const now = useNow();
   const today = getLondonDay(now);
   const [filter, setFilter] = useState<TaskFilter>({});
-  const [isFilterPanelOpen, setIsFilterPanelOpen] = useState(false);
   const [view, setView] = useState<TaskView>('list');
   const [selectedPin, setSelectedPin] = useState<TaskPin>();
-  const filterButtonRef = useRef<View>(null);
 
-  const listFilter = { ...filter, areaPostcode: selectedPin?.areaPostcode };
+  // Deferred, so that the tapped control changes before the list does.
+  const listFilter = { ...useDeferredValue(filter), areaPostcode: selectedPin?.areaPostcode };
   // The unfiltered list stays mounted, so the today card remains while a filtered list loads or fails.
   const isFiltered = Object.values(listFilter).some(Boolean);
   const unfilteredList = useTaskList({});
@@ -61,14 +56,8 @@ export function TasksScreen() {
     setSelectedPin(undefined);
   }
 
-  function closeFilterPanel() {
-    setIsFilterPanelOpen(false);
-    filterButtonRef.current?.focus();
-  }
-
   const moreMessage = t('tasks.moreTasks', { count: moreCount });
   const widenButton = <Button label={t('tasks.widen')} onPress={() => changeFilter({ widen: true })} />;
-  const filterProps = { filter, today, onChange: changeFilter };
 
   return (
     <ListScreen
@@ -99,33 +88,11 @@ export function TasksScreen() {
         )
       }
     >
+      <RefreshOnRefocus refresh={unfilteredList.refresh} />
+      <RefreshOnRefocus refresh={filteredList.refresh} />
       {view === 'list' && todayTasks.map((task) => <TodayCard key={task.mySignup.id} task={task} />)}
-      <Row wrap>
-        <Column>
-          <SegmentedControl
-            label={t('tasks.view.label')}
-            options={[
-              { value: 'list', label: t('tasks.view.list') },
-              { value: 'map', label: t('tasks.view.map') },
-            ]}
-            value={view}
-            onChange={changeView}
-          />
-        </Column>
-        <Button
-          ref={filterButtonRef}
-          icon={SlidersHorizontal}
-          label={t('tasks.filters.title')}
-          expanded={isFilterPanelOpen}
-          onPress={() => setIsFilterPanelOpen(!isFilterPanelOpen)}
-        />
-      </Row>
-      {isFilterPanelOpen ? (
-        <FilterPanel {...filterProps} onClose={closeFilterPanel} />
-      ) : (
-        <FilterSummary {...filterProps} />
-      )}
+<TaskToolbar view={view} filter={filter} today={today} onViewChange={changeView} onFilterChange={changeFilter} />
       {view === 'map' && <MapSection filter={filter} selectedPin={selectedPin} onSelect={setSelectedPin} />}
     </ListScreen>
   );
-}
+});
