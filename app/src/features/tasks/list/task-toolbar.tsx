@@ -31,7 +31,8 @@ export function TaskToolbar({ view, filter, today, onViewChange, onFilterChange 
     filterButtonRef.current?.focus();
   }
 
-return (<>
+  return (
+    <>
       <Row wrap>
         <Column>
           <SegmentedControl
@@ -57,5 +58,6 @@ return (<>
       ) : (
         <FilterSummary {...filterProps} />
       )}
-</>);
+    </>
+  );
 }

@@ -91,7 +91,13 @@ export const TasksScreen = memo(function TasksScreen() {
       <RefreshOnRefocus refresh={unfilteredList.refresh} />
       <RefreshOnRefocus refresh={filteredList.refresh} />
       {view === 'list' && todayTasks.map((task) => <TodayCard key={task.mySignup.id} task={task} />)}
-<TaskToolbar view={view} filter={filter} today={today} onViewChange={changeView} onFilterChange={changeFilter} />
+      <TaskToolbar
+        view={view}
+        filter={filter}
+        today={today}
+        onViewChange={changeView}
+        onFilterChange={changeFilter}
+      />
       {view === 'map' && <MapSection filter={filter} selectedPin={selectedPin} onSelect={setSelectedPin} />}
     </ListScreen>
   );
