@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { isInPeriod, isWorkInPeriod, minutesWorked, type SqlPeriod } from './work-columns';
 
 /** Some of the totals of one month, of one category, or of the whole period if both are null. */
-export interface TotalsRow extends Partial<Totals> {
+interface TotalsRow extends Partial<Totals> {
   month: Day | null;
   category: Category | null;
 }
