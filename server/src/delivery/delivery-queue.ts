@@ -1,10 +1,11 @@
-import { CHANNELS, type Channel } from '@volunteer/core/schemas/delivery';
+import type { Channel } from '@volunteer/core/schemas/delivery';
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Services } from '../context';
 import type { Database } from '../db/database';
 import type { Delivery } from './delivery';
 import type { QueueEntry } from './dispatch-notices';
+import { installQueues } from './install-queues';
 import type { WorkerTiming } from './worker-timing';
 
 const SEND_RETRY_LIMIT = 3;
@@ -20,10 +21,12 @@ export interface DeliveryJob {
 
 export type DeliveryQueue = Awaited<ReturnType<typeof startDeliveryQueue>>;
 
-/** Starts pg-boss on the server's own pool, with a queue per channel so that one outage delays no other channel. */
-export async function startDeliveryQueue({ pool, logger }: Services, timing: WorkerTiming) {
+/** Starts pg-boss on the server's own pool. */
+export async function startDeliveryQueue({ settings, pool, logger }: Services, timing: WorkerTiming) {
+  await installQueues(settings.DATABASE_URL);
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
+    migrate: false,
     schedule: false,
     maintenanceIntervalSeconds: timing.maintenanceIntervalSeconds,
     archiveCompletedAfterSeconds: COMPLETED_JOB_RETENTION_SECONDS,
@@ -31,7 +34,6 @@ export async function startDeliveryQueue({ pool, logger }: Services, timing: Wor
   });
   boss.on('error', (error) => logger.error({ err: error }, 'Job queue maintenance failed'));
   await boss.start();
-  for (const channel of CHANNELS) await boss.createQueue(channel);
 
   async function enqueue(entries: QueueEntry[], db: Database): Promise<void> {
     const jobs = entries.map(({ delivery, priority }) => ({
