@@ -1,6 +1,6 @@
 // Locks are always taken in one order, which rules out deadlocks:
-//   1. the global advisory lock: shared, or exclusive to change more than one existing task;
-//   2. the task's row;
+//   1. the global advisory lock: shared, or exclusive if the affected tasks are not known in advance;
+//   2. task rows, in id order;
 //   3. user rows, in id order.
 import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
@@ -63,7 +63,17 @@ const lockTaskRow = precompileQuery(
   ({ taskId }) => sql<TaskRow>`select * from tasks where id = ${taskId} for no key update`,
 );
 
-/** Locks and returns the current row. A second task may be locked only inside `withGlobalLock`. */
+/** Returns the current rows, earliest first. Outside `withGlobalLock`, a transaction locks all its tasks at once. */
+export async function lockTasks(tx: Transaction, taskIds: string[]): Promise<TaskRow[]> {
+  for (const taskId of taskIds) tx.changedTaskIds.add(taskId);
+  const { rows } = await sql<TaskRow>`
+    select * from (select * from tasks where id = any(${taskIds}) order by id for no key update) as tasks
+    order by starts_at
+  `.execute(tx.db);
+  return rows;
+}
+
+/** `lockTasks` for one task, which must exist. */
 export async function lockTask(tx: Transaction, taskId: string): Promise<TaskRow> {
   tx.changedTaskIds.add(taskId);
   return getFirstRow(await lockTaskRow(tx.db, { taskId }));
