@@ -16,12 +16,12 @@ export const community: Translation<typeof en.community, 'ar'> = {
     title: 'التذكيرات وتنبيهات السلامة',
     running: 'تعمل',
     stalled: 'متوقفة',
-    stalledHint: 'قد لا تصل التذكيرات وتنبيهات الزيارات المنزلية. يُرجى إبلاغ مسؤول الخادم الآن.',
+    stalledHint: 'قد لا تصل التذكيرات وتنبيهات الزيارات المنزلية. يُرجى إبلاغ المسؤول التقني الآن.',
     lastRun: 'آخر تشغيل: {{when}}',
   },
   channels: {
     title: 'إرسال الرسائل',
-    hint: 'يتولى مسؤول الخادم إعدادها.',
+    hint: 'يتولى المسؤول التقني إعدادها.',
     names: {
       email: 'البريد الإلكتروني',
       sms: 'الرسائل النصية',
@@ -38,7 +38,7 @@ export const community: Translation<typeof en.community, 'ar'> = {
   },
   failures: {
     title: 'ما تعذّر إرساله في آخر 7 أيام',
-    hint: 'إذا تكرر ذلك، فيُرجى عرضه على مسؤول الخادم.',
+    hint: 'إذا تكرر ذلك، فيُرجى عرضه على المسؤول التقني.',
     none: 'لا شيء',
     summary_zero: '{{channel}}: لا رسائل',
     summary_one: '{{channel}}: رسالة واحدة',

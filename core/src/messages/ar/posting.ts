@@ -56,7 +56,7 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     capacityHint: 'العدد 0 يعني أن المطلوب أغراض فقط.',
     pairCapacityHint: 'اثنان على الأقل، لأنهما يذهبان معًا.',
     flexible: 'يختار المتطوعون ساعاتهم',
-    minMinutes: 'أقصر مدة',
+    minMinutes: 'أقل مدة للمشاركة',
     wording: 'ما يقرؤه المتطوعون',
     title: 'اسم المهمة',
     description: 'الوصف',
@@ -75,10 +75,13 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     safety: 'السلامة',
     flags: {
       needsApproval: { label: 'أوافق بنفسي على كل متطوع', hint: 'وإلا فتُؤكَّد المشاركة فورًا.' },
-      needsPair: { label: 'يذهب كل متطوع مع شخص آخر', hint: 'لا تُنفَّذ المهمة إلا بعد تأكيد مشاركة شخصين.' },
+      needsPair: { label: 'يذهب متطوعان معًا', hint: 'لا تُنفَّذ المهمة إلا بعد تأكيد مشاركة متطوعَين اثنين.' },
       needsDbs: { label: 'تتطلب فحص DBS', hint: 'لا ينضم إلا من لديه فحص موثَّق.' },
       children: { label: 'مع الأطفال', hint: 'تكون بإشرافك، وبموافقتك على كل متطوع.' },
-      atHome: { label: 'في منزل أحدهم أو مع بالغ معرّض للخطر', hint: 'دائمًا مع شخص آخر وبفحص DBS.' },
+      atHome: {
+        label: 'في منزل أحدهم أو مع بالغ معرّض للخطر',
+        hint: 'يلزم دائمًا متطوعان معًا، ولكل منهما فحص DBS.',
+      },
     },
     forcedByCategory: 'مفعّل دائمًا في هذا النوع من المهام.',
     forcedByChildren: 'مفعّل دائمًا في المهام مع الأطفال.',
@@ -104,7 +107,7 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     later_few: 'هذه و{{count}} مهام بعدها',
     later_many: 'هذه و{{count}} مهمة بعدها',
     later_other: 'هذه و{{count}} مهمة بعدها',
-    editHint: 'تنتقل إليها تعديلاتك فقط، وتتحرك أوقاتها بالمقدار نفسه.',
+    editHint: 'تنتقل إليها تعديلاتك فقط، وتتقدّم أوقاتها أو تتأخر بالمقدار نفسه.',
   },
   impact: {
     title: 'قبل الحفظ',
@@ -124,7 +127,7 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
   },
   cancel: {
     title: 'إلغاء هذه المهمة؟',
-    warning: 'لا يمكن التراجع عن هذا. ستُلغى المشاركات والأغراض الموعود بها، ويبقى العمل المنجز محسوبًا.',
+    warning: 'لا يمكن التراجع عن هذا. ستُلغى المشاركات والوعود بإحضار الأغراض، ويبقى العمل المنجز محسوبًا.',
     people: 'سنبلغ هؤلاء',
     confirm_zero: 'إلغاء',
     confirm_one: 'إلغاء المهمة',
@@ -180,12 +183,12 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
 };
 
 export const postingErrors: Translation<typeof en.postingErrors, 'ar'> = {
-  end_not_after_start: 'يُرجى اختيار نهاية تأتي بعد البداية.',
+  end_not_after_start: 'يجب أن يكون وقت الانتهاء بعد وقت البدء.',
   time_in_past: 'مضى هذا الوقت. يُرجى اختيار وقت لاحق.',
   time_skipped: 'تُقدَّم الساعة في تلك الليلة، فلا وجود للوقت من 01:00 إلى 01:59. يُرجى اختيار وقت آخر.',
   task_too_long: 'أقصى مدة للمهمة {{maximum}} يومًا. يمكن تكرار مهمة أقصر بدلًا من ذلك.',
-  invalid_repeat_period: 'يُرجى اختيار يوم أخير ضمن {{maximum}} يوم بدءًا من اليوم الأول.',
-  minimum_too_long: 'أقصر مدة أطول من المهمة نفسها.',
+  invalid_repeat_period: 'يجب أن يقع اليوم الأخير ضمن {{maximum}} يوم بدءًا من اليوم الأول.',
+  minimum_too_long: 'أقل مدة للمشاركة تتجاوز مدة المهمة نفسها.',
   pair_needs_two: 'المهمة الثنائية تحتاج إلى متطوعَين اثنين على الأقل.',
   pair_needs_fixed_hours: 'يجب أن يحضر المتطوعان معًا، لذا فالساعات ثابتة.',
   nothing_needed: 'يُرجى طلب متطوع واحد على الأقل، أو إضافة غرض مطلوب.',

@@ -35,7 +35,7 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
   eligible: 'الشروط مستوفاة',
   notEligible: 'الشروط غير مستوفاة',
   finishEstimated: 'وقت المغادرة تقديري',
-  openPerson: 'فتح سجل الشخص',
+  openPerson: 'فتح صفحة الشخص',
   ineligibleReasons: {
     account_suspended: 'الحساب موقوف.',
     dbs_required: 'لا يوجد فحص DBS مسجّل.',
@@ -68,11 +68,11 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
     own: 'هذا طلبك، لذا يجب أن يوافق عليه شخص آخر.',
   },
   remove: {
-    label: 'إزالة من هذه المهمة',
-    question: 'إزالة {{name}}؟',
+    label: 'إلغاء مشاركة هذا الشخص',
+    question: 'إلغاء مشاركة {{name}}؟',
     message: 'سنبلغ هذا الشخص، ولن يتمكن من الانضمام إلى هذه المهمة مجددًا.',
     guestMessage: 'لا تصل رسائل إلى الضيوف، فيُرجى إبلاغهم مباشرة.',
-    confirm: 'نعم، إزالة',
+    confirm: 'نعم، إلغاء المشاركة',
   },
   attendance: {
     arrive: 'وصول',
@@ -111,7 +111,7 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
   },
   manage: {
     details: 'تفاصيل خاصة',
-    organiser: 'تنظيم {{name}}',
+    organiser: 'من تنظيم {{name}}',
     recipient: 'الجار',
     volunteers: 'المتطوعون',
     task: 'هذه المهمة',
@@ -126,11 +126,11 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
     audit: 'من اطّلع على العنوان',
   },
   handOver: {
-    title: 'تسليم المهمة',
-    question: 'تسليم هذه المهمة إلى {{name}}؟',
+    title: 'إسناد إلى منظّم آخر',
+    question: 'إسناد هذه المهمة إلى {{name}}؟',
     message: 'سنبلغ المنظّم السابق والجديد، وتُحذف من المهمة وسيلة التواصل مع المنظّم السابق.',
     leadWarning: 'إذا كان المنظّم السابق يشرف على الأطفال، فعلى المنظّم الجديد قبول الإشراف قبل البدء.',
-    confirm: 'نعم، تسليم المهمة',
+    confirm: 'نعم، إسناد المهمة',
     current: 'منظّم هذه المهمة',
     done: 'أصبحت هذه المهمة من تنظيم {{name}}.',
   },
@@ -168,7 +168,7 @@ export const rosterErrors: Translation<typeof en.rosterErrors, 'ar'> = {
 
 export const rosterNotices: Translation<typeof en.rosterNotices, 'ar'> = {
   task_assigned: {
-    title: 'سُلّمت إليك مهمة',
+    title: 'أُسندت إليك مهمة',
     body: 'أصبحت مهمة يوم {{when}} من تنظيمك.',
   },
   task_assigned_without_lead: {
@@ -176,7 +176,7 @@ export const rosterNotices: Translation<typeof en.rosterNotices, 'ar'> = {
     body: 'أصبحت مهمة يوم {{when}} من تنظيمك. يُرجى فتحها وقبول الإشراف عليها، وإلا فستُلغى.',
   },
   task_unassigned: {
-    title: 'سُلّمت مهمتك إلى منظّم آخر',
-    body: 'سلّم أحد المنسّقين مهمتك المقرّرة يوم {{when}} إلى منظّم آخر.',
+    title: 'أُسندت مهمتك إلى منظّم آخر',
+    body: 'أسند أحد المنسّقين مهمتك المقرّرة يوم {{when}} إلى منظّم آخر.',
   },
 };

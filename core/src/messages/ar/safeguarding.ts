@@ -7,7 +7,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     message: 'في حالات الطوارئ يجب الاتصال بالرقم 999. لا أحد يتابع هذا التطبيق على مدار الساعة.',
     call: 'الاتصال بالرقم 999',
   },
-  serverCommand: 'مسؤول الخادم',
+  serverCommand: 'المسؤول التقني',
   subject: {
     label: 'بمن يتعلق البلاغ؟',
     hint: 'نسأل كي يحجبه التطبيق عن ذلك الشخص.',
@@ -25,7 +25,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
       'لا يوجد منسّق غير {{name}}، وسيُحجب البلاغ عن هذا الشخص، لذا لن يتابعه أحد في التطبيق. يُرجى التحدث إلى أحد مسؤولي الحماية.',
   },
   raise: {
-    subtitle: 'إن كان هناك ما يقلقك فيهمّنا أن نعرفه، ولا يلزم التأكد منه. لا يقرأ البلاغ إلا المنسّقون.',
+    subtitle: 'إن كان هناك ما يقلقك فيهمّنا أن نعرفه، ولو كان مجرد شك. لا يقرأ البلاغ إلا المنسّقون.',
     text: 'ماذا حدث؟',
     textHint: 'ما رأيته أو سمعته، ومتى وأين، بأي لغة.',
     send: 'إرسال إلى المنسّقين',
@@ -76,7 +76,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     cleared: 'انتهى التنبيه. شكرًا على المتابعة.',
   },
   invitation: {
-    label: 'دعوة الناس',
+    label: 'دعوة للانضمام',
     message: 'ساعدوا مجتمعنا في الوقت الذي يناسبكم، ولو بمهمة واحدة. للانضمام:\n{{url}}',
   },
   attention: {
@@ -89,7 +89,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
       title: 'الخطوات الأولى',
       community: { label: 'تسمية مجتمعك', hint: 'يظهر الاسم في إشعار الخصوصية وعلى المطبوعات.' },
       contacts: { label: 'تعيين مسؤول حماية', hint: 'من دونه قد لا يصل البلاغ المتعلق بمنسّق إلى أحد.' },
-      people: { label: 'دعوة الناس', hint: 'بعد أن يسجّل الشخص دخوله، يمكن تعيينه منظّمًا من صفحته.' },
+      people: { label: 'دعوة للانضمام', hint: 'بعد أن يسجّل الشخص دخوله، يمكن تعيينه منظّمًا من صفحته.' },
       task: { label: 'نشر المهمة الأولى', hint: 'ليجد القادمون الجدد ما يشاركون فيه.' },
     },
     links: 'مجتمعك',
@@ -109,21 +109,21 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     hints: {
       visit_alerts: 'يُرجى الاتصال بالمتطوعين أو بالجار الآن.',
       concerns: 'يُرجى قراءة كل بلاغ وتدوين ما اتُّخذ بشأنه.',
-      missing_leads: 'يمكنك الإشراف عليها بنفسك أو تسليمها إلى منظّم.',
+      missing_leads: 'يمكنك الإشراف عليها بنفسك أو إسنادها إلى منظّم.',
       incomplete_pairs: 'تُلغى المهمة ما لم يتوفّر متطوعان.',
       returned_contacts: 'يبيّن سجل التدقيق سبب إيقاف الحساب السابق.',
-      unchecked_leads: 'يُرجى تسجيل الفحص أو تسليم المهمة إلى شخص آخر.',
+      unchecked_leads: 'يُرجى تسجيل الفحص أو إسناد المهمة إلى شخص آخر.',
       dbs_requests: 'يُرجى شرح طريقة التقديم لهم.',
       children_limit: 'يلزمهم فحص DBS قبل اليوم الرابع.',
       dbs_expiries: 'يُرجى مساعدتهم في التجديد ثم تسجيل الفحص الجديد.',
-      no_shows: 'يُرجى الاطمئنان عليهم. إن حضروا فيمكن تصحيح ذلك من المهمة.',
+      no_shows: 'يُرجى الاطمئنان عليهم. إن حضروا فيمكن تصحيح ذلك من صفحة المهمة.',
     },
     rows: {
       visit_alerts: 'منذ {{when}}',
       concerns: 'قُدّم في {{when}}',
       missing_leads: 'تبدأ في {{when}}',
       incomplete_pairs: 'تبدأ في {{when}}',
-      returned_contacts: 'انضمام جديد في {{day}}',
+      returned_contacts: 'الانضمام مجددًا في {{day}}',
       unchecked_leads: 'المهمة التالية في {{day}}',
       dbs_requests: 'ورد السؤال في {{day}}',
       children_limit: 'بلوغ الحد في {{day}}',
@@ -250,7 +250,7 @@ export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'ar
   },
   children_limit_near: {
     title: 'سيحتاج أحد المتطوعين قريبًا إلى فحص DBS',
-    body: 'بلغ 3 أيام خلال 30 يومًا، وهو الحد المسموح به دون فحص. التفاصيل في «بحاجة إلى متابعة».',
+    body: 'بلغت مشاركته 3 أيام خلال 30 يومًا، وهو الحد المسموح به دون فحص. التفاصيل في «بحاجة إلى متابعة».',
   },
   concern_raised: {
     title: 'وصل بلاغ جديد',
@@ -265,7 +265,7 @@ export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'ar
     body: 'لم يسجّل أحد وصوله إلى مهمة يوم {{when}}، وربما انقطع الإنترنت. إن كنت هناك فيُرجى الضغط على «بدأتُ» أو الاتصال بالمنظّم.',
   },
   visit_partner_missing: {
-    title: 'لم يصلنا خبر من أحد المتطوعَين',
+    title: 'لم يصلنا خبر من أحد المتطوعَين الاثنين',
     body: 'سجّل متطوع واحد فقط وصوله إلى مهمة يوم {{when}}، وربما انقطع الإنترنت عن الآخر. يجب ألّا يبقى أحد هناك بمفرده.',
   },
   visit_no_check_out: {

@@ -2,7 +2,7 @@ import type * as en from '../en/signups';
 import type { Translation } from '../translation';
 
 export const signups: Translation<typeof en.signups, 'ar'> = {
-  phoneRecipient: 'يُرجى عدم نسيان الاتصال بالجار.',
+  phoneRecipient: 'للتذكير: يُرجى الاتصال بالجار.',
 };
 
 export const signupsErrors: Translation<typeof en.signupsErrors, 'ar'> = {
@@ -75,7 +75,7 @@ export const signupsNotices: Translation<typeof en.signupsNotices, 'ar'> = {
     body: 'تأكدت مشاركتك في مهمة يوم {{when}}. شكرًا لك.',
   },
   signup_declined: {
-    title: 'ليس هذه المرة',
+    title: 'نعتذر هذه المرة',
     body: 'لم يتمكن المنظّم من توفير مكان لك في مهمة يوم {{when}}. شكرًا على مبادرتك.',
   },
   signup_lapsed: {
@@ -100,7 +100,7 @@ export const signupsNotices: Translation<typeof en.signupsNotices, 'ar'> = {
   },
   pair_made: {
     title: 'المهمة قائمة',
-    body: 'تأكدت مشاركة متطوعَين في مهمة يوم {{when}}.',
+    body: 'تأكدت مشاركة متطوعَين اثنين في مهمة يوم {{when}}.',
   },
   pair_broken: {
     title: 'يُمنع الذهاب بمفردك',

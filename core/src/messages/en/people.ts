@@ -38,7 +38,7 @@ export const people = {
     expiry: 'Last day it is valid',
     expiryHint: 'Day, month and year, such as 31/01/2030. Many groups check again after three years.',
     validThrough: 'Valid until {{day}}',
-    alreadyExpired: '{{day}} has passed, so this check will count as run out.',
+    alreadyExpired: '{{day}} has passed, so this check has already run out.',
     verifiedBy: 'Recorded by {{name}} on {{day}}',
     record: 'Record a DBS check',
     update: 'Update the check',

@@ -105,7 +105,6 @@ export const privacy = {
     keep: 'Keep my account',
     search: 'Find the next coordinator by name',
     successor: 'Who takes over as coordinator?',
-    nobodyFound: 'Nobody found. Try another spelling.',
     deletedTitle: 'Account deleted',
     deleted:
       'Your account is deleted and you are signed out. Thank you for your help. You are welcome back at any time.',

@@ -4,7 +4,7 @@ export const safeguarding = {
     message: 'In an emergency, call 999. Nobody watches this app day and night.',
     call: 'Call 999',
   },
-  serverCommand: 'the server’s operator',
+  serverCommand: 'whoever runs the server',
   subject: {
     label: 'Who is it about?',
     hint: 'We ask so that the app can keep it from that person.',
@@ -134,7 +134,7 @@ export const safeguarding = {
       returned_contacts: 'Joined again on {{day}}',
       unchecked_leads: 'Next leads on {{day}}',
       dbs_requests: 'Asked on {{day}}',
-      children_limit: 'Reaches the limit with {{day}}',
+      children_limit: 'Reaches the limit on {{day}}',
       dbs_expiries: 'Last valid day: {{day}}',
       no_shows: 'Expected {{when}}',
     },

@@ -40,7 +40,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
     setupSubtitle:
       'Hoş geldiniz. Size uyan görevleri bulabilmemiz için birkaç sorumuz var. Yanıtlarınızı istediğiniz zaman değiştirebilirsiniz.',
     name: 'Adınız',
-    nameHint: 'Bir görev aldığınızda organizatörler görür.',
+    nameHint: 'Bir görev aldığınızda organizatörler adınızı görür.',
     postcode: 'Posta kodunuz',
     postcodeHint: 'Yakınınızdaki görevleri bulmak için. Konumunuzu asla takip etmeyiz.',
     radius: 'Ne kadar uzağa gidebilirsiniz?',
@@ -171,7 +171,7 @@ export const accountErrors: Translation<typeof en.accountErrors, 'tr'> = {
   email_codes_unavailable: 'Şu an e-posta gönderemiyoruz. Lütfen cep telefonu numarası kullanın.',
   code_send_failed: 'Kod gönderilemiyor, tekrar deneyin',
   resend_too_soon: 'Az önce bir kod gönderdik. {{seconds}} saniye sonra yenisini isteyebilirsiniz.',
-  code_malformed: 'Kodun 6 rakamını da yazın.',
+  code_malformed: '6 haneli kodun tamamını yazın.',
   code_incorrect: 'Bu kod doğru değil. Kalan deneme: {{attemptsLeft}}.',
   code_expired: 'Bu kodun süresi doldu. Lütfen yeni bir kod isteyin.',
   code_attempts_exhausted: 'Bu kod için çok fazla yanlış deneme yapıldı. Lütfen yeni bir kod isteyin.',

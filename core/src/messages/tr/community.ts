@@ -50,7 +50,7 @@ export const community: Translation<typeof en.community, 'tr'> = {
     edition: 'Ordnance Survey {{version}} sürümü',
     loaded: '{{day}} günü yüklendi. Üç ayda bir yeni sürüm çıkar.',
     notLoaded: 'Posta kodu listesi henüz yüklenmedi.',
-    addTitle: 'Yeni bir yapının posta kodunu ekleyin',
+    addTitle: 'Yeni bir binanın posta kodunu ekleyin',
     addHint: 'Yeni bir sokağın posta kodu bulunamıyorsa onu listedeki bir posta kodunun yanına yerleştirin.',
     postcode: 'Yeni posta kodu',
     neighbour: 'Yanındaki bir posta kodu',

@@ -24,7 +24,7 @@ export const myTasks: Translation<typeof en.myTasks, 'tr'> = {
     thanks: 'Teşekkürler',
     estimated:
       'Ne zaman bitirdiğinizi öğrenemedik, bu yüzden planlanan bitiş saatini yazdık. Organizatör bunu düzeltebilir.',
-    giveFeedback: 'Nasıl geçtiğini anlatın',
+    giveFeedback: 'Nasıl geçtiğini anlat',
     feedbackWaits: 'İnternete bağlanınca nasıl geçtiğini anlatabilirsiniz.',
     missed: 'Bu görev için başlama kaydı bize ulaşmadı',
     missedHint: 'Geldiyseniz organizatör bunu kaydedebilir.',

@@ -21,8 +21,8 @@ export const notifications: Translation<typeof en.notifications, 'tr'> = {
     homeScreen:
       'iPhone veya iPad’de önce “Paylaş”, sonra “Ana Ekrana Ekle” seçeneğine dokunun ve uygulamayı oradan açın.',
     emailFallback:
-      'Hatırlatmalarınız ve mesajlarınız e-postayla gelir; buradaki Mesajlar bölümünde de bulunur.',
-    inboxFallback: 'Hatırlatmalar ve değişiklikler için buradaki Mesajlar bölümüne bakın.',
+      'Hatırlatmalarınız ve mesajlarınız e-postayla gelir; buradaki “Mesajlar” bölümünde de bulunur.',
+    inboxFallback: 'Hatırlatmalar ve değişiklikler için buradaki “Mesajlar” bölümüne bakın.',
   },
   androidChannels: { audible: 'Hatırlatmalar ve değişiklikler', silent: 'Gece gelen mesajlar' },
   inbox: {
@@ -42,5 +42,5 @@ export const notifications: Translation<typeof en.notifications, 'tr'> = {
 
 export const notificationsErrors: Translation<typeof en.notificationsErrors, 'tr'> = {
   push_service_unknown:
-    'Bu tarayıcıya bildirim gönderemiyoruz. Hepsini yine Mesajlar bölümünde bulabilirsiniz.',
+    'Bu tarayıcıya bildirim gönderemiyoruz. Hepsini yine “Mesajlar” bölümünde bulabilirsiniz.',
 };

@@ -21,7 +21,7 @@ export const people: Translation<typeof en.people, 'tr'> = {
   joined: 'Katıldığı gün: {{day}}',
   appLanguage: 'Uygulama dili: {{language}}',
   speaks: 'Konuştuğu diller: {{languages}}',
-  concerns: 'Bu kişiyle ilgili endişeler',
+  concerns: 'Bu kişiyle ilgili endişe bildirimleri',
   auditLink: 'Denetim kaydındaki işlemleri',
   dbs: {
     title: 'DBS kontrolü',
@@ -67,7 +67,7 @@ export const people: Translation<typeof en.people, 'tr'> = {
     roleHints: {
       volunteer: 'Görev alır.',
       organiser: 'Ayrıca görev yayımlar ve gönüllülerini onaylar.',
-      coordinator: 'Ayrıca herkesin bilgilerini, tüm ev adreslerini ve endişeleri görür.',
+      coordinator: 'Ayrıca herkesin bilgilerini, tüm ev adreslerini ve endişe bildirimlerini görür.',
     },
     changeRole: 'Rolü değiştir',
     roleQuestion: '{{name}} hangi rolde olsun?',
@@ -78,10 +78,10 @@ export const people: Translation<typeof en.people, 'tr'> = {
     suspend: 'Hesabı askıya al',
     suspendQuestion: '{{name}} adlı kişinin hesabı askıya alınsın mı?',
     suspendMessage:
-      'Yaklaşan görevlerdeki yerleri ve getirme sözleri hemen iptal edilir; düzenlediği görevler size geçer. Diğer gönüllülere ve organizatörlere nedeni söylenmez.',
+      'Yaklaşan görevlerdeki yerleri ve getirme sözleri hemen iptal edilir; organizatörü olduğu görevler size geçer. Diğer gönüllülere ve organizatörlere nedeni söylenmez.',
     suspendConfirm: 'Evet, askıya al',
     reason: 'Neden (isteğe bağlı)',
-    reasonHint: 'Bunu kendisi okuyacak. Bir endişeden veya bildiren kişiden söz etmeyin.',
+    reasonHint: 'Bunu kendisi okuyacak. Endişe bildiriminden veya bildiren kişiden söz etmeyin.',
     isSuspended: 'Bu hesap askıya alındı',
     noReason: 'Neden belirtilmedi.',
     restore: 'Hesabı yeniden etkinleştir',
@@ -164,10 +164,10 @@ export const peopleNotices: Translation<typeof en.peopleNotices, 'tr'> = {
   },
   dbs_renewal_due: {
     title: 'Bir DBS kontrolü yenilenmeli',
-    body: 'Bir kişinin kontrolü {{day}} gününden sonra geçersiz olacak. Kim olduğunu “İlgi bekleyenler” sayfasında görebilirsiniz.',
+    body: 'Bir kişinin DBS kontrolü {{day}} gününden sonra geçersiz olacak. Kim olduğunu “Bekleyen işler” sayfasında görebilirsiniz.',
   },
   dbs_requested: {
     title: 'Biri DBS kontrolü hakkında bilgi istiyor',
-    body: 'Kim olduğunu “İlgi bekleyenler” sayfasında görebilirsiniz.',
+    body: 'Kim olduğunu “Bekleyen işler” sayfasında görebilirsiniz.',
   },
 };

@@ -46,7 +46,7 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     privateHint: 'Gönüllüler bunu ancak yerleri kesinleşince görür.',
     recipient: 'Komşu',
     recipientHint:
-      'Yalnızca yeri kesinleşen gönüllüler, siz ve koordinatörler görür. Görevden 30 gün sonra silinir.',
+      'Bunları sizden başka yalnızca yeri kesinleşen gönüllüler ve koordinatörler görür. Görevden 30 gün sonra silinir.',
     recipientName: 'Adı',
     recipientPhone: 'Telefon numarası',
     recipientPhoneHint: 'Gönüllüler yalnızca görev günü görür.',
@@ -56,7 +56,7 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     capacityHint: 'Yalnızca bir şeyler getirilecekse 0 yazın.',
     pairCapacityHint: 'Birlikte gidecekleri için en az 2.',
     flexible: 'Gönüllüler saatlerini kendileri seçer',
-    minMinutes: 'En kısa süre',
+    minMinutes: 'En az kalma süresi',
     wording: 'Gönüllülerin okuyacağı metin',
     title: 'Başlık',
     description: 'Açıklama',
@@ -66,16 +66,19 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     translation: '{{label}} ({{language}})',
     items: 'Getirilecekler',
     addItem: 'Getirilecek bir şey ekle',
-    itemName: 'Getirilecek {{number}}',
+    itemName: '{{number}}. ihtiyaç',
     itemQuantity: 'Kaç tane',
     itemPledged: 'Söz verilen: {{pledged}}',
-    removeItem: 'Kaldır: getirilecek {{number}}',
+    removeItem: '{{number}}. ihtiyacı kaldır',
     dropOff: 'Nereye ve ne zaman getirilecek',
     moreOptions: 'Güvenlik ve diğer seçenekler',
     safety: 'Güvenlik',
     flags: {
       needsApproval: { label: 'Her gönüllüyü ben onaylarım', hint: 'Aksi hâlde yerleri hemen kesinleşir.' },
-      needsPair: { label: 'Gönüllüler iki kişi gider', hint: 'Ancak iki kişi kesinleşirse yapılır.' },
+      needsPair: {
+        label: 'Gönüllüler iki kişi gider',
+        hint: 'Görev ancak iki gönüllünün yeri kesinleşirse yapılır.',
+      },
       needsDbs: {
         label: 'DBS kontrolü gerekir',
         hint: 'Yalnızca kontrolü doğrulanmış gönüllüler katılabilir.',
@@ -88,7 +91,7 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     },
     forcedByCategory: 'Bu tür görevlerde her zaman açıktır.',
     forcedByChildren: 'Çocuklarla yapılan görevlerde her zaman açıktır.',
-    forcedByHome: 'Ev görevlerinde her zaman açıktır.',
+    forcedByHome: 'Evde yapılan görevlerde her zaman açıktır.',
     childrenNote:
       'Bu etkinliğin sorumlusu bir organizatördür ve her gönüllüyü o onaylar. Hiçbir gönüllü çocuklarla asla yalnız kalmaz.',
     homeNote: 'Gönüllüler ziyarete iki kişi gider ve her birinin DBS kontrolü olmalıdır.',
@@ -163,9 +166,10 @@ export const postingErrors: Translation<typeof en.postingErrors, 'tr'> = {
   end_not_after_start: 'Başlangıçtan sonraki bir bitiş seçin.',
   time_in_past: 'Bu saat geçti. Daha ileri bir zaman seçin.',
   time_skipped: 'O gece saatler ileri alındığı için 01:00 ile 01:59 arası yok. Başka bir saat seçin.',
-  task_too_long: 'Bir görev en fazla {{maximum}} gün sürebilir. Daha kısa bir görevi tekrarlayın.',
+  task_too_long:
+    'Bir görev en fazla {{maximum}} gün sürebilir. Daha kısa bir görev oluşturup başka günlerde tekrarlayın.',
   invalid_repeat_period: 'İlk günden başlayarak {{maximum}} gün içinde bir son gün seçin.',
-  minimum_too_long: 'En kısa süre, görevin kendisinden uzun.',
+  minimum_too_long: 'En az kalma süresi, görevin kendisinden uzun.',
   pair_needs_two: 'İki kişiyle yapılan görev için en az 2 gönüllü gerekir.',
   pair_needs_fixed_hours: 'İki gönüllü birlikte bulunacağı için saatler sabittir.',
   nothing_needed: 'En az bir gönüllü isteyin ya da getirilecek bir şey ekleyin.',
@@ -175,7 +179,7 @@ export const postingErrors: Translation<typeof en.postingErrors, 'tr'> = {
   phone_in_public_text: '“{{text}}” telefon numarasına benziyor. Komşuyu korumak için lütfen çıkarın.',
   postcode_in_public_text: '“{{text}}” tam bir posta koduna benziyor. Komşuyu korumak için lütfen çıkarın.',
   venue_postcode_required:
-    'Bu artık ev görevi olmayacağı için posta kodunu herkes görecek. Mekânın posta kodunu yazın.',
+    'Bu görev artık bir evde yapılmayacağı için posta kodunu herkes görecek. Mekânın posta kodunu yazın.',
   home_details_erased: 'Komşunun bilgileri silindi. Lütfen yeni bir görev oluşturun.',
   already_posted:
     'Bu görev, son değişiklikleriniz olmadan zaten kaydedilmiş. “Yönet” bölümünden açıp düzenleyin.',

@@ -18,31 +18,31 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     stored: 'Neleri saklarız',
     purposes: 'Neden saklarız',
     readers: 'Kimler görebilir',
-    retention: 'Ne kadar saklarız',
+    retention: 'Ne kadar süre saklarız',
     rights: 'Haklarınız',
   },
   stored: {
     profile:
       'Profiliniz: cep numarası ya da e-posta adresi, ad, posta kodu ve haritadaki noktası, gidebileceğiniz mesafe, diller, müsait zamanlar, ilgi alanları, rol ve ayarlar.',
     activity:
-      'Gönüllülüğünüz: aldığınız, yer beklediğiniz ya da düzenlediğiniz görevler, getirmeye söz verdikleriniz, başlama ve bitirme saatleri, puan ve yorumlarınız, kazandığınız hurmalar ve size gönderdiğimiz mesajlar.',
+      'Gönüllülük kayıtlarınız: aldığınız, yer beklediğiniz ya da düzenlediğiniz görevler, getirmeye söz verdikleriniz, başlama ve bitirme saatleri, puan ve yorumlarınız, kazandığınız hurmalar ve size gönderdiğimiz mesajlar.',
     safeguarding:
-      'Güvenlik kayıtları: DBS kontrolünüz ya da talebiniz olup olmadığı, kapsamı ve bitişi; belgenin kendisi asla saklanmaz. Ayrıca endişeler, ev ziyareti uyarıları, hesabın askıya alınması ve denetim kaydı. Denetim kaydında rol, DBS ve katılım değişiklikleri ile bir ev adresinin ya da telefon numarasının kime gösterildiği yazar.',
+      'Güvenlik kayıtları: DBS kontrolünüz ya da talebiniz olup olmadığı, kapsamı ve bitişi; belgenin kendisi asla saklanmaz. Ayrıca endişe bildirimleri, ev ziyareti uyarıları, hesabın askıya alınması ve denetim kaydı. Denetim kaydında rol, DBS ve katılım değişiklikleri ile bir ev adresinin ya da telefon numarasının kime gösterildiği yazar.',
     devices:
-      'Cihazlarınız: cihazın türü, son kullanım zamanı ve bildirim adresi. Cihazınız da oturumunuzu (tarayıcıda tek bir çerez) ve çevrimdışı kullanım için profilinizle görevlerinizin bir kopyasını saklar. Takvim bağlantısı oluşturursanız siz kapatana kadar saklarız.',
+      'Cihazlarınız: cihazın türü, son kullanım zamanı ve bildirim adresi. Cihazınız da oturumunuzu (tarayıcıda tek bir çerez) ve internet yokken kullanabilmeniz için profilinizle görevlerinizin bir kopyasını saklar. Takvim bağlantısı oluşturursanız siz kapatana kadar saklarız.',
     others:
-      'Hesabı olmayanlar: yardım almayı kabul eden komşunun adı, adresi, telefonu ve ziyaret notları; misafir yardımcının adı; telefonla endişe bildiren kişinin bilgileri.',
+      'Hesabı olmayanlar: yardım almayı kabul eden komşunun adı, adresi, telefonu ve ziyaret notları; yardıma gelen misafirin adı; telefonla endişe bildiren kişinin bilgileri.',
   },
   purposes: {
     matching:
       'Giriş yapmanızı sağlamak, size uygun görevleri bulmak ve hatırlatmak için. Hukuki dayanağı, gönüllü çalışmalarını yürütmekteki meşru menfaatimizdir.',
     religion: 'Bazı ilgi alanları ve görevler dininizi belli edebilir. Bunları açık rızanızla saklarız.',
     safety:
-      'Güvenlik kayıtları çocukları ve risk altındaki yetişkinleri korur. Uygulama DBS kurallarını kendiliğinden uygular; bir ret olursa koordinatör nedenini açıklayabilir.',
+      'Güvenlik kayıtları çocukları ve risk altındaki yetişkinleri korur. DBS kuralları otomatik olarak uygulanır; bir göreve kabul edilmezseniz nedenini bir koordinatör açıklayabilir.',
   },
   readers: {
     volunteers:
-      'Diğer gönüllüler adınızı yalnızca görev arkadaşlarıysanız ya da görevin organizatörü veya sorumlusuysanız görür.',
+      'Diğer gönüllüler adınızı yalnızca onlarla görev arkadaşı olduğunuzda ya da görevin organizatörü veya sorumlusu olduğunuzda görür.',
     organisers:
       'Görevinizin organizatörü adınızı, saatlerinizi, getireceklerinizi, katılımınızı ve görevin koşullarını karşılayıp karşılamadığınızı görür. İletişim bilgilerinizi, posta kodunuzu, DBS ayrıntılarınızı ve hurmalarınızı asla görmez.',
     coordinators:
@@ -54,13 +54,13 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
   retention: {
     profile: 'Profiliniz ve gönüllülük kayıtlarınız: hesabınızı silene kadar.',
     codes:
-      'Giriş kodu: {{codePeriod}}. İletişim bilginizin ve internet adresinizin okunamaz hâliyle tutulan deneme sayıları: bir gün.',
+      'Giriş kodu: {{codePeriod}}. İletişim bilginizin ve IP adresinizin okunamaz hâliyle tutulan deneme sayıları: bir gün.',
     sessions: 'Giriş yapılmış cihaz: çıkış yapana kadar ya da son kullanımdan sonra {{sessionPeriod}}.',
     notices: 'Mesajlarınız: {{noticePeriod}}.',
     others:
-      'Komşunun bilgileri: görevden sonra {{recipientPeriod}}. Misafirin adı: görevden sonra {{guestPeriod}}. O görevle ilgili açık bir endişe varsa ikisi de saklanır.',
+      'Komşunun bilgileri: görevden sonra {{recipientPeriod}}. Misafirin adı: görevden sonra {{guestPeriod}}. O görevle ilgili açık bir endişe bildirimi olduğu sürece ikisi de saklanır.',
     safeguarding:
-      'Endişe: kapandıktan sonra {{safeguardingPeriod}}. Denetim kaydı: {{safeguardingPeriod}}. Hesabınızı silseniz de ikisinde adınız kalır.',
+      'Endişe bildirimi: kapatıldıktan sonra {{safeguardingPeriod}}. Denetim kaydı: {{safeguardingPeriod}}. Hesabınızı silseniz de ikisinde adınız kalır.',
     contactHashes:
       'Hesabınızı askıdayken silerseniz, iletişim bilgilerinizin okunamaz hâli: {{contactHashPeriod}}.',
     backups: 'Yedekler: en fazla {{backupPeriod}}.',
@@ -71,7 +71,7 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     agreement:
       'Rızanızı geri almak için profilinizdeki işareti kaldırın. Adınızın geçmiş görevlerden de çıkması için hesabınızı silin.',
     requests:
-      'Verilerinizin kullanımına itiraz edebilir, kısıtlanmasını ya da indirilen dosyada olmayan güvenlik kayıtlarını isteyebilirsiniz. Bir ay içinde yanıt veririz.',
+      'Verilerinizin kullanımına itiraz edebilir, bu kullanımın kısıtlanmasını isteyebilir ya da indirilen dosyada yer almayan güvenlik kayıtlarını talep edebilirsiniz. Bir ay içinde yanıt veririz.',
   },
   controller: {
     title: 'Sorular ve şikâyetler',
@@ -84,19 +84,19 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
   deletion: {
     title: 'Hesabımı sil',
     subtitle: 'Hemen gerçekleşir ve geri alınamaz.',
-    removedTitle: 'Ne olur',
+    removedTitle: 'Neler olacak',
     removed: {
       commitments:
-        'Yaklaşan görevlerdeki yerleriniz ve getirme sözleriniz iptal edilir, etkilenenlere haber verilir. Düzenlediğiniz görevler bir koordinatöre geçer.',
+        'Yaklaşan görevlerdeki yerleriniz ve getirme sözleriniz iptal edilir, etkilenenlere haber verilir. Organizatörü olduğunuz görevler bir koordinatöre geçer.',
       profile:
-        'Profilinizi, iletişim bilgilerinizi, cihazlarınızı, mesajlarınızı ve değerlendirme yorumlarınızı siler, her yerde oturumunuzu kapatırız.',
+        'Profilinizi, iletişim bilgilerinizi, cihazlarınızı, mesajlarınızı ve değerlendirme yorumlarınızı siler, tüm cihazlarda oturumunuzu kapatırız.',
     },
-    keptTitle: 'Ne kalır',
+    keptTitle: 'Neler kalacak',
     kept: {
       totals:
         'Geçmiş saatleriniz, puanlarınız ve hurmalarınız, sizinle bağlantısı olmadan topluluğun toplamlarında kalır.',
       safeguarding:
-        'Endişelerde ve denetim kaydında adınız {{safeguardingPeriod}} kalır; iletişim bilgileriniz kalmaz. Bir endişe için bu süre, endişe kapatılınca başlar.',
+        'Endişe bildirimlerinde ve denetim kaydında adınız {{safeguardingPeriod}} kalır; iletişim bilgileriniz kalmaz. Bildirimlerde bu süre, bildirim kapatılınca başlar.',
       contactHashes:
         'Hesap askıdaysa iletişim bilgilerinin okunamaz hâlini {{contactHashPeriod}} saklar, yeniden kullanılırsa koordinatörlere bildiririz.',
       backups: 'Yedeklerdeki kopyalar {{backupPeriod}} içinde silinir.',
@@ -109,7 +109,6 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     keep: 'Hesabım kalsın',
     search: 'Yeni koordinatörü adıyla bulun',
     successor: 'Koordinatörlüğü kim devralacak?',
-    nobodyFound: 'Kimse bulunamadı. Adı başka türlü yazmayı deneyin.',
     deletedTitle: 'Hesap silindi',
     deleted:
       'Hesabınız silindi ve oturumunuz kapatıldı. Yardımlarınız için teşekkür ederiz. Kapımız her zaman açık.',

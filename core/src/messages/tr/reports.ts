@@ -40,7 +40,7 @@ export const reports: Translation<typeof en.reports, 'tr'> = {
   empty: { title: 'Bu dönemde kayıt yok', message: 'Görevler bitince sayılır. Daha uzun bir dönem deneyin.' },
   statement: {
     title: 'Gönüllülük saatlerim',
-    subtitle: 'Gönüllülüğünüzün size özel kaydı. Okul veya işveren için yazdırabilirsiniz.',
+    subtitle: 'Gönüllü çalışmalarınızın size özel dökümü. Okul veya işveren için yazdırabilirsiniz.',
     documentTitle: 'Gönüllülük belgesi',
     listsTasks: 'Yazdırırken her görevi listele',
     listsTasksHint: 'Yalnızca toplamı yazdırmak için işareti kaldırın.',

@@ -26,7 +26,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     ended: 'Artık gelmeyecekler ({{number}})',
   },
   empty: { title: 'Katılan kimse yok', message: 'Biri katılır katılmaz adı burada görünür.' },
-  search: 'Adla bul',
+  search: 'Ada göre ara',
   allArrived: 'Herkes geldi',
   notArrivedOnly: 'Henüz gelmeyenler',
   noMatch: { title: 'Eşleşen kimse yok', message: 'Yazımı kontrol edin veya aramayı temizleyin.' },
@@ -42,7 +42,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     dbs_expired: 'DBS kontrolünün süresi bu görevden önce doluyor.',
     dbs_adults_required: 'DBS kontrolü yetişkinleri kapsamıyor.',
     dbs_children_required: 'DBS kontrolü çocukları kapsamıyor.',
-    dbs_required_overnight: 'Gece yardımı için çocukları kapsayan bir DBS kontrolü gerekir.',
+    dbs_required_overnight: 'Gece yardım etmek için çocukları kapsayan bir DBS kontrolü gerekir.',
     dbs_required_regular:
       'Çocukları kapsayan DBS kontrolü olmadan, çocuk etkinliklerine 30 gün içinde 3 günden fazla yardım etmiş olur.',
   },
@@ -50,7 +50,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     withdrawn: 'Kendisi iptal etti',
     cannot_come: 'Gelemedi',
     lapsed: 'Başvuru zamanında yanıtlanmadı',
-    removed: 'Bir organizatör çıkardı',
+    removed: 'Organizatör görevden çıkardı',
     called_off: 'Görev yapılamadı',
     task_cancelled: 'Görev iptal edildi',
     rescheduled: 'Değişiklikten sonra saatleri uymadı',
@@ -94,7 +94,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
   guests: {
     open: 'Misafir ekle',
     name: 'Misafirin adı',
-    hint: 'Habersiz gelen ya da uygulamayı kullanmayan biri için. Bir yer tutar, kendisine mesaj gitmez.',
+    hint: 'Habersiz gelen ya da uygulamayı kullanmayan biri için. Bir kişilik yer ayrılır; kendisine mesaj gitmez.',
     arrived: 'Şu an burada',
     add: 'Listeye ekle',
     added: '{{name}} yoklama listesine eklendi.',
@@ -132,7 +132,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     question: 'Bu görev {{name}} adlı kişiye devredilsin mi?',
     message: 'İki organizatöre de bildireceğiz. Önceki organizatörün iletişim bilgisi görevden silinir.',
     leadWarning:
-      'Çocuklardan önceki organizatör sorumluysa, yenisinin başlangıçtan önce sorumluluğu üstlenmesi gerekir.',
+      'Önceki organizatör çocuk etkinliğinin de sorumlusuysa, yeni organizatörün görev başlamadan sorumluluğu üstlenmesi gerekir.',
     confirm: 'Evet, devret',
     current: 'Bu görevin organizatörü',
     done: 'Bu görevin organizatörü artık {{name}}.',
@@ -145,7 +145,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
   register: {
     title: 'Yoklama listesi',
     link: 'Yoklama listesini yazdır veya indir',
-    privacy: 'Bu listede kişilerin adları var. Güvenle saklayın ve görevden sonra imha edin.',
+    privacy: 'Bu listede kişilerin adları var. Güvenli bir yerde saklayın ve görevden sonra imha edin.',
   },
   columns: {
     name: 'Ad',

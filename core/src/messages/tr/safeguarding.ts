@@ -22,7 +22,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     name: 'Biliyorsanız adı',
     coordinator: 'Hangi koordinatör?',
     onlyCoordinator:
-      'Tek koordinatör {{name}} ve yazdıklarınız ona gösterilmeyecek; bu yüzden uygulamada kimse ilgilenemez. Lütfen bir koruma yetkilisiyle görüşün.',
+      '{{name}} dışında koordinatör yok. Yazdıklarınız ona gösterilmeyeceği için uygulamada bu konuyla kimse ilgilenemez. Lütfen bir koruma yetkilisiyle görüşün.',
   },
   raise: {
     subtitle:
@@ -34,15 +34,16 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     sentMessage: 'Koordinatörlere haber verildi. İçlerinden biri size ulaşabilir.',
     unreadTitle: 'Lütfen bir koruma yetkilisiyle de görüşün',
     unreadMessage: 'Endişeniz kaydedildi. Okuyacak koordinatörle ilgili olabileceği için ondan gizlendi.',
-    callTitle: 'Telefonla gelen endişeyi kaydet',
+    callTitle: 'Telefonla bildirilen endişeyi kaydet',
     callSubtitle: 'Arayanın sözlerini olabildiğince aynen yazın.',
     caller: 'Kim aradı? (isteğe bağlı)',
     callerHint: 'Adı ve ona nasıl ulaşılacağı',
-    saveCall: 'Endişeyi kaydet',
+    saveCall: 'Bildirimi kaydet',
   },
   contacts: {
     title: 'Koruma yetkilileri',
-    subtitle: 'Konu bir koordinatör olsa bile, birinin güvenliği için bu kişilerle konuşabilirsiniz.',
+    subtitle:
+      'Birinin güvenliğinden endişe ediyorsanız, konu bir koordinatörle ilgili olsa bile bu kişilerle konuşabilirsiniz.',
     emptyTitle: 'Henüz kimse belirlenmedi',
     fallback: 'Belediyenizin koruma (safeguarding) ekibini ya da 101’den polisi de arayabilirsiniz.',
     edit: 'Yetkilileri düzenle',
@@ -74,7 +75,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     contact: 'İletişime geç: {{name}}',
     clear: 'Herkes güvende',
     clearQuestion: 'Herkesin güvende olduğunu öğrendiniz mi?',
-    clearMessage: 'Uyarı kapanır ve sizin kapattığınız denetim kaydına yazılır.',
+    clearMessage: 'Uyarı kapanır ve bu işlem adınızla denetim kaydına yazılır.',
     clearConfirm: 'Evet, uyarıyı kapat',
     cleared: 'Uyarı kapatıldı. İlgilendiğiniz için teşekkürler.',
   },
@@ -83,9 +84,9 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     message: 'Müsait oldukça tek seferlik görevlerle topluluğumuza yardım edin. Katılmak için:\n{{url}}',
   },
   attention: {
-    title: 'İlgi bekleyenler',
+    title: 'Bekleyen işler',
     emptyTitle: 'Şu an sizi bekleyen bir şey yok',
-    emptyMessage: 'Ziyaretler, endişeler ve DBS kontrolleri gerektiğinde burada görünür.',
+    emptyMessage: 'Ziyaretler, endişe bildirimleri ve DBS kontrolleri gerektiğinde burada görünür.',
     showAll: 'Tümünü göster ({{total}})',
     showMenu: 'Rapor ve diğerleri',
     setup: {
@@ -96,10 +97,10 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
       },
       contacts: {
         label: 'Koruma yetkilisi belirleyin',
-        hint: 'Yetkili olmazsa bir koordinatörle ilgili endişe kimseye ulaşmayabilir.',
+        hint: 'Yetkili olmazsa bir koordinatörle ilgili endişe bildirimi kimseye ulaşmayabilir.',
       },
       people: {
-        label: 'İnsanları davet edin',
+        label: 'Gönüllüleri davet edin',
         hint: 'Giriş yapan birini, sayfasını açarak organizatör yapabilirsiniz.',
       },
       task: { label: 'İlk görevi oluşturun', hint: 'Böylece yeni gelenler yapacak bir şey bulur.' },
@@ -108,7 +109,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     findPerson: 'Kişi bul',
     sections: {
       visit_alerts: 'Ev ziyaretleri: haber alınamadı',
-      concerns: 'Açık endişeler',
+      concerns: 'Açık endişe bildirimleri',
       missing_leads: 'Sorumlusu olmayan çocuk etkinlikleri',
       incomplete_pairs: 'İki gönüllüsü bulunamayan görevler',
       returned_contacts: 'Askıdaki hesabını silip geri dönenler',
@@ -124,11 +125,11 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
       missing_leads: 'Sorumlu siz olun veya görevi bir organizatöre devredin.',
       incomplete_pairs: 'İki gönüllü bulunmazsa görev iptal olur.',
       returned_contacts: 'Eski hesabın neden askıya alındığı denetim kaydında yazar.',
-      unchecked_leads: 'Kontrolünü kaydedin veya görevi başkasına devredin.',
+      unchecked_leads: 'DBS kontrolünü kaydedin veya görevi başkasına devredin.',
       dbs_requests: 'Nasıl başvuracaklarını anlatın.',
       children_limit: 'Dördüncü gün için DBS kontrolü gerekir.',
       dbs_expiries: 'Yenilemelerine yardım edin, sonra yeni kontrolü kaydedin.',
-      no_shows: 'Hatırını sorun. Geldiyse katılımını görevden düzeltin.',
+      no_shows: 'İyi olup olmadığını sorun. Geldiyse katılımını görev sayfasından düzeltin.',
     },
     rows: {
       visit_alerts: 'Uyarı zamanı: {{when}}',
@@ -144,9 +145,9 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     },
   },
   concerns: {
-    title: 'Endişeler',
-    detailTitle: 'Endişe',
-    placeholder: 'Okumak için bir endişe seçin.',
+    title: 'Endişe bildirimleri',
+    detailTitle: 'Endişe bildirimi',
+    placeholder: 'Okumak için bir bildirim seçin.',
     states: {
       unclosed: 'Açık',
       closed: 'Kapalı',
@@ -161,8 +162,8 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
       feedback: 'Değerlendirmeden',
       phone: 'Telefonla',
     },
-    emptyTitle: 'Burada endişe yok',
-    emptyMessage: 'Telefonla bir endişe gelirse kayda geçmesi için buraya ekleyin.',
+    emptyTitle: 'Burada endişe bildirimi yok',
+    emptyMessage: 'Size telefonla bir endişe bildirilirse kayda geçmesi için buraya ekleyin.',
     noText: 'Ayrıntı yazılmamış. Lütfen bildiren kişiye sorun.',
     about: 'Kiminle ilgili: {{subject}}',
     aboutUnknown: 'belirtilmedi',
@@ -192,9 +193,9 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
       low: 'Düşük puanlar',
     },
     rating: '5 üzerinden {{rating}}',
-    openConcern: 'Endişeyi aç',
+    openConcern: 'Endişe bildirimini aç',
     emptyTitle: 'Burada değerlendirme yok',
-    emptyMessage: 'Gönüllülerden her görevden sonra istenir.',
+    emptyMessage: 'Her görevden sonra gönüllülerden değerlendirme istenir.',
   },
   audit: {
     title: 'Denetim kaydı',
@@ -225,7 +226,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
       contacts_changed: 'Koruma yetkilileri değiştirildi',
     },
     someone: 'profili olmayan biri',
-    change: 'Önce: {{before}}. Şimdi: {{after}}.',
+    change: 'Eskisi: {{before}}. Yenisi: {{after}}.',
   },
   disclosures: {
     title: 'Bir adresi kimler gördü?',
@@ -248,7 +249,8 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
 
 export const safeguardingErrors: Translation<typeof en.safeguardingErrors, 'tr'> = {
   concern_coordinator_required: 'Ondan gizleyebilmemiz için hangi koordinatörle ilgili olduğunu seçin.',
-  concern_limit_reached: 'Bugün çok endişe bildirdiniz. Bunun için lütfen bir koruma yetkilisini arayın.',
+  concern_limit_reached:
+    'Bugün çok sayıda endişe bildirdiniz. Bu konuyu lütfen bir koruma yetkilisine telefonla iletin.',
   contact_phone_unreadable: 'Rakamlarla tek bir telefon numarası yazın.',
   contact_unreachable: 'Bir telefon numarası veya e-posta adresi yazın.',
   concern_about_self: 'Başka bir koordinatöre söyleyin; sizinle ilgili olduğunu kaydedip konuyu üstlensin.',
@@ -258,11 +260,11 @@ export const safeguardingErrors: Translation<typeof en.safeguardingErrors, 'tr'>
 export const safeguardingNotices: Translation<typeof en.safeguardingNotices, 'tr'> = {
   lead_unchecked: {
     title: 'Bir sorumluya DBS kontrolü gerekebilir',
-    body: '{{when}} arasındaki görevin sorumlusu için kayıtlı uygun bir kontrol yok.',
+    body: '{{when}} arasındaki görevin sorumlusu için kayıtlı uygun bir DBS kontrolü yok.',
   },
   children_limit_near: {
     title: 'Bir gönüllüye yakında DBS kontrolü gerekecek',
-    body: 'DBS kontrolü olmayanlar için sınır olan 30 günde 3 güne ulaştı. Kim olduğunu “İlgi bekleyenler” sayfasında görebilirsiniz.',
+    body: 'DBS kontrolü olmayanlar için sınır olan 30 günde 3 güne ulaştı. Kim olduğunu “Bekleyen işler” sayfasında görebilirsiniz.',
   },
   concern_raised: {
     title: 'Bir endişe bildirildi',

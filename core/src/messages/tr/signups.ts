@@ -11,7 +11,7 @@ export const signupsErrors: Translation<typeof en.signupsErrors, 'tr'> = {
   task_closed: 'Bu göreve katılmak için artık geç. Lütfen başka bir görev seçin.',
   task_full: 'Bütün yerler doldu.',
   items_only: 'Bu görev için gönüllü aranmıyor, yalnızca bir şeyler getirilmesi isteniyor.',
-  rejoin_not_allowed: 'Organizatör bu görevde size yer veremedi. Lütfen başka bir görev seçin.',
+  rejoin_not_allowed: 'Organizatör bu görevde size yer ayıramadı. Lütfen başka bir görev seçin.',
   lead_missing: 'Bu çocuk etkinliği için sorumlu olacak bir organizatör bekleniyor.',
   slot_required: 'Önce saatlerinizi seçin.',
   slot_reversed: 'Başlangıçtan sonraki bir bitiş saati seçin.',
@@ -45,7 +45,8 @@ export const signupsErrors: Translation<typeof en.signupsErrors, 'tr'> = {
   check_in_too_late: 'Başlama kaydının süresi geçti. Geldiyseniz organizatörden kaydetmesini isteyin.',
   attendance_too_old: 'Bu kayıt 7 günden eski. Organizatörden kaydetmesini isteyin.',
   attendance_in_future: 'O saat henüz gelmedi.',
-  attendance_outside_slot: 'Bu saatler gönüllünün saatlerinden çok uzak. Günü ve saatleri kontrol edin.',
+  attendance_outside_slot:
+    'Bu saatler gönüllünün görev saatlerinin çok dışında. Günü ve saatleri kontrol edin.',
   finish_before_start: 'Bitiş saati başlangıçtan önce.',
   pair_incomplete: 'Yalnız gitmeyin. Başlayabilmeniz için ikinci bir gönüllü gerekiyor.',
   pledge_locked: 'Görev başladığı için getireceğiniz şeyler artık değiştirilemez.',
@@ -80,7 +81,7 @@ export const signupsNotices: Translation<typeof en.signupsNotices, 'tr'> = {
   },
   signup_declined: {
     title: 'Bu sefer olmadı',
-    body: 'Organizatör, {{when}} arasındaki görevde size yer veremedi. Gönüllü olduğunuz için teşekkürler.',
+    body: 'Organizatör, {{when}} arasındaki görevde size yer ayıramadı. Gönüllü olduğunuz için teşekkürler.',
   },
   signup_lapsed: {
     title: 'Başvurunuz zamanında yanıtlanamadı',
@@ -119,7 +120,7 @@ export const signupsNotices: Translation<typeof en.signupsNotices, 'tr'> = {
     body: '{{when}} arasındaki görevde henüz size katılan olmadı. Yalnız gitmeyin.',
   },
   pair_needed: {
-    title: 'İki gönüllü henüz bulunamadı',
+    title: 'İki kişilik görevde gönüllü eksik',
     body: '{{when}} arasındaki göreviniz iki gönüllü olmadan yapılamaz.',
   },
   task_cancelled: {

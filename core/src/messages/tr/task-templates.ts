@@ -37,6 +37,6 @@ export const taskTemplates: Translation<typeof en.taskTemplates, 'tr'> = {
   neighbour_help: {
     title: 'Bir komşuya yardım eli',
     description:
-      'Başka bir gönüllüyle gidip alışverişe ya da bahçeye yardım edin veya komşuyla biraz sohbet edin.',
+      'Başka bir gönüllüyle gidip alışverişe ya da bahçe işlerine yardım edin veya komşuyla biraz sohbet edin.',
   },
 };
