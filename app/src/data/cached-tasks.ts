@@ -1,6 +1,7 @@
 import type { MyTask, PrivateFields, Task, TodayTask } from '@volunteer/core/schemas/tasks';
 import { occupiesCapacity } from '@volunteer/core/signups/status';
-import { addMinutes, DAY, isAfter, isBefore, type Instant } from '@volunteer/core/time/instant';
+import { isInTodayWindow } from '@volunteer/core/signups/today-window';
+import { addMinutes, isAfter, isBefore, type Instant } from '@volunteer/core/time/instant';
 
 /** The fields shared by every copy of a task that carries the viewer's signup. */
 export type CachedTask = Pick<Task, 'id' | 'status' | 'mySignup'> & PrivateFields & { canManage?: boolean };
@@ -64,7 +65,7 @@ export function reconcileWithOverview(task: CachedTask, overview: TaskOverview, 
   const pastSignup = overview.items.find(hasSignup)?.mySignup;
   const isOutstanding = signup.status !== 'finished' && isAfter(signup.slotEnd, now);
   // The minute of margin covers the time that the response took to arrive.
-  const isMissingFromToday = isOutstanding && isBefore(signup.slotStart, addMinutes(now, DAY - 1));
+  const isMissingFromToday = isOutstanding && isInTodayWindow(signup, addMinutes(now, -1));
   const isMissingFromUpcoming = isOutstanding && overview.upcoming?.some(hasSignup) === false;
   const hasEnded = pastSignup !== undefined && !occupiesCapacity(pastSignup);
   return isMissingFromToday || isMissingFromUpcoming || hasEnded ? removePrivateFields(task) : task;

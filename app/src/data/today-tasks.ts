@@ -1,14 +1,7 @@
 import type { MyTasks } from '@volunteer/core/schemas/my-tasks';
 import type { MyTask, Task, TodayTask } from '@volunteer/core/schemas/tasks';
-import { CLOSE_AFTER_MINUTES } from '@volunteer/core/signups/attendance';
-import { addMinutes, DAY, isAfter, type Instant } from '@volunteer/core/time/instant';
-import { getLondonDay } from '@volunteer/core/time/london';
-
-function isInTodayWindow({ slotStart, slotEnd }: MyTask['mySignup'], now: Instant): boolean {
-  const hasClosed = !isAfter(addMinutes(slotEnd, CLOSE_AFTER_MINUTES), now);
-  if (hasClosed && getLondonDay(slotEnd) < getLondonDay(now)) return false;
-  return !isAfter(slotStart, addMinutes(now, DAY));
-}
+import { isInTodayWindow } from '@volunteer/core/signups/today-window';
+import type { Instant } from '@volunteer/core/time/instant';
 
 /** A `detail` from before a change of place or from an earlier signup may hold the wrong address. */
 function addPrivateFields(task: MyTask, detail: Task | undefined): TodayTask {

@@ -1,4 +1,5 @@
 import type { MyTasks } from '@volunteer/core/schemas/my-tasks';
+import { getTodayWindow } from '@volunteer/core/signups/today-window';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
 import { selectRow, toJsonArray } from '../db/json';
@@ -38,7 +39,7 @@ export async function getMyTasks(context: ViewerContext, cursor?: string): Promi
       ${selectMyTasks(context, sql`${isFirstPage} and ${isUpcoming}`)} as upcoming,
       ${selectMyTasks(context, sql`${isFirstPage} and ${isPending}`)} as pending,
       ${selectPledgedTasks(context, isFirstPage)} as pledged,
-      ${isFirstPage ? selectTodayTasks(context) : sql`'[]'::json`} as today
+      ${isFirstPage ? selectTodayTasks(context, getTodayWindow(context.now)) : sql`'[]'::json`} as today
   `,
   );
   return { ...lists, ...toHistoryPage(items) };

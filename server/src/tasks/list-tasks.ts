@@ -1,4 +1,5 @@
 import type { TaskCard, TaskList, TaskListQuery } from '@volunteer/core/schemas/tasks';
+import { getTodayWindow } from '@volunteer/core/signups/today-window';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
 import { getFirstRow, toJsonArray } from '../db/json';
@@ -11,8 +12,16 @@ import { selectTodayTasks } from './today';
 const LOWEST_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
 const selectTaskList = precompileQuery(
-  { ...FILTER_PARAMETERS, viewerId: 'uuid', locale: 'text', cursorAt: 'timestamptz', cursorId: 'uuid' },
-  ({ viewerId, locale, cursorAt, cursorId, ...filter }) => {
+  {
+    ...FILTER_PARAMETERS,
+    viewerId: 'uuid',
+    locale: 'text',
+    cursorAt: 'timestamptz',
+    cursorId: 'uuid',
+    endsAfter: 'timestamptz',
+    startsBy: 'timestamptz',
+  },
+  ({ viewerId, locale, cursorAt, cursorId, endsAfter, startsBy, ...filter }) => {
     const reader = { viewer: { id: viewerId }, locale, now: filter.now };
     // `page` reads only the covering index. The table is read for the matching rows alone.
     return sql<Pick<TaskList, 'today' | 'moreCount'> & { cards: TaskCard[] }>`
@@ -25,7 +34,7 @@ const selectTaskList = precompileQuery(
         ${toJsonArray(sql`
           select ${selectCardColumns(reader)} from page join tasks using (id) order by tasks.starts_at, tasks.id
         `)} as cards,
-        case when isfinite(${cursorAt}) then '[]' else ${selectTodayTasks(reader)} end as today,
+        case when isfinite(${cursorAt}) then '[]' else ${selectTodayTasks(reader, { endsAfter, startsBy })} end as today,
         case when (select count(*) from page) <= ${sql.lit(PAGE_SIZE)} then
           (select count(*) from tasks where tasks.listed_until > ${filter.now})
           - (select count(*) from page)
@@ -42,7 +51,14 @@ export async function listTasks(
   query: TaskListQuery,
 ): Promise<TaskList> {
   const [cursorAt, cursorId] = parseCursor(query.cursor, instantAndIdKey) ?? LOWEST_KEY;
-  const values = { ...getFilterValues(viewer, query, now), viewerId: viewer.id, locale, cursorAt, cursorId };
+  const values = {
+    ...getFilterValues(viewer, query, now),
+    ...getTodayWindow(now),
+    viewerId: viewer.id,
+    locale,
+    cursorAt,
+    cursorId,
+  };
   const { cards, today, moreCount } = getFirstRow(await selectTaskList(db, values));
   return { ...toPage(cards, (card) => [card.startsAt, card.id]), today, moreCount };
 }

@@ -1,5 +1,6 @@
-import { CLOSE_AFTER_MINUTES } from '@volunteer/core/signups/attendance';
+import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
+import type { SqlValue } from '../db/precompile';
 import {
   safeguardingColumns,
   selectCardColumns,
@@ -8,14 +9,11 @@ import {
   type Reader,
 } from './task-columns';
 
-/** A JSON array of `TodayTask`: the viewer's slots that ended today, are under way or start within 24 hours. */
-export function selectTodayTasks(reader: Reader) {
-  const { viewer, now } = reader;
-  // A slot that ended just before midnight still needs its finish button.
-  const endedAfter = sql`least(
-    get_london_day_end(get_london_day(${now}) - 1),
-    ${now}::timestamptz - make_interval(mins => ${sql.lit(CLOSE_AFTER_MINUTES)})
-  )`;
+/** The result of `getTodayWindow`, or the corresponding parameters of a precompiled query. */
+type TodayWindow = Record<'endsAfter' | 'startsBy', SqlValue<Instant>>;
+
+/** A JSON array of `TodayTask`. */
+export function selectTodayTasks(reader: Reader, { endsAfter, startsBy }: TodayWindow) {
   return sql`(
     select coalesce(
       jsonb_agg(to_jsonb(task) || coalesce(${selectPrivateFields(reader)}::jsonb, '{}') order by signups.slot_start),
@@ -26,8 +24,8 @@ export function selectTodayTasks(reader: Reader) {
     cross join lateral (
       select ${selectCardColumns(reader)}, ${safeguardingColumns}, ${signupObject} as "mySignup"
     ) as task
-    where signups.user_id = ${viewer.id}
+    where signups.user_id = ${reader.viewer.id}
       and signups.status in ('confirmed', 'started', 'finished', 'no_show')
-      and signups.slot_end > ${endedAfter} and signups.slot_start <= ${now}::timestamptz + interval '24 hours'
+      and signups.slot_end > ${endsAfter} and signups.slot_start <= ${startsBy}
   )`;
 }
