@@ -53,7 +53,7 @@ export async function createDevServer({
     logger: pino({ level: 'error' }),
     codeSender: createFakeCodeSender(recordMessage),
     notifier: createFakeNotifier(recordMessage),
-    geocoder: createDevGeocoder(db),
+    createGeocoder: createDevGeocoder,
     ...overrides,
   });
 

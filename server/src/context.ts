@@ -24,13 +24,15 @@ export interface Dependencies {
   clock: Clock;
   codeSender: CodeSender;
   notifier: Notifier;
-  geocoder: Geocoder;
+  /** Takes `db`, so that a transaction can look up a postcode without waiting for a second connection. */
+  createGeocoder: (db: Database) => Geocoder;
 }
 
 /** Everything that lives as long as the process. */
 export interface Services extends Dependencies {
   accessTokens: AccessTokens;
   changePublisher: ChangePublisher;
+  serverStartedAt: Instant;
 }
 
 /** One request or job. The clock is read once, into `now`. */

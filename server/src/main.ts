@@ -9,6 +9,7 @@ import { parseProductionSettings } from './production/production-settings';
 import { drainServer, registerShutdown } from './production/shutdown';
 import { runCommand } from './run-command';
 import { createServer } from './server';
+import { startListening } from './start-listening';
 import { serveWebApp } from './web/serve-web-app';
 
 const WEB_DIRECTORY = join(import.meta.dirname, '../../app/dist');
@@ -34,8 +35,5 @@ await runCommand(async () => {
     await closeServices();
   });
 
-  await server.ready();
-  await server.listen({ host: settings.HOST, port: settings.PORT }).catch((cause: unknown) => {
-    throw new CommandError('Cannot listen on HOST and PORT', { cause });
-  });
+  await startListening(server);
 });

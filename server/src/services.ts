@@ -8,6 +8,7 @@ export function createServices(dependencies: Dependencies): Services {
     ...dependencies,
     accessTokens: createAccessTokens(dependencies.settings.SECRET),
     changePublisher: createChangePublisher(dependencies.db, dependencies.logger),
+    serverStartedAt: dependencies.clock.getNow(),
   };
 }
 

@@ -24,8 +24,8 @@ function resolveAgreement(user: UserRow, update: ProfileUpdate, now: Instant) {
 
 export async function updateProfile(context: Context, userId: string, update: ProfileUpdate): Promise<Me> {
   const { privacyAgreed, ...columns } = update;
-  const area =
-    update.postcode === undefined ? undefined : await context.geocoder.locatePostcode(update.postcode);
+  const geocoder = context.createGeocoder(context.db);
+  const area = update.postcode === undefined ? undefined : await geocoder.locatePostcode(update.postcode);
   if (area === null) throw new ApiError('postcode_not_found', { field: 'postcode' });
 
   await withTransaction(context, async (tx) => {

@@ -11,7 +11,7 @@ export async function countAudience(context: ViewerContext, input: AudienceInput
   const fields = normalizeTaskFields({ ...input, title: '' });
   const audienceIds = await listAudienceIds(context, {
     ...toTaskValues(fields),
-    ...(await locateTask(context.geocoder, fields)),
+    ...(await locateTask(context, fields)),
     id: randomUUID(),
     organiserId: context.viewer.id,
     status: 'open',

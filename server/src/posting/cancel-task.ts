@@ -6,7 +6,7 @@ import { ApiError } from '../http/api-error';
 import { endTask } from '../tasks/end-task';
 import { getTask } from '../tasks/get-task';
 import { listParticipants, summarizeImpact } from './impact';
-import { selectTasks, withSelectionLock } from './series';
+import { listSelectedTasks, withSelectionLock } from './series';
 
 /** Cancelling a cancelled task changes nothing, so a retry is safe. */
 export async function cancelTask(
@@ -14,7 +14,7 @@ export async function cancelTask(
   taskId: string,
   includeLater?: boolean,
 ): Promise<Task> {
-  await withSelectionLock(context, await selectTasks(context, taskId, includeLater), async (tx, tasks) => {
+  await withSelectionLock(context, { taskId, includeLater }, async (tx, tasks) => {
     // A cancelled task is readable by everyone, so cancelling a draft would publish it.
     if (tasks.some((task) => task.status === 'draft')) throw new ApiError('task_is_draft');
     if (tasks.every((task) => task.status === 'done')) throw new ApiError('task_ended');
@@ -28,8 +28,8 @@ export async function previewCancellation(
   taskId: string,
   includeLater?: boolean,
 ): Promise<Impact> {
-  const { laterIds } = await selectTasks(context, taskId, includeLater);
-  const taskIds = [taskId, ...laterIds];
+  const tasks = await listSelectedTasks(context.db, context.viewer, { taskId, includeLater });
+  const taskIds = tasks.map((task) => task.id);
   const participants = await listParticipants(context.db, taskIds);
   return summarizeImpact(
     taskIds.length,

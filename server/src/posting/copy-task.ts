@@ -10,7 +10,7 @@ import { selectRow, toJsonArray } from '../db/json';
 import type { TaskRow } from '../db/tables/tasks';
 import { withTaskLock, type Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
-import { assertCanManage } from './assertions';
+import { assertCanManage } from './assert-can-manage';
 import { getEditableTask } from './editable-tasks';
 import { insertTasks } from './insert-tasks';
 import { selectOrganiserTaskColumns } from './list-organiser-tasks';

@@ -7,7 +7,8 @@ import type { ViewerContext } from '../context';
 import { withTransaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { getTask } from '../tasks/get-task';
-import { assertCanManage, assertNoIssues } from './assertions';
+import { assertCanManage } from './assert-can-manage';
+import { assertNoIssues } from './assert-no-issues';
 import { listEditableTasks } from './editable-tasks';
 import { insertTasks } from './insert-tasks';
 import { locateTask } from './locate-task';
@@ -27,7 +28,7 @@ export async function createTask(context: ViewerContext, input: TaskInput): Prom
   const fields = normalizeTaskFields(input);
   assertNoIssues(listTaskIssues(fields));
   if (status === 'open') assertNoIssues(listPublishingIssues(fields, context.now));
-  const area = await locateTask(context.geocoder, fields);
+  const area = await locateTask(context, fields);
 
   const insertedTasks = await withTransaction(context, async (tx) => {
     await assertCanManage(tx, context.viewer);

@@ -4,33 +4,14 @@ import { hasSameFields } from '@volunteer/core/tasks/task-fields';
 import { isAfter } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
-import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
-import { ApiError } from '../http/api-error';
 import { getTask } from '../tasks/get-task';
 import { applyEdit } from './apply-edit';
-import { listEditableTasks } from './editable-tasks';
 import { summarizeImpact, type Effect } from './impact';
-import { assertEditable, assertValidPlan, planEdit, type EditPlan } from './plan-edit';
-import { selectTasks, withSelectionLock } from './series';
+import { planEdit, type EditPlan } from './plan-edit';
+import { withSelectionLock } from './series';
 
-/** Validates `plans` again under the lock, since signups and pledges do not change a task's version. */
-async function revalidatePlans(context: ViewerContext, tx: Transaction, plans: EditPlan[], rows: TaskRow[]) {
-  const currentTasks = await listEditableTasks(
-    { ...context, db: tx.db },
-    rows.map((row) => row.id),
-  );
-  return plans.map((plan) => {
-    const stored = currentTasks.find(({ id }) => id === plan.stored.id);
-    const row = rows.find(({ id }) => id === plan.stored.id);
-    if (!stored || !row) throw new ApiError('conflict');
-    assertEditable(stored, plan.stored.version);
-    assertValidPlan(context, { ...plan, stored });
-    return { ...plan, stored, row };
-  });
-}
-
-async function applyPlans(tx: Transaction, plans: (EditPlan & { row: TaskRow })[]): Promise<Impact> {
+async function applyPlans(tx: Transaction, plans: EditPlan[]): Promise<Impact> {
   const changedPlans = plans.filter(
     ({ stored, next, publishes }) => publishes || !hasSameFields(stored, next),
   );
@@ -39,16 +20,15 @@ async function applyPlans(tx: Transaction, plans: (EditPlan & { row: TaskRow })[
     changedPlans.reverse();
 
   const effects: Effect[] = [];
-  for (const plan of changedPlans) effects.push(...(await applyEdit(tx, plan.row, plan)));
+  for (const plan of changedPlans) effects.push(...(await applyEdit(tx, plan.stored.row, plan)));
   return summarizeImpact(changedPlans.length, effects);
 }
 
-async function runEdit(context: ViewerContext, taskId: string, edit: TaskEdit, apply: typeof applyPlans) {
-  const selection = await selectTasks(context, taskId, edit.includeLater);
-  const plans = await planEdit(context, selection, edit);
-  return withSelectionLock(context, selection, async (tx, rows) =>
-    apply(tx, await revalidatePlans(context, tx, plans, rows)),
-  );
+function runEdit(context: ViewerContext, taskId: string, edit: TaskEdit, apply: typeof applyPlans) {
+  return withSelectionLock(context, { taskId, includeLater: edit.includeLater }, async (tx, tasks) => {
+    const taskIds = tasks.map((task) => task.id);
+    return apply(tx, await planEdit({ ...context, db: tx.db }, taskIds, edit));
+  });
 }
 
 export async function editTask(context: ViewerContext, taskId: string, edit: TaskEdit): Promise<Task> {

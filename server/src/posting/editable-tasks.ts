@@ -16,7 +16,12 @@ interface EditableRow
   privateFields: PrivateFields | null;
 }
 
-function toEditableTask({ privateFields, ...row }: EditableRow): EditableTask {
+export interface StoredTask extends EditableTask {
+  /** The row that the fields were read from. The response schema drops it. */
+  row: TaskRow;
+}
+
+function toStoredTask({ privateFields, ...row }: EditableRow): StoredTask {
   const { id, version, status, items, occupiedCount, hasSignups, hasCheckIns, laterCount } = row;
   const fields = normalizeTaskFields({
     ...row,
@@ -25,11 +30,11 @@ function toEditableTask({ privateFields, ...row }: EditableRow): EditableTask {
     // A home's details are only ever stored with the recipient's agreement.
     recipientAgreed: row.atHome && hasRecipientDetails(privateFields ?? {}),
   });
-  return { ...fields, id, version, status, items, occupiedCount, hasSignups, hasCheckIns, laterCount };
+  return { ...fields, id, version, status, items, occupiedCount, hasSignups, hasCheckIns, laterCount, row };
 }
 
 /** Returns those of `taskIds` that the viewer manages, earliest first. */
-export async function listEditableTasks(context: ViewerContext, taskIds: string[]): Promise<EditableTask[]> {
+export async function listEditableTasks(context: ViewerContext, taskIds: string[]): Promise<StoredTask[]> {
   const { db, viewer } = context;
   const { rows } = await sql<EditableRow>`
     select tasks.*, ${selectPrivateFields(context)} as private_fields,
@@ -45,7 +50,7 @@ export async function listEditableTasks(context: ViewerContext, taskIds: string[
     where tasks.id = any(${taskIds}) and ${isTaskManagedBy(viewer)}
     order by tasks.starts_at
   `.execute(db);
-  return rows.map(toEditableTask);
+  return rows.map(toStoredTask);
 }
 
 export async function getEditableTask(context: ViewerContext, taskId: string): Promise<EditableTask> {

@@ -1,79 +1,85 @@
-import type { EditableTask, TaskEdit, TaskFields } from '@volunteer/core/schemas/posting';
+import { translateError, type Rejection } from '@volunteer/core/errors';
+import type { Locale } from '@volunteer/core/locales';
+import { getTranslator } from '@volunteer/core/messages/all-translators';
+import type { TaskEdit, TaskFields } from '@volunteer/core/schemas/posting';
 import { listEditIssues } from '@volunteer/core/tasks/edit-issues';
 import { decideLaterFields } from '@volunteer/core/tasks/series-edit';
 import { mergeTaskFields } from '@volunteer/core/tasks/task-fields';
-import { listPublishingIssues } from '@volunteer/core/tasks/task-issues';
+import { listPublishingIssues, type TaskIssue } from '@volunteer/core/tasks/task-issues';
+import { formatDay } from '@volunteer/core/time/format';
+import type { Instant } from '@volunteer/core/time/instant';
+import { getLondonDay } from '@volunteer/core/time/london';
 import type { ViewerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import type { Area } from '../postcodes/geocoder';
-import { assertNoIssues, createLaterTaskError } from './assertions';
-import { listEditableTasks } from './editable-tasks';
+import { assertNoIssues } from './assert-no-issues';
+import { listEditableTasks, type StoredTask } from './editable-tasks';
 import { locateTask } from './locate-task';
-import type { TaskSelection } from './series';
 
-/** The change to one task. It is computed before the transaction, which must not call the geocoder. */
+/** The change to one task. */
 export interface EditPlan {
-  stored: EditableTask;
+  stored: StoredTask;
   next: TaskFields;
   publishes: boolean;
-  /** Whether `includeLater` selected this task. */
-  isLater: boolean;
   /** Set if the public area changes. */
   area?: Area;
 }
 
-export function assertEditable(
-  task: Pick<EditableTask, 'status' | 'version'>,
-  expectedVersion: number,
-): void {
-  if (task.status === 'cancelled') throw new ApiError('task_cancelled');
-  if (task.status === 'done') throw new ApiError('task_ended');
-  if (task.version !== expectedVersion) throw new ApiError('stale_version');
+function listPlanIssues({ stored, next, publishes }: EditPlan, now: Instant): TaskIssue[] {
+  return [...listEditIssues(stored, next, now), ...(publishes ? listPublishingIssues(next, now) : [])];
 }
 
-export function assertValidPlan({ now, locale }: ViewerContext, plan: EditPlan): void {
-  const { stored, next, publishes, isLater } = plan;
-  const issues = [
-    ...listEditIssues(stored, next, now),
-    ...(publishes ? listPublishingIssues(next, now) : []),
-  ];
-  if (isLater && issues[0]) throw createLaterTaskError(stored, issues[0], locale);
-  assertNoIssues(issues);
+/** The later task is not on the organiser's screen, so the error names its day instead of a field. */
+function createLaterTaskError(task: StoredTask, rejection: Rejection, locale: Locale): ApiError {
+  const day = formatDay(getLondonDay(task.startsAt), locale);
+  const reason = translateError(getTranslator(locale), rejection);
+  return new ApiError('later_task_invalid', { params: { day, reason } });
+}
+
+/** Applies the change in `plan` to a `later` task of the same series. */
+function planLaterEdit({ now, locale }: ViewerContext, later: StoredTask, plan: EditPlan): EditPlan {
+  const decision = decideLaterFields(later, plan.stored, plan.next);
+  if (!decision.ok) throw createLaterTaskError(later, decision, locale);
+
+  const laterPlan = { stored: later, next: decision.fields, publishes: plan.publishes };
+  const [issue] = listPlanIssues(laterPlan, now);
+  if (issue) throw createLaterTaskError(later, issue, locale);
+  return laterPlan;
 }
 
 /** Geocodes each distinct new location once. */
-async function locatePlans({ geocoder }: ViewerContext, plans: EditPlan[]): Promise<EditPlan[]> {
+async function locatePlans(context: ViewerContext, plans: EditPlan[]): Promise<EditPlan[]> {
   const getLocationKey = (fields: TaskFields) => JSON.stringify([fields.areaPostcode, fields.atHome]);
   const areasByKey = new Map<string, Area>();
   for (const { stored, next } of plans) {
     const key = getLocationKey(next);
     if (key !== getLocationKey(stored) && !areasByKey.has(key)) {
-      areasByKey.set(key, await locateTask(geocoder, next));
+      areasByKey.set(key, await locateTask(context, next));
     }
   }
   return plans.map((plan) => ({ ...plan, area: areasByKey.get(getLocationKey(plan.next)) }));
 }
 
-/** Returns a valid plan for each task of `selection`, earliest first. */
+/**
+ * Returns a valid plan for each of the locked tasks `taskIds`, earliest first. The edit describes the
+ * earliest. `context.db` must be the transaction that holds the lock.
+ */
 export async function planEdit(
   context: ViewerContext,
-  selection: TaskSelection,
+  taskIds: string[],
   { version, status, includeLater, ...changes }: TaskEdit,
 ): Promise<EditPlan[]> {
-  const [stored, ...laterTasks] = await listEditableTasks(context, [selection.taskId, ...selection.laterIds]);
-  if (stored?.id !== selection.taskId.toLowerCase()) throw new ApiError('conflict');
-  assertEditable(stored, version);
+  const [stored, ...laterTasks] = await listEditableTasks(context, taskIds);
+  if (!stored) throw new ApiError('not_found');
+  if (stored.status === 'cancelled') throw new ApiError('task_cancelled');
+  if (stored.status === 'done') throw new ApiError('task_ended');
+  if (stored.version !== version) throw new ApiError('stale_version');
   if (status === 'draft' && stored.status !== 'draft') throw new ApiError('already_published');
 
-  const next = mergeTaskFields(stored, changes);
   const publishes = stored.status === 'draft' && status === 'open';
-  const laterPlans = laterTasks.map((later) => {
-    const decision = decideLaterFields(later, stored, next);
-    if (!decision.ok) throw createLaterTaskError(later, decision, context.locale);
-    return { stored: later, next: decision.fields, publishes, isLater: true };
-  });
+  const plan = { stored, next: mergeTaskFields(stored, changes), publishes };
+  assertNoIssues(listPlanIssues(plan, context.now));
 
-  const plans = [{ stored, next, publishes, isLater: false }, ...laterPlans];
-  for (const plan of plans) assertValidPlan(context, plan);
-  return locatePlans(context, plans);
+  const laterPlans = laterTasks.map((later) => planLaterEdit(context, later, plan));
+  return locatePlans(context, [plan, ...laterPlans]);
 }

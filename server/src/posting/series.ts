@@ -2,9 +2,11 @@ import { sql } from 'kysely';
 import { isTaskManagedBy } from '../access/permissions';
 import type { Viewer } from '../access/viewer';
 import type { ViewerContext } from '../context';
+import type { Database } from '../db/database';
 import type { TaskRow } from '../db/tables/tasks';
 import { withGlobalLock, withTaskLock, type Transaction } from '../db/transactions';
-import { assertCanManage } from './assertions';
+import { ApiError } from '../http/api-error';
+import { assertCanManage } from './assert-can-manage';
 
 /**
  * Selects the later tasks that `viewer` manages in the series of the row of `tasks` in scope. Drafts and
@@ -19,43 +21,46 @@ export function selectLaterTasks(viewer: Viewer) {
   )`;
 }
 
-/** The task that a request names, and the later tasks that it also applies to. */
-export interface TaskSelection {
+/** The task that a request names and, with `includeLater`, the later tasks of its series. */
+interface TaskSelection {
   taskId: string;
-  laterIds: string[];
+  includeLater?: boolean;
 }
 
-export async function selectTasks(
-  { db, viewer }: ViewerContext,
-  taskId: string,
-  includeLater = false,
-): Promise<TaskSelection> {
-  if (!includeLater) return { taskId, laterIds: [] };
-  const { rows } = await sql<{ id: string }>`
+/** Returns the rows of the selected tasks, earliest first. */
+export function listSelectedTasks(
+  db: Database,
+  viewer: Viewer,
+  { taskId, includeLater }: TaskSelection,
+): Promise<TaskRow[]> {
+  const laterIds = sql`array(
     select later.id from tasks, lateral ${selectLaterTasks(viewer)} as later where tasks.id = ${taskId}
-  `.execute(db);
-  return { taskId, laterIds: rows.map((row) => row.id) };
+  )`;
+  return db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', '=', includeLater ? sql<string>`any(${taskId}::uuid || ${laterIds})` : taskId)
+    .orderBy('startsAt')
+    .execute();
 }
 
 /** Runs `work` on the locked rows of `selection`, earliest first. */
 export function withSelectionLock<Result>(
   context: ViewerContext,
-  { taskId, laterIds }: TaskSelection,
+  selection: TaskSelection,
   work: (tx: Transaction, tasks: TaskRow[]) => Promise<Result>,
 ): Promise<Result> {
   async function runAuthorized(tx: Transaction, tasks: TaskRow[]) {
     await assertCanManage(tx, context.viewer, tasks);
     return work(tx, tasks);
   }
-  if (laterIds.length === 0) return withTaskLock(context, taskId, (tx, task) => runAuthorized(tx, [task]));
+  if (!selection.includeLater) {
+    return withTaskLock(context, selection.taskId, (tx, task) => runAuthorized(tx, [task]));
+  }
 
   return withGlobalLock(context, async (tx) => {
-    const tasks = await tx.db
-      .selectFrom('tasks')
-      .selectAll()
-      .where(sql<boolean>`id = any(${[taskId, ...laterIds]})`)
-      .orderBy('startsAt')
-      .execute();
+    const tasks = await listSelectedTasks(tx.db, context.viewer, selection);
+    if (tasks.length === 0) throw new ApiError('not_found');
     for (const task of tasks) tx.changedTaskIds.add(task.id);
     return runAuthorized(tx, tasks);
   });

@@ -4,8 +4,8 @@ import { createTask, HOME_TASK } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
-const locatePostcode = (postcode) => app.services.geocoder.locatePostcode(postcode);
-const locateSector = (postcode) => app.services.geocoder.locateSector(postcode);
+const locatePostcode = (postcode) => app.services.createGeocoder(app.db).locatePostcode(postcode);
+const locateSector = (postcode) => app.services.createGeocoder(app.db).locateSector(postcode);
 
 describe('with postcodes loaded', () => {
   test('a postcode outside the table is not found', async () => {
