@@ -2,7 +2,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Context, Services } from '@volunteer/server/context';
 import { dispatchNotices, type QueueEntry } from '@volunteer/server/delivery/dispatch-notices';
 import { sendDeliveries } from '@volunteer/server/delivery/send-deliveries';
-import { recordSweep } from '@volunteer/server/delivery/sweep-heartbeat';
 import { createJobContext } from '@volunteer/server/services';
 import { runSweep } from '@volunteer/server/sweep';
 
@@ -31,7 +30,6 @@ async function hasPendingDeliveries({ pool }: Context): Promise<boolean> {
 export async function runDueWork(services: Services): Promise<void> {
   const context = createJobContext(services);
   await runSweep(context);
-  await recordSweep(context);
 
   const deadline = Date.now() + TIMEOUT_MS;
   await deliverOutboxBatch(context);

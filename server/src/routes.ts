@@ -1,4 +1,5 @@
 import { registerAccountRoutes } from './account/routes';
+import { registerAuditRoutes } from './audit/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCalendarRoutes } from './calendar/routes';
 import { registerCommunityRoutes } from './community/routes';
@@ -23,6 +24,7 @@ import { registerTaskRoutes } from './tasks/routes';
 
 const FEATURES: ((api: Api, services: Services) => void | Promise<void>)[] = [
   registerAccountRoutes,
+  registerAuditRoutes,
   registerAuthRoutes,
   registerCalendarRoutes,
   registerCommunityRoutes,

@@ -1,4 +1,5 @@
 import type { Context } from './context';
+import { recordSweep } from './health/sweep-status';
 import { outreachSweepSteps } from './outreach/sweep';
 import { reminderSweepSteps } from './reminders/sweep';
 import { retentionSweepSteps } from './retention/sweep';
@@ -22,8 +23,9 @@ const STEPS = [
 
 /**
  * Applies everything that is due at `context.now`. Each step is idempotent and safe to run on several
- * servers at once. A failing step does not stop the later ones.
+ * servers at once. A failing step does not stop the later ones, but the sweep is then not recorded.
  */
-export function runSweep(context: Context): Promise<void> {
-  return runEach(STEPS, (runStep) => runStep(context));
+export async function runSweep(context: Context): Promise<void> {
+  await runEach(STEPS, (runStep) => runStep(context));
+  await recordSweep(context);
 }

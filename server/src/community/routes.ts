@@ -6,7 +6,6 @@ import {
   newPostcodeSchema,
   setupSchema,
 } from '@volunteer/core/schemas/community';
-import type { Services } from '../context';
 import type { Api } from '../http/api';
 import { addPostcode, removeAddedPostcode } from './added-postcodes';
 import { getAbout } from './get-about';
@@ -14,9 +13,7 @@ import { getCommunity } from './get-community';
 import { getSetup } from './get-setup';
 import { updateCommunity } from './update-community';
 
-export function registerCommunityRoutes(api: Api, { clock }: Services): void {
-  const startedAt = clock.getNow();
-
+export function registerCommunityRoutes(api: Api): void {
   api.get(
     '/community',
     {
@@ -54,7 +51,7 @@ export function registerCommunityRoutes(api: Api, { clock }: Services): void {
       config: { permission: 'coordinator' },
       schema: { summary: 'Read the installation’s set-up and health', response: { 200: setupSchema } },
     },
-    ({ context }) => getSetup(context, startedAt),
+    ({ context }) => getSetup(context),
   );
 
   api.post(

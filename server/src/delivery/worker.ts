@@ -7,16 +7,10 @@ import { checkReceipts } from './check-receipts';
 import { startDeliveryQueue } from './delivery-queue';
 import { dispatchNotices } from './dispatch-notices';
 import { createChannelConsumer } from './channel-consumer';
-import { recordSweep } from './sweep-heartbeat';
 import { WORKER_TIMING, type WorkerTiming } from './worker-timing';
 
 /** Resolves to true if more work is ready, so that the next run must not wait for the interval. */
 type Step = (context: Context) => Promise<unknown>;
-
-async function runSweepJob(context: Context): Promise<void> {
-  await runSweep(context);
-  await recordSweep(context);
-}
 
 /** Delivers notices, and runs the sweep at once and then every minute. Any number can share a database. */
 export async function startWorker(
@@ -37,7 +31,7 @@ export async function startWorker(
   }
 
   const loops = [
-    repeatStep(runSweepJob, timing.sweepIntervalMs),
+    repeatStep(runSweep, timing.sweepIntervalMs),
     repeatStep(checkReceipts, timing.sweepIntervalMs),
     repeatStep((context) => dispatchNotices(context, queue.enqueue), timing.pollIntervalMs),
     ...CHANNELS.map(async (channel) => {

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import type { Services } from '../context';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
 import { getSweepStatus } from './sweep-status';
 
-export function registerHealthRoutes(api: Api, { clock }: Services): void {
-  const startedAt = clock.getNow();
+export function registerHealthRoutes(api: Api): void {
   api.get(
     '/health',
     {
@@ -16,7 +14,7 @@ export function registerHealthRoutes(api: Api, { clock }: Services): void {
       },
     },
     async ({ publicContext }) => {
-      const { isStalled } = await getSweepStatus(publicContext, startedAt);
+      const { isStalled } = await getSweepStatus(publicContext);
       if (isStalled) throw new ApiError('sweep_stalled', { status: 503 });
       return { status: 'ok' as const };
     },

@@ -1,13 +1,21 @@
-import type { Instant } from '@volunteer/core/time/instant';
+import { getMinutesBetween } from '@volunteer/core/time/instant';
 import type { Context } from '../context';
-import { getLastSweepAt } from '../delivery/sweep-heartbeat';
 
 /** The sweep runs every minute. */
-const STALL_THRESHOLD_MS = 5 * 60_000;
+const STALL_THRESHOLD_MINUTES = 5;
+
+export async function recordSweep({ db, now }: Context): Promise<void> {
+  await db
+    .insertInto('sweepHeartbeat')
+    .values({ completedAt: now })
+    .onConflict((conflict) => conflict.column('singleton').doUpdateSet({ completedAt: now }))
+    .execute();
+}
 
 /** Before the first sweep of a new installation, the threshold counts from `serverStartedAt`. */
-export async function getSweepStatus({ db, now }: Context, serverStartedAt: Instant) {
-  const lastSweepAt = await getLastSweepAt(db);
-  const isStalled = Date.parse(now) - Date.parse(lastSweepAt ?? serverStartedAt) > STALL_THRESHOLD_MS;
+export async function getSweepStatus({ db, now, serverStartedAt }: Context) {
+  const heartbeat = await db.selectFrom('sweepHeartbeat').select('completedAt').executeTakeFirst();
+  const lastSweepAt = heartbeat?.completedAt ?? null;
+  const isStalled = getMinutesBetween(lastSweepAt ?? serverStartedAt, now) > STALL_THRESHOLD_MINUTES;
   return { lastSweepAt, isStalled };
 }

@@ -8,8 +8,6 @@ import {
   feedbackQuerySchema,
   safeguardingContactsSchema,
 } from '@volunteer/core/schemas/safeguarding';
-import { registerAuditRoutes } from '../audit/routes';
-import type { Services } from '../context';
 import type { Api } from '../http/api';
 import { getAttention, listAttentionRows } from './attention/get-attention';
 import { registerConcernRoutes } from './concerns/routes';
@@ -17,9 +15,7 @@ import { getSafeguardingContacts, saveSafeguardingContacts } from './contacts';
 import { listFeedback } from './list-feedback';
 import { registerVisitAlertRoutes } from './visits/routes';
 
-export function registerSafeguardingRoutes(api: Api, { clock }: Services): void {
-  const startedAt = clock.getNow();
-  registerAuditRoutes(api);
+export function registerSafeguardingRoutes(api: Api): void {
   registerConcernRoutes(api);
   registerVisitAlertRoutes(api);
 
@@ -57,7 +53,7 @@ export function registerSafeguardingRoutes(api: Api, { clock }: Services): void 
       config: { permission: 'coordinator' },
       schema: { summary: 'Read what needs a coordinator’s attention', response: { 200: attentionSchema } },
     },
-    ({ context }) => getAttention(context, startedAt),
+    ({ context }) => getAttention(context),
   );
 
   api.get(

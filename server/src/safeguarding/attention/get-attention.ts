@@ -5,7 +5,6 @@ import {
   type SetupStep,
 } from '@volunteer/core/safeguarding/attention';
 import type { Attention, AttentionRow } from '@volunteer/core/schemas/safeguarding';
-import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../../context';
 import { selectRow, toJsonArray } from '../../db/json';
@@ -30,7 +29,7 @@ function getOrdering(kind: AttentionKind) {
     : { columns: sql`section.at, section.id`, afterOperator: sql`>` };
 }
 
-export async function getAttention(context: ViewerContext, serverStartedAt: Instant): Promise<Attention> {
+export async function getAttention(context: ViewerContext): Promise<Attention> {
   const queries = createAttentionQueries(context);
   const sectionObjects = ATTENTION_KINDS.map(
     (kind) => sql`(
@@ -50,7 +49,7 @@ export async function getAttention(context: ViewerContext, serverStartedAt: Inst
     sql<{ sections: Attention['sections']; progress: Record<SetupStep, boolean> }>`
       select json_build_array(${sql.join(sectionObjects)}) as sections, ${setupProgress} as progress`,
   );
-  const { isStalled } = await getSweepStatus(context, serverStartedAt);
+  const { isStalled } = await getSweepStatus(context);
   return {
     sections: sections.filter((section) => section.total > 0),
     pendingSetupSteps: SETUP_STEPS.filter((step) => !progress[step]),
