@@ -51,6 +51,15 @@ test('no Turkish placeholder has a suffix, whose vowels would depend on the valu
   expect(suffixed).toEqual([]);
 });
 
+test.each([
+  ['Arabic-Indic digits', /[٠-٩۰-۹]/],
+  ['Latin commas, semicolons, question marks or quotation marks', /[,;?“”"]/],
+])('no Arabic message has %s', (_description, pattern) => {
+  const matches = [...flattenCatalog(ar)].filter(([, text]) => pattern.test(text));
+
+  expect(matches).toEqual([]);
+});
+
 describe.each(Object.entries({ en, ...TRANSLATIONS }))('the %s catalog', (locale, catalog) => {
   const messages = flattenCatalog(catalog);
 
