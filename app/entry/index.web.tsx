@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { App } from '../src/app';
 import { createBrowserDevice } from '../src/device/browser/browser-device';
 import { isServedFromCache, registerServiceWorker } from '../src/device/browser/service-worker-client';
+import { deferredPickers } from './deferred-pickers';
 import { loadDeferredRoutes, routeContext } from './web-route-context';
 
 // On a first visit, downloading the other screens must not compete with the first screen's own requests.
@@ -17,7 +18,7 @@ function schedulePreload(): void {
   setTimeout(preload, isServedFromCache() ? 0 : FIRST_VISIT_PRELOAD_DELAY_MS);
 }
 
-const device = createBrowserDevice();
+const device = createBrowserDevice(deferredPickers);
 
 function Root() {
   // Modules are evaluated on first use. This evaluates the largest while App waits for the catalog.

@@ -1,3 +1,4 @@
+import type { Rejection } from '@volunteer/core/errors';
 import type { Locale } from '@volunteer/core/locales';
 import type { Day, TimeOfDay } from '@volunteer/core/time/london';
 import type { ComponentType } from 'react';
@@ -29,12 +30,20 @@ export interface SecretStorage {
   remove: (key: string) => Promise<void>;
 }
 
+export interface PickerTextStatus {
+  isTyping: boolean;
+  /** Why the text that the user finished typing has no value. */
+  rejection?: Rejection;
+}
+
 /** A picker fills the frame that its parent draws, and the parent shows the visible label. */
 export interface PickerProps<Value> {
   /** The accessible name. */
   label: string;
   value: Value | null;
   onChange: (value: Value | null) => void;
+  /** Only a picker that takes typed text calls this. */
+  onTextStatusChange: (status: PickerTextStatus) => void;
   locale: Locale;
   textStyle: { color: string; fontFamily?: string; fontSize: number };
   isInvalid?: boolean;
@@ -45,9 +54,9 @@ export interface DayPickerProps extends PickerProps<Day> {
   maxDay?: Day;
 }
 
-export interface TimePickerProps extends PickerProps<TimeOfDay> {
-  minuteInterval?: 1 | 5 | 15;
-}
+export type TimePickerProps = PickerProps<TimeOfDay>;
+
+export type Pickers = Pick<Device, 'DayPicker' | 'TimePicker'>;
 
 export interface FileContent {
   name: string;

@@ -1,7 +1,8 @@
+import { translateError } from '@volunteer/core/errors';
 import type { Day, TimeOfDay } from '@volunteer/core/time/london';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { DayPickerProps, PickerProps, TimePickerProps } from '../device/device';
+import type { DayPickerProps, PickerProps, PickerTextStatus } from '../device/device';
 import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
 import { Field, useInputBoxStyle, type FieldProps } from './field';
@@ -19,19 +20,30 @@ function PickerField<Value>({
   renderPicker,
   ...fieldProps
 }: PickerFieldProps<Value> & { renderPicker: (props: PickerProps<Value>) => ReactNode }) {
-  const { locale } = useI18n();
+  const { t, locale } = useI18n();
   const colors = useColors();
   const { fontFamily, fontSize } = useTextStyle('body', false);
-  const isInvalid = Boolean(fieldProps.error);
+  const [textStatus, setTextStatus] = useState<PickerTextStatus>({ isTyping: false });
+
+  /** Text that does not parse has no value, which the form would report as a missing one. */
+  function getError(): string | undefined {
+    if (value) return fieldProps.error;
+    if (textStatus.rejection) return translateError(t, textStatus.rejection);
+    return textStatus.isTyping ? undefined : fieldProps.error;
+  }
+
+  const error = getError();
+  const isInvalid = Boolean(error);
   const boxStyle = useInputBoxStyle(isInvalid);
   const textStyle = { color: colors.text, fontFamily, fontSize };
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} error={error}>
       <View style={boxStyle}>
         {renderPicker({
           label: fieldProps.label,
-          value: value ?? null,
+          value: value || null,
           onChange,
+          onTextStatusChange: setTextStatus,
           locale,
           textStyle,
           isInvalid,
@@ -53,14 +65,7 @@ export function DayField({ minDay, maxDay, ...props }: DayFieldProps) {
   );
 }
 
-type TimeFieldProps = PickerFieldProps<TimeOfDay> & Pick<TimePickerProps, 'minuteInterval'>;
-
-export function TimeField({ minuteInterval, ...props }: TimeFieldProps) {
+export function TimeField(props: PickerFieldProps<TimeOfDay>) {
   const { TimePicker } = useDevice();
-  return (
-    <PickerField
-      {...props}
-      renderPicker={(picker) => <TimePicker {...picker} minuteInterval={minuteInterval} />}
-    />
-  );
+  return <PickerField {...props} renderPicker={(picker) => <TimePicker {...picker} />} />;
 }

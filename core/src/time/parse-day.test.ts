@@ -28,3 +28,11 @@ test.each([
 ])('rejects %j with %s', (text, code) => {
   expect(parseDay(text)).toEqual({ ok: false, code });
 });
+
+test.each([
+  ['7/6', '2027-06-07'],
+  ['12 June', '2027-06-12'],
+  ['13.01', '2028-01-13'],
+])('parses %j as %s, the first such day from earliestDay on', (text, day) => {
+  expect(parseDay(text, '2027-06-07')).toEqual({ ok: true, day });
+});

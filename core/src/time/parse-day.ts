@@ -23,10 +23,7 @@ function orderParts([first = '', second = '', third = '']: string[]) {
   return { year: third, month: second, dayOfMonth: first };
 }
 
-/** Parses "31/01/2030", "2030-01-31", "31st Jan 2030", "31 Ocak 2030" and the like, in any digit script. */
-export function parseDay(text: string): Decision<{ day: Day }> {
-  const tokens = toSearchKey(text).match(/\d+|\p{Letter}+/gu) ?? [];
-  const parts = tokens.filter((token) => !IGNORED_WORDS.includes(token));
+function parseParts(parts: string[]): Decision<{ day: Day }> {
   if (parts.length !== 3) return createRejection('day_unreadable');
 
   const { year, month, dayOfMonth } = orderParts(parts);
@@ -38,4 +35,18 @@ export function parseDay(text: string): Decision<{ day: Day }> {
   // Date.parse moves 30 February into March instead of rejecting it.
   if (Number.isNaN(time) || !toInstant(time).startsWith(day)) return createRejection('day_nonexistent');
   return { ok: true, day };
+}
+
+/**
+ * Parses "31/01/2030", "2030-01-31", "31st Jan 2030", "31 Ocak 2030" and the like, in any digit script.
+ * With `earliestDay`, a `text` without a year means the first such day from `earliestDay` on.
+ */
+export function parseDay(text: string, earliestDay?: Day): Decision<{ day: Day }> {
+  const tokens = toSearchKey(text).match(/\d+|\p{Letter}+/gu) ?? [];
+  const parts = tokens.filter((token) => !IGNORED_WORDS.includes(token));
+  if (parts.length !== 2 || earliestDay === undefined) return parseParts(parts);
+
+  const year = Number(earliestDay.slice(0, 4));
+  const result = parseParts([...parts, String(year)]);
+  return result.ok && result.day >= earliestDay ? result : parseParts([...parts, String(year + 1)]);
 }

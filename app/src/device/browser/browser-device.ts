@@ -1,8 +1,7 @@
 import { getDirection } from '@volunteer/core/locales';
-import type { Device, KeyValueStorage, Unsubscribe } from '../device';
+import type { Device, KeyValueStorage, Pickers, Unsubscribe } from '../device';
 import { printHtml, saveFile, shareText } from './documents';
 import { BrowserMap } from './map';
-import { DayPicker, TimePicker } from './pickers';
 import { createBrowserPush } from './push';
 import { focusScreen } from './screen-focus';
 import { observeTextScale } from './text-scale';
@@ -33,7 +32,7 @@ function openUrl(url: string): Promise<void> {
   return Promise.resolve();
 }
 
-export function createBrowserDevice(): Device {
+export function createBrowserDevice({ DayPicker, TimePicker }: Pickers): Device {
   return {
     serverUrl: location.origin,
     fetch: (url, init) => fetch(url, init),

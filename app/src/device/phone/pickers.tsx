@@ -19,7 +19,6 @@ interface NativePickerProps extends Omit<PickerProps<string>, 'value' | 'onChang
     value: Date;
     minimumDate?: Date;
     maximumDate?: Date;
-    minuteInterval?: TimePickerProps['minuteInterval'];
   };
 }
 
@@ -56,7 +55,6 @@ function NativePicker({ label, locale, textStyle, valueText, onSelect, options }
       </Pressable>
       {isSheetOpen && (
         <PickerSheet title={label} onClose={() => setIsSheetOpen(false)}>
-          {' '}
           <DateTimePicker
             {...nativeProps}
             display={options.mode === 'date' ? 'inline' : 'spinner'}
@@ -85,13 +83,13 @@ export function DayPicker({ value, onChange, minDay, maxDay, ...props }: DayPick
   );
 }
 
-export function TimePicker({ value, onChange, minuteInterval, ...props }: TimePickerProps) {
+export function TimePicker({ value, onChange, ...props }: TimePickerProps) {
   return (
     <NativePicker
       {...props}
       valueText={value || null}
       onSelect={(date) => onChange(getUtcTime(date))}
-      options={{ mode: 'time', value: toUtcDate('2000-01-01', value || '12:00'), minuteInterval }}
+      options={{ mode: 'time', value: toUtcDate('2000-01-01', value || '12:00') }}
     />
   );
 }

@@ -26,6 +26,13 @@ export const common: Translation<typeof en.common, 'ar'> = {
   today: 'اليوم',
   tomorrow: 'غدًا',
   taskDay: 'يوم المهمة',
+  calendar: {
+    open: 'فتح التقويم',
+    choose: 'اختيار يوم',
+    format: 'يوم/شهر/سنة',
+    previousMonth: 'الشهر السابق',
+    nextMonth: 'الشهر التالي',
+  },
   hours_zero: '{{count}} ساعة',
   hours_one: 'ساعة واحدة',
   hours_two: 'ساعتان',

@@ -8,6 +8,7 @@ export const validationErrors: Translation<typeof en.validationErrors, 'ar'> = {
   invalid_characters: 'في النص حرف لا يمكننا حفظه. يُرجى كتابة النص من جديد.',
   invalid_number: 'يُرجى كتابة عدد بلا كسور.',
   invalid_time: 'يُرجى كتابة يوم ووقت صحيحين.',
+  time_unreadable: 'يُرجى كتابة الوقت، مثل 09:30 أو 17:00.',
   invalid_cursor: 'تغيّرت هذه القائمة. يُرجى فتحها من جديد.',
   invalid_postcode: 'يُرجى كتابة رمز بريدي بريطاني كامل، مثل \u2066LS6 1JD\u2069.',
   postcode_not_found: 'لم نجد الرمز البريدي',

@@ -23,6 +23,13 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   taskDay: 'Day',
+  calendar: {
+    open: 'Open the calendar',
+    choose: 'Choose a day',
+    format: 'DD/MM/YYYY',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+  },
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',
   minutes_one: '{{count}} minute',

@@ -5,6 +5,7 @@ export const validationErrors = {
   invalid_characters: 'This has a character we cannot save. Please type it again.',
   invalid_number: 'Enter a whole number.',
   invalid_time: 'Enter a real day and time.',
+  time_unreadable: 'Enter a time such as 09:30 or 17:00.',
   invalid_cursor: 'This list has changed. Please open it again.',
   invalid_postcode: 'Enter a full UK postcode, such as LS6 1JD.',
   postcode_not_found: 'Postcode not found',

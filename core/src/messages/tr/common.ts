@@ -26,6 +26,13 @@ export const common: Translation<typeof en.common, 'tr'> = {
   today: 'Bugün',
   tomorrow: 'Yarın',
   taskDay: 'Gün',
+  calendar: {
+    open: 'Takvimi aç',
+    choose: 'Bir gün seçin',
+    format: 'GG.AA.YYYY',
+    previousMonth: 'Önceki ay',
+    nextMonth: 'Sonraki ay',
+  },
   hours_one: '{{count}} saat',
   hours_other: '{{count}} saat',
   minutes_one: '{{count}} dakika',

@@ -8,6 +8,7 @@ export const validationErrors: Translation<typeof en.validationErrors, 'tr'> = {
   invalid_characters: 'Burada kaydedemediğimiz bir karakter var. Lütfen yeniden yazın.',
   invalid_number: 'Bir tam sayı yazın.',
   invalid_time: 'Geçerli bir gün ve saat yazın.',
+  time_unreadable: 'Saati 09:30 ya da 17:00 gibi yazın.',
   invalid_cursor: 'Bu liste değişti. Lütfen yeniden açın.',
   invalid_postcode: 'Birleşik Krallık posta kodunu eksiksiz yazın, örneğin LS6 1JD.',
   postcode_not_found: 'Posta kodu bulunamadı',

@@ -14,7 +14,7 @@ import { Checkbox } from '../../../ui/checkbox';
 import { FactRow } from '../../../ui/fact-row';
 import { FormDayField } from '../../../ui/form/form-fields';
 import { Column, Row } from '../../../ui/layout';
-import { TimeField } from '../../../ui/picker-fields';
+import { DayField, TimeField } from '../../../ui/picker-fields';
 import { Section } from '../../../ui/section';
 import { AudienceCount } from './audience-count';
 import type { TaskForm } from './use-task-form';
@@ -38,9 +38,10 @@ export function TimeSection({ form }: { form: TaskForm }) {
   const range = useTimeRange(form);
   const start = useController({ control, name: 'startTime' });
   const end = useController({ control, name: 'endTime' });
-  const endDay = useWatch({ control, name: 'endDay' });
-  const [isEndDayRequested, setIsEndDayRequested] = useState(false);
-  const hasEndDay = isEndDayRequested || endDay !== null;
+  const day = useWatch({ control, name: 'day' });
+  // Null means a task of one day, and '' a last day that is still missing.
+  const endDay = useController({ control, name: 'endDay' });
+  const hasEndDay = endDay.field.value !== null;
   const [keepsTemplateDuration, setKeepsTemplateDuration] = useState(form.isFromTemplate);
 
   function changeStartTime(startTime: TimeOfDay | null) {
@@ -54,11 +55,6 @@ export function TimeSection({ form }: { form: TaskForm }) {
   function changeEndTime(endTime: TimeOfDay | null) {
     setKeepsTemplateDuration(false);
     form.changeValues({ endTime });
-  }
-
-  function toggleEndDay(isRequested: boolean) {
-    setIsEndDayRequested(isRequested);
-    form.changeValues({ endDay: null });
   }
 
   return (
@@ -82,9 +78,19 @@ export function TimeSection({ form }: { form: TaskForm }) {
           />
         </Column>
       </Row>
-      <Checkbox label={t('posting.form.severalDays')} value={hasEndDay} onChange={toggleEndDay} />
+      <Checkbox
+        label={t('posting.form.severalDays')}
+        value={hasEndDay}
+        onChange={(isRequested) => form.changeValues({ endDay: isRequested ? '' : null })}
+      />
       {hasEndDay && (
-        <FormDayField control={control} name="endDay" label={t('posting.form.endDay')} minDay={today} />
+        <DayField
+          label={t('posting.form.endDay')}
+          minDay={day ?? today}
+          value={endDay.field.value}
+          error={endDay.fieldState.error?.message}
+          onChange={(value) => form.changeValues({ endDay: value ?? '' })}
+        />
       )}
       {range && (
         <FactRow

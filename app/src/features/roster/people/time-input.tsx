@@ -45,7 +45,6 @@ export function TimeInput({ label, input: { value, setValue, instant }, showsDay
         )}
         <TimeField
           label={label}
-          minuteInterval={1}
           error={instant === null ? t('errors.invalid_time') : undefined}
           value={value.time}
           onChange={(time) => setValue({ ...value, time })}
