@@ -14,16 +14,30 @@ const DISABLED_FEATURES = [
   // Even in headless mode, these start a renderer for the address bar of every test's window.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // These start a second and a third renderer process for a test that needs one.
+  'BackForwardCache',
+  'ProactivelySwapBrowsingInstance',
+  'RenderDocument',
+  'SpareRendererForSitePerProcess',
   // Chromium reads only the last --disable-features, so this repeats Playwright's relevant defaults.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',
   'HttpsUpgrades',
+  'LensOverlay',
   'MediaRouter',
   'NetworkTimeServiceQuerying',
   'OptimizationHints',
   'PaintHolding',
   'PreconnectToSearch',
+];
+
+const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  // Lets the app load in the renderer process of the initial blank page.
+  '--disable-site-isolation-trials',
+  // A page lives for about a second, which is too short to repay the optimising compilers.
+  '--js-flags=--no-maglev --no-turbofan',
 ];
 
 function findChromium(): string {
@@ -47,10 +61,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
-    },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

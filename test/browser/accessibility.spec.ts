@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { getTranslator } from '@volunteer/core/messages/all-translators';
+import { trackApiRequests } from '../support/api-requests';
 import { expect, expectAccessible, test } from '../support/browser';
 import { listBrokenButtonWords, listOverflowingElements, listSmallTargets } from '../support/layout-checks';
 import { completeTask } from '../support/safeguarding-fixtures';
@@ -112,8 +113,23 @@ async function createCommunity(app) {
   };
 }
 
-async function waitForScreen(page) {
-  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('font-family', /Rubik/);
+const getTitle = (page) => page.getByRole('heading', { level: 1 });
+
+/** Loads the app once, then navigates through the History API, which costs a fraction of a page load. */
+async function openPath(page, path) {
+  if (page.url() === 'about:blank') return page.goto(path);
+
+  const previousTitle = await getTitle(page).elementHandle();
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await previousTitle.waitForElementState('hidden');
+}
+
+async function waitForScreen(page, apiRequests) {
+  await expect(getTitle(page)).toHaveCSS('font-family', /Rubik/);
+  await apiRequests.waitUntilSettled();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
@@ -144,12 +160,13 @@ for (const locale of ['en', 'ar'] as const) {
           .set({ displayName: null })
           .where('id', '=', people.newcomer.id)
           .execute();
+        const apiRequests = trackApiRequests(page);
 
         for (const pattern of Object.values(routes)) {
           await test.step(pattern, async () => {
             const path = pattern.replace(/:(\w+)/, (_match, name) => ids[name]);
-            await page.goto(path);
-            await waitForScreen(page);
+            await openPath(page, path);
+            await waitForScreen(page, apiRequests);
             // A redirect or an error state would pass the checks in place of the screen.
             await expect(page).toHaveURL(path);
             await expect(page.getByRole('button', { name: t('common.retry') })).toBeHidden();

@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { createTestServer } from './test-server';
 
 export { expect };
+export { expectAccessible } from './axe';
 
 export const WEB_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
@@ -74,13 +74,3 @@ export const test = base.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
-
-/** Asserts that axe finds no WCAG 2.2 A or AA violation on `page`. */
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    // The default mode opens a second page for cross-origin frames, of which the app has none.
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
-  expect(violations.map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }))).toEqual([]);
-}
