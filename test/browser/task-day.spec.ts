@@ -66,14 +66,16 @@ test('a double tap on "I’ve finished" only asks', async ({ page, openAs }) => 
   expect((await readTask(volunteer, task)).myStatus).toBe('started');
 });
 
-test('feedback without a rating shows the error and keeps the text', async ({ page, openAs }) => {
+test('feedback without a rating scrolls to the error and keeps the text', async ({ page, openAs }) => {
   await finishTask();
   await openAs(volunteer, `/tasks/${task.id}/feedback`);
+  // In so short a window, the rating is off the screen when Send is pressed.
+  await page.setViewportSize({ width: 390, height: 360 });
 
   await page.getByRole('textbox').fill('The mop was broken.');
   await getButton(page, 'Send').click();
 
-  await expect(page.getByText('Choose from 1 to 5')).toBeVisible();
+  await expect(page.getByText('Choose from 1 to 5')).toBeInViewport();
   await expect(page.getByRole('textbox')).toHaveValue('The mop was broken.');
   await expectAccessible(page);
 });

@@ -4,18 +4,12 @@ import { useI18n } from '../i18n/use-i18n';
 import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { Stack } from './layout';
-import {
-  getColumnStyle,
-  INSET_FOCUS_RING,
-  ScreenFrame,
-  useIsFooterFixed,
-  useRefreshControl,
-  type ScreenFrameProps,
-} from './screen-frame';
+import { ScreenFrame, useIsFooterFixed, type ScreenFrameProps } from './screen-frame';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ErrorState, LoadingState } from './states';
 import { Text } from './text';
 import { spacing } from './theme';
+import { useScrollProps } from './use-scroll-props';
 
 const VISIBLE_HEADER_HEIGHT = 320;
 
@@ -54,7 +48,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
     props;
   const { data, items, error, refresh, hasMore, loadMore, isLoadingMore, loadMoreError } = list;
   const { t } = useI18n();
-  const refreshControl = useRefreshControl(refresh);
+  const scrollProps = useScrollProps({ wide: screenProps.wide, onRefresh: refresh });
   const isFooterFixed = useIsFooterFixed();
 
   const listRef = useRef<FlatList<Item>>(null);
@@ -91,6 +85,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   return (
     <ScreenFrame {...screenProps}>
       <FlatList
+        {...scrollProps}
         ref={listRef}
         data={items}
         keyExtractor={getKey}
@@ -102,12 +97,6 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         // Android's default detaches clipped views, which takes the focus from a text field in the header.
         removeClippedSubviews={false}
         onEndReached={loadMoreError ? undefined : loadMore}
-        // Lets a keyboard scroll a list that contains no control.
-        tabIndex={0}
-        style={INSET_FOCUS_RING}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={[getColumnStyle(screenProps.wide), styles.content]}
         ListHeaderComponent={
           <Stack gap="lg" onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}>
             <ScreenHeader {...screenProps} />
@@ -123,7 +112,6 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
   row: { paddingTop: spacing.md },
   heading: { paddingTop: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { createContext, type ReactNode, type RefObject } from 'react';
+import type { View } from 'react-native';
 
 /** What the surrounding layout contributes to each screen inside it. */
 export interface ScreenSlots {
@@ -14,3 +15,6 @@ export const ScreenContext = createContext<ScreenSlots>({ placement: 'stack' });
 export type BackInterceptor = (goBack: () => void) => void;
 
 export const BackInterceptorContext = createContext<RefObject<BackInterceptor | null> | null>(null);
+
+/** Scrolls the surrounding `Screen` until `view` is at its top. */
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);

@@ -2,7 +2,6 @@ import { useFocusEffect, type Href } from 'expo-router';
 import { use, useCallback, useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -15,7 +14,6 @@ import { useFontScale } from './font-scale';
 import { ScreenContext } from './screen-context';
 import { BackButton } from './screen-header';
 import { sizes, spacing, useColors, useIsWideLayout } from './theme';
-import { useAction } from './use-action';
 
 const MAX_FONT_SCALE_FOR_FIXED_FOOTER = 1.4;
 const MIN_HEIGHT_FOR_FIXED_FOOTER = 560;
@@ -32,9 +30,6 @@ export interface ScreenFrameProps {
   wide?: boolean;
 }
 
-/** A scrolling area reaches the window's edges, so its focus ring is drawn inside it. */
-export const INSET_FOCUS_RING: ViewStyle = { outlineOffset: -3 };
-
 export function getColumnStyle(wide = false): ViewStyle {
   return {
     alignSelf: 'center',
@@ -49,21 +44,6 @@ export function useIsFooterFixed(): boolean {
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
   return fontScale <= MAX_FONT_SCALE_FOR_FIXED_FOOTER && height >= MIN_HEIGHT_FOR_FIXED_FOOTER;
-}
-
-export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
-  const colors = useColors();
-  const refresh = useAction(() => onRefresh?.());
-  if (!onRefresh) return undefined;
-  return (
-    <RefreshControl
-      refreshing={refresh.isPending}
-      onRefresh={() => void refresh.run()}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.card}
-    />
-  );
 }
 
 /** The parts of a screen that do not scroll: safe areas, keyboard avoidance, Back and the bottom bar. */

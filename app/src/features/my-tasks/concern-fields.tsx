@@ -2,6 +2,7 @@ import type { Feedback } from '@volunteer/core/schemas/signups';
 import { useController, type Control } from 'react-hook-form';
 import { ConcernSubjectField } from '../../components/concern-subject-field';
 import { EmergencyBanner } from '../../components/emergency-banner';
+import { FocusTarget } from '../../ui/focus-target';
 
 export function ConcernFields({ control }: { control: Control<Feedback, unknown, Feedback> }) {
   const about = useController({ control, name: 'about' });
@@ -10,15 +11,21 @@ export function ConcernFields({ control }: { control: Control<Feedback, unknown,
   return (
     <>
       <EmergencyBanner />
-      <ConcernSubjectField
-        value={{ about: about.field.value, aboutPersonId: personId.field.value, aboutName: name.field.value }}
-        error={about.fieldState.error?.message}
-        onChange={(subject) => {
-          about.field.onChange(subject.about);
-          personId.field.onChange(subject.aboutPersonId);
-          name.field.onChange(subject.aboutName);
-        }}
-      />
+      <FocusTarget ref={about.field.ref}>
+        <ConcernSubjectField
+          value={{
+            about: about.field.value,
+            aboutPersonId: personId.field.value,
+            aboutName: name.field.value,
+          }}
+          error={about.fieldState.error?.message}
+          onChange={(subject) => {
+            about.field.onChange(subject.about);
+            personId.field.onChange(subject.aboutPersonId);
+            name.field.onChange(subject.aboutName);
+          }}
+        />
+      </FocusTarget>
     </>
   );
 }

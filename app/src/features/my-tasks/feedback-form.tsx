@@ -6,6 +6,7 @@ import { MoneyNotice } from '../../components/money-notice';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
+import { FocusTarget } from '../../ui/focus-target';
 import { FormError } from '../../ui/form/form-error';
 import { FormCheckbox, FormTextField } from '../../ui/form/form-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
@@ -29,6 +30,7 @@ export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
       title={t('myTasks.feedback.title')}
       subtitle={taskTitle}
       backHref="/my-tasks"
+      end={<MoneyNotice />}
       footer={
         <>
           <FormError control={control} />
@@ -36,11 +38,13 @@ export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
         </>
       }
     >
-      <RatingField
-        value={rating.field.value}
-        onChange={rating.field.onChange}
-        isInvalid={rating.fieldState.invalid}
-      />
+      <FocusTarget ref={rating.field.ref}>
+        <RatingField
+          value={rating.field.value}
+          onChange={rating.field.onChange}
+          isInvalid={rating.fieldState.invalid}
+        />
+      </FocusTarget>
       <FormTextField
         multiline
         control={control}
@@ -55,7 +59,6 @@ export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
         hint={t('myTasks.feedback.issueHint')}
       />
       {issue && <ConcernFields control={control} />}
-      <MoneyNotice />
       <DiscardGuard hasChanges={Boolean(text) || Boolean(issue)} />
     </Screen>
   );

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 80,
+    paddingTop: spacing.sm,
     borderRadius: radius.control,
   },
 });

@@ -1,6 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Checkbox, type CheckboxProps } from '../checkbox';
 import { MultiSelectChips, SingleSelectChips, type MultiSelectChipsProps } from '../chips';
+import { FocusTarget } from '../focus-target';
 import { DayField, type DayFieldProps } from '../picker-fields';
 import { RadioGroup, type RadioGroupProps } from '../radio-group';
 import { Stepper, type StepperProps } from '../stepper';
@@ -34,41 +35,65 @@ export function FormTextField<Input extends FieldValues, Output>(
 export function FormCheckbox<Input extends FieldValues, Output>(
   props: BoundProps<CheckboxProps, Input, Output>,
 ) {
-  const [binding] = useBinding(props);
-  return <Checkbox {...props} {...binding} value={binding.value ?? false} />;
+  const [binding, ref] = useBinding(props);
+  return (
+    <FocusTarget ref={ref}>
+      <Checkbox {...props} {...binding} value={binding.value ?? false} />
+    </FocusTarget>
+  );
 }
 
 export function FormRadioGroup<Input extends FieldValues, Output>(
   props: BoundProps<RadioGroupProps<string | number>, Input, Output>,
 ) {
-  const [binding] = useBinding(props);
-  return <RadioGroup {...props} {...binding} />;
+  const [binding, ref] = useBinding(props);
+  return (
+    <FocusTarget ref={ref}>
+      <RadioGroup {...props} {...binding} />
+    </FocusTarget>
+  );
 }
 
 export function FormSingleSelectChips<Input extends FieldValues, Output>(
   props: BoundProps<RadioGroupProps<string | number>, Input, Output>,
 ) {
-  const [binding] = useBinding(props);
-  return <SingleSelectChips {...props} {...binding} />;
+  const [binding, ref] = useBinding(props);
+  return (
+    <FocusTarget ref={ref}>
+      <SingleSelectChips {...props} {...binding} />
+    </FocusTarget>
+  );
 }
 
 export function FormMultiSelectChips<Input extends FieldValues, Output>(
   props: BoundProps<MultiSelectChipsProps<string | number>, Input, Output>,
 ) {
-  const [binding] = useBinding(props);
-  return <MultiSelectChips {...props} {...binding} value={binding.value ?? []} />;
+  const [binding, ref] = useBinding(props);
+  return (
+    <FocusTarget ref={ref}>
+      <MultiSelectChips {...props} {...binding} value={binding.value ?? []} />
+    </FocusTarget>
+  );
 }
 
 export function FormStepper<Input extends FieldValues, Output>(
   props: BoundProps<StepperProps, Input, Output>,
 ) {
-  const [binding] = useBinding(props);
-  return <Stepper {...props} {...binding} value={binding.value ?? props.min ?? 0} />;
+  const [binding, ref] = useBinding(props);
+  return (
+    <FocusTarget ref={ref}>
+      <Stepper {...props} {...binding} value={binding.value ?? props.min ?? 0} />
+    </FocusTarget>
+  );
 }
 
 export function FormDayField<Input extends FieldValues, Output>(
   props: BoundProps<DayFieldProps, Input, Output>,
 ) {
-  const [binding] = useBinding(props);
-  return <DayField {...props} {...binding} />;
+  const [binding, ref] = useBinding(props);
+  return (
+    <FocusTarget ref={ref}>
+      <DayField {...props} {...binding} />
+    </FocusTarget>
+  );
 }

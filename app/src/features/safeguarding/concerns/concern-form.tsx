@@ -12,6 +12,7 @@ import { useApiQuery } from '../../../data/use-api-query';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
 import { DiscardGuard } from '../../../ui/discard-guard';
+import { FocusTarget } from '../../../ui/focus-target';
 import { FormError } from '../../../ui/form/form-error';
 import { FormTextField } from '../../../ui/form/form-fields';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
@@ -72,7 +73,9 @@ export function ConcernForm({ taskId, isCall, onSubmit }: ConcernFormProps) {
           autoComplete="off"
         />
       )}
-      <ConcernSubjectField value={subject} onChange={setSubject} error={about.fieldState.error?.message} />
+      <FocusTarget ref={about.field.ref}>
+        <ConcernSubjectField value={subject} onChange={setSubject} error={about.fieldState.error?.message} />
+      </FocusTarget>
       <FormTextField
         multiline
         control={control}
