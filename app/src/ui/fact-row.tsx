@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FirstLineSlot } from './first-line-slot';
+import { useIsNarrowLayout } from './font-scale';
 import { Icon, type IconSource } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -20,15 +21,26 @@ interface FactRowProps {
 }
 
 export function FactRow({ icon, text, direction, hint, bold, color, action, children }: FactRowProps) {
+  const isNarrow = useIsNarrowLayout();
+  const picture = <Icon icon={icon} color={color} />;
+  const mainText = (
+    <Text bold={bold} color={color} direction={direction}>
+      {text}
+    </Text>
+  );
   const content = (
     <Row gap="md" align="flex-start">
-      <FirstLineSlot>
-        <Icon icon={icon} color={color} />
-      </FirstLineSlot>
+      {!isNarrow && <FirstLineSlot>{picture}</FirstLineSlot>}
       <Stack gap="none" grow>
-        <Text bold={bold} color={color} direction={direction}>
-          {text}
-        </Text>
+        {/* A narrow layout has no room for an indent, so text that needs several lines goes below the icon. */}
+        {isNarrow ? (
+          <Row wrap style={{ rowGap: 0 }}>
+            {picture}
+            {mainText}
+          </Row>
+        ) : (
+          mainText
+        )}
         {hint ? (
           <Text variant="small" color="muted">
             {hint}

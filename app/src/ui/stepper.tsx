@@ -6,7 +6,7 @@ import { FieldError, type FieldProps } from './field';
 import { Icon, type IconSource } from './icon';
 import { Column, Row, Stack } from './layout';
 import { Text } from './text';
-import { radius, sizes, useColors } from './theme';
+import { radius, sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
 
 export interface StepperProps extends FieldProps {
@@ -92,7 +92,7 @@ function StepButton({ icon, label, disabled, onPress }: StepButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  value: { minWidth: 60, fontVariant: ['tabular-nums'] },
+  value: { minWidth: 60, paddingHorizontal: spacing.xs, fontVariant: ['tabular-nums'] },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
 import { useObservable } from '../device/store';
 import { useDevice } from '../device/use-device';
@@ -12,6 +12,9 @@ const TEXT_ALIGNMENTS = { start: START_ALIGNMENT, center: 'center', natural: und
 
 // Phones have no `dir` attribute, so there Unicode isolates set the direction of a nested text.
 const ISOLATES = Platform.OS === 'web' ? undefined : { ltr: '\u2066', auto: '\u2068', end: '\u2069' };
+
+// A browser would copy a zero-width space along with the selected text.
+const BREAK_OPPORTUNITY = Platform.OS === 'web' ? <wbr /> : '\u200B';
 
 // As in iOS and Android, the largest sizes scale less, so that a long word still fits on a line.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.6, title: 1.8 };
@@ -29,9 +32,15 @@ interface TextProps extends Omit<NativeTextProps, 'dir'> {
   children: ReactNode;
 }
 
-/** A word joiner after the dash of "10:00–11:30" prevents a line break there. */
-function joinRanges(children: ReactNode): ReactNode {
-  return typeof children === 'string' ? children.replace(/–(?=\d)/g, '–\u2060') : children;
+/** An e-mail address may break before its "@" and its dots. "10:00–11:30" may not break after its dash. */
+function setLineBreaks(text: string): ReactNode {
+  if (!text.includes('@')) return text.replace(/–(?=\d)/g, '–\u2060');
+  return text.split(/(?=[@.]\w)/).map((part, index) => (
+    <Fragment key={index}>
+      {index > 0 && BREAK_OPPORTUNITY}
+      {part}
+    </Fragment>
+  ));
 }
 
 export function useTextStyle(variant: TextVariant, bold: boolean, maxFontScale = MAX_FONT_SCALES[variant]) {
@@ -58,7 +67,7 @@ export function Text({
   const colors = useColors();
   const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
   const textStyle = useTextStyle(variant, bold, maxFontScale);
-  const content = joinRanges(children);
+  const content = typeof children === 'string' ? setLineBreaks(children) : children;
   return (
     <NativeText
       dir={align === 'natural' ? 'auto' : layoutDirection}
