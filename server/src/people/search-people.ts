@@ -1,11 +1,11 @@
 import { parseContact } from '@volunteer/core/contacts';
 import { idSchema } from '@volunteer/core/schemas/fields';
 import type { PeopleQuery } from '@volunteer/core/schemas/people';
-import { toSearchKey } from '@volunteer/core/text/normalize';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../db/database';
 import { PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
+import { matchesName } from './match-name';
 
 const nameAndIdKey = z.tuple([z.string().regex(/^[^\0]*$/), idSchema]);
 
@@ -16,16 +16,12 @@ const GROUP_CONDITIONS = {
   suspended: sql<boolean>`suspended`,
 };
 
-/** A whole phone number or e-mail address finds its account. Otherwise the name must contain every word. */
+/** A whole phone number or e-mail address finds its account. Any other text is part of a name. */
 function matchesSearch(search: string) {
   const parsed = parseContact(search);
-  if (parsed.ok) {
-    const { address } = parsed.contact;
-    return sql<boolean>`(contact_email = ${address} or contact_phone = ${address})`;
-  }
-  const words = toSearchKey(search).split(' ');
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql<boolean>`search_name is not null and search_name like all(${patterns})`;
+  if (!parsed.ok) return matchesName(search);
+  const { address } = parsed.contact;
+  return sql<boolean>`(contact_email = ${address} or contact_phone = ${address})`;
 }
 
 export async function searchPeople(db: Database, { search = '', group = 'all', cursor }: PeopleQuery) {

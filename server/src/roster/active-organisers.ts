@@ -1,12 +1,12 @@
 import { idSchema } from '@volunteer/core/schemas/fields';
 import type { OrganiserList, OrganiserQuery } from '@volunteer/core/schemas/roster';
-import { toSearchKey } from '@volunteer/core/text/normalize';
 import { sql, type NotNull } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../db/database';
 import type { Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
+import { matchesName } from '../people/match-name';
 
 const idKey = z.tuple([idSchema]);
 
@@ -34,7 +34,7 @@ export async function listActiveOrganisers(db: Database, query: OrganiserQuery):
 
   const organisers = await selectActiveOrganisers(db)
     .select(['displayName', 'role', 'areaName'])
-    .where(sql<boolean>`strpos(search_name, ${toSearchKey(query.search ?? '')}) > 0`)
+    .where(matchesName(query.search ?? ''))
     .where(isAfterCursor)
     .orderBy('searchName')
     .orderBy('id')

@@ -109,6 +109,14 @@ describe('the list of organisers', () => {
     expect(listNames(await coordinator.get('/api/organisers?search=ismail'))).toEqual(['İsmail']);
   });
 
+  test('finds a name by its words in any order', async () => {
+    await app.createPerson({ role: 'organiser', displayName: 'Yusuf Can Demir' });
+
+    expect(listNames(await coordinator.get('/api/organisers?search=demir+yusuf'))).toEqual([
+      'Yusuf Can Demir',
+    ]);
+  });
+
   test('continues by name on the next page', async () => {
     await Promise.all(
       Array.from({ length: PAGE_SIZE }, () => app.createPerson({ role: 'organiser', displayName: 'Ali' })),
