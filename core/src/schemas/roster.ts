@@ -33,7 +33,7 @@ export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 
 /** Has no private field, so that reading a roster is not a disclosure. */
 const rosterTaskSchema = taskCardSchema.extend({
-  ...taskSchema.pick({ children: true, atHome: true, needsLead: true }).shape,
+  ...taskSchema.pick({ children: true, atHome: true, needsLead: true, minMinutes: true }).shape,
   organiserId: idSchema.nullable(),
 });
 export type RosterTask = z.infer<typeof rosterTaskSchema>;

@@ -18,7 +18,8 @@ export interface EntryRow extends Omit<RosterEntry, 'eligible' | 'ineligibleReas
 export function selectRosterTask(reader: Reader) {
   return sql`(
     select to_json(task) from (
-      select ${selectCardColumns(reader)}, ${safeguardingColumns}, tasks.organiser_id as "organiserId"
+      select ${selectCardColumns(reader)}, ${safeguardingColumns},
+        tasks.organiser_id as "organiserId", tasks.min_minutes as "minMinutes"
     ) as task
   )`;
 }

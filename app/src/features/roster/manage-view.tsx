@@ -1,3 +1,4 @@
+import { needsHelp } from '@volunteer/core/outreach/needs';
 import type { RosterTask } from '@volunteer/core/schemas/roster';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
@@ -17,7 +18,6 @@ import { useI18n } from '../../i18n/use-i18n';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { PrivateDetails } from './private-details';
-import { isRecruiting } from './recruit-buttons';
 
 export function ManageView({ task }: { task: RosterTask }) {
   const { t } = useI18n();
@@ -26,8 +26,8 @@ export function ManageView({ task }: { task: RosterTask }) {
   const { id } = task;
   const isActive = isTaskActive(task);
   const isDraft = task.status === 'draft';
-  // While the task is recruiting, the summary above has the Share button.
-  const showsShare = isActive && !isRecruiting(task, now);
+  // While the task needs help, the summary above has the Share button.
+  const showsShare = isActive && !needsHelp(task, now);
 
   return (
     <>

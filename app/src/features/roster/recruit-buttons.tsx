@@ -1,15 +1,8 @@
-import type { RosterTask } from '@volunteer/core/schemas/roster';
-import { isTaskActive } from '@volunteer/core/tasks/status';
-import { isBefore, type Instant } from '@volunteer/core/time/instant';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
-
-export function isRecruiting(task: RosterTask, now: Instant): boolean {
-  return isTaskActive(task) && isBefore(now, task.endsAt) && task.placesLeft + task.itemsRemaining > 0;
-}
 
 export function RecruitButtons({ taskId }: { taskId: string }) {
   const { t } = useI18n();

@@ -1,3 +1,4 @@
+import { needsHelp } from '@volunteer/core/outreach/needs';
 import { isOnRegister } from '@volunteer/core/reports/register-table';
 import type { Roster, RosterEntry } from '@volunteer/core/schemas/roster';
 import { useNow } from '../../data/use-now';
@@ -6,7 +7,7 @@ import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { hasCheckInOpened } from './check-in';
 import { ProgressRow } from './progress-row';
-import { isRecruiting, RecruitButtons } from './recruit-buttons';
+import { RecruitButtons } from './recruit-buttons';
 
 const MAX_RATING = 5;
 
@@ -22,7 +23,7 @@ export function RosterSummary({ roster, entries }: { roster: Roster; entries: Ro
   const hasOffers = entries.length > 0 || task.itemsRemaining < quantityNeeded;
   return (
     <Card accessibilityLabel={t('roster.summary.label')}>
-      {isRecruiting(task, now) && !hasOffers && (
+      {needsHelp(task, now) && !hasOffers && (
         <Banner tone="success" message={t('roster.summary.published')} />
       )}
       {task.capacity > 0 && (
@@ -49,7 +50,7 @@ export function RosterSummary({ roster, entries }: { roster: Roster; entries: Ro
       {averageRating !== null && (
         <ProgressRow label={t('roster.summary.rating')} value={averageRating} total={MAX_RATING} />
       )}
-      {isRecruiting(task, now) && <RecruitButtons taskId={task.id} />}
+      {needsHelp(task, now) && <RecruitButtons taskId={task.id} />}
     </Card>
   );
 }
