@@ -5,15 +5,11 @@ import { CommandError } from './command-error';
 import { DEFAULT_POOL_SIZE } from './db/pool';
 import { deliverySettings } from './delivery/settings';
 import { mapSettings } from './map/settings';
+import { booleanSchema, createIntegerSchema, createListSchema } from './setting-schemas';
 
 export type Environment = Record<string, string | undefined>;
 
 const MIN_SECRET_LENGTH = 32;
-
-function createIntegerSchema(min: number, max: number) {
-  const error = `Expected a whole number from ${min} to ${max}`;
-  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
-}
 
 const proxySchema = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'Expected "loopback", IP addresses or CIDR ranges, separated by commas',
@@ -35,14 +31,10 @@ export const settingsSchema = z.object({
     .transform((url) => new URL(url).origin),
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(3000),
-  TRUST_PROXY: z
-    .string()
-    .transform((value) => value.split(/\s*,\s*/))
-    .pipe(z.array(proxySchema))
-    .optional(),
+  TRUST_PROXY: createListSchema(proxySchema).optional(),
   DATABASE_POOL_SIZE: createIntegerSchema(2, 100).default(DEFAULT_POOL_SIZE),
   RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(1200),
-  LOG_REQUESTS: z.stringbool({ error: 'Expected true or false' }).default(true),
+  LOG_REQUESTS: booleanSchema.default(true),
   ...authSettings,
   ...deliverySettings,
   ...mapSettings,

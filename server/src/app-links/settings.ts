@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { createListSchema } from '../setting-schemas';
 
 const fingerprintSchema = z
   .string()
-  .trim()
   .toUpperCase()
   .regex(
     /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
@@ -16,9 +16,5 @@ export const appLinkSettings = {
     .string()
     .regex(/^[A-Z0-9]{10}$/, 'Expected 10 capital letters or digits')
     .optional(),
-  ANDROID_CERT_FINGERPRINTS: z
-    .string()
-    .transform((value) => value.split(','))
-    .pipe(z.array(fingerprintSchema))
-    .optional(),
+  ANDROID_CERT_FINGERPRINTS: createListSchema(fingerprintSchema).optional(),
 };

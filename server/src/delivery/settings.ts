@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createIntegerSchema, createListSchema } from '../setting-schemas';
 
 const BROWSER_PUSH_HOSTS = [
   'fcm.googleapis.com',
@@ -8,20 +9,22 @@ const BROWSER_PUSH_HOSTS = [
   'notify.windows.com',
 ];
 
-const VAPID_KEY_ERROR = 'must be the value that `npm run admin -- vapid-keys` printed';
+const VAPID_KEY_ERROR = 'Expected the value that `npm run admin -- vapid-keys` printed';
+
+const hostSchema = z.hostname('Expected host names, separated by commas').toLowerCase();
 
 /** docs/messaging.md describes each setting. */
 export const deliverySettings = {
   SMTP_HOST: z.string().optional(),
-  SMTP_PORT: z.coerce.number().int().min(1).max(65_535).default(587),
+  SMTP_PORT: createIntegerSchema(1, 65_535).default(587),
   SMTP_USER: z.string().optional(),
   SMTP_PASSWORD: z.string().optional(),
   MAIL_FROM: z
     .string()
-    .includes('@', 'must be an address, such as Volunteers <hello@example.org>')
+    .includes('@', 'Expected an address, such as Volunteers <hello@example.org>')
     .optional(),
 
-  TWILIO_ACCOUNT_SID: z.string().startsWith('AC', 'must start with AC').optional(),
+  TWILIO_ACCOUNT_SID: z.string().startsWith('AC', 'Expected a value that starts with AC').optional(),
   TWILIO_AUTH_TOKEN: z.string().optional(),
   TWILIO_FROM: z.string().optional(),
   TWILIO_BASE_URL: z.url({ protocol: /^https?$/ }).default('https://api.twilio.com'),
@@ -37,12 +40,7 @@ export const deliverySettings = {
     .string()
     .regex(/^[\w-]{43}$/, VAPID_KEY_ERROR)
     .optional(),
-  WEB_PUSH_HOSTS: z
-    .string()
-    .toLowerCase()
-    .transform((text) => text.split(',').map((host) => host.trim()))
-    .pipe(z.array(z.hostname('must be host names, separated by commas')))
-    .default(BROWSER_PUSH_HOSTS),
+  WEB_PUSH_HOSTS: createListSchema(hostSchema).default(BROWSER_PUSH_HOSTS),
 };
 
 /** Setting any member of a group requires the others. */

@@ -1,5 +1,6 @@
 import { closeSync, openSync, readSync } from 'node:fs';
 import { z } from 'zod';
+import { createListSchema } from '../setting-schemas';
 
 const PMTILES_V3_SIGNATURE = 'PMTiles\x03';
 
@@ -34,11 +35,7 @@ export const mapSettings = {
       'Expected the path of a readable PMTiles version 3 file, or the URL of a MapLibre style',
     )
     .optional(),
-  MAP_EXTRA_ORIGINS: z
-    .string()
-    .transform((value) => value.split(','))
-    .pipe(z.array(originSchema))
-    .default([]),
+  MAP_EXTRA_ORIGINS: createListSchema(originSchema).default([]),
 };
 
 /** Returns the third-party origins that the browser's map may contact. */

@@ -66,6 +66,15 @@ test('removes a trailing slash from PUBLIC_URL', () => {
   );
 });
 
+test('a list ignores case and the spaces around its commas', () => {
+  expect(
+    parseWith({ SMS_COUNTRIES: 'gb , IE', WEB_PUSH_HOSTS: 'Push.example.org, example.net' }),
+  ).toMatchObject({
+    SMS_COUNTRIES: ['GB', 'IE'],
+    WEB_PUSH_HOSTS: ['push.example.org', 'example.net'],
+  });
+});
+
 test('accepts a Unix socket in DATABASE_URL', () => {
   const DATABASE_URL = 'postgres:///volunteer?host=/var/run/postgresql';
   expect(parseWith({ DATABASE_URL })).toMatchObject({ DATABASE_URL });
