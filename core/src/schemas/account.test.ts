@@ -14,7 +14,7 @@ const PROFILE_WITHOUT_AGREEMENT = {
 
 test('profile setup requires the agreement', () => {
   const { error } = profileSetupSchema.safeParse(PROFILE_WITHOUT_AGREEMENT);
-  expect(error?.issues).toMatchObject([{ path: ['privacyAgreed'], message: 'agreement_required' }]);
+  expect(error?.issues).toMatchObject([{ path: ['privacyAgreed'], params: { code: 'agreement_required' } }]);
 });
 
 test('a later edit can withdraw the agreement', () => {

@@ -76,9 +76,9 @@ export const meSchema = profileSchema.extend({
 });
 export type Me = z.infer<typeof meSchema>;
 
-export const deletionRequestSchema = z
-  .object({ successorId: idSchema.optional().describe('Needed only from the last coordinator') })
-  .nullish();
+export const deletionRequestSchema = z.object({
+  successorId: idSchema.optional().describe('Needed only from the last coordinator'),
+});
 
 export const dataExportSchema = z.object({
   exportedAt: instantSchema,

@@ -23,7 +23,7 @@ export const codeAttemptSchema = z.object({
 });
 export type CodeAttempt = z.infer<typeof codeAttemptSchema>;
 
-export const refreshRequestSchema = z.object({ refreshToken: z.string().max(200).optional() }).nullish();
+export const refreshRequestSchema = z.object({ refreshToken: z.string().max(200).optional() });
 
 export const credentialsSchema = z.object({
   accessToken: z.string(),

@@ -1,17 +1,14 @@
 import { z } from 'zod';
 import { normalizeTypedInput } from '../text/normalize';
 import { deliveryStatusSchema } from './delivery';
-import { createTextSchema, instantSchema, postcodeSchema, withErrorCode } from './fields';
+import { createTextSchema, displayEmailSchema, instantSchema, postcodeSchema, withErrorCode } from './fields';
 
 // The number is only displayed and dialled, so it keeps the spacing that the coordinator typed.
 const DISPLAY_PHONE = /^\+?(?:[ ().-]*\d){7,15}$/;
 
 export const communityUpdateSchema = z.object({
   name: createTextSchema(80).min(1),
-  contactEmail: createTextSchema(254)
-    .overwrite(normalizeTypedInput)
-    .refine((text) => text === '' || z.regexes.email.test(text), withErrorCode('invalid_contact_email'))
-    .nullish(),
+  contactEmail: displayEmailSchema.nullish(),
   contactPhone: createTextSchema(40)
     .overwrite(normalizeTypedInput)
     .refine((text) => text === '' || DISPLAY_PHONE.test(text), withErrorCode('invalid_community_phone'))

@@ -7,7 +7,7 @@ import { toInstant } from '../time/instant';
 
 /** Options for `refine` that make a failed check report `code`. */
 export function withErrorCode(code: ErrorCode, params?: ErrorParams) {
-  return { error: code, params: { code, params }, abort: true };
+  return { params: { code, params }, abort: true };
 }
 
 function isInSupportedYears(isoText: string): boolean {
@@ -19,7 +19,7 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const localeSchema = z.enum(LOCALES);
 
 /** For the body of an action that takes no parameters. */
-export const emptyBodySchema = z.object({}).nullish();
+export const emptyBodySchema = z.object({});
 
 /** For responses. The value comes from the database, so its format is documented but not checked again. */
 export const instantSchema = z.string().meta({ format: 'date-time' });
@@ -54,6 +54,11 @@ export const postcodeSchema = createTextSchema(30)
       ).postcode ?? '',
   )
   .refine((postcode) => postcode !== '', withErrorCode('invalid_postcode'));
+
+/** An address that is only displayed, or the empty string. */
+export const displayEmailSchema = createTextSchema(254)
+  .overwrite(normalizeTypedInput)
+  .refine((email) => email === '' || z.regexes.email.test(email), withErrorCode('invalid_contact_email'));
 
 export const pageQuerySchema = z.object({ cursor: z.string().max(600).optional() });
 

@@ -7,7 +7,7 @@ interface IssueDescription {
 }
 
 /** Maps a zod `issue` to an error code, so that forms and the API explain it in the same words. */
-export function describeIssue(issue: z.core.$ZodIssue): IssueDescription {
+export function describeIssue(issue: z.core.$ZodIssue | z.core.$ZodRawIssue): IssueDescription {
   switch (issue.code) {
     case 'custom':
       // `withErrorCode` stores the description in `params`.

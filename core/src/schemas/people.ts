@@ -21,7 +21,7 @@ const typedDaySchema = createTextSchema(40)
   .transform((text, context) => {
     const result = parseDay(text);
     if (result.ok) return result.day;
-    context.addIssue({ code: 'custom', message: result.code, params: { code: result.code } });
+    context.addIssue({ code: 'custom', params: { code: result.code } });
     return text;
   });
 

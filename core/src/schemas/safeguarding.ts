@@ -5,6 +5,7 @@ import { normalizeTypedInput } from '../text/normalize';
 import {
   createPageSchema,
   createTextSchema,
+  displayEmailSchema,
   idSchema,
   instantSchema,
   pageQuerySchema,
@@ -26,9 +27,7 @@ const contactSchema = z
         (phone) => phone === '' || CONTACT_PHONE_PATTERN.test(phone),
         withErrorCode('contact_phone_unreadable'),
       ),
-    email: createTextSchema(254)
-      .overwrite(normalizeTypedInput)
-      .refine((email) => email === '' || z.regexes.email.test(email), withErrorCode('invalid_contact_email')),
+    email: displayEmailSchema,
   })
   .refine(({ phone, email }) => phone !== '' || email !== '', {
     ...withErrorCode('contact_unreachable'),

@@ -50,7 +50,7 @@ function registerProfileRoutes(api: Api): void {
       schema: { summary: 'Delete the account', body: deletionRequestSchema, response: { 200: z.object({}) } },
     },
     async ({ context, body }, reply) => {
-      await deleteAccount(context, body?.successorId);
+      await deleteAccount(context, body.successorId);
       clearRefreshCookie(reply, context.settings);
       return {};
     },

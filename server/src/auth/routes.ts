@@ -69,10 +69,7 @@ export function registerAuthRoutes(api: Api): void {
     },
     async (request, reply) => {
       const context = request.publicContext;
-      const credentials = await refreshSession(
-        context,
-        readRefreshToken(request, request.body?.refreshToken),
-      );
+      const credentials = await refreshSession(context, readRefreshToken(request, request.body.refreshToken));
       return deliverCredentials(reply, context.settings, credentials);
     },
   );

@@ -131,11 +131,11 @@ export function registerPostingRoutes(api: Api): void {
       schema: {
         summary: 'Cancel a task',
         params: idParamsSchema,
-        body: seriesScopeSchema.nullish(),
+        body: seriesScopeSchema,
         response: { 200: taskSchema },
       },
     },
-    ({ context, params, body }) => cancelTask(context, params.id, body?.includeLater),
+    ({ context, params, body }) => cancelTask(context, params.id, body.includeLater),
   );
 
   api.post(

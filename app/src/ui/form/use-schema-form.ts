@@ -1,17 +1,9 @@
-import { toNestErrors } from '@hookform/resolvers';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { createRejection, translateError } from '@volunteer/core/errors';
 import type { Translator } from '@volunteer/core/messages/translator';
 import { describeIssue } from '@volunteer/core/schemas/issues';
-import {
-  get,
-  useForm,
-  type DefaultValues,
-  type FieldError,
-  type FieldValues,
-  type Path,
-  type Resolver,
-} from 'react-hook-form';
-import { config as configureZod, type ZodType } from 'zod';
+import { get, useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import { config as configureZod, type core, type ZodType } from 'zod';
 import { getErrorMessage, isCodedError } from '../../i18n/error-message';
 import { useI18n } from '../../i18n/use-i18n';
 import { throwIfFailed } from '../use-action';
@@ -19,24 +11,9 @@ import { throwIfFailed } from '../use-action';
 // By default zod compiles schemas with `new Function`, which the Content Security Policy forbids.
 configureZod({ jitless: true });
 
-// zodResolver keeps only zod's English message, so it cannot supply the code and params to translate.
-function createResolver<Input extends FieldValues, Output>(
-  schema: ZodType<Output, Input>,
-  t: Translator,
-): Resolver<Input, unknown, Output> {
-  return (values, _context, options) => {
-    const result = schema.safeParse(values);
-    if (result.success) return { values: result.data, errors: {} };
-    const errors: Record<string, FieldError> = {};
-    for (const issue of result.error.issues) {
-      const path = issue.path.join('.');
-      const value: unknown = get(values, path);
-      const isMissing = issue.code !== 'custom' && (value ?? '') === '';
-      const error = isMissing ? createRejection('required') : describeIssue(issue);
-      errors[path || 'root'] ??= { type: error.code, message: translateError(t, error) };
-    }
-    return { values: {}, errors: toNestErrors(errors, options) };
-  };
+function translateIssue(t: Translator, issue: core.$ZodRawIssue): string {
+  const isMissing = issue.code !== 'custom' && (issue.input ?? '') === '';
+  return translateError(t, isMissing ? createRejection('required') : describeIssue(issue));
 }
 
 /** react-hook-form's `useForm`, validated by the `schema` that the server's route also uses. */
@@ -45,7 +22,8 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Input>>,
 ) {
   const { t } = useI18n();
-  const form = useForm<Input, unknown, Output>({ defaultValues, resolver: createResolver(schema, t) });
+  const resolver = zodResolver(schema, { error: (issue) => translateIssue(t, issue) });
+  const form = useForm<Input, unknown, Output>({ defaultValues, resolver });
 
   function showSubmitError(error: unknown) {
     const message = getErrorMessage(t, error);
