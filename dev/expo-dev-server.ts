@@ -1,21 +1,12 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import httpProxy from '@fastify/http-proxy';
 import type { Api } from '@volunteer/server/http/api';
+import { findFreePort } from './find-free-port';
 
 const APP_DIRECTORY = fileURLToPath(new URL('../app/', import.meta.url));
-
-async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0, 'localhost');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 function isResponding(url: string): Promise<boolean> {
   return fetch(url).then(

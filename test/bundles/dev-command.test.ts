@@ -1,22 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { chromium } from '@playwright/test';
 import { expect, onTestFinished, test } from 'vitest';
+import { findFreePort } from '../../dev/find-free-port';
 import playwrightConfig from '../../playwright.config';
 import { createTestDatabase } from '../support/test-database';
 
 // Metro compiles the development bundle on the first request.
 const BUNDLING_TIMEOUT_MS = 400_000;
-
-async function findFreePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** Resolves to the URL that the command prints. */
 async function startDevCommand() {

@@ -5,7 +5,6 @@ interface Action<Args extends unknown[]> {
   run: (...args: Args) => Promise<boolean>;
   isPending: boolean;
   error: unknown;
-  clearError: () => void;
 }
 
 /** A mutation's `run` resolves to `{ok: false, error}` instead of rejecting. This rethrows that error. */
@@ -30,6 +29,5 @@ export function useAction<Args extends unknown[]>(operation: (...args: Args) => 
     }
   }
 
-  const clearError = () => setState(({ isPending }) => ({ isPending }));
-  return { run, isPending: state.isPending, error: state.error, clearError };
+  return { run, isPending: state.isPending, error: state.error };
 }

@@ -1,7 +1,17 @@
 import type { Contact } from '@volunteer/core/contacts';
 import { DEFAULT_LOCALE, type Locale } from '@volunteer/core/locales';
+import type { Database } from '../db/database';
 import { CONTACT_COLUMNS } from '../db/tables/accounts';
 import type { Transaction } from '../db/transactions';
+
+export async function findUserId(db: Database, contact: Contact): Promise<string | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where(CONTACT_COLUMNS[contact.channel], '=', contact.address)
+    .executeTakeFirst();
+  return user?.id;
+}
 
 /** Returns the id of the account of `contact`. Without `locale`, an existing account keeps its own. */
 export async function findOrCreateUser(tx: Transaction, contact: Contact, locale?: Locale): Promise<string> {

@@ -49,8 +49,7 @@ async function sendCode(context: Context, message: CodeMessage): Promise<void> {
   try {
     await context.codeSender.sendCode(message);
   } catch {
-    // The provider's error can quote the recipient, so it is not logged.
-    context.logger.warn({ channel: message.contact.channel }, 'Code delivery failed');
+    // The sender has logged the reason.
     throw new ApiError('code_send_failed', { status: 503 });
   }
 }

@@ -3,10 +3,9 @@ import type { Contact } from '@volunteer/core/contacts';
 import type { Locale } from '@volunteer/core/locales';
 import type { ClientDevice } from '@volunteer/core/schemas/auth';
 import { addMinutes, DAY } from '@volunteer/core/time/instant';
-import { findOrCreateUser } from '../account/find-or-create-user';
+import { findOrCreateUser, findUserId } from '../account/find-or-create-user';
 import { reportReturningContact } from '../account/suspended-contacts';
 import type { Context } from '../context';
-import { CONTACT_COLUMNS } from '../db/tables/accounts';
 import { withTransaction } from '../db/transactions';
 import { issueCredentials, type Credentials } from './credentials';
 
@@ -23,13 +22,9 @@ export async function signIn(
   { contact, locale, device }: SignInRequest,
 ): Promise<Credentials> {
   const session = await withTransaction(context, async (tx) => {
-    const existingUser = await tx.db
-      .selectFrom('users')
-      .select('id')
-      .where(CONTACT_COLUMNS[contact.channel], '=', contact.address)
-      .executeTakeFirst();
+    const isNewAccount = !(await findUserId(tx.db, contact));
     const userId = await findOrCreateUser(tx, contact, locale);
-    if (!existingUser) await reportReturningContact(tx, context.settings.SECRET, { userId, contact });
+    if (isNewAccount) await reportReturningContact(tx, context.settings.SECRET, { userId, contact });
 
     const expiresAt = addMinutes(tx.now, SESSION_LIFETIME_DAYS * DAY);
     return tx.db

@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { ApiError } from '../http/api-error';
 import type { Database } from './database';
 
@@ -14,5 +15,5 @@ export async function selectRow<Row>(db: Database, query: RawBuilder<Row>): Prom
 
 /** Aggregates the rows of `query` into a JSON array, so that one statement can return a whole screen. */
 export function toJsonArray(query: RawBuilder<unknown>) {
-  return sql`(select coalesce(json_agg(entry), '[]') from (${query}) as entry)`;
+  return jsonArrayFrom(sql`(${query})`);
 }

@@ -1,4 +1,4 @@
-import type { Locale } from '@volunteer/core/locales';
+import { mapLocales } from '@volunteer/core/locales';
 import { canShareDetails, composeShareMessage } from '@volunteer/core/outreach/share-message';
 import type { Share } from '@volunteer/core/schemas/outreach';
 import { isTaskActive } from '@volunteer/core/tasks/status';
@@ -17,9 +17,8 @@ export async function getShare({ db, settings, now }: ViewerContext, taskId: str
     .execute();
 
   const url = `${settings.PUBLIC_URL}/tasks/${task.id}`;
-  const composeMessage = (locale: Locale) => composeShareMessage({ ...task, items, url }, locale, now);
   return {
     hasDetails: canShareDetails(task),
-    messages: { en: composeMessage('en'), tr: composeMessage('tr'), ar: composeMessage('ar') },
+    messages: mapLocales((locale) => composeShareMessage({ ...task, items, url }, locale, now)),
   };
 }

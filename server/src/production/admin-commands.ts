@@ -1,13 +1,13 @@
 import { parseContact, type Contact } from '@volunteer/core/contacts';
 import { dbsUpdateSchema } from '@volunteer/core/schemas/people';
-import { findOrCreateUser } from '../account/find-or-create-user';
+import { findOrCreateUser, findUserId } from '../account/find-or-create-user';
 import { resetContactCodeLimits } from '../auth/code-counters';
 import { CommandError } from '../command-error';
 import type { Context } from '../context';
-import { CONTACT_COLUMNS } from '../db/tables/accounts';
 import { withTransaction } from '../db/transactions';
 import { sendTestMessages } from '../delivery/send-test-messages';
 import { assertAllowed } from '../http/api-error';
+import { isLastCoordinator } from '../people/list-coordinators';
 import { recordDbs } from '../people/record-dbs';
 import { updatePerson } from '../people/update-person';
 
@@ -40,19 +40,13 @@ export async function verifyCoordinatorDbs(
   if (!update)
     throw new CommandError('Expected an EXPIRY such as 2030-01-31, followed by adults, children or both.');
 
-  const coordinators = await context.db
-    .selectFrom('users')
-    .select(['id', 'contactEmail', 'contactPhone'])
-    .where('role', '=', 'coordinator')
-    .where('suspended', '=', false)
-    .execute();
-  const coordinator = coordinators.find((user) => user[CONTACT_COLUMNS[contact.channel]] === contact.address);
-  if (!coordinator || coordinators.length > 1) {
+  const userId = await findUserId(context.db, contact);
+  if (!userId || !(await isLastCoordinator(context.db, userId))) {
     throw new CommandError(
       `${contact.address} is not the sole coordinator. A coordinator must record this check in the app.`,
     );
   }
-  await recordDbs(context, coordinator.id, update);
+  await recordDbs(context, userId, update);
   return `Recorded the DBS check of ${contact.address}.`;
 }
 

@@ -3,7 +3,7 @@ import type { Task } from '@volunteer/core/schemas/tasks';
 import { calculateDates } from '@volunteer/core/signups/dates';
 import type { ViewerContext } from '../context';
 import { ApiError } from '../http/api-error';
-import { createConcern } from '../safeguarding/create-concern';
+import { createConcern } from '../safeguarding/concerns/create-concern';
 import { getTask } from '../tasks/get-task';
 import { withSignupLock } from './with-signup-lock';
 

@@ -1,10 +1,9 @@
 import type { AddedPostcode, Setup } from '@volunteer/core/schemas/community';
 import { isolateLeftToRight } from '@volunteer/core/text/bidi';
-import { formatDayWithYear } from '@volunteer/core/time/format';
-import { getLondonDay } from '@volunteer/core/time/london';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useRemovePostcode } from '../../data/setup';
+import { formatDayOf } from '../../i18n/format-instant';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
@@ -53,7 +52,7 @@ export function PostcodesSection({
     );
   }
 
-  const day = formatDayWithYear(getLondonDay(postcodeEdition.loadedAt), locale);
+  const day = formatDayOf(postcodeEdition.loadedAt, locale);
   return (
     <>
       <Section title={t('community.postcodes.title')}>

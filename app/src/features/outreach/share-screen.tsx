@@ -1,9 +1,9 @@
-import { LOCALE_NAMES, LOCALES } from '@volunteer/core/locales';
 import { useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
+import { LOCALE_OPTIONS } from '../../components/language-switch';
 import { useApiQuery } from '../../data/use-api-query';
 import { useDevice } from '../../device/use-device';
 import { useI18n } from '../../i18n/use-i18n';
@@ -15,12 +15,6 @@ import { Screen } from '../../ui/screen';
 import { QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useAction } from '../../ui/use-action';
-
-const LOCALE_OPTIONS = LOCALES.map((locale) => ({
-  value: locale,
-  label: LOCALE_NAMES[locale],
-  lang: locale,
-}));
 
 function ShareActions({ message }: { message: string }) {
   const { t } = useI18n();

@@ -1,11 +1,10 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Mail from 'lucide-react-native/icons/mail';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import Phone from 'lucide-react-native/icons/phone';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
+import { ContactRows } from '../../components/contact-rows';
 import { LanguageSwitch } from '../../components/language-switch';
 import { useApiQuery } from '../../data/use-api-query';
 import { useSession } from '../../data/use-session';
@@ -27,32 +26,14 @@ const REGULATOR_URL = 'https://ico.org.uk/make-a-complaint/';
 
 function ControllerSection() {
   const { t } = useI18n();
-  const { dialPhone, openUrl } = useDevice();
-  const { name, contactEmail, contactPhone } = useApiQuery('/api/community', {}).data ?? {};
+  const { openUrl } = useDevice();
+  const { name, contactEmail = null, contactPhone = null } = useApiQuery('/api/community', {}).data ?? {};
   return (
     <Section title={t('privacy.controller.title')}>
       <Card>
         <Text>{t('privacy.controller.message')}</Text>
         {name ? <FactRow bold icon={Users} text={name} direction="auto" /> : null}
-        {contactEmail ? (
-          <FactRow
-            icon={Mail}
-            text={contactEmail}
-            direction="ltr"
-            action={{
-              label: t('common.sendEmail'),
-              onPress: () => void openUrl(`mailto:${contactEmail}`),
-            }}
-          />
-        ) : null}
-        {contactPhone ? (
-          <FactRow
-            icon={Phone}
-            text={contactPhone}
-            direction="ltr"
-            action={{ label: t('common.call'), onPress: () => void dialPhone(contactPhone) }}
-          />
-        ) : null}
+        <ContactRows phone={contactPhone} email={contactEmail} />
         <Text>{t('privacy.controller.complaints')}</Text>
         <Button
           variant="quiet"

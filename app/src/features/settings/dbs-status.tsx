@@ -1,3 +1,4 @@
+import { getDbsStatus } from '@volunteer/core/safeguarding/dbs';
 import type { DbsRecord } from '@volunteer/core/signups/eligibility';
 import { formatDayWithYear } from '@volunteer/core/time/format';
 import { getLondonDay } from '@volunteer/core/time/london';
@@ -22,7 +23,7 @@ export function DbsStatus({ record }: { record: DbsRecord }) {
     );
   }
   const day = formatDayWithYear(dbsExpiry, locale);
-  if (dbsExpiry < today) {
+  if (getDbsStatus(record, today) === 'expired') {
     return (
       <Card tone="info">
         <FactRow

@@ -1,12 +1,12 @@
 import type { SessionSummary } from '@volunteer/core/schemas/auth';
-import { formatDayAndTime, formatDayWithYear } from '@volunteer/core/time/format';
-import { getLondonDay } from '@volunteer/core/time/london';
+import { formatDayAndTime } from '@volunteer/core/time/format';
 import Check from 'lucide-react-native/icons/check';
 import Laptop from 'lucide-react-native/icons/laptop';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEndOtherSessions } from '../../data/account';
 import { useApiList } from '../../data/use-api-list';
+import { formatDayOf } from '../../i18n/format-instant';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
@@ -19,7 +19,7 @@ function SessionCard({ session }: { session: SessionSummary }) {
   const { t, locale } = useI18n();
   const isPhone = session.platform === 'android' || session.platform === 'ios';
   const platform = t(`account.sessions.platforms.${session.platform}`);
-  const day = formatDayWithYear(getLondonDay(session.createdAt), locale);
+  const day = formatDayOf(session.createdAt, locale);
   return (
     <Card gap="sm">
       <FactRow

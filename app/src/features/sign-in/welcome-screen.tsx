@@ -3,7 +3,7 @@ import { ContactForm, type ContactFormProps } from '../../components/contact-for
 import { LanguageSwitch } from '../../components/language-switch';
 import { useReturnsToTask } from '../../components/use-returns-to-task';
 import { useCodeChannels } from '../../data/one-time-codes';
-import { useApiQuery } from '../../data/use-api-query';
+import { useCommunityName } from '../../data/use-community-name';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
@@ -15,7 +15,7 @@ export function WelcomeScreen(props: Omit<ContactFormProps, 'channel'>) {
   const { t } = useI18n();
   const returnsToTask = useReturnsToTask();
   const channels = useCodeChannels();
-  const communityName = useApiQuery('/api/community', {}).data?.name;
+  const communityName = useCommunityName();
   const onlyChannel = channels?.length === 1 ? channels[0] : undefined;
 
   return (

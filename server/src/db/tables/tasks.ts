@@ -1,11 +1,10 @@
 import type { Category } from '@volunteer/core/categories';
-import type { Language, Locale } from '@volunteer/core/locales';
+import type { Language } from '@volunteer/core/locales';
 import type { SafetyFlags } from '@volunteer/core/tasks/flags';
 import type { TaskStatus } from '@volunteer/core/tasks/status';
+import type { Translations } from '@volunteer/core/tasks/task-fields';
 import type { Instant } from '@volunteer/core/time/instant';
 import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
-
-type Translations = Generated<Partial<Record<Locale, string>>>;
 
 interface TasksTable extends SafetyFlags {
   id: Generated<string>;
@@ -18,9 +17,9 @@ interface TasksTable extends SafetyFlags {
   /** A trigger switches between `open` and `full`. */
   status: TaskStatus;
   title: string;
-  titleTranslations: Translations;
+  titleTranslations: Generated<Translations>;
   description: string;
-  descriptionTranslations: Translations;
+  descriptionTranslations: Generated<Translations>;
   category: Category;
   languages: Language[];
   startsAt: Instant;
@@ -68,7 +67,7 @@ interface ItemNeedsTable {
   taskId: string;
   position: number;
   name: string;
-  nameTranslations: Translations;
+  nameTranslations: Generated<Translations>;
   quantityNeeded: number;
   quantityPledged: GeneratedAlways<number>;
 }

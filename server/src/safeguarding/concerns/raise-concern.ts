@@ -5,7 +5,7 @@ import type { ViewerContext } from '../../context';
 import { withTransaction } from '../../db/transactions';
 import { ApiError } from '../../http/api-error';
 import { lockPerson } from '../../people/lock-person';
-import { createConcern, listReaderIds } from '../create-concern';
+import { createConcern, listReaderIds } from './create-concern';
 
 const MAX_CONCERNS_PER_DAY = 20;
 

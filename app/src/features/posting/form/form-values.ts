@@ -1,5 +1,5 @@
 import type { Category } from '@volunteer/core/categories';
-import type { Locale } from '@volunteer/core/locales';
+import { mapLocales, type Locale } from '@volunteer/core/locales';
 import type { ItemFields, TaskFields } from '@volunteer/core/schemas/posting';
 import type { TaskFormValues } from '@volunteer/core/schemas/task-form';
 import { applyForcedFlags } from '@volunteer/core/tasks/flags';
@@ -10,7 +10,7 @@ import { HOUR } from '@volunteer/core/time/instant';
 
 // Every input has an initial value, because react-hook-form counts a key that appears later as a change.
 export function fillTranslations(translations?: Translations): Record<Locale, string> {
-  return { en: '', tr: '', ar: '', ...translations };
+  return mapLocales((locale) => translations?.[locale] ?? '');
 }
 
 export function toItemValues({ id, name, nameTranslations, quantityNeeded }: ItemFields) {

@@ -1,11 +1,11 @@
 import type { ConcernSource } from '@volunteer/core/safeguarding/concerns';
 import type { ConcernInput } from '@volunteer/core/schemas/concerns';
-import type { Transaction } from '../db/transactions';
-import { createNotices } from '../notices/create-notices';
-import { listCoordinators } from '../people/list-coordinators';
-import { selectName } from '../people/select-name';
-import { resolveSubjects } from './concerns/resolve-subjects';
-import { getPublishedTask } from '../tasks/get-published-task';
+import type { Transaction } from '../../db/transactions';
+import { createNotices } from '../../notices/create-notices';
+import { listCoordinators } from '../../people/list-coordinators';
+import { selectName } from '../../people/select-name';
+import { getPublishedTask } from '../../tasks/get-published-task';
+import { resolveSubjects } from './resolve-subjects';
 
 interface NewConcern extends Partial<ConcernInput> {
   text: string;
