@@ -3,9 +3,14 @@ import { z } from 'zod';
 import { DeliveryError } from '../delivery/delivery-error';
 import type { Settings } from '../settings';
 import { renderCodeEmail, renderNoticeEmail } from './render-email';
-import { withTimeout, type ContactSender } from './sender';
+import type { ContactSender } from './sender';
 
 export const MAX_SMTP_CONNECTIONS = 5;
+
+// Enough for a full hall to sign in at once.
+const MAX_CODE_CONNECTIONS = 20;
+// Shorter than the time after which a NAT gateway silently drops an idle connection.
+const CODE_IDLE_TIMEOUT_MS = 60_000;
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1'];
 
@@ -17,6 +22,7 @@ async function sendEmail(transport: Transporter, to: string, email: SendMailOpti
   try {
     await transport.sendMail({ ...email, to });
   } catch (error) {
+    if (email.signal?.aborted) throw new DeliveryError('transient', 'ETIMEDOUT');
     const { code = 'SMTP', responseCode, permanent } = error as NodemailerError;
     const reason = responseCode ? `${code} ${responseCode}` : code;
     throw new DeliveryError(permanent ? 'permanent' : 'transient', reason);
@@ -35,19 +41,31 @@ export function createSmtpSender(settings: Settings, timeoutMs: number): Contact
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
   };
   const defaults = { from: settings.MAIL_FROM, headers: { 'Auto-Submitted': 'auto-generated' } };
-  // A code has its own connection, so that it never waits behind a batch of reminders.
-  const codeTransport = createTransport(options, defaults);
+  // Codes have their own pool, so that they never wait behind a batch of reminders.
+  const codeTransport = createTransport(
+    { ...options, pool: true, maxConnections: MAX_CODE_CONNECTIONS, idleTimeout: CODE_IDLE_TIMEOUT_MS },
+    defaults,
+  );
   const noticeTransport = createTransport(
-    { ...options, pool: true, maxConnections: MAX_SMTP_CONNECTIONS, maxRequeues: 0 },
+    {
+      ...options,
+      pool: true,
+      maxConnections: MAX_SMTP_CONNECTIONS,
+      maxRequeues: 0,
+      socketTimeout: timeoutMs,
+    },
     defaults,
   );
 
   return {
+    // The signal also removes a queued code, which would otherwise be sent after its failure was reported.
     sendCode: ({ contact, code, locale }) =>
-      withTimeout(sendEmail(codeTransport, contact.address, renderCodeEmail(code, locale)), timeoutMs),
+      sendEmail(codeTransport, contact.address, {
+        ...renderCodeEmail(code, locale),
+        signal: AbortSignal.timeout(timeoutMs),
+      }),
     async send(message) {
       const headers = message.unsubscribe && {
         'List-Unsubscribe': `<${message.unsubscribe.oneClickUrl}>`,
@@ -59,6 +77,9 @@ export function createSmtpSender(settings: Settings, timeoutMs: number): Contact
       });
       return {};
     },
-    close: () => noticeTransport.close(),
+    close() {
+      codeTransport.close();
+      noticeTransport.close();
+    },
   };
 }

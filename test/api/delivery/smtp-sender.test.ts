@@ -115,6 +115,33 @@ test('no reply is a transient failure', async () => {
   await expect(result).rejects.toMatchObject({ kind: 'transient', reason: 'ETIMEDOUT' });
 });
 
+test('a code that gets no reply is a transient failure', async () => {
+  const { sender } = await setUpSender({ timeoutMs: SHORT_TIMEOUT_MS });
+
+  const result = sender.sendCode({ ...CODE, contact: { channel: 'email', address: 'silent@example.org' } });
+
+  await expect(result).rejects.toMatchObject({ kind: 'transient', reason: 'ETIMEDOUT' });
+});
+
+test('consecutive codes share a connection', async () => {
+  const { sender, sockets } = await setUpSender();
+
+  await sender.sendCode(CODE);
+  await sender.sendCode(CODE);
+
+  expect(sockets).toHaveLength(1);
+});
+
+test('a code is sent once after the mail server dropped the idle connection', async () => {
+  const { sender, sockets, emails } = await setUpSender();
+  await sender.sendCode(CODE);
+  sockets[0].destroy();
+
+  await sender.sendCode(CODE);
+
+  expect(emails).toHaveLength(2);
+});
+
 test('a recipient that gets no reply does not delay the next', async () => {
   const { sender } = await setUpSender();
 

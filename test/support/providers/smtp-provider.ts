@@ -38,6 +38,8 @@ export async function startSmtpProvider() {
   // A client that times out resets its connection.
   smtpServer.on('error', () => undefined);
   const server = smtpServer.listen(0, '127.0.0.1');
+  const sockets = [];
+  server.on('connection', (socket) => sockets.push(socket));
   await once(server, 'listening');
 
   return {
@@ -48,6 +50,7 @@ export async function startSmtpProvider() {
     },
     emails,
     logins,
+    sockets,
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }
