@@ -11,6 +11,7 @@ import { safeguardingMigration } from './migrations/007-safeguarding';
 import { outreachMigration } from './migrations/008-outreach';
 import { communityMigration } from './migrations/009-community';
 import { reportsMigration } from './migrations/010-reports';
+import { coveringIndexesMigration } from './migrations/011-covering-indexes';
 
 // A released migration never changes: append a new one.
 const MIGRATION_SCRIPTS = {
@@ -24,6 +25,7 @@ const MIGRATION_SCRIPTS = {
   '008-outreach': outreachMigration,
   '009-community': communityMigration,
   '010-reports': reportsMigration,
+  '011-covering-indexes': coveringIndexesMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that makes concurrent starts safe. */

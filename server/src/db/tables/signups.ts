@@ -20,6 +20,8 @@ interface SignupsTable {
   startedAt: Instant | null;
   finishedAt: Instant | null;
   finishEstimated: Generated<boolean>;
+  /** A trigger copies it from `dateAwards`. Null until the volunteer gives feedback. */
+  datesAwarded: GeneratedAlways<number | null>;
   createdAt: Instant;
 }
 export type SignupRow = Selectable<SignupsTable>;
