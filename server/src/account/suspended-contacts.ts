@@ -25,5 +25,5 @@ export async function reportReturningContact(
     .executeTakeFirst();
   if (!record) return;
   await recordAuditEntry(tx, { kind: 'suspended_contact_returned', subjectId: userId, details: record });
-  await notifyCoordinators(tx, { kind: 'suspended_contact_returned' });
+  await notifyCoordinators(tx, [{ kind: 'suspended_contact_returned' }]);
 }

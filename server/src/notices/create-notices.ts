@@ -26,40 +26,54 @@ export async function createNotices(tx: Transaction, notices: NewNotice[]): Prom
   `.execute(tx.db);
 }
 
-/** Notifies the volunteer of each signup, naming their own slot. */
+/** A notice for the volunteer of `signup`, naming their own slot. */
+export function toVolunteerNotice(signup: SignupRow, kind: NoticeKind): NewNotice {
+  const { id, userId, taskId, slotStart, slotEnd } = signup;
+  return { userId, kind, taskId, signupId: id, params: { startsAt: slotStart, endsAt: slotEnd } };
+}
+
 export function notifyVolunteers(tx: Transaction, signups: SignupRow[], kind: NoticeKind): Promise<void> {
   return createNotices(
     tx,
-    signups.map(({ id, userId, taskId, slotStart, slotEnd }) => ({
-      userId,
-      kind,
-      taskId,
-      signupId: id,
-      params: { startsAt: slotStart, endsAt: slotEnd },
-    })),
+    signups.map((signup) => toVolunteerNotice(signup, kind)),
   );
 }
 
-export function notifyOrganiser(
-  tx: Transaction,
-  task: Pick<TaskRow, 'id' | 'organiserId' | 'startsAt' | 'endsAt' | 'atHome'>,
-  kind: NoticeKind,
-): Promise<void> {
+type OrganisedTask = Pick<TaskRow, 'id' | 'organiserId' | 'startsAt' | 'endsAt' | 'atHome'>;
+
+export function toOrganiserNotice(task: OrganisedTask, kind: NoticeKind): NewNotice {
   // A request changes nothing for the recipient until it is approved.
   const phoneRecipient = task.atHome && kind !== 'signup_requested';
   const params = { startsAt: task.startsAt, endsAt: task.endsAt, phoneRecipient };
-  return createNotices(tx, [{ userId: task.organiserId, kind, taskId: task.id, params }]);
+  return { userId: task.organiserId, kind, taskId: task.id, params };
+}
+
+export function notifyOrganiser(tx: Transaction, task: OrganisedTask, kind: NoticeKind): Promise<void> {
+  return notifyOrganisers(tx, [task], kind);
+}
+
+export function notifyOrganisers(tx: Transaction, tasks: OrganisedTask[], kind: NoticeKind): Promise<void> {
+  return createNotices(
+    tx,
+    tasks.map((task) => toOrganiserNotice(task, kind)),
+  );
+}
+
+/** A notice that names the times of `task`, and has no recipient yet. */
+export function toTaskNotice(task: Pick<TaskRow, 'id' | 'startsAt' | 'endsAt'>, kind: NoticeKind) {
+  return { kind, taskId: task.id, params: { startsAt: task.startsAt, endsAt: task.endsAt } };
 }
 
 export async function notifyCoordinators(
   tx: Transaction,
-  notice: Omit<NewNotice, 'userId'>,
+  notices: Omit<NewNotice, 'userId'>[],
   excludedIds: (string | null)[] = [],
 ): Promise<void> {
+  if (notices.length === 0) return;
   const coordinators = await listCoordinators(tx.db);
   const recipients = coordinators.filter(({ id }) => !excludedIds.includes(id));
   await createNotices(
     tx,
-    recipients.map(({ id }) => ({ ...notice, userId: id })),
+    notices.flatMap((notice) => recipients.map(({ id }) => ({ ...notice, userId: id }))),
   );
 }

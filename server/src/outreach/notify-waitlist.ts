@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 import type { Transaction } from '../db/transactions';
 import { createNotices } from '../notices/create-notices';
 
-/** Notifies everyone waiting for `taskId` if it can be joined again. Without `taskId`, covers every task. */
-export async function notifyWaitlist(tx: Transaction, taskId?: string): Promise<void> {
+/** Notifies everyone waiting for those of `taskIds` that can be joined again. By default, covers every task. */
+export async function notifyWaitlists(tx: Transaction, taskIds?: string[]): Promise<void> {
   const { rows } = await sql<{ userId: string; taskId: string; startsAt: Instant; endsAt: Instant }>`
     with due as materialized (
       select entry.user_id, entry.task_id, tasks.starts_at, tasks.ends_at
       from waitlist_entries as entry join tasks on tasks.id = entry.task_id
-      where ${taskId ? sql`entry.task_id = ${taskId}` : sql.lit(true)} and not entry.notified
+      where ${taskIds ? sql`entry.task_id = any(${taskIds})` : sql.lit(true)} and not entry.notified
         and tasks.status = 'open' and tasks.places_left > 0 and not tasks.needs_lead
         and tasks.join_deadline_at > ${tx.now}
       for no key update of entry skip locked

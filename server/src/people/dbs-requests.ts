@@ -23,7 +23,7 @@ export async function requestDbsCheck(context: ViewerContext, taskId?: string) {
       .onConflict((conflict) => conflict.doNothing())
       .returning('userId')
       .executeTakeFirst();
-    if (newRequest) await notifyCoordinators(tx, { kind: 'dbs_requested' });
+    if (newRequest) await notifyCoordinators(tx, [{ kind: 'dbs_requested' }]);
   });
   return getDbsRequest(context);
 }

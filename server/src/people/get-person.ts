@@ -49,10 +49,11 @@ function getPersonRecord({ db, viewer, locale }: ViewerContext, userId: string):
 
 export async function getPerson(context: ViewerContext, userId: string, cursor?: string): Promise<Person> {
   const { db, locale } = context;
-  const history = await pageNewestFirst(selectHistory(db, userId, locale), ['slotEnd', 'signups.id'], cursor);
+  const signups = selectHistory(db, locale).where('signups.userId', '=', userId);
+  const history = await pageNewestFirst(signups, ['slotEnd', 'signups.id'], cursor);
   return {
     ...(await getPersonRecord(context, userId)),
     ...toPage(history, (entry) => [entry.slotEnd, entry.id]),
-    commitments: await listCommitments(context, userId, locale),
+    commitments: await listCommitments(db, [userId], context.now, locale),
   };
 }

@@ -2,11 +2,12 @@ import { DEFAULT_LOCALE } from '@volunteer/core/locales';
 import { listIneligibleCommitments, NO_DBS_RECORD } from '@volunteer/core/safeguarding/dbs';
 import type { DbsUpdate } from '@volunteer/core/schemas/people';
 import type { DbsRecord } from '@volunteer/core/signups/eligibility';
+import { sql } from 'kysely';
 import { recordAuditEntry } from '../audit/record-audit-entry';
-import { lockTask, withGlobalLock, type Transaction, type TransactionContext } from '../db/transactions';
+import { withGlobalLock, type Transaction, type TransactionContext } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { createNotices } from '../notices/create-notices';
-import { warnIfLeadUnchecked } from '../safeguarding/warn-unchecked-lead';
+import { warnOfUncheckedLeads } from '../safeguarding/warn-unchecked-lead';
 import { endSignups } from '../signups/end-signups';
 import { isActiveTask } from '../tasks/task-columns';
 import { dismissDbsRequest } from './dbs-requests';
@@ -20,12 +21,14 @@ function toDbsRecord(update: DbsUpdate): DbsRecord {
 }
 
 async function cancelIneligibleSignups(tx: Transaction, userId: string, record: DbsRecord): Promise<void> {
-  const commitments = await listCommitments(tx, userId, DEFAULT_LOCALE);
-  for (const { id, taskId } of listIneligibleCommitments(record, commitments, tx.now)) {
-    const task = await lockTask(tx, taskId);
-    const signups = await tx.db.selectFrom('signups').selectAll().where('id', '=', id).execute();
-    await endSignups(tx, task, signups, 'ineligible');
-  }
+  const commitments = await listCommitments(tx.db, [userId], tx.now, DEFAULT_LOCALE);
+  const signupIds = listIneligibleCommitments(record, commitments, tx.now).map(({ id }) => id);
+  const signups = await tx.db
+    .selectFrom('signups')
+    .selectAll()
+    .where(sql<boolean>`id = any(${signupIds})`)
+    .execute();
+  await endSignups(tx, signups, 'ineligible');
 }
 
 async function recheckLedTasks(tx: Transaction, userId: string): Promise<void> {
@@ -37,7 +40,7 @@ async function recheckLedTasks(tx: Transaction, userId: string): Promise<void> {
     .where(isActiveTask)
     .orderBy('startsAt')
     .execute();
-  for (const task of tasks) await warnIfLeadUnchecked(tx, task);
+  await warnOfUncheckedLeads(tx, tasks);
 }
 
 /** `context.viewer` is null for the server command that verifies a sole coordinator. */

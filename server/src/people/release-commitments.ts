@@ -1,6 +1,6 @@
 import { UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
 import type { SignupRow } from '../db/tables/signups';
-import { lockTask, type Transaction } from '../db/transactions';
+import type { Transaction } from '../db/transactions';
 import { withdrawPledges } from '../pledges/save-pledges';
 import { endSignups } from '../signups/end-signups';
 import { transferTasks } from './transfer-tasks';
@@ -26,20 +26,16 @@ export async function releaseCommitments(
   // First, so that the notices of vacancies go to the new organiser.
   await transferTasks(tx, userId);
 
-  for (const signup of await listUpcomingSignups(tx, userId)) {
-    const task = await lockTask(tx, signup.taskId);
-    await endSignups(tx, task, [signup], reason === 'suspended' ? 'ineligible' : 'withdrawn');
-  }
+  const signups = await listUpcomingSignups(tx, userId);
+  await endSignups(tx, signups, reason === 'suspended' ? 'ineligible' : 'withdrawn');
 
   const pledgedTasks = await tx.db
-    .selectFrom('pledges')
-    .innerJoin('tasks', 'tasks.id', 'pledges.taskId')
-    .select('tasks.id')
-    .distinct()
-    .where('pledges.userId', '=', userId)
-    .where('tasks.endsAt', '>', tx.now)
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', 'in', tx.db.selectFrom('pledges').select('taskId').where('userId', '=', userId))
+    .where('endsAt', '>', tx.now)
     .execute();
-  for (const { id } of pledgedTasks) await withdrawPledges(tx, await lockTask(tx, id), userId);
+  await withdrawPledges(tx, pledgedTasks, userId);
 
   await tx.db.deleteFrom('waitlistEntries').where('userId', '=', userId).execute();
 }

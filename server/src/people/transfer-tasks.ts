@@ -2,8 +2,8 @@ import { isTaskActive } from '@volunteer/core/tasks/status';
 import { isAfter } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Transaction } from '../db/transactions';
-import { createNotices, notifyCoordinators } from '../notices/create-notices';
-import { endTask } from '../tasks/end-task';
+import { createNotices, notifyCoordinators, toTaskNotice } from '../notices/create-notices';
+import { endTasks } from '../tasks/end-tasks';
 import { setLead } from '../tasks/lead';
 import { listCoordinators } from './list-coordinators';
 
@@ -32,10 +32,10 @@ async function reassignOrganiser(tx: Transaction, userId: string): Promise<void>
     .execute();
   if (tasks.length === 0) return;
 
-  for (const task of tasks) {
-    tx.changedTaskIds.add(task.id);
-    if (successorId === null && isTaskActive(task) && isAfter(task.endsAt, tx.now))
-      await endTask(tx, task, 'task_cancelled');
+  for (const task of tasks) tx.changedTaskIds.add(task.id);
+  if (successorId === null) {
+    const upcomingTasks = tasks.filter((task) => isTaskActive(task) && isAfter(task.endsAt, tx.now));
+    await endTasks(tx, upcomingTasks, 'task_cancelled');
   }
   await createNotices(tx, [
     { userId: successorId, kind: 'tasks_inherited', params: { total: tasks.length } },
@@ -51,12 +51,12 @@ export async function releaseLeads(tx: Transaction, userId: string): Promise<voi
     .where('organiserId', 'is distinct from', userId)
     .where('status', 'in', ['draft', 'open', 'full'])
     .execute();
+  if (tasks.length === 0) return;
 
-  for (const task of tasks) {
-    const { id, needsLead, startsAt, endsAt } = await setLead(tx, task, null);
-    if (!needsLead || !isAfter(endsAt, tx.now)) continue;
-    await notifyCoordinators(tx, { kind: 'lead_vacant', taskId: id, params: { startsAt, endsAt } }, [userId]);
-  }
+  const notices = (await setLead(tx, tasks, null))
+    .filter((task) => task.needsLead && isAfter(task.endsAt, tx.now))
+    .map((task) => toTaskNotice(task, 'lead_vacant'));
+  await notifyCoordinators(tx, notices, [userId]);
 }
 
 /**

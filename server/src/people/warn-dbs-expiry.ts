@@ -25,8 +25,10 @@ export function warnDbsExpiry(context: Context): Promise<void> {
       newWarnings.map(({ userId, expiry }) => ({ userId, kind: 'dbs_expiring', params: { day: expiry } })),
     );
     // The notice names nobody, so checks that expire on the same day share one.
-    for (const day of new Set(newWarnings.map((warning) => warning.expiry))) {
-      await notifyCoordinators(tx, { kind: 'dbs_renewal_due', params: { day } });
-    }
+    const expiryDays = new Set(newWarnings.map((warning) => warning.expiry));
+    await notifyCoordinators(
+      tx,
+      [...expiryDays].map((day) => ({ kind: 'dbs_renewal_due', params: { day } })),
+    );
   });
 }

@@ -1,8 +1,9 @@
 import { decidePledge } from '@volunteer/core/pledges/decide-pledge';
+import { sql } from 'kysely';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { ApiError, assertAllowed } from '../http/api-error';
-import { notifyOrganiser } from '../notices/create-notices';
+import { notifyOrganiser, notifyOrganisers } from '../notices/create-notices';
 
 export interface Pledge {
   itemId: string;
@@ -10,61 +11,65 @@ export interface Pledge {
   quantity: number;
 }
 
-/** Returns the change in the user's quantity. */
-async function savePledge(
-  tx: Transaction,
-  task: TaskRow,
-  userId: string,
-  { itemId, quantity }: Pledge,
-): Promise<number> {
-  const item = await tx.db
+function listItems(tx: Transaction, taskId: string, userId: string) {
+  return tx.db
     .selectFrom('itemNeeds')
     .leftJoin('pledges', (join) =>
       join.onRef('pledges.itemNeedId', '=', 'itemNeeds.id').on('pledges.userId', '=', userId),
     )
     .select((eb) => [
+      'itemNeeds.id',
       'quantityNeeded',
       'quantityPledged',
       eb.fn.coalesce('quantity', eb.lit(0)).as('myQuantity'),
     ])
-    .where('itemNeeds.id', '=', itemId)
-    .where('itemNeeds.taskId', '=', task.id)
-    .executeTakeFirstOrThrow(() => new ApiError('not_found'));
-  assertAllowed(decidePledge({ task, item, quantity, now: tx.now }));
-
-  if (quantity === 0) {
-    await tx.db.deleteFrom('pledges').where('itemNeedId', '=', itemId).where('userId', '=', userId).execute();
-  } else if (quantity !== item.myQuantity) {
-    await tx.db
-      .insertInto('pledges')
-      .values({ taskId: task.id, itemNeedId: itemId, userId, quantity, createdAt: tx.now })
-      .onConflict((conflict) =>
-        conflict.columns(['itemNeedId', 'userId']).doUpdateSet({ quantity, received: false }),
-      )
-      .execute();
-  }
-  return quantity - item.myQuantity;
+    .where('itemNeeds.taskId', '=', taskId)
+    .execute();
 }
 
+/** If `pledges` name an item twice, the last one applies. */
 export async function savePledges(
   tx: Transaction,
   task: TaskRow,
   userId: string,
   pledges: Pledge[],
 ): Promise<void> {
-  const changes: number[] = [];
-  for (const pledge of pledges) changes.push(await savePledge(tx, task, userId, pledge));
-  if (changes.some((change) => change < 0)) await notifyOrganiser(tx, task, 'pledge_reduced');
+  if (pledges.length === 0) return;
+
+  const items = await listItems(tx, task.id, userId);
+  const quantitiesById = new Map(pledges.map(({ itemId, quantity }) => [itemId.toLowerCase(), quantity]));
+  const changes = [...quantitiesById].flatMap(([itemId, quantity]) => {
+    const item = items.find(({ id }) => id === itemId);
+    if (!item) throw new ApiError('not_found');
+    assertAllowed(decidePledge({ task, item, quantity, now: tx.now }));
+    return quantity === item.myQuantity ? [] : { itemId, quantity, isReduction: quantity < item.myQuantity };
+  });
+
+  await sql`
+    with change as (
+      select * from jsonb_to_recordset(${JSON.stringify(changes)}) as change ("itemId" uuid, quantity int)
+    ), withdrawn as (
+      delete from pledges
+      where task_id = ${task.id} and user_id = ${userId}
+        and item_need_id in (select "itemId" from change where quantity = 0)
+    )
+    insert into pledges (task_id, item_need_id, user_id, quantity, created_at)
+    select ${task.id}, "itemId", ${userId}, quantity, ${tx.now} from change where quantity > 0
+    on conflict (item_need_id, user_id) do update set quantity = excluded.quantity, received = false
+  `.execute(tx.db);
+  if (changes.some((change) => change.isReduction)) await notifyOrganiser(tx, task, 'pledge_reduced');
 }
 
-/** Withdraws the pledges of `userId` on a locked task, except those that have already been received. */
-export async function withdrawPledges(tx: Transaction, task: TaskRow, userId: string): Promise<void> {
-  const withdrawn = await tx.db
+/** Withdraws the pledges of `userId` on locked `tasks`, except those that have already been received. */
+export async function withdrawPledges(tx: Transaction, tasks: TaskRow[], userId: string): Promise<void> {
+  const withdrawnPledges = await tx.db
     .deleteFrom('pledges')
-    .where('taskId', '=', task.id)
+    .where(sql<boolean>`task_id = any(${tasks.map((task) => task.id)})`)
     .where('userId', '=', userId)
     .where('received', '=', false)
-    .returning('id')
+    .returning('taskId')
     .execute();
-  if (withdrawn.length > 0) await notifyOrganiser(tx, task, 'pledge_reduced');
+  const changedTasks = tasks.filter((task) => withdrawnPledges.some((pledge) => pledge.taskId === task.id));
+  for (const task of changedTasks) tx.changedTaskIds.add(task.id);
+  await notifyOrganisers(tx, changedTasks, 'pledge_reduced');
 }

@@ -3,7 +3,7 @@ import type { Task } from '@volunteer/core/schemas/tasks';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import type { ViewerContext } from '../context';
 import { ApiError } from '../http/api-error';
-import { endTask } from '../tasks/end-task';
+import { endTasks } from '../tasks/end-tasks';
 import { getTask } from '../tasks/get-task';
 import { listParticipants, summarizeImpact } from './impact';
 import { listSelectedTasks, withSelectionLock } from './series';
@@ -18,7 +18,7 @@ export async function cancelTask(
     // A cancelled task is readable by everyone, so cancelling a draft would publish it.
     if (tasks.some((task) => task.status === 'draft')) throw new ApiError('task_is_draft');
     if (tasks.every((task) => task.status === 'done')) throw new ApiError('task_ended');
-    for (const task of tasks.filter(isTaskActive)) await endTask(tx, task, 'task_cancelled');
+    await endTasks(tx, tasks.filter(isTaskActive), 'task_cancelled');
   });
   return getTask(context, taskId);
 }

@@ -1,13 +1,12 @@
 import type { Impact, TaskEdit } from '@volunteer/core/schemas/posting';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { hasSameFields } from '@volunteer/core/tasks/task-fields';
-import { isAfter } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
 import type { Transaction } from '../db/transactions';
 import { getTask } from '../tasks/get-task';
-import { applyEdit } from './apply-edit';
-import { summarizeImpact, type Effect } from './impact';
+import { applyEdits } from './apply-edit';
+import { summarizeImpact } from './impact';
 import { planEdit, type EditPlan } from './plan-edit';
 import { withSelectionLock } from './series';
 
@@ -15,13 +14,7 @@ async function applyPlans(tx: Transaction, plans: EditPlan[]): Promise<Impact> {
   const changedPlans = plans.filter(
     ({ stored, next, publishes }) => publishes || !hasSameFields(stored, next),
   );
-  // Postpone the last task first, so that a moved slot cannot overlap one that is about to move.
-  if (changedPlans.some(({ stored, next }) => isAfter(next.startsAt, stored.startsAt)))
-    changedPlans.reverse();
-
-  const effects: Effect[] = [];
-  for (const plan of changedPlans) effects.push(...(await applyEdit(tx, plan.stored.row, plan)));
-  return summarizeImpact(changedPlans.length, effects);
+  return summarizeImpact(changedPlans.length, await applyEdits(tx, changedPlans));
 }
 
 function runEdit(context: ViewerContext, taskId: string, edit: TaskEdit, apply: typeof applyPlans) {

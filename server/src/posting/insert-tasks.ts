@@ -4,7 +4,7 @@ import { isAfter } from '@volunteer/core/time/instant';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import type { Area } from '../postcodes/geocoder';
-import { warnIfLeadUnchecked } from '../safeguarding/warn-unchecked-lead';
+import { warnOfUncheckedLeads } from '../safeguarding/warn-unchecked-lead';
 import { toPrivateValues, toTaskValues } from './task-values';
 
 interface TaskBatch {
@@ -55,6 +55,6 @@ export async function insertTasks(tx: Transaction, batch: TaskBatch): Promise<Ta
   for (const task of tasks) tx.changedTaskIds.add(task.id);
   // A DBS check that is valid for the last task is valid for all of them.
   const lastTask = tasks.reduce((last, task) => (isAfter(task.endsAt, last.endsAt) ? task : last));
-  await warnIfLeadUnchecked(tx, lastTask);
+  await warnOfUncheckedLeads(tx, [lastTask]);
   return tasks;
 }

@@ -1,11 +1,13 @@
 import type { NoticeKind } from '@volunteer/core/notices';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
-import { createNotices } from '../notices/create-notices';
+import { createNotices, type NewNotice } from '../notices/create-notices';
 import type { Participant } from './impact';
-import type { EditPlan } from './plan-edit';
+import type { SavedEdit } from './save-edits';
 
-function getNoticeKind({ stored, next }: EditPlan, hasNewArea: boolean): NoticeKind | null {
+function getNoticeKind({ stored, next, previous, task }: SavedEdit): NoticeKind | null {
+  if (previous.status === 'draft') return null;
+  const hasNewArea = previous.areaName !== task.areaName;
   const hasNewTime = stored.startsAt !== next.startsAt || stored.endsAt !== next.endsAt;
   const hasNewLocation =
     stored.areaPostcode !== next.areaPostcode || stored.addressPrivate !== next.addressPrivate;
@@ -14,23 +16,7 @@ function getNoticeKind({ stored, next }: EditPlan, hasNewArea: boolean): NoticeK
   return stored.dropOff === next.dropOff ? null : 'drop_off_changed';
 }
 
-interface AppliedEdit {
-  previous: TaskRow;
-  task: TaskRow;
-  plan: EditPlan;
-  participants: Participant[];
-}
-
-/** Notifies each person once of a new time or location, and returns the participants that it concerns. */
-export async function notifyOfEdit(
-  tx: Transaction,
-  { previous, task, plan, participants }: AppliedEdit,
-): Promise<Participant[]> {
-  const kind = getNoticeKind(plan, previous.areaName !== task.areaName);
-  if (kind === null || previous.status === 'draft') return [];
-
-  const isForPledgers = kind === 'drop_off_changed';
-  const affected = participants.filter(({ signupId }) => !isForPledgers || signupId === null);
+function listNotices({ previous, task }: SavedEdit, kind: NoticeKind, affected: Participant[]): NewNotice[] {
   const userIds = new Set([...affected.map(({ userId }) => userId), task.organiserId, task.leadId]);
   const params = {
     startsAt: task.startsAt,
@@ -40,14 +26,32 @@ export async function notifyOfEdit(
     previousEndsAt: previous.endsAt,
     previousAreaName: previous.areaName,
   };
+  return [...userIds].map((userId) => ({
+    userId,
+    kind,
+    taskId: task.id,
+    params: { ...params, phoneRecipient: task.atHome && userId === task.organiserId },
+  }));
+}
+
+/** Notifies each person, once per task, of a new time or location. Returns the participants that it concerns. */
+export async function notifyOfEdits(
+  tx: Transaction,
+  edits: SavedEdit[],
+  participants: Participant[],
+): Promise<Participant[]> {
+  const results = edits.flatMap((edit) => {
+    const kind = getNoticeKind(edit);
+    if (kind === null) return [];
+    const isForPledgers = kind === 'drop_off_changed';
+    const affected = participants.filter(
+      ({ taskId, signupId }) => taskId === edit.task.id && (!isForPledgers || signupId === null),
+    );
+    return { affected, notices: listNotices(edit, kind, affected) };
+  });
   await createNotices(
     tx,
-    [...userIds].map((userId) => ({
-      userId,
-      kind,
-      taskId: task.id,
-      params: { ...params, phoneRecipient: task.atHome && userId === task.organiserId },
-    })),
+    results.flatMap(({ notices }) => notices),
   );
-  return affected;
+  return results.flatMap(({ affected }) => affected);
 }

@@ -1,76 +1,110 @@
 import { DEFAULT_LOCALE } from '@volunteer/core/locales';
-import type { VolunteerFacts } from '@volunteer/core/signups/eligibility';
+import type { Commitment, VolunteerFacts } from '@volunteer/core/signups/eligibility';
+import type { Slot } from '@volunteer/core/signups/slot';
 import { CANCEL_REASONS, occupiesCapacity, UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
-import { recheckSignup } from '@volunteer/core/tasks/recheck-signup';
+import { hasChangedTerms, recheckSignup } from '@volunteer/core/tasks/recheck-signup';
 import { sql } from 'kysely';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
+import { updateRows } from '../db/update-rows';
+import { listCommitments } from '../people/select-history';
 import { deleteReminders, scheduleReminders } from '../reminders/schedule-reminders';
-import { warnNearChildrenLimit } from '../safeguarding/warn-children-limit';
+import { isNearChildrenLimit, sendChildrenLimitWarnings } from '../safeguarding/warn-children-limit';
 import { endSignups } from '../signups/end-signups';
 import { listSignups } from '../signups/list-signups';
-import { selectVolunteerFacts } from '../signups/volunteer-facts';
+import type { SavedEdit } from './save-edits';
 
-/** The batch form of `lockVolunteer`. Returns the facts by user id. */
-async function lockVolunteers(tx: Transaction, taskId: string, signups: SignupRow[]) {
-  const userIds = signups.flatMap((signup) => signup.userId ?? []);
-  await sql`select from users where id = any(${userIds}) order by id for no key update`.execute(tx.db);
-  const { rows } = await sql<{ id: string; facts: VolunteerFacts }>`
-    select member.id, ${selectVolunteerFacts(sql.ref<string>('member.id'), DEFAULT_LOCALE)} as facts
-    from tasks, unnest(${userIds}::uuid[]) as member (id) where tasks.id = ${taskId}
-  `.execute(tx.db);
-  return new Map<string | null, VolunteerFacts>(rows.map(({ id, facts }) => [id, facts]));
+interface Volunteer extends VolunteerFacts {
+  /** `id` is the signup's. */
+  commitments: (Commitment & { id: string })[];
 }
 
-/** Only a fixed task's slots move, so each of `signups` takes the task's own times. */
-async function moveSlots(tx: Transaction, task: TaskRow, signups: SignupRow[]): Promise<void> {
-  if (signups.length === 0) return;
-  const slot = { slotStart: task.startsAt, slotEnd: task.endsAt };
-  await tx.db
-    .updateTable('signups')
-    .set(slot)
-    .where(sql<boolean>`id = any(${signups.map((signup) => signup.id)})`)
+/** Locks the volunteers of `signups`. Returns their facts by user id, without the signups that may be cancelled. */
+async function lockVolunteers(tx: Transaction, tasks: TaskRow[], signups: SignupRow[]) {
+  const userIds = [...new Set(signups.flatMap((signup) => signup.userId ?? []))];
+  const users = await tx.db
+    .selectFrom('users')
+    .select(['id', 'suspended', 'dbsVerified', 'dbsExpiry', 'dbsCovers'])
+    .where(sql<boolean>`id = any(${userIds})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
     .execute();
 
-  const signupsWithNewStart = signups
-    .filter((signup) => signup.slotStart !== slot.slotStart)
-    .map((signup) => ({ ...signup, ...slot }));
+  const [earliestStart = tx.now] = tasks.map((task) => task.startsAt).sort();
+  const cancellableIds = new Set(signups.filter(({ status }) => status !== 'started').map(({ id }) => id));
+  const volunteers = new Map<string | null, Volunteer>(
+    users.map((user) => [user.id, { ...user, commitments: [] }]),
+  );
+  for (const commitment of await listCommitments(tx.db, userIds, earliestStart, DEFAULT_LOCALE)) {
+    if (!cancellableIds.has(commitment.id)) volunteers.get(commitment.userId)?.commitments.push(commitment);
+  }
+  return volunteers;
+}
+
+/** Decides on `signup`. If it is kept, its new slot is added to the commitments of `volunteer`. */
+function decideSignup({ previous, task }: SavedEdit, signup: SignupRow, volunteer: Volunteer | null) {
+  if (volunteer) volunteer.commitments = volunteer.commitments.filter(({ id }) => id !== signup.id);
+  const { slot, cancelReason } = recheckSignup({ previous, next: task, signup, volunteer });
+  if (!slot || !volunteer) return { signup, slot, cancelReason, needsWarning: false };
+
+  const kept = { ...signup, ...slot, title: task.title, children: task.children };
+  const needsWarning = task.children && occupiesCapacity(signup) && isNearChildrenLimit(kept, volunteer);
+  volunteer.commitments.push(kept);
+  return { signup, slot, cancelReason, needsWarning };
+}
+
+async function moveSlots(tx: Transaction, keptSignups: { signup: SignupRow; slot: Slot }[]): Promise<void> {
+  const moves = keptSignups.filter(
+    ({ signup, slot }) => slot.slotStart !== signup.slotStart || slot.slotEnd !== signup.slotEnd,
+  );
+  if (moves.length === 0) return;
+  await updateRows(
+    tx.db,
+    'signups',
+    moves.map(({ signup, slot: { slotStart, slotEnd } }) => ({
+      id: signup.id,
+      changes: { slotStart, slotEnd },
+    })),
+  );
+
+  const signupsWithNewStart = moves
+    .filter(({ signup, slot }) => slot.slotStart !== signup.slotStart)
+    .map(({ signup, slot }) => ({ ...signup, ...slot }));
   await deleteReminders(tx, signupsWithNewStart);
   await scheduleReminders(tx, signupsWithNewStart);
 }
 
-/** Moves or cancels the unfinished signups of an edited `task`. Returns the ids of the cancelled ones. */
-export async function recheckSignups(tx: Transaction, previous: TaskRow, task: TaskRow): Promise<string[]> {
-  const signups = await listSignups(tx, task.id, UNFINISHED_STATUSES);
+/**
+ * Moves or cancels the unfinished signups of `edits`, which are earliest first: if two signups of one person
+ * no longer fit together, the earlier is kept. Returns the ids of the cancelled ones.
+ */
+export async function recheckSignups(tx: Transaction, edits: SavedEdit[]): Promise<string[]> {
+  const tasks = edits.filter(({ previous, task }) => hasChangedTerms(previous, task)).map(({ task }) => task);
+  const signups = await listSignups(tx, tasks, UNFINISHED_STATUSES);
   if (signups.length === 0) return [];
 
-  const factsByUserId = await lockVolunteers(tx, task.id, signups);
-  const results = signups.map((signup) => ({
-    signup,
-    ...recheckSignup({ previous, next: task, signup, volunteer: factsByUserId.get(signup.userId) ?? null }),
-  }));
+  const volunteers = await lockVolunteers(tx, tasks, signups);
+  const results = edits.flatMap((edit) =>
+    signups
+      .filter((signup) => signup.taskId === edit.task.id)
+      .map((signup) => decideSignup(edit, signup, volunteers.get(signup.userId) ?? null)),
+  );
 
   // Slots move first, so that a notice about a broken pair names the new time.
-  const movedSignups = results
-    .filter(
-      ({ signup, slot }) => slot && (slot.slotStart !== signup.slotStart || slot.slotEnd !== signup.slotEnd),
-    )
-    .map(({ signup }) => signup);
-  await moveSlots(tx, task, movedSignups);
-
-  for (const { signup, slot } of task.children ? results : []) {
-    const volunteer = factsByUserId.get(signup.userId);
-    if (slot && volunteer && occupiesCapacity(signup)) {
-      await warnNearChildrenLimit(tx, { ...signup, ...slot }, volunteer);
-    }
-  }
-
+  await moveSlots(
+    tx,
+    results.flatMap(({ signup, slot }) => (slot ? { signup, slot } : [])),
+  );
+  await sendChildrenLimitWarnings(
+    tx,
+    results.filter(({ needsWarning }) => needsWarning).map(({ signup }) => signup),
+  );
   for (const reason of CANCEL_REASONS) {
     const cancelledSignups = results
       .filter(({ cancelReason }) => cancelReason === reason)
       .map(({ signup }) => signup);
-    await endSignups(tx, task, cancelledSignups, reason);
+    await endSignups(tx, cancelledSignups, reason);
   }
   return results.filter(({ cancelReason }) => cancelReason).map(({ signup }) => signup.id);
 }

@@ -2,7 +2,7 @@ import type { Roster } from '@volunteer/core/schemas/roster';
 import type { ViewerContext } from '../context';
 import { withTaskLock } from '../db/transactions';
 import { ApiError } from '../http/api-error';
-import { warnIfLeadUnchecked } from '../safeguarding/warn-unchecked-lead';
+import { warnOfUncheckedLeads } from '../safeguarding/warn-unchecked-lead';
 import { setLead } from '../tasks/lead';
 import { assertActiveOrganiser } from './active-organisers';
 import { getRoster } from './get-roster';
@@ -16,7 +16,7 @@ export async function acceptLead(context: ViewerContext, taskId: string): Promis
     if (!task.needsLead) throw new ApiError('lead_not_needed');
     await assertActiveOrganiser(tx, leadId);
 
-    await warnIfLeadUnchecked(tx, await setLead(tx, task, leadId));
+    await warnOfUncheckedLeads(tx, await setLead(tx, [task], leadId));
   });
   return getRoster(context, taskId);
 }

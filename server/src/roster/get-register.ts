@@ -5,11 +5,6 @@ import type { ViewerContext } from '../context';
 import { getRoster } from './get-roster';
 
 export async function getRegister(context: ViewerContext, taskId: string): Promise<Table> {
-  let page = await getRoster(context, taskId);
-  const entries = [...page.items];
-  while (page.nextCursor) {
-    page = await getRoster(context, taskId, page.nextCursor);
-    entries.push(...page.items);
-  }
-  return createRegisterTable(getTranslator(context.locale), context.locale, page.task, entries);
+  const { task, items } = await getRoster(context, taskId, undefined, Number.MAX_SAFE_INTEGER);
+  return createRegisterTable(getTranslator(context.locale), context.locale, task, items);
 }

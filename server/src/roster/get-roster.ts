@@ -19,7 +19,12 @@ interface RosterRow extends Pick<Roster, 'task' | 'itemNeeds' | 'averageRating'>
   entries: (EntryRow & { sequence: number })[];
 }
 
-export async function getRoster(context: ViewerContext, taskId: string, cursor?: string): Promise<Roster> {
+export async function getRoster(
+  context: ViewerContext,
+  taskId: string,
+  cursor?: string,
+  pageSize = ROSTER_PAGE_SIZE,
+): Promise<Roster> {
   const { db, viewer, locale } = context;
   const [afterSequence] = parseCursor(cursor, sequenceKey) ?? [0];
 
@@ -31,7 +36,7 @@ export async function getRoster(context: ViewerContext, taskId: string, cursor?:
       ${toJsonArray(sql`
         select signups.sequence, ${selectEntryColumns(locale)} from signups
         where signups.task_id = tasks.id and signups.sequence > ${afterSequence}
-        order by signups.sequence limit ${sql.lit(ROSTER_PAGE_SIZE + 1)}
+        order by signups.sequence limit ${sql.lit(pageSize + 1)}
       `)} as entries,
       ${toJsonArray(sql`
         select item_needs.id, localize(name, name_translations, ${locale}) as name,
@@ -52,6 +57,6 @@ export async function getRoster(context: ViewerContext, taskId: string, cursor?:
   `,
   );
 
-  const { items, nextCursor } = toPage(entries, (entry) => [entry.sequence], ROSTER_PAGE_SIZE);
+  const { items, nextCursor } = toPage(entries, (entry) => [entry.sequence], pageSize);
   return { ...roster, nextCursor, items: items.map((entry) => toRosterEntry(entry, roster.task, viewer)) };
 }

@@ -18,7 +18,7 @@ export async function handOverTask(
     await assertActiveOrganiser(tx, organiserId);
 
     // The previous organiser stops leading, and nobody leads children without having accepted it.
-    if (task.leadId !== null && task.leadId === task.organiserId) await setLead(tx, task, null);
+    if (task.leadId !== null && task.leadId === task.organiserId) await setLead(tx, [task], null);
     const updatedTask = await tx.db
       .updateTable('tasks')
       .set({ organiserId, version: task.version + 1, updatedAt: tx.now })

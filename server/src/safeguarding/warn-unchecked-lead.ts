@@ -1,32 +1,46 @@
 import { hasValidDbs } from '@volunteer/core/signups/eligibility';
 import { isTaskActive } from '@volunteer/core/tasks/status';
+import { sql } from 'kysely';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
-import { notifyCoordinators } from '../notices/create-notices';
+import { notifyCoordinators, toTaskNotice } from '../notices/create-notices';
 
-type LedTask = Pick<TaskRow, 'id' | 'seriesId' | 'status' | 'children' | 'leadId' | 'startsAt' | 'endsAt'>;
+async function listDueWarnings(tx: Transaction, tasks: TaskRow[]) {
+  const ledTasks = tasks.filter((task) => task.children && task.leadId !== null && isTaskActive(task));
+  if (ledTasks.length === 0) return [];
+
+  const leads = await tx.db
+    .selectFrom('users')
+    .select(['id', 'dbsVerified', 'dbsExpiry', 'dbsCovers'])
+    .where(sql<boolean>`id = any(${ledTasks.map((task) => task.leadId)})`)
+    .execute();
+  return leads.flatMap((lead) =>
+    ledTasks
+      .filter((task) => task.leadId === lead.id && !hasValidDbs(lead, 'children', task.endsAt))
+      .map((task) => ({ task, key: { leadId: lead.id, seriesOrTaskId: task.seriesId ?? task.id } })),
+  );
+}
 
 /**
- * Call with the saved row after a task is published, moved or given a lead. Notifies coordinators, once
- * per lead and series, if the lead of a children's task has no DBS check that covers children.
+ * Call with the saved rows, earliest first, after tasks are published, moved or given a lead. Notifies
+ * coordinators, once per lead and series, if the lead of a children's task has no DBS check that covers children.
  */
-export async function warnIfLeadUnchecked(tx: Transaction, task: LedTask): Promise<void> {
-  const { id, leadId, startsAt, endsAt } = task;
-  if (!task.children || leadId === null || !isTaskActive(task)) return;
+export async function warnOfUncheckedLeads(tx: Transaction, tasks: TaskRow[]): Promise<void> {
+  const warnings = await listDueWarnings(tx, tasks);
+  if (warnings.length === 0) return;
 
-  const lead = await tx.db
-    .selectFrom('users')
-    .select(['dbsVerified', 'dbsExpiry', 'dbsCovers'])
-    .where('id', '=', leadId)
-    .executeTakeFirstOrThrow();
-  if (hasValidDbs(lead, 'children', endsAt)) return;
-
-  const newWarning = await tx.db
+  const newKeys = await tx.db
     .insertInto('leadWarnings')
-    .values({ leadId, seriesOrTaskId: task.seriesId ?? id })
+    .values(warnings.map((warning) => warning.key))
     .onConflict((conflict) => conflict.doNothing())
-    .returning('leadId')
-    .executeTakeFirst();
-  if (newWarning)
-    await notifyCoordinators(tx, { kind: 'lead_unchecked', taskId: id, params: { startsAt, endsAt } });
+    .returningAll()
+    .execute();
+  const newWarnings = newKeys.flatMap(
+    ({ leadId, seriesOrTaskId }) =>
+      warnings.find(({ key }) => key.leadId === leadId && key.seriesOrTaskId === seriesOrTaskId) ?? [],
+  );
+  await notifyCoordinators(
+    tx,
+    newWarnings.map(({ task }) => toTaskNotice(task, 'lead_unchecked')),
+  );
 }

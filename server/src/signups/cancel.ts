@@ -17,8 +17,8 @@ export async function cancelSignup(
     if (signup.status === 'cancelled') return;
     const decision = decideCancel(signup, tx.now);
     assertAllowed(decision);
-    await endSignups(tx, task, [signup], decision.reason);
-    if (!keepPledges && isBefore(tx.now, task.startsAt)) await withdrawPledges(tx, task, context.viewer.id);
+    await endSignups(tx, [signup], decision.reason);
+    if (!keepPledges && isBefore(tx.now, task.startsAt)) await withdrawPledges(tx, [task], context.viewer.id);
   });
   return getTask(context, taskId);
 }

@@ -7,7 +7,7 @@ import { recordAuditEntry } from '../audit/record-audit-entry';
 import type { ViewerContext } from '../context';
 import { ApiError, assertAllowed } from '../http/api-error';
 import { getTask } from '../tasks/get-task';
-import { notifyVacancy } from './pairs';
+import { notifyVacancies } from './pairs';
 import { saveAttendance } from './save-attendance';
 import { lockVolunteer } from './volunteer-facts';
 import { withSignupLock } from './with-signup-lock';
@@ -27,7 +27,7 @@ export async function correctAttendance(
     }
 
     await saveAttendance(tx, task, signup, { ...record, status: decision.status });
-    if (occupiesCapacity(signup) && decision.status === 'no_show') await notifyVacancy(tx, task, 1);
+    if (occupiesCapacity(signup) && decision.status === 'no_show') await notifyVacancies(tx, [signup]);
     await recordAuditEntry(tx, {
       kind: 'attendance_corrected',
       subjectId: signup.userId,

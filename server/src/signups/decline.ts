@@ -6,10 +6,10 @@ import { endSignups } from './end-signups';
 import { withSignupLock } from './with-signup-lock';
 
 export async function declineSignup(context: ViewerContext, signupId: string): Promise<Task> {
-  const taskId = await withSignupLock(context, signupId, async (tx, task, signup) => {
+  const taskId = await withSignupLock(context, signupId, async (tx, _task, signup) => {
     if (signup.status === 'declined') return;
     if (signup.status !== 'pending') throw new ApiError('signup_not_pending');
-    await endSignups(tx, task, [signup], 'declined');
+    await endSignups(tx, [signup], 'declined');
   });
   return getTask(context, taskId);
 }

@@ -2,12 +2,11 @@ import type { NoticeKind } from '@volunteer/core/notices';
 import { occupiesCapacity, type CancelReason } from '@volunteer/core/signups/status';
 import { sql } from 'kysely';
 import type { SignupRow } from '../db/tables/signups';
-import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { notifyVolunteers } from '../notices/create-notices';
-import { notifyWaitlist } from '../outreach/notify-waitlist';
+import { notifyWaitlists } from '../outreach/notify-waitlist';
 import { deleteReminders } from '../reminders/schedule-reminders';
-import { notifyVacancy } from './pairs';
+import { notifyVacancies } from './pairs';
 
 type EndReason = CancelReason | 'declined';
 
@@ -24,16 +23,12 @@ const VOLUNTEER_NOTICES: Record<EndReason, NoticeKind | null> = {
 };
 
 /**
- * The one way to cancel or decline unfinished `signups` of a locked `task`, whatever the cause. It frees
+ * The one way to cancel or decline unfinished `signups` of locked tasks, whatever the cause. It frees
  * their capacity, deletes their reminders, handles a broken pair and notifies everyone affected.
  */
-export async function endSignups(
-  tx: Transaction,
-  task: TaskRow,
-  signups: SignupRow[],
-  reason: EndReason,
-): Promise<void> {
+export async function endSignups(tx: Transaction, signups: SignupRow[], reason: EndReason): Promise<void> {
   if (signups.length === 0) return;
+  for (const signup of signups) tx.changedTaskIds.add(signup.taskId);
 
   await tx.db
     .updateTable('signups')
@@ -46,8 +41,11 @@ export async function endSignups(
   const noticeKind = VOLUNTEER_NOTICES[reason];
   if (noticeKind) await notifyVolunteers(tx, signups, noticeKind);
 
-  const vacatedCount = signups.filter(occupiesCapacity).length;
-  if (vacatedCount === 0) return;
-  await notifyVacancy(tx, task, vacatedCount);
-  await notifyWaitlist(tx, task.id);
+  const vacatedSignups = signups.filter(occupiesCapacity);
+  if (vacatedSignups.length === 0) return;
+  await notifyVacancies(tx, vacatedSignups);
+  await notifyWaitlists(
+    tx,
+    vacatedSignups.map((signup) => signup.taskId),
+  );
 }

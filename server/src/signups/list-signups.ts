@@ -3,11 +3,15 @@ import { sql } from 'kysely';
 import type { SignupRow } from '../db/tables/signups';
 import type { Transaction } from '../db/transactions';
 
-export function listSignups(tx: Transaction, taskId: string, statuses: SignupStatus[]): Promise<SignupRow[]> {
+export function listSignups(
+  tx: Transaction,
+  tasks: { id: string }[],
+  statuses: SignupStatus[],
+): Promise<SignupRow[]> {
   return tx.db
     .selectFrom('signups')
     .selectAll()
-    .where('taskId', '=', taskId)
+    .where(sql<boolean>`task_id = any(${tasks.map((task) => task.id)})`)
     .where(sql<boolean>`status = any(${statuses})`)
     .orderBy('sequence')
     .execute();

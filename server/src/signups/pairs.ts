@@ -3,9 +3,16 @@ import { isTaskActive } from '@volunteer/core/tasks/status';
 import { DAY, getMinutesBetween, isBefore, type Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { SqlValue } from '../db/precompile';
+import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
-import type { Transaction } from '../db/transactions';
-import { notifyOrganiser, notifyVolunteers } from '../notices/create-notices';
+import { lockTasks, type Transaction } from '../db/transactions';
+import {
+  createNotices,
+  notifyOrganiser,
+  notifyVolunteers,
+  toOrganiserNotice,
+  toVolunteerNotice,
+} from '../notices/create-notices';
 import { listSignups } from './list-signups';
 
 /** An incomplete pair is warned once, this long before the start. */
@@ -20,13 +27,15 @@ export function wasPairComplete(instant: SqlValue<Instant>) {
   )`;
 }
 
-export async function recordPairWarning(tx: Transaction, task: TaskRow): Promise<void> {
-  await tx.db.updateTable('tasks').set({ pairWarnedAt: tx.now }).where('id', '=', task.id).execute();
+export async function recordPairWarnings(tx: Transaction, tasks: TaskRow[]): Promise<void> {
+  if (tasks.length === 0) return;
+  const taskIds = tasks.map((task) => task.id);
+  await sql`update tasks set pair_warned_at = ${tx.now} where id = any(${taskIds})`.execute(tx.db);
 }
 
 /** Call after confirming a signup on a pair task. */
 export async function notifyPairStatus(tx: Transaction, task: TaskRow): Promise<void> {
-  const members = await listSignups(tx, task.id, OCCUPYING_STATUSES);
+  const members = await listSignups(tx, [task], OCCUPYING_STATUSES);
   if (members.length === 1 && task.pairWarnedAt) await notifyVolunteers(tx, members, 'pair_incomplete');
   if (members.length !== 2) return;
   await notifyVolunteers(
@@ -37,25 +46,34 @@ export async function notifyPairStatus(tx: Transaction, task: TaskRow): Promise<
   await notifyOrganiser(tx, task, 'pair_made');
 }
 
-/** Call after `vacatedCount` signups stop occupying capacity. The notices never give the cause. */
-export async function notifyVacancy(tx: Transaction, task: TaskRow, vacatedCount: number): Promise<void> {
-  if (!isTaskActive(task) || !isBefore(tx.now, task.endsAt)) return;
+function countSignups(signups: SignupRow[], task: TaskRow): number {
+  return signups.filter((signup) => signup.taskId === task.id).length;
+}
 
+/** Call after `vacatedSignups` stop occupying capacity. The notices never give the cause. */
+export async function notifyVacancies(tx: Transaction, vacatedSignups: SignupRow[]): Promise<void> {
+  const taskIds = vacatedSignups.map((signup) => signup.taskId);
+  const tasks = (await lockTasks(tx, taskIds)).filter(
+    (task) => isTaskActive(task) && isBefore(tx.now, task.endsAt),
+  );
+
+  const pairTasks = tasks.filter((task) => task.needsPair);
   // A volunteer who has finished has left, so is no longer anyone's partner.
-  const members = task.needsPair ? await listSignups(tx, task.id, ['confirmed', 'started']) : [];
-  const isPairBroken = task.needsPair && members.length < 2 && members.length + vacatedCount >= 2;
-  if (!isPairBroken) return notifyOrganiser(tx, task, 'vacancy');
+  const members = pairTasks.length > 0 ? await listSignups(tx, pairTasks, ['confirmed', 'started']) : [];
+  const brokenTasks = pairTasks.filter((task) => {
+    const memberCount = countSignups(members, task);
+    return memberCount < 2 && memberCount + countSignups(vacatedSignups, task) >= 2;
+  });
+  const loneMembers = members.filter((member) => brokenTasks.some((task) => task.id === member.taskId));
 
-  await notifyVolunteers(
+  await createNotices(tx, [
+    ...loneMembers.map((member) =>
+      toVolunteerNotice(member, member.status === 'started' ? 'pair_broken_mid_visit' : 'pair_broken'),
+    ),
+    ...tasks.map((task) => toOrganiserNotice(task, brokenTasks.includes(task) ? 'pair_needed' : 'vacancy')),
+  ]);
+  await recordPairWarnings(
     tx,
-    members.filter((member) => member.status === 'confirmed'),
-    'pair_broken',
+    brokenTasks.filter((task) => getMinutesBetween(tx.now, task.startsAt) <= PAIR_WARNING_MINUTES),
   );
-  await notifyVolunteers(
-    tx,
-    members.filter((member) => member.status === 'started'),
-    'pair_broken_mid_visit',
-  );
-  await notifyOrganiser(tx, task, 'pair_needed');
-  if (getMinutesBetween(tx.now, task.startsAt) <= PAIR_WARNING_MINUTES) await recordPairWarning(tx, task);
 }

@@ -7,10 +7,10 @@ import { endSignups } from './end-signups';
 import { withSignupLock } from './with-signup-lock';
 
 export async function removeSignup(context: ViewerContext, signupId: string): Promise<Task> {
-  const taskId = await withSignupLock(context, signupId, async (tx, task, signup) => {
+  const taskId = await withSignupLock(context, signupId, async (tx, _task, signup) => {
     if (signup.status === 'cancelled') return;
     if (!UNFINISHED_STATUSES.includes(signup.status)) throw new ApiError('signup_not_cancellable');
-    await endSignups(tx, task, [signup], 'removed');
+    await endSignups(tx, [signup], 'removed');
   });
   return getTask(context, taskId);
 }

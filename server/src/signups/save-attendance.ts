@@ -3,18 +3,19 @@ import { LIVE_STATUSES } from '@volunteer/core/signups/status';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
+import { updateRows } from '../db/update-rows';
 import { ApiError } from '../http/api-error';
 import { deleteReminders } from '../reminders/schedule-reminders';
 import { listSignups } from './list-signups';
 
-interface Attendance extends Pick<SignupRow, 'startedAt' | 'finishedAt'> {
+export interface Attendance extends Pick<SignupRow, 'startedAt' | 'finishedAt'> {
   status: 'started' | 'finished' | 'no_show';
   finishEstimated?: boolean;
 }
 
 /** A no-show frees capacity that may since have been taken. The work was done, so the task grows to fit. */
 async function restoreCapacity(tx: Transaction, task: TaskRow, signup: SignupRow): Promise<void> {
-  const liveSignups = await listSignups(tx, task.id, LIVE_STATUSES);
+  const liveSignups = await listSignups(tx, [task], LIVE_STATUSES);
   if (liveSignups.some(({ userId }) => userId !== null && userId === signup.userId))
     throw new ApiError('already_joined');
   if (task.placesLeft > 0) return;
@@ -25,25 +26,38 @@ async function restoreCapacity(tx: Transaction, task: TaskRow, signup: SignupRow
     .execute();
 }
 
-/** The one way to record attendance, for the volunteer, the organiser and the sweep. Amends any award. */
+/** The one way to record attendance, for the volunteer, the organiser and the sweep. Amends any awards. */
+export async function saveAttendanceRecords(
+  tx: Transaction,
+  records: { signup: SignupRow; attendance: Attendance }[],
+): Promise<void> {
+  await deleteReminders(
+    tx,
+    records.map(({ signup }) => signup),
+  );
+
+  const signupUpdates = records.map(({ signup, attendance }) => {
+    const { status, startedAt, finishedAt, finishEstimated = false } = attendance;
+    // `cancelledAt` marks when a signup stopped counting towards a pair.
+    const cancelledAt = status === 'no_show' ? (signup.cancelledAt ?? tx.now) : null;
+    return { id: signup.id, changes: { status, startedAt, finishedAt, finishEstimated, cancelledAt } };
+  });
+  await updateRows(tx.db, 'signups', signupUpdates);
+
+  const awardUpdates = records.map(({ signup, attendance: { startedAt, finishedAt } }) => ({
+    id: signup.id,
+    changes: { amount: startedAt && finishedAt ? calculateDates(startedAt, finishedAt) : 0 },
+  }));
+  await updateRows(tx.db, 'dateAwards', awardUpdates);
+}
+
+/** Records the attendance of one signup, which may reverse a no-show. */
 export async function saveAttendance(
   tx: Transaction,
   task: TaskRow,
   signup: SignupRow,
   attendance: Attendance,
 ): Promise<void> {
-  const { status, startedAt, finishedAt, finishEstimated = false } = attendance;
-  if (signup.status === 'no_show' && status !== 'no_show') await restoreCapacity(tx, task, signup);
-  if (signup.status === 'confirmed') await deleteReminders(tx, [signup]);
-
-  // `cancelledAt` marks when a signup stopped counting towards a pair.
-  const cancelledAt = status === 'no_show' ? (signup.cancelledAt ?? tx.now) : null;
-  await tx.db
-    .updateTable('signups')
-    .set({ status, startedAt, finishedAt, finishEstimated, cancelledAt })
-    .where('id', '=', signup.id)
-    .execute();
-
-  const amount = startedAt && finishedAt ? calculateDates(startedAt, finishedAt) : 0;
-  await tx.db.updateTable('dateAwards').set({ amount }).where('signupId', '=', signup.id).execute();
+  if (signup.status === 'no_show' && attendance.status !== 'no_show') await restoreCapacity(tx, task, signup);
+  await saveAttendanceRecords(tx, [{ signup, attendance }]);
 }

@@ -4,28 +4,27 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { SignupRow } from '../db/tables/signups';
-import type { TaskRow } from '../db/tables/tasks';
-import { withTaskLock, type Transaction } from '../db/transactions';
-import { runEach } from '../run-each';
+import type { Transaction } from '../db/transactions';
+import { forEachTaskBatch } from '../tasks/task-batches';
 import { wasUnderstaffed } from '../tasks/understaffed';
 import { endSignups } from './end-signups';
-import { saveAttendance } from './save-attendance';
+import { saveAttendanceRecords, type Attendance } from './save-attendance';
 
-/** Runs `work` once per task, on those of its signups that still meet `condition` under its lock. */
-async function forEachTaskWithSignups(
+/** Runs `work` on the signups that meet `condition`, and still do once their tasks are locked. */
+async function sweepSignups(
   context: Context,
   condition: RawBuilder<boolean>,
-  work: (tx: Transaction, task: TaskRow, signups: SignupRow[]) => Promise<void>,
+  work: (tx: Transaction, signups: SignupRow[]) => Promise<void>,
 ): Promise<void> {
   const selectDue = (db: Database) =>
     db.selectFrom('signups').innerJoin('tasks', 'tasks.id', 'signups.taskId').where(condition);
 
-  await runEach(await selectDue(context.db).select('taskId').distinct().execute(), ({ taskId }) =>
-    withTaskLock(context, taskId, async (tx, task) => {
-      const signups = await selectDue(tx.db).selectAll('signups').where('taskId', '=', taskId).execute();
-      await work(tx, task, signups);
-    }),
-  );
+  const dueRows = await selectDue(context.db).select('taskId').distinct().execute();
+  const dueTaskIds = dueRows.map((row) => row.taskId);
+  await forEachTaskBatch(context, dueTaskIds, async (tx, tasks) => {
+    const isInBatch = sql<boolean>`signups.task_id = any(${tasks.map((task) => task.id)})`;
+    await work(tx, await selectDue(tx.db).selectAll('signups').where(isInBatch).execute());
+  });
 }
 
 function isDueToClose(now: Instant) {
@@ -36,9 +35,7 @@ function isDueToClose(now: Instant) {
 
 function lapseRequests(context: Context): Promise<void> {
   const condition = sql<boolean>`signups.status = 'pending' and signups.slot_start <= ${context.now}`;
-  return forEachTaskWithSignups(context, condition, (tx, task, signups) =>
-    endSignups(tx, task, signups, 'lapsed'),
-  );
+  return sweepSignups(context, condition, (tx, signups) => endSignups(tx, signups, 'lapsed'));
 }
 
 /** A volunteer who lost their partner or lead could not start, so is not a no-show. */
@@ -46,23 +43,24 @@ function callOffUnderstaffedSignups(context: Context): Promise<void> {
   const condition = sql<boolean>`
     signups.status = 'confirmed' and ${isDueToClose(context.now)}
     and ${wasUnderstaffed(sql`signups.slot_end`)}`;
-  return forEachTaskWithSignups(context, condition, (tx, task, signups) =>
-    endSignups(tx, task, signups, 'called_off'),
-  );
+  return sweepSignups(context, condition, (tx, signups) => endSignups(tx, signups, 'called_off'));
 }
 
-/** Records a no-show for a signup that never started, and an estimated finish for one that never finished. */
+/** A signup that never started is a no-show, and one that never finished gets an estimated finish. */
+function getClosingAttendance({ startedAt, slotEnd }: SignupRow): Attendance {
+  return startedAt
+    ? { status: 'finished', startedAt, finishedAt: slotEnd, finishEstimated: true }
+    : { status: 'no_show', startedAt: null, finishedAt: null };
+}
+
 function closeSignups(context: Context): Promise<void> {
   const condition = sql<boolean>`signups.status in ('confirmed', 'started') and ${isDueToClose(context.now)}`;
-  return forEachTaskWithSignups(context, condition, async (tx, task, signups) => {
-    for (const signup of signups) {
-      const { startedAt, slotEnd } = signup;
-      const attendance = startedAt
-        ? ({ status: 'finished', startedAt, finishedAt: slotEnd, finishEstimated: true } as const)
-        : ({ status: 'no_show', startedAt: null, finishedAt: null } as const);
-      await saveAttendance(tx, task, signup, attendance);
-    }
-  });
+  return sweepSignups(context, condition, (tx, signups) =>
+    saveAttendanceRecords(
+      tx,
+      signups.map((signup) => ({ signup, attendance: getClosingAttendance(signup) })),
+    ),
+  );
 }
 
 export const signupSweepSteps = [lapseRequests, callOffUnderstaffedSignups, closeSignups];

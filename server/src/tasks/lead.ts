@@ -11,21 +11,24 @@ export function wasLeadMissing(instant: SqlValue<Instant>) {
   return sql<boolean>`(tasks.lead_vacated_at <= ${instant}) is true`;
 }
 
-/** The one way to fill or vacate the lead of a locked children's task. Notifies its volunteers. */
-export async function setLead(tx: Transaction, task: TaskRow, leadId: string | null): Promise<TaskRow> {
-  const updatedTask = await tx.db
+/** The one way to fill or vacate the lead of locked children's `tasks`. Notifies their volunteers. */
+export async function setLead(tx: Transaction, tasks: TaskRow[], leadId: string | null): Promise<TaskRow[]> {
+  const updatedTasks = await tx.db
     .updateTable('tasks')
     .set({ leadId, leadVacatedAt: leadId === null ? tx.now : null })
-    .where('id', '=', task.id)
+    .where(sql<boolean>`id = any(${tasks.map((task) => task.id)})`)
     .returningAll()
-    .executeTakeFirstOrThrow();
-  tx.changedTaskIds.add(task.id);
+    .execute();
+  for (const task of tasks) tx.changedTaskIds.add(task.id);
 
-  const signups = await listSignups(tx, task.id, ['confirmed', 'started']);
+  const previousLeadIds = new Map(tasks.map((task) => [task.id, task.leadId]));
+  const signups = await listSignups(tx, tasks, ['confirmed', 'started']);
   await notifyVolunteers(
     tx,
-    signups.filter((signup) => signup.userId !== task.leadId && isAfter(signup.slotEnd, tx.now)),
+    signups.filter(
+      ({ userId, taskId, slotEnd }) => userId !== previousLeadIds.get(taskId) && isAfter(slotEnd, tx.now),
+    ),
     leadId === null ? 'lead_awaited' : 'lead_accepted',
   );
-  return updatedTask;
+  return updatedTasks;
 }

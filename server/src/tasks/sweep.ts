@@ -4,34 +4,37 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { TaskRow } from '../db/tables/tasks';
-import { withTaskLock, type Transaction } from '../db/transactions';
-import { notifyOrganiser, notifyVolunteers } from '../notices/create-notices';
-import { runEach } from '../run-each';
+import type { Transaction } from '../db/transactions';
+import { notifyOrganisers, notifyVolunteers } from '../notices/create-notices';
 import { listSignups } from '../signups/list-signups';
-import { PAIR_WARNING_MINUTES, recordPairWarning } from '../signups/pairs';
-import { endTask } from './end-task';
+import { PAIR_WARNING_MINUTES, recordPairWarnings } from '../signups/pairs';
+import { endTasks } from './end-tasks';
+import { forEachTaskBatch } from './task-batches';
 import { isActiveTask } from './task-columns';
 import { wasUnderstaffed } from './understaffed';
 
-/** Runs `work` on each active task that starts by `startsBy` and still meets `condition` under its lock. */
-async function forEachDueTask(
+function isOneOf(tasks: TaskRow[]) {
+  return sql<boolean>`tasks.id = any(${tasks.map((task) => task.id)})`;
+}
+
+/** Runs `work` on the active tasks that start by `startsBy` and still meet `condition` once locked. */
+async function sweepTasks(
   context: Context,
   { startsBy, condition }: { startsBy: Instant; condition: RawBuilder<boolean> },
-  work: (tx: Transaction, task: TaskRow) => Promise<unknown>,
+  work: (tx: Transaction, tasks: TaskRow[]) => Promise<unknown>,
 ): Promise<void> {
-  const selectDue = (db: Database) =>
-    db
-      .selectFrom('tasks')
-      .select('id')
-      .where(isActiveTask)
-      .where('startsAt', '<=', startsBy)
-      .where(condition);
+  async function listDueIds(db: Database, scope: RawBuilder<boolean> = sql.lit(true)): Promise<string[]> {
+    const { rows } = await sql<{ id: string }>`
+      select id from tasks where ${isActiveTask} and starts_at <= ${startsBy} and ${condition} and ${scope}
+    `.execute(db);
+    return rows.map((row) => row.id);
+  }
 
-  await runEach(await selectDue(context.db).execute(), ({ id }) =>
-    withTaskLock(context, id, async (tx, task) => {
-      if (await selectDue(tx.db).where('id', '=', id).executeTakeFirst()) await work(tx, task);
-    }),
-  );
+  await forEachTaskBatch(context, await listDueIds(context.db), async (tx, tasks) => {
+    const dueIds = await listDueIds(tx.db, isOneOf(tasks));
+    const dueTasks = tasks.filter((task) => dueIds.includes(task.id));
+    await work(tx, dueTasks);
+  });
 }
 
 /** Calls off a task that reached its start without its pair or its lead, unless someone has checked in. */
@@ -40,8 +43,8 @@ export function callOffUnsafeTasks(context: Context): Promise<void> {
     ${wasUnderstaffed(sql`tasks.starts_at`)}
     and not exists (select from signups where signups.task_id = tasks.id and signups.status in ('started', 'finished'))
   )`;
-  return forEachDueTask(context, { startsBy: context.now, condition }, (tx, task) =>
-    endTask(tx, task, 'called_off'),
+  return sweepTasks(context, { startsBy: context.now, condition }, (tx, tasks) =>
+    endTasks(tx, tasks, 'called_off'),
   );
 }
 
@@ -49,13 +52,13 @@ export function warnIncompletePairs(context: Context): Promise<void> {
   const condition = sql<boolean>`(
     tasks.needs_pair and not tasks.going_ahead and tasks.pair_warned_at is null and tasks.starts_at > ${context.now}
   )`;
-  return forEachDueTask(
+  return sweepTasks(
     context,
     { startsBy: addMinutes(context.now, PAIR_WARNING_MINUTES), condition },
-    async (tx, task) => {
-      await recordPairWarning(tx, task);
-      await notifyVolunteers(tx, await listSignups(tx, task.id, ['confirmed']), 'pair_incomplete');
-      await notifyOrganiser(tx, task, 'pair_needed');
+    async (tx, tasks) => {
+      await recordPairWarnings(tx, tasks);
+      await notifyVolunteers(tx, await listSignups(tx, tasks, ['confirmed']), 'pair_incomplete');
+      await notifyOrganisers(tx, tasks, 'pair_needed');
     },
   );
 }
@@ -63,7 +66,7 @@ export function warnIncompletePairs(context: Context): Promise<void> {
 export function completeTasks(context: Context): Promise<void> {
   const endedBy = addMinutes(context.now, -CLOSE_AFTER_MINUTES);
   const condition = sql<boolean>`tasks.ends_at <= ${endedBy}`;
-  return forEachDueTask(context, { startsBy: endedBy, condition }, (tx, task) =>
-    tx.db.updateTable('tasks').set({ status: 'done' }).where('id', '=', task.id).execute(),
+  return sweepTasks(context, { startsBy: endedBy, condition }, (tx, tasks) =>
+    tx.db.updateTable('tasks').set({ status: 'done' }).where(isOneOf(tasks)).execute(),
   );
 }

@@ -1,12 +1,12 @@
 import { createDatabase } from '@volunteer/server/db/database';
 import { createMaintenancePool } from '@volunteer/server/db/pool';
-import pg from 'pg';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { seedCommunity } from '../../../bench/data/seed-community';
 import { callReportRoutes, callScreenRoutes, listOperations } from '../../../bench/scenario/run-scenario';
 import { createFakeClock } from '../../../dev/fakes/fake-clock';
 import { runDueWork } from '../../../dev/run-due-work';
 import { createTestServer } from '../../support/test-server';
+import { countQueries } from './query-counter';
 
 const FEW_ROWS = {
   personCount: 30,
@@ -17,25 +17,19 @@ const FEW_ROWS = {
 };
 const MANY_ROWS = { ...FEW_ROWS, personCount: 100, openTaskCount: 100, openTaskInterval: 6 };
 
-const NEW_CONNECTION_QUERY = 'set jit = off';
-
-/** A suspension ends each of the person's future signups under the lock of its own task. */
-const SUSPENSION = 'PATCH /api/people/{id}';
-
 /** Runs the benchmark's scenario on a community of `size`, and records the queries of each call by label. */
-async function countQueries(size, groupSize) {
+async function countScenarioQueries(size, groupSize) {
   const app = await createTestServer({ clock: createFakeClock() });
   const seedPool = createMaintenancePool(app.databaseUrl);
-  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   const queryCounts = {};
   const calledOperations = new Set();
 
   async function observeCall({ label, operation }, sendRequest) {
-    querySpy.mockClear();
-    const response = await sendRequest();
-    await app.services.changePublisher.flush();
-    const queries = querySpy.mock.calls.filter(([query]) => query !== NEW_CONNECTION_QUERY);
-    queryCounts[label] = Math.max(queryCounts[label] ?? 0, queries.length);
+    let response;
+    const queryCount = await countQueries(async () => {
+      response = await sendRequest();
+    });
+    queryCounts[label] = Math.max(queryCounts[label] ?? 0, queryCount);
     calledOperations.add(operation);
     return response;
   }
@@ -58,7 +52,6 @@ async function countQueries(size, groupSize) {
     await callReportRoutes(target);
     return { queryCounts, calledOperations, operations: await listOperations(target.origin) };
   } finally {
-    querySpy.mockRestore();
     await seedPool.end();
     await app.close();
   }
@@ -70,8 +63,8 @@ let manyRows;
 beforeAll(async () => {
   // Otherwise the periodic session check of an event stream could be counted against a request.
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-  fewRows = await countQueries(FEW_ROWS, 2);
-  manyRows = await countQueries(MANY_ROWS, 8);
+  fewRows = await countScenarioQueries(FEW_ROWS, 2);
+  manyRows = await countScenarioQueries(MANY_ROWS, 8);
 });
 afterAll(() => vi.useRealTimers());
 
@@ -81,7 +74,7 @@ test('the scenario calls every operation in the OpenAPI document', () => {
 
 test('no route runs more queries when there are more rows', () => {
   const growingCalls = Object.keys(fewRows.queryCounts)
-    .filter((label) => label !== SUSPENSION && label !== 'sweep')
+    .filter((label) => label !== 'sweep')
     .map((label) => ({ label, fewRows: fewRows.queryCounts[label], manyRows: manyRows.queryCounts[label] }))
     .filter((counts) => counts.manyRows > counts.fewRows);
 

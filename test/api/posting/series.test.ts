@@ -1,12 +1,16 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { confirmChildrenDay } from '../../support/safeguarding-fixtures';
 import {
   atTime,
+  CHILDREN_TASK,
+  createSignup,
   createTask,
   editTask,
   getTaskHours,
   ITEMS_TASK,
   joinTask,
   pledgeFirstItem,
+  readSignup,
   readTask,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
@@ -32,6 +36,10 @@ function editSeries(task, changes) {
 
 async function listOwnValues(field) {
   return (await listOwnTasks(organiser)).map((task) => task[field]);
+}
+
+function listSignupStatuses(tasks) {
+  return Promise.all(tasks.map(async (task) => (await readSignup(volunteer, task)).status));
 }
 
 describe('editing this and later tasks', () => {
@@ -82,6 +90,34 @@ describe('editing this and later tasks', () => {
       expect(await listOwnValues('placesLeft')).toEqual([1, 1, 1]);
     },
   );
+
+  test('keeps the signups of a series that moves onto its own former days', async () => {
+    const tasks = await createSeries();
+    for (const task of tasks) await joinTask(volunteer, task);
+
+    await editSeries(tasks[0], getTaskHours('2027-06-13'));
+
+    expect(await listSignupStatuses(tasks)).toEqual(['confirmed', 'confirmed', 'confirmed']);
+  });
+
+  test('keeps the earlier of two signups that come to overlap', async () => {
+    const tasks = await createSeries();
+    for (const task of tasks) await joinTask(volunteer, task);
+
+    await editSeries(tasks[0], { endsAt: atTime('11:00', '2027-06-13') });
+
+    expect(await listSignupStatuses(tasks)).toEqual(['confirmed', 'cancelled', 'confirmed']);
+  });
+
+  test('cancels only the days with children that exceed the limit', async () => {
+    const tasks = await createSeries(CHILDREN_TASK);
+    for (const task of tasks) await organiser.post(`${await createSignup(volunteer, task)}/approve`);
+    await confirmChildrenDay(organiser, volunteer, '2027-08-01');
+
+    await editSeries(tasks[0], getTaskHours('2027-07-20'));
+
+    expect(await listSignupStatuses(tasks)).toEqual(['confirmed', 'confirmed', 'cancelled']);
+  });
 
   test('renames an item without losing a later task’s pledges', async () => {
     const [first, second] = await createSeries(ITEMS_TASK);

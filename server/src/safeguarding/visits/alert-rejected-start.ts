@@ -2,7 +2,7 @@ import type { Instant } from '@volunteer/core/time/instant';
 import type { SignupRow } from '../../db/tables/signups';
 import type { TaskRow } from '../../db/tables/tasks';
 import type { Transaction } from '../../db/transactions';
-import { notifyCoordinators, notifyOrganiser } from '../../notices/create-notices';
+import { notifyCoordinators, notifyOrganiser, toTaskNotice } from '../../notices/create-notices';
 
 /** Called, and committed, when a queued start with device time `at` is rejected on a home task. */
 export async function alertRejectedStart(
@@ -11,17 +11,14 @@ export async function alertRejectedStart(
   signup: SignupRow,
   at: Instant,
 ): Promise<void> {
-  const { id: taskId, organiserId, startsAt, endsAt } = task;
   const newAlert = await tx.db
     .insertInto('visitAlerts')
-    .values({ taskId, signupId: signup.id, kind: 'start_rejected', dueAt: at, escalatedAt: tx.now })
+    .values({ taskId: task.id, signupId: signup.id, kind: 'start_rejected', dueAt: at, escalatedAt: tx.now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   if (!newAlert) return;
 
   await notifyOrganiser(tx, task, 'visit_start_rejected');
-  await notifyCoordinators(tx, { kind: 'visit_start_rejected', taskId, params: { startsAt, endsAt } }, [
-    organiserId,
-  ]);
+  await notifyCoordinators(tx, [toTaskNotice(task, 'visit_start_rejected')], [task.organiserId]);
 }

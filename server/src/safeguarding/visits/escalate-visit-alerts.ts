@@ -1,7 +1,7 @@
 import { addMinutes } from '@volunteer/core/time/instant';
 import type { Context } from '../../context';
 import { withTransaction } from '../../db/transactions';
-import { notifyCoordinators } from '../../notices/create-notices';
+import { notifyCoordinators, toTaskNotice } from '../../notices/create-notices';
 import { isAlertOpen } from './visit-deadlines';
 
 const ESCALATION_DELAY_MINUTES = 30;
@@ -31,13 +31,14 @@ export function escalateVisitAlerts(context: Context): Promise<void> {
       )
       .selectFrom('escalated')
       .innerJoin('tasks', 'tasks.id', 'escalated.taskId')
-      .select(['taskId', 'startsAt', 'endsAt'])
+      .select(['tasks.id', 'startsAt', 'endsAt'])
       .distinct()
       .execute();
 
-    for (const { taskId, startsAt, endsAt } of tasks) {
-      tx.changedTaskIds.add(taskId);
-      await notifyCoordinators(tx, { kind: 'visit_escalated', taskId, params: { startsAt, endsAt } });
-    }
+    for (const task of tasks) tx.changedTaskIds.add(task.id);
+    await notifyCoordinators(
+      tx,
+      tasks.map((task) => toTaskNotice(task, 'visit_escalated')),
+    );
   });
 }

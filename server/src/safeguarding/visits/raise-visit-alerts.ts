@@ -3,9 +3,9 @@ import { addMinutes, DAY, type Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { TaskRow } from '../../db/tables/tasks';
-import { withTaskLock, type Transaction } from '../../db/transactions';
-import { notifyOrganiser, notifyVolunteers } from '../../notices/create-notices';
-import { runEach } from '../../run-each';
+import type { Transaction } from '../../db/transactions';
+import { createNotices, notifyOrganisers, toVolunteerNotice } from '../../notices/create-notices';
+import { forEachTaskBatch } from '../../tasks/task-batches';
 import { isVisitor, visitDeadlines } from './visit-deadlines';
 
 /** After an outage, visits that ended up to this long ago still raise their alerts. */
@@ -24,27 +24,32 @@ function selectUnraisedAlerts(now: Instant) {
       )`;
 }
 
-async function raiseTaskAlerts(tx: Transaction, task: TaskRow): Promise<void> {
-  const { rows: newAlerts } = await sql<{ kind: Exclude<VisitAlertKind, 'start_rejected'> }>`
+async function raiseTaskAlerts(tx: Transaction, tasks: TaskRow[]): Promise<void> {
+  const taskIds = tasks.map((task) => task.id);
+  const { rows: newAlerts } = await sql<{ taskId: string; kind: Exclude<VisitAlertKind, 'start_rejected'> }>`
     insert into visit_alerts (task_id, kind, due_at)
-    select * from (${selectUnraisedAlerts(tx.now)}) as alert where alert.task_id = ${task.id}
-    returning kind
+    select * from (${selectUnraisedAlerts(tx.now)}) as alert where alert.task_id = any(${taskIds})
+    returning task_id, kind
   `.execute(tx.db);
-  if (newAlerts.length === 0) return;
 
   const visitors = await tx.db
     .selectFrom('signups')
     .innerJoin('tasks', 'tasks.id', 'signups.taskId')
     .selectAll('signups')
-    .where('tasks.id', '=', task.id)
+    .where(sql<boolean>`tasks.id = any(${taskIds})`)
     .where(isVisitor)
     .execute();
-  for (const { kind } of newAlerts) await notifyVolunteers(tx, visitors, `visit_${kind}`);
-  await notifyOrganiser(tx, task, 'visit_overdue');
+  const visitorNotices = newAlerts.flatMap(({ taskId, kind }) =>
+    visitors
+      .filter((visitor) => visitor.taskId === taskId)
+      .map((visitor) => toVolunteerNotice(visitor, `visit_${kind}`)),
+  );
+  const overdueTasks = tasks.filter((task) => newAlerts.some((alert) => alert.taskId === task.id));
+  await createNotices(tx, visitorNotices);
+  await notifyOrganisers(tx, overdueTasks, 'visit_overdue');
 }
 
 export async function raiseVisitAlerts(context: Context): Promise<void> {
   const { rows } = await selectUnraisedAlerts(context.now).execute(context.db);
-  const taskIds = new Set(rows.map((row) => row.taskId));
-  await runEach(taskIds, (taskId) => withTaskLock(context, taskId, raiseTaskAlerts));
+  await forEachTaskBatch(context, [...new Set(rows.map((row) => row.taskId))], raiseTaskAlerts);
 }
