@@ -12,12 +12,19 @@ const COMPILED_PACKAGES = [
   'kdbush',
 ];
 
+// These parts of those packages are large, and already plain CommonJS.
+const PRECOMPILED_PATHS = [
+  '/react-native/Libraries/Renderer/implementations/',
+  '/expo-router/build/(?!testing-library)',
+  '/react-native-(screens|svg)/lib/commonjs/',
+];
+
 function createProject(platform, { watchPlugins, ...preset }) {
   const babelOptions = {
     presets: ['expo/internal/babel-preset'],
     // Metro implements import() itself. Jest needs it compiled to require().
     plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'metro', platform },
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
   };
   return {
     ...preset,
@@ -32,8 +39,7 @@ function createProject(platform, { watchPlugins, ...preset }) {
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${COMPILED_PACKAGES.join('|')})`,
-      // React's renderer is large and already compiled.
-      '/react-native/Libraries/Renderer/implementations/',
+      ...PRECOMPILED_PATHS,
       ...preset.transformIgnorePatterns.slice(1),
     ],
   };
