@@ -30,6 +30,10 @@
       #root:empty {
         background: url('/icons/icon.svg') center / 120px no-repeat;
       }
+      /* Leaves room for the focus ring when its element is scrolled into view. */
+      :focus {
+        scroll-margin: 12px;
+      }
       :root :focus-visible {
         outline: 3px solid #1b5e43;
         outline-offset: 2px;

@@ -27,6 +27,18 @@ async function typeInto(page, name, text) {
   await page.keyboard.type(text);
 }
 
+/** Returns the text of the shared live region, which only Chromium's accessibility tree exposes. */
+async function readAnnouncements(page) {
+  const session = await page.context().newCDPSession(page);
+  const { nodes } = await session.send('Accessibility.getFullAXTree');
+  const liveRegion = nodes.find((node) => node.role?.value === 'log');
+  const { nodes: textNodes } = await session.send('Accessibility.queryAXTree', {
+    backendNodeId: liveRegion.backendDOMNodeId,
+    role: 'StaticText',
+  });
+  return textNodes.map((node) => node.name.value);
+}
+
 let task;
 
 test.beforeEach(async ({ app }) => {
@@ -52,7 +64,7 @@ test('a newcomer signs in, does a task and gives feedback by keyboard alone', as
   await activateControl(page, 'radio', '1 out of 5');
   await activateControl(page, 'button', 'Send');
 
-  await expect(page.getByRole('status')).toHaveText('We have your feedback.');
+  await expect.poll(() => readAnnouncements(page)).toContain('We have your feedback.');
 });
 
 test('opening a screen moves the focus to its title', async ({ app, page, openAs }) => {
@@ -80,4 +92,65 @@ test('joining moves the focus to the result', async ({ app, page, openAs }) => {
   await activateControl(page, 'button', 'I’ll do it');
 
   await expect(page.locator(':focus')).toHaveText(/^You’re confirmed/);
+});
+
+test('a covered tab cannot take the focus', async ({ app, page, openAs }) => {
+  await openAs(await app.createPerson());
+  await activateControl(page, 'link', 'My tasks');
+  await expect(getTitle(page)).toHaveText('My tasks');
+
+  await page.getByRole('link', { name: 'Clean the hall', includeHidden: true }).focus();
+
+  await expect(getTitle(page)).toBeFocused();
+});
+
+test('the arrow keys follow the reading direction', async ({ page }) => {
+  await page.goto('/sign-in');
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await expect(page.getByRole('radiogroup')).toHaveAttribute('dir', 'rtl');
+
+  // The group selects an option only if it takes the focus while the key is down.
+  await page.keyboard.down('ArrowRight');
+
+  await expect(page.getByRole('radio', { name: 'Türkçe' })).toBeChecked();
+});
+
+test('an invalid field keeps the focus, and its error describes it', async ({ page }) => {
+  await page.goto('/sign-in');
+
+  await typeInto(page, 'Mobile number or e-mail address', 'amina@\n');
+
+  const error = await page.getByRole('alert').textContent();
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await expect(page.getByRole('textbox')).toHaveAccessibleDescription(new RegExp(`^${error}`));
+});
+
+test('a dialog traps the focus and returns it on Escape', async ({ app, page, openAs }) => {
+  await openAs(await app.createPerson(), '/concerns/new');
+  await typeInto(page, 'What happened?', 'The ladder');
+  const backButton = page.getByRole('button', { name: 'Back' });
+  const stayButton = page.getByRole('button', { name: 'Stay here' });
+  await backButton.press('Enter');
+  await expect(stayButton).toBeFocused();
+
+  for (const key of ['Tab', 'Tab', 'Shift+Tab', 'Shift+Tab']) await page.keyboard.press(key);
+  await expect(stayButton).toBeFocused();
+  await page.keyboard.press('Escape');
+
+  await expect(backButton).toBeFocused();
+});
+
+test('the focus moves to whatever replaces the pressed control', async ({ app, page, openAs }) => {
+  const volunteer = await app.createPerson();
+  await openAs(await app.createPerson({ role: 'coordinator' }), `/coordinate/people/${volunteer.id}`);
+
+  await activateControl(page, 'button', 'Record a DBS check');
+  await expect(page.getByRole('group', { name: 'Record a DBS check' })).toBeFocused();
+  await activateControl(page, 'button', 'Cancel');
+  await expect(page.getByRole('button', { name: 'Record a DBS check' })).toBeFocused();
+
+  await activateControl(page, 'button', 'Change role');
+  await expect(page.getByRole('group', { name: 'Which role' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: 'Change role' })).toBeFocused();
 });

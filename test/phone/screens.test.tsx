@@ -62,6 +62,7 @@ test('an organiser follows a link, signs in and approves a request', async () =>
   await pressControl('button', /^Approve .*Amina/);
 
   await screen.findByText('Approved. We have told them.');
+  await waitFor(() => expect(device.announcements.join()).toContain('Approved. We have told them.'));
   expect((await readSignup(volunteer, task)).status).toBe('confirmed');
 });
 

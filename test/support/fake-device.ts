@@ -26,14 +26,16 @@ function createFakePush() {
 
 /**
  * A phone with in-memory storage that reaches the server at `serverUrl` while `hasNetwork` is true.
- * `requests` records each request that left it, as "METHOD /path".
+ * `requests` records each request that left it, as "METHOD /path", and `announcements` each spoken message.
  */
 export function createFakeDevice(serverUrl, fetchFromNetwork = fetch) {
   const hasNetwork = createStore(true);
   const requests = [];
+  const announcements = [];
   return {
     serverUrl,
     requests,
+    announcements,
     async fetch(url, init) {
       if (!hasNetwork.get()) throw new TypeError('Network request failed');
       requests.push(`${init.method} ${url.slice(serverUrl.length)}`);
@@ -49,6 +51,7 @@ export function createFakeDevice(serverUrl, fetchFromNetwork = fetch) {
     setTitle: () => undefined,
     textScale: createStore(1),
     focusScreen: () => () => undefined,
+    announce: (message) => announcements.push(message),
     blockUnload: () => () => undefined,
     interceptBackButton: () => () => undefined,
   };

@@ -85,6 +85,8 @@ export interface Device {
   textScale: Observable<number>;
   /** Moves the keyboard focus into `screen` and tracks it there. The native navigator does this itself. */
   focusScreen: (screen: View | null) => Unsubscribe;
+  /** Has a screen reader speak `message` once it has finished what it is saying. */
+  announce: (message: string) => void;
   /** Makes a browser ask before it reloads or closes the page. */
   blockUnload: () => Unsubscribe;
   /** Calls `onPress` instead of navigating when the Android back button is pressed. */

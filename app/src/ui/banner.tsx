@@ -14,6 +14,10 @@ import { useAnnouncement } from './use-announcement';
 
 const TONE_ICONS: Partial<Record<Tone, IconSource>> = { success: CircleCheck, danger: CircleAlert };
 
+const ALERT_PROPS = { role: 'alert' } as const;
+// `useAnnouncement` speaks a status, so as a live region it could be heard twice.
+const STATUS_PROPS = { role: 'status', 'aria-live': 'off' } as const;
+
 interface BannerProps {
   message: string;
   title?: string;
@@ -28,11 +32,12 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'info', icon, announced = true, children }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
-  const role = tone === 'danger' ? 'alert' : 'status';
-  useAnnouncement(announced ? [title, message].filter(Boolean).join('. ') : undefined);
+  const isAlert = tone === 'danger';
+  const spokenText = [title, message].filter(Boolean).join('. ');
+  useAnnouncement(announced ? spokenText : undefined, isAlert ? 'assertive' : 'polite');
   return (
     <Stack style={{ padding: spacing.md, borderRadius: radius.control, backgroundColor: colors[background] }}>
-      <Stack role={announced ? role : undefined}>
+      <Stack {...(announced && (isAlert ? ALERT_PROPS : STATUS_PROPS))}>
         <FactRow
           icon={icon ?? TONE_ICONS[tone] ?? Info}
           text={title ?? message}

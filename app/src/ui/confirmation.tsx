@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { ErrorBanner } from './banner';
@@ -24,32 +24,51 @@ interface ConfirmationProps {
 }
 
 /** The question comes first, so the second press of a double tap lands on text instead of on a button. */
-export function Confirmation(props: ConfirmationProps) {
-  const { question, message, confirmLabel, cancelLabel, danger, onConfirm, onCancel, children } = props;
+export function ConfirmationCard(props: ConfirmationProps & { cancelButtonRef?: Ref<View> }) {
+  const {
+    question,
+    message,
+    confirmLabel,
+    cancelLabel,
+    danger,
+    onConfirm,
+    onCancel,
+    cancelButtonRef,
+    children,
+  } = props;
   const { t } = useI18n();
   const confirm = useAction(onConfirm);
-  const containerRef = useRef<View>(null);
-  useAnnouncement(question);
-  useEffect(() => containerRef.current?.focus(), []);
+  useAnnouncement(question, 'assertive');
+  return (
+    <Card>
+      <View style={{ gap: spacing.xs, minHeight: spacing.xxl }}>
+        <Text variant="heading">{question}</Text>
+        {message ? <Text color="muted">{message}</Text> : null}
+      </View>
+      {children}
+      <ErrorBanner error={confirm.error} />
+      <Button variant={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={confirm.run} />
+      <Button ref={cancelButtonRef} label={cancelLabel ?? t('common.goBack')} onPress={onCancel} />
+    </Card>
+  );
+}
 
+/** Asks within the page. It takes the focus, and Escape cancels it. */
+export function Confirmation(props: ConfirmationProps) {
+  const containerRef = useRef<View>(null);
+  useEffect(() => containerRef.current?.focus(), []);
   return (
     <View
       ref={containerRef}
       role="group"
-      aria-label={question}
+      aria-label={props.question}
       tabIndex={-1}
+      onKeyDown={(event) => {
+        if (event.nativeEvent.key === 'Escape') props.onCancel();
+      }}
       style={{ borderRadius: radius.card }}
     >
-      <Card>
-        <View style={{ gap: spacing.xs, minHeight: spacing.xxl }}>
-          <Text variant="heading">{question}</Text>
-          {message ? <Text color="muted">{message}</Text> : null}
-        </View>
-        {children}
-        <ErrorBanner error={confirm.error} />
-        <Button variant={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={confirm.run} />
-        <Button label={cancelLabel ?? t('common.goBack')} onPress={onCancel} />
-      </Card>
+      <ConfirmationCard {...props} />
     </View>
   );
 }

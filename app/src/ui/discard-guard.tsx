@@ -1,10 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { use, useEffect, useImperativeHandle, useState } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
-import { Confirmation } from './confirmation';
+import { ConfirmationCard } from './confirmation';
 import { BackInterceptorContext } from './screen-context';
 import { spacing, useColors } from './theme';
 
@@ -16,6 +16,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const { t, direction } = useI18n();
   const colors = useColors();
   const navigation = useNavigation();
+  const cancelButtonRef = useRef<View>(null);
   const [blockedNavigation, setBlockedNavigation] = useState<{ resume: () => void } | null>(null);
 
   const { blockUnload } = useDevice();
@@ -35,10 +36,16 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   if (!blockedNavigation) return null;
   const close = () => setBlockedNavigation(null);
   return (
-    <Modal transparent aria-label={t('common.discard.question')} onRequestClose={close}>
+    <Modal
+      transparent
+      aria-label={t('common.discard.question')}
+      // Any earlier, and the modal would not record which control to return the focus to.
+      onShow={() => cancelButtonRef.current?.focus()}
+      onRequestClose={close}
+    >
       <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.backdrop}>
         <View dir={direction} style={styles.dialog}>
-          <Confirmation
+          <ConfirmationCard
             danger
             question={t('common.discard.question')}
             message={t('common.discard.message')}
@@ -46,6 +53,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
             cancelLabel={t('common.discard.cancel')}
             onConfirm={blockedNavigation.resume}
             onCancel={close}
+            cancelButtonRef={cancelButtonRef}
           />
         </View>
       </ScrollView>

@@ -54,7 +54,7 @@ export function EmptyState({ icon, illustration, title, message, children }: Emp
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useI18n();
   const message = getErrorMessage(t, error);
-  useAnnouncement(message);
+  useAnnouncement(message, 'assertive');
   return (
     <View role="alert">
       <EmptyState icon={CircleAlert} title={message}>

@@ -10,6 +10,9 @@ const LEFT_TO_RIGHT_STYLE = Platform.select<TextStyle>({
   native: { direction: 'ltr', writingDirection: 'ltr' },
 });
 
+// Enter closes a phone's keyboard by blurring the input. In a browser that would only lose the focus.
+const SUBMIT_PROPS = Platform.select({ web: { blurOnSubmit: false } });
+
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
   value: string;
   onChange: (value: string) => void;
@@ -42,6 +45,7 @@ export function TextField({
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         onChangeText={onChange}
+        {...SUBMIT_PROPS}
         {...props}
         style={[
           textStyle,

@@ -1,5 +1,6 @@
 import { getDirection } from '@volunteer/core/locales';
 import type { Device, KeyValueStorage, Pickers, Unsubscribe } from '../device';
+import { createAnnouncer } from './announcer';
 import { printHtml, saveFile, shareText } from './documents';
 import { BrowserMap } from './map';
 import { createBrowserPush } from './push';
@@ -56,6 +57,7 @@ export function createBrowserDevice({ DayPicker, TimePicker }: Pickers): Device 
     },
     textScale: observeTextScale(),
     focusScreen,
+    announce: createAnnouncer(),
     blockUnload: () => subscribeToEvents(window, ['beforeunload'], (event) => event.preventDefault()),
     interceptBackButton: () => () => undefined,
     push: createBrowserPush(),

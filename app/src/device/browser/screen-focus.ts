@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../device';
+import { recoverLostFocus } from './focus-recovery';
 
 const lastFocusedElements = new WeakMap<HTMLElement, HTMLElement>();
 
@@ -11,10 +12,14 @@ function focusTitle(screen: HTMLElement): void {
   title.focus({ preventScroll: true });
 }
 
-/** Moves the focus into `screen`: to the element that last had it there, or else to the title. */
+/**
+ * Moves the focus into `screen`: to the element that last had it there, or else to the title. Call the
+ * returned function when another screen covers it.
+ */
 export function focusScreen(screen: unknown): Unsubscribe {
   if (!(screen instanceof HTMLElement)) return () => undefined;
 
+  screen.inert = false;
   if (!screen.contains(document.activeElement)) {
     const lastFocusedElement = lastFocusedElements.get(screen);
     if (lastFocusedElement?.isConnected) lastFocusedElement.focus({ preventScroll: true });
@@ -25,5 +30,11 @@ export function focusScreen(screen: unknown): Unsubscribe {
     if (target instanceof HTMLElement) lastFocusedElements.set(screen, target);
   };
   screen.addEventListener('focusin', recordFocus);
-  return () => screen.removeEventListener('focusin', recordFocus);
+  const stopFocusRecovery = recoverLostFocus(screen);
+  return () => {
+    screen.removeEventListener('focusin', recordFocus);
+    stopFocusRecovery();
+    // The tab navigator leaves a covered screen's controls in the tab order.
+    screen.inert = true;
+  };
 }

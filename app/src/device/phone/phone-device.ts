@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Linking, Platform, Share } from 'react-native';
 import type { Device, Observable } from '../device';
 import { createStore } from '../store';
 import { deleteSavedFiles, printHtml, saveFile } from './documents';
@@ -53,6 +53,7 @@ export function createPhoneDevice(): Device {
     setTitle: () => undefined,
     textScale: createStore(1),
     focusScreen: () => () => undefined,
+    announce: (message) => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     blockUnload: () => () => undefined,
     interceptBackButton(onPress) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

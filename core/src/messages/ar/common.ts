@@ -17,6 +17,8 @@ export const common: Translation<typeof en.common, 'ar'> = {
   show: 'عرض',
   clear: 'مسح',
   showMore: 'عرض المزيد',
+  resultCount: 'عدد النتائج: {{total}}',
+  partialResultCount: 'عدد النتائج: أكثر من {{total}}',
   call: 'اتصال',
   sendEmail: 'إرسال بريد إلكتروني',
   unexpectedError: 'حدث خطأ. يُرجى المحاولة مرة أخرى.',

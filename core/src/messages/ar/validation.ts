@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const validationErrors: Translation<typeof en.validationErrors, 'ar'> = {
   invalid_request: 'في البيانات المرسلة خطأ. يُرجى مراجعتها والمحاولة مرة أخرى.',
   required: 'يُرجى ملء هذا الحقل.',
+  choice_required: 'يُرجى تحديد أحد الخيارات.',
   invalid_value: 'هذا لا يبدو صحيحًا. يُرجى مراجعته.',
   invalid_characters: 'في النص حرف لا يمكننا حفظه. يُرجى كتابة النص من جديد.',
   invalid_number: 'يُرجى كتابة عدد بلا كسور.',

@@ -14,6 +14,8 @@ export const common = {
   show: 'Show',
   clear: 'Clear',
   showMore: 'Show more',
+  resultCount: 'Results: {{total}}',
+  partialResultCount: 'Results: more than {{total}}',
   call: 'Call',
   sendEmail: 'Send an e-mail',
   unexpectedError: 'Something went wrong. Please try again.',

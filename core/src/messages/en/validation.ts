@@ -1,6 +1,7 @@
 export const validationErrors = {
   invalid_request: 'Something you sent is not right. Check it and try again.',
   required: 'Please fill this in.',
+  choice_required: 'Please choose one.',
   invalid_value: 'This does not look right. Please check it.',
   invalid_characters: 'This has a character we cannot save. Please type it again.',
   invalid_number: 'Enter a whole number.',

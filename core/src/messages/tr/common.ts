@@ -17,6 +17,8 @@ export const common: Translation<typeof en.common, 'tr'> = {
   show: 'Göster',
   clear: 'Temizle',
   showMore: 'Daha fazla göster',
+  resultCount: 'Sonuç sayısı: {{total}}',
+  partialResultCount: 'İlk {{total}} sonuç gösteriliyor',
   call: 'Telefon et',
   sendEmail: 'E-posta gönder',
   unexpectedError: 'Bir sorun oluştu. Lütfen tekrar deneyin.',

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const validationErrors: Translation<typeof en.validationErrors, 'tr'> = {
   invalid_request: 'Gönderdiğiniz bilgilerde bir hata var. Kontrol edip tekrar deneyin.',
   required: 'Lütfen bu alanı doldurun.',
+  choice_required: 'Lütfen birini seçin.',
   invalid_value: 'Bu doğru görünmüyor. Lütfen kontrol edin.',
   invalid_characters: 'Burada kaydedemediğimiz bir karakter var. Lütfen yeniden yazın.',
   invalid_number: 'Bir tam sayı yazın.',

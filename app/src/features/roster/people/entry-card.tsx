@@ -79,7 +79,7 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
             style={styles.toggle}
           >
             <Icon icon={isOpen ? ChevronUp : ChevronDown} color="muted" />
-            <Stack grow aria-live={announcesStatus ? 'polite' : undefined}>
+            <Stack grow>
               <EntrySummary task={task} entry={entry} />
             </Stack>
           </Touchable>
