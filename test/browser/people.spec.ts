@@ -29,6 +29,7 @@ test('a blocked volunteer asks about a DBS check, and a coordinator records it',
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save the check' }).click();
 
+  await expect(page.getByText('The DBS record is saved.')).toBeInViewport();
   await expect(page.getByText(/Recorded by .Zehra Kaya. on 7 June 2027/)).toBeVisible();
   expect(await joinTask(volunteer, task)).toMatchObject({ myStatus: 'confirmed' });
 });
@@ -50,14 +51,17 @@ test('on a laptop, a coordinator finds İsmail and pauses his account beside the
   page,
   openAs,
 }) => {
-  const volunteer = await app.createPerson({ displayName: 'İsmail Yılmaz' });
+  const volunteer = await app.createPerson({ displayName: 'İsmail Yılmaz', contact: '+447400123456' });
+  const task = await joinTask(volunteer, await createTask(coordinator));
   await page.setViewportSize({ width: 1280, height: 800 });
   await openAs(coordinator, '/coordinate/people');
   const personRow = page.getByRole('button', { name: /İsmail Yılmaz/ });
 
   await page.getByLabel('Search').fill('ismail');
   await personRow.click();
+  await expect(page.getByText('07400 123456')).toBeVisible();
   await page.getByRole('button', { name: 'Pause this account' }).click();
+  await expect(page.getByRole('alert')).toContainText(task.title);
   await page.getByLabel('Reason (optional)').fill('Please ring Zehra.');
   await page.getByRole('button', { name: 'Yes, pause it' }).click();
 

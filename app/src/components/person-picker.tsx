@@ -6,6 +6,7 @@ import { Stack } from '../ui/layout';
 import { RadioGroup } from '../ui/radio-group';
 import { QueryView } from '../ui/states';
 import { Text } from '../ui/text';
+import { useResultCountAnnouncement } from '../ui/use-announcement';
 import { SearchField } from './search-field';
 
 interface PersonPickerProps {
@@ -29,6 +30,8 @@ export function PersonPicker(props: PersonPickerProps) {
     label: displayName ?? t('people.unnamed'),
     hint: [t(`common.roles.${role}`), areaName].filter(Boolean).join(' · '),
   }));
+  const hasSearch = search.trim() !== '';
+  useResultCountAnnouncement({ ...people, data: hasSearch && people.data, items: options });
 
   // The search is lost when the picker unmounts, so its selection must not outlive it.
   useEffect(() => () => onChange(undefined), [onChange]);
@@ -42,7 +45,7 @@ export function PersonPicker(props: PersonPickerProps) {
   return (
     <Stack>
       <SearchField label={searchLabel} value={search} onChange={changeSearch} />
-      {search.trim() !== '' && (
+      {hasSearch && (
         <QueryView query={people}>
           {() =>
             options.length === 0 ? (

@@ -17,6 +17,11 @@ export function getDbsStatus({ dbsVerified, dbsExpiry }: DbsRecord, today: Day):
   return getDaysBetween(today, dbsExpiry) <= FIRST_DBS_WARNING_DAYS ? 'expiring' : 'valid';
 }
 
+/** True for a signup that is in the future or under way. */
+export function isUpcomingCommitment({ status, slotEnd }: Commitment, now: Instant): boolean {
+  return UNFINISHED_STATUSES.includes(status) && isAfter(slotEnd, now);
+}
+
 interface FlaggedCommitment extends Commitment {
   atHome: boolean;
   needsDbs: boolean;
@@ -31,13 +36,11 @@ export function listIneligibleCommitments<Entry extends FlaggedCommitment>(
   commitments: Entry[],
   now: Instant,
 ): Entry[] {
-  const isUpcoming = (entry: Entry) =>
-    UNFINISHED_STATUSES.includes(entry.status) && isAfter(entry.slotEnd, now);
-  const upcoming = commitments.filter(isUpcoming);
+  const upcoming = commitments.filter((entry) => isUpcomingCommitment(entry, now));
   const confirmed = upcoming.filter((entry) => entry.status !== 'pending');
   const pending = upcoming.filter((entry) => entry.status === 'pending');
 
-  const kept = commitments.filter((entry) => !isUpcoming(entry));
+  const kept = commitments.filter((entry) => !isUpcomingCommitment(entry, now));
   for (const entry of [...confirmed, ...pending]) {
     if (decideEligibility(entry, { ...record, suspended: false, commitments: kept }, entry).ok)
       kept.push(entry);

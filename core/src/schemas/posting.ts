@@ -1,11 +1,10 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { CATEGORIES } from '../categories';
 import { LANGUAGES } from '../locales';
 import { SLOT_STEP_MINUTES } from '../signups/slot';
 import { MAX_CAPACITY, MAX_ITEM_COUNT, MAX_QUANTITY, MAX_REPEAT_DAYS } from '../tasks/limits';
 import { TASK_STATUSES } from '../tasks/status';
-import { normalizeTypedInput } from '../text/normalize';
+import { formatPhoneNumber } from '../text/format-phone-number';
 import { DAY } from '../time/instant';
 import {
   createPageSchema,
@@ -19,16 +18,6 @@ import {
   withErrorCode,
 } from './fields';
 import { taskCardSchema } from './tasks';
-
-/** Checks only the length. The app never messages this number, so an unallocated range does no harm. */
-function formatPhoneNumber(text: string): string | undefined {
-  const phone = parsePhoneNumberFromString(normalizeTypedInput(text), {
-    defaultCountry: 'GB',
-    extract: false,
-  });
-  if (!phone?.isPossible() || phone.ext) return undefined;
-  return phone.countryCallingCode === '44' ? phone.formatNational() : phone.formatInternational();
-}
 
 const recipientPhoneSchema = createTextSchema(40)
   .refine(

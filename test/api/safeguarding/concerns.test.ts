@@ -61,6 +61,14 @@ describe('raising a concern', () => {
     ]);
   });
 
+  test('with a long text is listed by its first whole words', async () => {
+    await createConcernUrl({ text: 'Freezing cold.\n'.repeat(5) + 'The radiators are broken.' });
+
+    const [{ excerpt }] = (await coordinator.get('/api/concerns')).items;
+
+    expect(excerpt).toBe('Freezing cold. '.repeat(5) + 'The radiators…');
+  });
+
   test('for a caller records who called and who took the call', async () => {
     const { id } = await coordinator.post('/api/concerns/calls', { ...CONCERN, caller: 'Her son' });
 

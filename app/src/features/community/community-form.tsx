@@ -27,12 +27,13 @@ export function CommunityForm({ community }: { community: Community }) {
     setHasSaved(result.ok);
     return result;
   });
+  const fieldProps = { control: form.control, onSubmitEditing: () => void handleSubmit() };
 
   return (
     <Section title={t('community.details.title')} hint={t('community.details.hint')}>
-      <FormTextField control={form.control} name="name" label={t('community.details.name')} />
+      <FormTextField {...fieldProps} name="name" label={t('community.details.name')} />
       <FormTextField
-        control={form.control}
+        {...fieldProps}
         name="contactEmail"
         label={t('community.details.email')}
         direction="ltr"
@@ -41,7 +42,7 @@ export function CommunityForm({ community }: { community: Community }) {
         autoCorrect={false}
       />
       <FormTextField
-        control={form.control}
+        {...fieldProps}
         name="contactPhone"
         label={t('community.details.phone')}
         direction="ltr"

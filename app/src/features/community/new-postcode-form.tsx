@@ -37,6 +37,7 @@ export function NewPostcodeForm() {
         control={form.control}
         name="neighbourPostcode"
         label={t('community.postcodes.neighbour')}
+        onSubmitEditing={() => void handleSubmit()}
       />
       <FormError control={form.control} />
       <Button label={t('community.postcodes.add')} onPress={handleSubmit} />

@@ -1,4 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useSetup } from '../../data/setup';
 import { useI18n } from '../../i18n/use-i18n';
 import { Column, Row, Stack } from '../../ui/layout';
@@ -22,7 +22,11 @@ export function SetupScreen() {
             <Column minWidth={MIN_COLUMN_WIDTH}>
               <Stack gap="xl">
                 <CommunityForm community={setup.community} />
-                <ListRow icon={ShieldCheck} title={t('safeguarding.contacts.title')} href="/safeguarding" />
+                <ListRow
+                  icon={LifeBuoy}
+                  title={t('safeguarding.contacts.title')}
+                  href="/coordinate/contacts"
+                />
                 <PostcodesSection
                   postcodeEdition={setup.postcodeEdition}
                   addedPostcodes={setup.addedPostcodes}

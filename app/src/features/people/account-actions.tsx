@@ -1,16 +1,19 @@
 import { ROLES } from '@volunteer/core/roles';
+import { isUpcomingCommitment } from '@volunteer/core/safeguarding/dbs';
 import type { Person, PersonUpdate } from '@volunteer/core/schemas/people';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { useState } from 'react';
 import { useApiMutation } from '../../data/use-api-mutation';
+import { useNow } from '../../data/use-now';
 import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { ConfirmButton } from '../../ui/confirmation';
 import { RadioGroup } from '../../ui/radio-group';
 import { TextField } from '../../ui/text-field';
+import { LostPlacesWarning } from './lost-places-warning';
 
 interface AccountActionProps {
   person: Person;
@@ -34,7 +37,9 @@ function usePersonUpdate(personId: string, onSuccess: () => void) {
 export function ChangeRoleButton({ person, name, onSuccess }: AccountActionProps) {
   const { t } = useI18n();
   const [role, setRole] = useState(person.role);
-  const updatePerson = usePersonUpdate(person.id, () => onSuccess(t('people.account.roleSaved')));
+  const updatePerson = usePersonUpdate(person.id, () =>
+    onSuccess(t('people.account.roleSaved', { role: t(`common.roles.${role}`) })),
+  );
   const options = ROLES.map((value) => ({
     value,
     label: t(`common.roles.${value}`),
@@ -58,6 +63,7 @@ export function ChangeRoleButton({ person, name, onSuccess }: AccountActionProps
 
 export function SuspendButton({ person, name, onSuccess }: AccountActionProps) {
   const { t } = useI18n();
+  const now = useNow();
   const [suspensionReason, setSuspensionReason] = useState('');
   const updatePerson = usePersonUpdate(person.id, () => onSuccess(null));
   return (
@@ -70,6 +76,7 @@ export function SuspendButton({ person, name, onSuccess }: AccountActionProps) {
       confirmLabel={t('people.account.suspendConfirm')}
       onConfirm={() => updatePerson.run({ suspended: true, suspensionReason })}
     >
+      <LostPlacesWarning signups={person.commitments.filter((entry) => isUpcomingCommitment(entry, now))} />
       <TextField
         multiline
         label={t('people.account.reason')}

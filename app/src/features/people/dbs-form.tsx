@@ -1,3 +1,4 @@
+import { listIneligibleCommitments } from '@volunteer/core/safeguarding/dbs';
 import { dbsCheckSchema, type DbsUpdate, type Person } from '@volunteer/core/schemas/people';
 import { DBS_COVERAGES } from '@volunteer/core/signups/eligibility';
 import { formatDayWithYear } from '@volunteer/core/time/format';
@@ -13,6 +14,7 @@ import { DiscardGuard } from '../../ui/discard-guard';
 import { FormError } from '../../ui/form/form-error';
 import { FormRadioGroup, FormTextField } from '../../ui/form/form-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { LostPlacesWarning } from './lost-places-warning';
 
@@ -33,6 +35,7 @@ interface DbsFormProps {
 
 export function DbsForm({ person, onSubmit, onCancel }: DbsFormProps) {
   const { t, locale } = useI18n();
+  const now = useNow();
   const form = useSchemaForm(dbsCheckSchema, {
     verified: true,
     covers: person.dbsCovers ?? undefined,
@@ -40,10 +43,14 @@ export function DbsForm({ person, onSubmit, onCancel }: DbsFormProps) {
   });
   const { covers, expiry = '' } = useWatch({ control: form.control });
   const parsedExpiry = parseDay(expiry);
+  const title = t(person.dbsVerified ? 'people.dbs.update' : 'people.dbs.record');
 
   return (
-    <Card gap="lg">
-      <Text color="muted">{t('people.dbs.noCopies')}</Text>
+    <Card gap="lg" accessibilityLabel={title}>
+      <Stack gap="xs">
+        <Text variant="heading">{title}</Text>
+        <Text color="muted">{t('people.dbs.noCopies')}</Text>
+      </Stack>
       <FormRadioGroup
         control={form.control}
         name="covers"
@@ -62,8 +69,11 @@ export function DbsForm({ person, onSubmit, onCancel }: DbsFormProps) {
       {parsedExpiry.ok && <ExpiryPreview expiry={parsedExpiry.day} />}
       {parsedExpiry.ok && covers && (
         <LostPlacesWarning
-          person={person}
-          record={{ dbsVerified: true, dbsExpiry: parsedExpiry.day, dbsCovers: covers }}
+          signups={listIneligibleCommitments(
+            { dbsVerified: true, dbsExpiry: parsedExpiry.day, dbsCovers: covers },
+            person.commitments,
+            now,
+          )}
         />
       )}
       <FormError control={form.control} />

@@ -1,4 +1,4 @@
-import { NO_DBS_RECORD } from '@volunteer/core/safeguarding/dbs';
+import { listIneligibleCommitments, NO_DBS_RECORD } from '@volunteer/core/safeguarding/dbs';
 import type { DbsUpdate, Person } from '@volunteer/core/schemas/people';
 import { isolateText } from '@volunteer/core/text/bidi';
 import { formatDayWithYear } from '@volunteer/core/time/format';
@@ -6,6 +6,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useApiMutation } from '../../data/use-api-mutation';
+import { useNow } from '../../data/use-now';
 import { useSession } from '../../data/use-session';
 import { formatDayOf } from '../../i18n/format-instant';
 import { useI18n } from '../../i18n/use-i18n';
@@ -65,6 +66,7 @@ function DbsRecordCard({ person }: { person: Person }) {
 
 function DbsActions({ person }: { person: Person }) {
   const { t } = useI18n();
+  const now = useNow();
   const [step, setStep] = useState<'idle' | 'editing' | 'saved'>('idle');
   const saveRecord = useApiMutation(
     (api, body: DbsUpdate) => api.PUT('/api/people/{id}/dbs', { params: { path: { id: person.id } }, body }),
@@ -89,7 +91,7 @@ function DbsActions({ person }: { person: Person }) {
           confirmLabel={t('people.dbs.removeConfirm')}
           onConfirm={() => saveRecord.run({ verified: false })}
         >
-          <LostPlacesWarning person={person} record={NO_DBS_RECORD} />
+          <LostPlacesWarning signups={listIneligibleCommitments(NO_DBS_RECORD, person.commitments, now)} />
         </ConfirmButton>
       )}
     </>

@@ -1,18 +1,15 @@
-import { listIneligibleCommitments } from '@volunteer/core/safeguarding/dbs';
-import type { Person } from '@volunteer/core/schemas/people';
-import type { DbsRecord } from '@volunteer/core/signups/eligibility';
+import type { HistoryEntry } from '@volunteer/core/schemas/people';
 import { isolateText } from '@volunteer/core/text/bidi';
 import { formatDayAndTime } from '@volunteer/core/time/format';
-import { useNow } from '../../data/use-now';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 
-/** Lists the signups that saving `record` would cancel, by the rule that the server applies. */
-export function LostPlacesWarning({ person, record }: { person: Person; record: DbsRecord }) {
+/** Lists the `signups` that a change will cancel. Renders nothing if there are none. */
+export function LostPlacesWarning({ signups }: { signups: HistoryEntry[] }) {
   const { t, locale } = useI18n();
-  const lines = listIneligibleCommitments(record, person.commitments, useNow()).map(
+  if (signups.length === 0) return null;
+  const lines = signups.map(
     ({ title, slotStart }) => `${isolateText(title)} · ${formatDayAndTime(slotStart, locale)}`,
   );
-  if (lines.length === 0) return null;
   return <Banner tone="danger" title={t('people.dbs.lostPlaces')} message={lines.join('\n')} />;
 }

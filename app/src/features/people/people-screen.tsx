@@ -1,18 +1,22 @@
 import { PEOPLE_GROUPS, type PeopleQuery } from '@volunteer/core/schemas/people';
 import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { SearchField } from '../../components/search-field';
 import { useListSelection } from '../../components/use-list-selection';
 import { useApiList } from '../../data/use-api-list';
 import { useI18n } from '../../i18n/use-i18n';
+import { Banner, ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
 import { SingleSelectChips } from '../../ui/chips';
 import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { SplitView } from '../../ui/split-view';
 import { EmptyState } from '../../ui/states';
-import { InviteButton } from './invite-button';
+import { useResultCountAnnouncement } from '../../ui/use-announcement';
 import { PersonScreen } from './person-screen';
 import { PersonTags } from './person-tags';
+import { useInvitation } from './use-invitation';
 
 const BASE_PATH = '/coordinate/people';
 
@@ -26,12 +30,21 @@ function PeopleList() {
     { query: { search: search.trim(), group } },
     { keepPreviousData: true },
   );
+  useResultCountAnnouncement(people);
+  const invitation = useInvitation();
 
   return (
     <ListScreen
       title={t('people.title')}
       backHref="/coordinate"
-      footer={<InviteButton />}
+      actions={
+        <Button
+          variant="quiet"
+          icon={UserPlus}
+          label={t('safeguarding.invitation.label')}
+          onPress={invitation.share}
+        />
+      }
       list={people}
       getKey={(person) => person.id}
       renderItem={(person) => (
@@ -45,6 +58,8 @@ function PeopleList() {
       )}
       empty={<EmptyState icon={Search} title={t('people.emptyTitle')} message={t('people.emptyMessage')} />}
     >
+      <ErrorBanner error={invitation.error} />
+      {invitation.isCopied && <Banner tone="success" message={t('safeguarding.invitation.copied')} />}
       <SearchField
         label={t('people.search')}
         hint={t('people.searchHint')}

@@ -19,7 +19,7 @@ const DESTINATIONS = [
   { href: '/coordinate/feedback', icon: MessageCircle, titleKey: 'safeguarding.feedback.title' },
   { href: '/coordinate/disclosures', icon: Eye, titleKey: 'safeguarding.disclosures.title' },
   { href: '/coordinate/audit', icon: ScrollText, titleKey: 'safeguarding.audit.title' },
-  { href: '/safeguarding', icon: LifeBuoy, titleKey: 'safeguarding.contacts.title' },
+  { href: '/coordinate/contacts', icon: LifeBuoy, titleKey: 'safeguarding.contacts.title' },
   { href: '/coordinate/report', icon: ChartColumn, titleKey: 'reports.title' },
   { href: '/coordinate/setup', icon: Wrench, titleKey: 'community.setup.title' },
 ] as const;

@@ -21,6 +21,7 @@ import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { useResultCountAnnouncement } from '../../ui/use-announcement';
 import { CoordinatorSplitView } from './coordinator-menu';
 
 function FeedbackCard({ taskId, taskTitle, rating, text, personId, personName, concernId }: FeedbackEntry) {
@@ -70,6 +71,7 @@ function FeedbackList() {
   const { t, locale } = useI18n();
   const [filter, setFilter] = useState<FeedbackQuery['filter']>('all');
   const feedback = useApiList('/api/feedback', { query: { filter } });
+  useResultCountAnnouncement(feedback);
   return (
     <ListScreen
       title={t('safeguarding.feedback.title')}

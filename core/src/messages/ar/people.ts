@@ -71,7 +71,7 @@ export const people: Translation<typeof en.people, 'ar'> = {
     changeRole: 'تغيير الدور',
     roleQuestion: 'ما الدور المناسب لحساب {{name}}؟',
     saveRole: 'حفظ الدور',
-    roleSaved: 'تم حفظ الدور.',
+    roleSaved: 'تم حفظ الدور: {{role}}.',
     demotionWarning:
       'ستنتقل مهام هذا الشخص إلى أحد المنسّقين، وستحتاج مهام الأطفال التي يشرف عليها إلى مشرف جديد.',
     suspend: 'إيقاف هذا الحساب',

@@ -3,10 +3,10 @@ import type { Translation } from '../translation';
 
 export const reports: Translation<typeof en.reports, 'ar'> = {
   title: 'التقرير',
-  subtitle: 'أرقام إجمالية للأمناء والداعمين، دون ذكر أي اسم.',
+  subtitle: 'أرقام إجمالية للأمناء والداعمين، دون ذكر أي اسم. يتيح زر «طباعة» حفظها بصيغة PDF أيضًا.',
   documentTitle: 'تقرير العمل التطوعي',
   print: 'طباعة',
-  downloadCsv: 'تنزيل CSV',
+  downloadCsv: 'تنزيل جدول CSV',
   period: 'الفترة',
   periods: {
     last12Months: 'آخر 12 شهرًا',

@@ -78,6 +78,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
   invitation: {
     label: 'دعوة للانضمام',
     message: 'ساعدوا مجتمعنا في الوقت الذي يناسبكم، ولو بمهمة واحدة. للانضمام:\n{{url}}',
+    copied: 'نُسخت الدعوة مع الرابط، ويمكن لصقها في محادثة أو رسالة إلكترونية.',
   },
   attention: {
     title: 'بحاجة إلى متابعة',
@@ -170,6 +171,13 @@ export const safeguarding: Translation<typeof en.safeguarding, 'ar'> = {
     takeUp: 'سأتابع البلاغ',
     close: 'إغلاق بهذه النتيجة',
     reopen: 'إعادة فتح البلاغ',
+    laterNote: 'ملاحظة إضافية',
+    outcomeMissing: 'يُرجى كتابة ما تقرّر قبل إغلاق البلاغ.',
+    results: {
+      addNote: 'أُضيفت الملاحظة.',
+      close: 'أُغلق البلاغ.',
+      reopen: 'أُعيد فتح البلاغ.',
+    },
   },
   feedback: {
     title: 'آراء المتطوعين',

@@ -1,13 +1,13 @@
 export const community = {
   setup: {
-    title: 'Set-up and health',
+    title: 'Set-up and status',
   },
   details: {
     title: 'Your community',
     hint: 'Anyone can read these, even before they sign in.',
     name: 'Community name',
-    email: 'Contact e-mail',
-    phone: 'Contact phone',
+    email: 'Contact e-mail (optional)',
+    phone: 'Contact phone (optional)',
   },
   sweep: {
     title: 'Reminders and safety alerts',
@@ -45,7 +45,7 @@ export const community = {
     title: 'Postcodes',
     edition: 'Ordnance Survey edition {{version}}',
     loaded: 'Loaded on {{day}}. A new edition comes out every three months.',
-    notLoaded: 'The postcode list has not been loaded yet.',
+    notLoaded: 'The postcode list has not been loaded yet. Ask whoever runs the server to load it.',
     addTitle: 'Add a new-build postcode',
     addHint: 'If a new street’s postcode is not found, place it beside one that is.',
     postcode: 'New postcode',

@@ -68,7 +68,7 @@ export const people = {
     changeRole: 'Change role',
     roleQuestion: 'Which role should {{name}} have?',
     saveRole: 'Save role',
-    roleSaved: 'The role is saved.',
+    roleSaved: 'Role saved: {{role}}.',
     demotionWarning:
       'Their tasks will pass to a coordinator, and any children’s task they lead will need a new lead.',
     suspend: 'Pause this account',

@@ -1,9 +1,9 @@
 export const reports = {
   title: 'Report',
-  subtitle: 'Totals for trustees and funders. It names nobody.',
+  subtitle: 'Totals for trustees and funders. It names nobody. “Print” can also save it as a PDF.',
   documentTitle: 'Volunteering report',
   print: 'Print',
-  downloadCsv: 'Download CSV',
+  downloadCsv: 'Spreadsheet (CSV)',
   period: 'Period',
   periods: {
     last12Months: 'Last 12 months',

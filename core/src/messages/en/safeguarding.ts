@@ -77,6 +77,7 @@ export const safeguarding = {
   invitation: {
     label: 'Invite people',
     message: 'Help our community when it suits you, one task at a time. Join here:\n{{url}}',
+    copied: 'An invitation with the link is copied. Paste it into a chat or an e-mail.',
   },
   attention: {
     title: 'Needs attention',
@@ -178,6 +179,13 @@ export const safeguarding = {
     takeUp: 'I’m looking into it',
     close: 'Close with this outcome',
     reopen: 'Reopen',
+    laterNote: 'A further note',
+    outcomeMissing: 'Write what was decided before you close it.',
+    results: {
+      addNote: 'The note is added.',
+      close: 'The concern is closed.',
+      reopen: 'The concern is open again.',
+    },
   },
   feedback: {
     title: 'Feedback',

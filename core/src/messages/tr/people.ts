@@ -72,7 +72,7 @@ export const people: Translation<typeof en.people, 'tr'> = {
     changeRole: 'Rolü değiştir',
     roleQuestion: '{{name}} hangi rolde olsun?',
     saveRole: 'Rolü kaydet',
-    roleSaved: 'Rol kaydedildi.',
+    roleSaved: 'Rol kaydedildi: {{role}}.',
     demotionWarning:
       'Görevleri bir koordinatöre geçecek; sorumlusu olduğu çocuk etkinliklerine yeni bir sorumlu gerekecek.',
     suspend: 'Hesabı askıya al',

@@ -3,10 +3,11 @@ import type { Translation } from '../translation';
 
 export const reports: Translation<typeof en.reports, 'tr'> = {
   title: 'Rapor',
-  subtitle: 'Mütevelliler ve destekçiler için toplamlar. Kimsenin adı geçmez.',
+  subtitle:
+    'Mütevelliler ve destekçiler için toplamlar. Kimsenin adı geçmez. “Yazdır” ile PDF olarak da kaydedebilirsiniz.',
   documentTitle: 'Gönüllülük raporu',
   print: 'Yazdır',
-  downloadCsv: 'CSV indir',
+  downloadCsv: 'Tablo (CSV)',
   period: 'Dönem',
   periods: {
     last12Months: 'Son 12 ay',

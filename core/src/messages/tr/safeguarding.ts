@@ -82,6 +82,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
   invitation: {
     label: 'Davet et',
     message: 'Müsait oldukça tek seferlik görevlerle topluluğumuza yardım edin. Katılmak için:\n{{url}}',
+    copied: 'Davet mesajı ve bağlantı kopyalandı. Bir sohbete veya e-postaya yapıştırın.',
   },
   attention: {
     title: 'Bekleyen işler',
@@ -183,6 +184,13 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     takeUp: 'Ben ilgileniyorum',
     close: 'Bu sonuçla kapat',
     reopen: 'Yeniden aç',
+    laterNote: 'Ek not',
+    outcomeMissing: 'Kapatmadan önce neye karar verildiğini yazın.',
+    results: {
+      addNote: 'Not eklendi.',
+      close: 'Endişe bildirimi kapatıldı.',
+      reopen: 'Endişe bildirimi yeniden açıldı.',
+    },
   },
   feedback: {
     title: 'Puanlar ve yorumlar',

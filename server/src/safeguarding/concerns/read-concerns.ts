@@ -9,10 +9,12 @@ import { selectTaskTitle } from '../../tasks/task-title';
 
 const EXCERPT_LENGTH = sql.lit(90);
 
-/** The start of the text, on one line. Expects the table `concerns` in scope. */
+const textPrefix = sql`translate(left(concerns.text, ${EXCERPT_LENGTH}), chr(10), ' ')`;
+
+/** The first whole words of the text, on one line. Expects the table `concerns` in scope. */
 export const concernExcerpt = sql<string>`
-  translate(left(concerns.text, ${EXCERPT_LENGTH}), chr(10), ' ')
-  || case when length(concerns.text) > ${EXCERPT_LENGTH} then '…' else '' end`;
+  case when length(concerns.text) <= ${EXCERPT_LENGTH} then ${textPrefix}
+  else regexp_replace(${textPrefix}, ' +[^ ]*$', '') || '…' end`;
 
 export async function listConcerns({ db, viewer }: ViewerContext, { state, cursor }: ConcernsQuery) {
   const query = db

@@ -8,6 +8,7 @@ import { useApiQuery } from '../../../data/use-api-query';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
 import { Column, Row, Stack } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
@@ -18,6 +19,34 @@ import { AttentionLink } from './attention-link';
 import { SetupSteps } from './setup-steps';
 
 const REFRESH_INTERVAL_MS = 30_000;
+
+function AttentionSection({ kind, total, items }: Attention['sections'][number]) {
+  const { t } = useI18n();
+  const section = (
+    <Section
+      title={t(`safeguarding.attention.sections.${kind}`)}
+      hint={t(`safeguarding.attention.hints.${kind}`)}
+    >
+      {items.map((row) => (
+        <AttentionLink key={row.id} kind={kind} row={row} />
+      ))}
+      {total > items.length && (
+        <Button
+          label={t('safeguarding.attention.showAll', { total })}
+          href={`/coordinate/attention/${kind}`}
+        />
+      )}
+    </Section>
+  );
+  // The only section that cannot wait, because someone may be in danger.
+  return kind === 'visit_alerts' ? (
+    <Card highlighted tone="danger">
+      {section}
+    </Card>
+  ) : (
+    section
+  );
+}
 
 function AttentionSections({ sections, pendingSetupSteps, isSweepStalled }: Attention) {
   const { t } = useI18n();
@@ -33,22 +62,8 @@ function AttentionSections({ sections, pendingSetupSteps, isSweepStalled }: Atte
   return (
     <Stack gap="xl">
       {isSweepStalled && <Banner tone="danger" message={t('community.sweep.stalledHint')} />}
-      {sections.map(({ kind, total, items }) => (
-        <Section
-          key={kind}
-          title={t(`safeguarding.attention.sections.${kind}`)}
-          hint={t(`safeguarding.attention.hints.${kind}`)}
-        >
-          {items.map((row) => (
-            <AttentionLink key={row.id} kind={kind} row={row} />
-          ))}
-          {total > items.length && (
-            <Button
-              label={t('safeguarding.attention.showAll', { total })}
-              href={`/coordinate/attention/${kind}`}
-            />
-          )}
-        </Section>
+      {sections.map((section) => (
+        <AttentionSection key={section.kind} {...section} />
       ))}
       <SetupSteps steps={pendingSetupSteps} />
     </Stack>

@@ -14,6 +14,7 @@ import { ListRow } from '../../../ui/list-row';
 import { ListScreen } from '../../../ui/list-screen';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
+import { useResultCountAnnouncement } from '../../../ui/use-announcement';
 import { CoordinatorSplitView } from '../coordinator-menu';
 import { describeAuditEntry } from './describe-audit-entry';
 
@@ -43,6 +44,7 @@ function AuditLog() {
   const entries = useApiList('/api/audit', {
     query: { taskId, personId, topic: topic === 'all' ? undefined : topic },
   });
+  useResultCountAnnouncement(entries);
 
   return (
     <ListScreen

@@ -2,11 +2,13 @@ import type { Concern } from '@volunteer/core/schemas/concerns';
 import { isolateText } from '@volunteer/core/text/bidi';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { ConcernStatusTag } from '../../../components/concern-status-tag';
+import { useApiMutation } from '../../../data/use-api-mutation';
 import { useApiQuery } from '../../../data/use-api-query';
 import { formatList } from '../../../i18n/format';
 import { formatTimestamp } from '../../../i18n/format-instant';
 import { useI18n } from '../../../i18n/use-i18n';
-import { Banner } from '../../../ui/banner';
+import { Banner, ErrorBanner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Divider, Row, Stack } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
@@ -15,9 +17,26 @@ import { Section } from '../../../ui/section';
 import { QueryView } from '../../../ui/states';
 import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
+import { useAnnouncement } from '../../../ui/use-announcement';
 import { PersonLink } from '../person-link';
 import { AddSubjectButton } from './add-subject-button';
 import { NotesSection, type NoteDraftProps } from './notes-section';
+
+/** Marks a new concern as in progress, which tells the other coordinators that it is being handled. */
+function StartReviewButton({ concern: { id, status } }: { concern: Concern }) {
+  const { t } = useI18n();
+  const startReview = useApiMutation((api) =>
+    api.PUT('/api/concerns/{id}/status', { params: { path: { id } }, body: { status: 'in_progress' } }),
+  );
+  useAnnouncement(status === 'in_progress' ? t('safeguarding.concerns.statuses.in_progress') : undefined);
+  if (status !== 'open') return null;
+  return (
+    <>
+      <ErrorBanner error={startReview.error} />
+      <Button variant="filled" label={t('safeguarding.concerns.takeUp')} onPress={() => startReview.run()} />
+    </>
+  );
+}
 
 function ConcernCard({ concern }: { concern: Concern }) {
   const { t, locale } = useI18n();
@@ -41,6 +60,7 @@ function ConcernCard({ concern }: { concern: Concern }) {
       {caller ? (
         <Text color="muted">{t('safeguarding.concerns.caller', { caller: isolateText(caller) })}</Text>
       ) : null}
+      <StartReviewButton concern={concern} />
     </Card>
   );
 }
@@ -86,6 +106,7 @@ export function ConcernScreen({ concernId, ...draftProps }: { concernId: string 
             {concern.outcome ? (
               <Banner
                 tone="success"
+                announced={false}
                 title={t('safeguarding.concerns.outcome')}
                 message={isolateText(concern.outcome)}
               />

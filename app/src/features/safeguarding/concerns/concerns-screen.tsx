@@ -15,6 +15,7 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 import { SplitView } from '../../../ui/split-view';
 import { EmptyState } from '../../../ui/states';
 import { Tag } from '../../../ui/tag';
+import { useResultCountAnnouncement } from '../../../ui/use-announcement';
 import { ConcernScreen } from './concern-screen';
 
 const BASE_PATH = '/coordinate/concerns';
@@ -25,6 +26,7 @@ function ConcernList() {
   const { getRowProps } = useListSelection(BASE_PATH);
   const [state, setState] = useState<(typeof STATES)[number]>('unclosed');
   const concerns = useApiList('/api/concerns', { query: { state } });
+  useResultCountAnnouncement(concerns);
 
   return (
     <ListScreen

@@ -1,4 +1,3 @@
-import type { ConcernStatus } from '@volunteer/core/safeguarding/concerns';
 import type { Concern } from '@volunteer/core/schemas/concerns';
 import { isolateText } from '@volunteer/core/text/bidi';
 import { useState } from 'react';
@@ -44,56 +43,62 @@ function NoteCard({ authorName, text, status, subjectName, createdAt }: Concern[
   );
 }
 
+type ConcernAction = 'addNote' | 'close' | 'reopen';
+
 export function NotesSection({ concern, draft, onDraftChange }: { concern: Concern } & NoteDraftProps) {
   const { t } = useI18n();
-  const [isSaved, setIsSaved] = useState(false);
+  const [completedAction, setCompletedAction] = useState<ConcernAction | null>(null);
   const params = { path: { id: concern.id } };
+  const isClosed = concern.status === 'closed';
+  const statusAction = isClosed ? 'reopen' : 'close';
 
   // One mutation for every action, so that only the latest error is shown.
-  const updateConcern = useApiMutation(async (api, action: 'note' | ConcernStatus) => {
-    setIsSaved(false);
-    if (action === 'note') await api.POST('/api/concerns/{id}/notes', { params, body: { text: draft } });
-    else {
-      const body = action === 'closed' ? { status: action, outcome: draft } : { status: action };
-      await api.PUT('/api/concerns/{id}/status', { params, body });
+  const updateConcern = useApiMutation(async (api, action: ConcernAction) => {
+    setCompletedAction(null);
+    if (action === 'addNote') {
+      await api.POST('/api/concerns/{id}/notes', { params, body: { text: draft } });
+    } else if (action === 'close') {
+      await api.PUT('/api/concerns/{id}/status', { params, body: { status: 'closed', outcome: draft } });
+    } else {
+      await api.PUT('/api/concerns/{id}/status', { params, body: { status: 'in_progress' } });
     }
-    if (action === 'note' || action === 'closed') onDraftChange('');
-    setIsSaved(true);
+    if (action !== 'reopen') onDraftChange('');
+    setCompletedAction(action);
   });
-  const isFieldError = updateConcern.error?.field !== undefined;
+  const { error, errorMessage } = updateConcern;
+  const isFieldError = error?.field !== undefined;
+  const isOutcomeMissing = error?.field === 'outcome' && error.code === 'required';
+  const fieldMessage = isOutcomeMissing ? t('safeguarding.concerns.outcomeMissing') : errorMessage;
 
   return (
     <Section title={t('safeguarding.concerns.notes')}>
       {concern.notes.map((note) => (
         <NoteCard key={note.id} {...note} />
       ))}
-      {concern.status === 'open' && (
-        <Button label={t('safeguarding.concerns.takeUp')} onPress={() => updateConcern.run('in_progress')} />
+      {completedAction && (
+        <Banner tone="success" message={t(`safeguarding.concerns.results.${completedAction}`)} />
       )}
       <TextField
         multiline
-        label={t('safeguarding.concerns.note')}
+        label={t(isClosed ? 'safeguarding.concerns.laterNote' : 'safeguarding.concerns.note')}
         hint={t('safeguarding.concerns.notesHint')}
-        error={isFieldError ? updateConcern.errorMessage : undefined}
+        error={isFieldError ? fieldMessage : undefined}
         value={draft}
         onChange={(text) => {
-          setIsSaved(false);
           updateConcern.clearError();
           onDraftChange(text);
         }}
       />
-      {!isFieldError && <ErrorBanner error={updateConcern.error} />}
-      {isSaved && <Banner tone="success" message={t('common.saved')} />}
+      {!isFieldError && <ErrorBanner error={error} />}
       <Button
-        variant="filled"
+        variant={concern.status === 'open' ? 'outline' : 'filled'}
         label={t('safeguarding.concerns.addNote')}
-        onPress={() => updateConcern.run('note')}
+        onPress={() => updateConcern.run('addNote')}
       />
-      {concern.status === 'closed' ? (
-        <Button label={t('safeguarding.concerns.reopen')} onPress={() => updateConcern.run('in_progress')} />
-      ) : (
-        <Button label={t('safeguarding.concerns.close')} onPress={() => updateConcern.run('closed')} />
-      )}
+      <Button
+        label={t(`safeguarding.concerns.${statusAction}`)}
+        onPress={() => updateConcern.run(statusAction)}
+      />
     </Section>
   );
 }

@@ -3,77 +3,105 @@ import {
   MAX_CONTACT_COUNT,
   type SafeguardingContact,
 } from '@volunteer/core/schemas/safeguarding';
-import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useApiMutation } from '../../../data/use-api-mutation';
 import { useApiQuery } from '../../../data/use-api-query';
 import { useI18n } from '../../../i18n/use-i18n';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { DiscardGuard } from '../../../ui/discard-guard';
 import { FormError } from '../../../ui/form/form-error';
 import { FormTextField } from '../../../ui/form/form-fields';
 import { useSchemaForm } from '../../../ui/form/use-schema-form';
+import { Column, Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
+import { useGoBack } from '../../../ui/screen-header';
 import { QueryView } from '../../../ui/states';
 
 const EMPTY_CONTACT: SafeguardingContact = { name: '', title: '', phone: '', email: '' };
 
-function ContactsForm({ contacts }: { contacts: SafeguardingContact[] }) {
+const MIN_FIELD_WIDTH = 240;
+
+interface ContactsFormProps {
+  contacts: SafeguardingContact[];
+  hasSaved: boolean;
+  onSaved: () => void;
+}
+
+function ContactsForm({ contacts, hasSaved, onSaved }: ContactsFormProps) {
   const { t } = useI18n();
-  const router = useRouter();
-  const { control, formState, createSubmitHandler } = useSchemaForm(contactsInputSchema, {
+  const goBack = useGoBack('/coordinate');
+  const { control, formState, reset, createSubmitHandler } = useSchemaForm(contactsInputSchema, {
     contacts: contacts.length > 0 ? contacts : [EMPTY_CONTACT],
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'contacts' });
-  const saveContacts = useApiMutation(
-    (api, body: { contacts: SafeguardingContact[] }) => api.PUT('/api/safeguarding/contacts', { body }),
-    { onSuccess: () => router.dismissTo('/safeguarding') },
-  );
+  const saveContacts = useApiMutation(async (api, body: { contacts: SafeguardingContact[] }) => {
+    await api.PUT('/api/safeguarding/contacts', { body });
+    reset(body);
+    onSaved();
+  });
 
-  const footer = (
-    <>
-      <FormError control={control} />
-      <Button variant="filled" label={t('common.save')} onPress={createSubmitHandler(saveContacts.run)} />
-    </>
-  );
+  const footer =
+    hasSaved && !formState.isDirty ? (
+      <>
+        <Banner tone="success" message={t('common.saved')} />
+        <Button variant="filled" label={t('common.done')} onPress={goBack} />
+      </>
+    ) : (
+      <>
+        <FormError control={control} />
+        <Button variant="filled" label={t('common.save')} onPress={createSubmitHandler(saveContacts.run)} />
+      </>
+    );
   return (
     <Screen
-      title={t('safeguarding.contacts.edit')}
+      title={t('safeguarding.contacts.title')}
       subtitle={t('safeguarding.contacts.editHint')}
-      backHref="/safeguarding"
+      backHref="/coordinate"
       footer={footer}
     >
       {fields.map(({ id }, index) => (
         <Card key={id} accessibilityLabel={t('safeguarding.contacts.numbered', { number: index + 1 })}>
-          <FormTextField
-            control={control}
-            name={`contacts.${index}.name`}
-            label={t('safeguarding.contacts.name')}
-            autoCapitalize="words"
-          />
-          <FormTextField
-            control={control}
-            name={`contacts.${index}.title`}
-            label={t('safeguarding.contacts.role')}
-          />
-          <FormTextField
-            control={control}
-            name={`contacts.${index}.phone`}
-            label={t('safeguarding.contacts.phone')}
-            inputMode="tel"
-            direction="ltr"
-          />
-          <FormTextField
-            control={control}
-            name={`contacts.${index}.email`}
-            label={t('safeguarding.contacts.email')}
-            inputMode="email"
-            autoCapitalize="none"
-            direction="ltr"
-          />
+          <Row wrap gap="md" align="flex-start">
+            <Column minWidth={MIN_FIELD_WIDTH}>
+              <FormTextField
+                control={control}
+                name={`contacts.${index}.name`}
+                label={t('safeguarding.contacts.name')}
+                autoCapitalize="words"
+              />
+            </Column>
+            <Column minWidth={MIN_FIELD_WIDTH}>
+              <FormTextField
+                control={control}
+                name={`contacts.${index}.title`}
+                label={t('safeguarding.contacts.role')}
+              />
+            </Column>
+            <Column minWidth={MIN_FIELD_WIDTH}>
+              <FormTextField
+                control={control}
+                name={`contacts.${index}.phone`}
+                label={t('safeguarding.contacts.phone')}
+                inputMode="tel"
+                direction="ltr"
+              />
+            </Column>
+            <Column minWidth={MIN_FIELD_WIDTH}>
+              <FormTextField
+                control={control}
+                name={`contacts.${index}.email`}
+                label={t('safeguarding.contacts.email')}
+                inputMode="email"
+                autoCapitalize="none"
+                direction="ltr"
+              />
+            </Column>
+          </Row>
           <Button
             variant="quiet"
             icon={Trash}
@@ -93,11 +121,21 @@ function ContactsForm({ contacts }: { contacts: SafeguardingContact[] }) {
 export function EditContactsScreen() {
   const { t } = useI18n();
   const query = useApiQuery('/api/safeguarding/contacts', {});
+  const [hasSaved, setHasSaved] = useState(false);
   const contacts = query.data?.contacts;
   // The key restarts the form if the offline copy, which renders first, turns out to be stale.
-  if (contacts) return <ContactsForm key={JSON.stringify(contacts)} contacts={contacts} />;
+  if (contacts) {
+    return (
+      <ContactsForm
+        key={JSON.stringify(contacts)}
+        contacts={contacts}
+        hasSaved={hasSaved}
+        onSaved={() => setHasSaved(true)}
+      />
+    );
+  }
   return (
-    <Screen title={t('safeguarding.contacts.edit')} backHref="/safeguarding">
+    <Screen title={t('safeguarding.contacts.title')} backHref="/coordinate">
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
