@@ -129,7 +129,7 @@ export const common: Translation<typeof en.common, 'ar'> = {
   visitNotes: 'ملاحظات للزيارة',
   tags: {
     needsApproval: 'تتطلب موافقة',
-    needsPair: 'مع شخص آخر',
+    needsPair: 'مع متطوع آخر',
     needsDbs: 'فحص DBS',
   },
   signupStatuses: {

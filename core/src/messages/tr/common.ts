@@ -88,7 +88,7 @@ export const common: Translation<typeof en.common, 'tr'> = {
     quran: 'Çocuklara Kur’an öğretimi',
     hall_cleaning: 'Salon temizliği',
     children_science: 'Çocuklarla bilim',
-    children_outdoor: 'Çocuklarla açık hava',
+    children_outdoor: 'Çocuklarla açık havada',
     bazaar_cooking: 'Kermes için yemek',
     stall: 'Stantta yardım',
     student_breakfast: 'Öğrencilere kahvaltı',
@@ -107,7 +107,7 @@ export const common: Translation<typeof en.common, 'tr'> = {
   forbidden: {
     title: 'Erişilemiyor',
     heading: 'Bu sayfa başka bir rol için',
-    message: 'Görev düzenlemek isterseniz bir koordinatöre başvurun.',
+    message: 'Organizatör olmak isterseniz bir koordinatöre başvurun.',
   },
   chooseHours: 'Saatlerinizi seçin',
   allPledged: 'Hepsi için söz verildi',
