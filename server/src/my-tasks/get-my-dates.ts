@@ -5,7 +5,7 @@ import { selectRow } from '../db/json';
 import { selectHistory, selectMyTasks, toHistoryPage } from './select-my-tasks';
 
 const isFinished = sql`signups.status = 'finished'`;
-const hasAward = sql`exists (select from date_awards where date_awards.signup_id = signups.id)`;
+const hasAward = sql`signups.dates_awarded is not null`;
 
 export async function getMyDates(context: ViewerContext, cursor?: string): Promise<MyDates> {
   const isFirstPage = !cursor;
@@ -14,8 +14,7 @@ export async function getMyDates(context: ViewerContext, cursor?: string): Promi
     sql<Omit<MyDates, 'nextCursor'>>`
     select
       (
-        select coalesce(sum(amount), 0) from signups join date_awards on date_awards.signup_id = signups.id
-        where signups.user_id = ${context.viewer.id}
+        select coalesce(sum(dates_awarded), 0) from signups where user_id = ${context.viewer.id} and ${isFinished}
       ) as total,
       ${selectHistory(context, sql`${isFinished} and ${hasAward}`, cursor)} as items,
       ${selectMyTasks(context, sql`${isFirstPage} and ${isFinished} and not ${hasAward}`)} as awaiting_feedback

@@ -12,6 +12,11 @@ const isSuperseded = sql`(signups.status = 'cancelled' and exists (
   where later.task_id = signups.task_id and later.user_id = signups.user_id and later.sequence > signups.sequence
 ))`;
 
+/** Every unfinished signup meets it. It lets the index skip a person's history, which holds none. */
+const followsOldestUnfinished = sql`signups.slot_end > (
+  select min(slot_start) from signups where status in ('pending', 'confirmed', 'started')
+)`;
+
 function selectPledgedTasks(reader: Reader, isFirstPage: boolean) {
   return toJsonArray(sql`
     select ${selectCardColumns(reader)}, tasks.drop_off as "dropOff",
@@ -36,8 +41,8 @@ export async function getMyTasks(context: ViewerContext, cursor?: string): Promi
     sql<Omit<MyTasks, 'nextCursor'>>`
     select
       ${selectHistory(context, sql`not (${isPending} or ${isUpcoming} or ${isSuperseded})`, cursor)} as items,
-      ${selectMyTasks(context, sql`${isFirstPage} and ${isUpcoming}`)} as upcoming,
-      ${selectMyTasks(context, sql`${isFirstPage} and ${isPending}`)} as pending,
+      ${selectMyTasks(context, sql`${isFirstPage} and ${isUpcoming} and ${followsOldestUnfinished}`)} as upcoming,
+      ${selectMyTasks(context, sql`${isFirstPage} and ${isPending} and ${followsOldestUnfinished}`)} as pending,
       ${selectPledgedTasks(context, isFirstPage)} as pledged,
       ${isFirstPage ? selectTodayTasks(context, getTodayWindow(context.now)) : sql`'[]'::json`} as today
   `,

@@ -36,11 +36,10 @@ function getPersonRecord({ db, viewer, locale }: ViewerContext, userId: string):
     from users
     left join dbs_requests on dbs_requests.user_id = users.id
     cross join lateral (
-      select coalesce(sum(amount), 0) as dates_total,
+      select coalesce(sum(dates_awarded), 0) as dates_total,
         count(*) filter (where status = 'finished') as finished_count,
         count(*) filter (where status = 'no_show') as no_show_count
-      from signups left join date_awards on date_awards.signup_id = signups.id
-      where signups.user_id = users.id
+      from signups where signups.user_id = users.id and status in ('finished', 'no_show')
     ) as totals
     where users.id = ${userId}
   `,

@@ -11,15 +11,8 @@ export function selectHistory(db: Database, locale: Locale) {
   return db
     .selectFrom('signups')
     .innerJoin('tasks', 'tasks.id', 'signups.taskId')
-    .leftJoin('dateAwards', 'dateAwards.signupId', 'signups.id')
     .select(['signups.id', 'signups.status', 'taskId', 'cancelReason', 'slotStart', 'slotEnd'])
-    .select([
-      'children',
-      'atHome',
-      'needsDbs',
-      'amount as datesAwarded',
-      selectTaskTitle(locale).as('title'),
-    ]);
+    .select(['children', 'atHome', 'needsDbs', 'datesAwarded', selectTaskTitle(locale).as('title')]);
 }
 
 /** Lists the live signups that, at `instant`, are upcoming or still count towards the limit on days with children. */
