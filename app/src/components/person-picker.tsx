@@ -31,7 +31,7 @@ export function PersonPicker(props: PersonPickerProps) {
     hint: [t(`common.roles.${role}`), areaName].filter(Boolean).join(' · '),
   }));
   const hasSearch = search.trim() !== '';
-  useResultCountAnnouncement({ ...people, data: hasSearch && people.data, items: options });
+  useResultCountAnnouncement(hasSearch && people.data ? { ...people, items: options } : undefined);
 
   // The search is lost when the picker unmounts, so its selection must not outlive it.
   useEffect(() => () => onChange(undefined), [onChange]);

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { createContext, use, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FactRow } from './fact-row';
 import { Stack } from './layout';
@@ -14,11 +14,18 @@ export interface FieldProps {
   error?: string;
 }
 
-export function FieldError({ message }: { message: string | undefined }) {
-  useAnnouncement(message);
+const DescriptionIdsContext = createContext<string | undefined>(undefined);
+
+/** Returns the `aria-describedby` of a control inside a `Field`: the ids of its error and its hint. */
+export function useDescriptionIds(): string | undefined {
+  return use(DescriptionIdsContext);
+}
+
+export function FieldError({ id, message }: { id?: string; message: string | undefined }) {
+  useAnnouncement(message, 'assertive');
   if (!message) return null;
   return (
-    <View role="alert">
+    <View id={id} role="alert">
       <FactRow icon={CircleAlert} text={message} color="danger" />
     </View>
   );
@@ -26,18 +33,21 @@ export function FieldError({ message }: { message: string | undefined }) {
 
 /** The label, hint and error around a control. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  const hintId = useId();
+  const errorId = useId();
+  const descriptionIds = [error && errorId, hint && hintId].filter(Boolean).join(' ');
   return (
     <Stack gap="sm">
       <View>
         <Text bold>{label}</Text>
         {hint ? (
-          <Text variant="small" color="muted">
+          <Text id={hintId} variant="small" color="muted">
             {hint}
           </Text>
         ) : null}
       </View>
-      {children}
-      <FieldError message={error} />
+      <DescriptionIdsContext value={descriptionIds || undefined}>{children}</DescriptionIdsContext>
+      <FieldError id={errorId} message={error} />
     </Stack>
   );
 }

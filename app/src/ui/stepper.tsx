@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
 import { FieldError, type FieldProps } from './field';
 import { Icon, type IconSource } from './icon';
@@ -31,11 +32,12 @@ export function Stepper(props: StepperProps) {
     formatValue = String,
   } = props;
   const { t } = useI18n();
+  const { announce } = useDevice();
 
   function changeBy(delta: number) {
     const nextValue = Math.min(max, Math.max(min, value + delta));
     onChange(nextValue);
-    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+    announce(formatValue(nextValue));
   }
 
   return (
@@ -56,7 +58,7 @@ export function Stepper(props: StepperProps) {
             disabled={value <= min}
             onPress={() => changeBy(-step)}
           />
-          <Text bold align="center" aria-live="polite" style={styles.value}>
+          <Text bold align="center" style={styles.value}>
             {formatValue(value)}
           </Text>
           <StepButton

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
-import { Field, useInputBoxStyle, type FieldProps } from './field';
+import { Field, useDescriptionIds, useInputBoxStyle, type FieldProps } from './field';
 import { useTextStyle } from './text';
 import { spacing, useColors } from './theme';
 
@@ -12,6 +12,11 @@ const LEFT_TO_RIGHT_STYLE = Platform.select<TextStyle>({
 
 // Enter closes a phone's keyboard by blurring the input. In a browser that would only lose the focus.
 const SUBMIT_PROPS = Platform.select({ web: { blurOnSubmit: false } });
+
+/** An unstyled input inside a `Field`, whose hint and error a screen reader reads with it. */
+export function FieldInput(props: TextInputProps & { ref?: Ref<TextInput> }) {
+  return <TextInput aria-describedby={useDescriptionIds()} {...SUBMIT_PROPS} {...props} />;
+}
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
   value: string;
@@ -36,7 +41,7 @@ export function TextField({
   const boxStyle = useInputBoxStyle(Boolean(error));
   return (
     <Field label={label} hint={hint} error={error}>
-      <TextInput
+      <FieldInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
@@ -45,7 +50,6 @@ export function TextField({
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         onChangeText={onChange}
-        {...SUBMIT_PROPS}
         {...props}
         style={[
           textStyle,

@@ -23,12 +23,10 @@ export function useAnnouncement(
 }
 
 /** Announces the length of `list`, which changes out of sight as the user searches or filters. */
-export function useResultCountAnnouncement(list: {
-  data: unknown;
-  items: readonly unknown[];
-  hasMore?: boolean;
-}): void {
+export function useResultCountAnnouncement(
+  list: { items: readonly unknown[]; hasMore?: boolean } | undefined,
+): void {
   const { t } = useI18n();
-  const key = list.hasMore ? 'common.partialResultCount' : 'common.resultCount';
-  useAnnouncement(list.data ? t(key, { total: list.items.length }) : undefined);
+  const key = list?.hasMore ? 'common.partialResultCount' : 'common.resultCount';
+  useAnnouncement(list && t(key, { total: list.items.length }));
 }

@@ -30,7 +30,7 @@ function PeopleList() {
     { query: { search: search.trim(), group } },
     { keepPreviousData: true },
   );
-  useResultCountAnnouncement(people);
+  useResultCountAnnouncement(people.data && people);
   const invitation = useInvitation();
 
   return (

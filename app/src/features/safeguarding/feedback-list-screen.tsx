@@ -71,7 +71,7 @@ function FeedbackList() {
   const { t, locale } = useI18n();
   const [filter, setFilter] = useState<FeedbackQuery['filter']>('all');
   const feedback = useApiList('/api/feedback', { query: { filter } });
-  useResultCountAnnouncement(feedback);
+  useResultCountAnnouncement(feedback.data && feedback);
   return (
     <ListScreen
       title={t('safeguarding.feedback.title')}

@@ -13,7 +13,9 @@ configureZod({ jitless: true });
 
 function translateIssue(t: Translator, issue: core.$ZodRawIssue): string {
   const isMissing = issue.code !== 'custom' && (issue.input ?? '') === '';
-  return translateError(t, isMissing ? createRejection('required') : describeIssue(issue));
+  if (!isMissing) return translateError(t, describeIssue(issue));
+  const isChoice = issue.code === 'invalid_value' && issue.values.length > 1;
+  return translateError(t, createRejection(isChoice ? 'choice_required' : 'required'));
 }
 
 /** react-hook-form's `useForm`, validated by the `schema` that the server's route also uses. */

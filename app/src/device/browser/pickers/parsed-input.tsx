@@ -1,6 +1,7 @@
 import type { Decision } from '@volunteer/core/errors';
 import { useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { FieldInput } from '../../../ui/text-field';
 import { radius, sizes, spacing, useColors } from '../../../ui/theme';
 import type { PickerProps } from '../../device';
 
@@ -38,7 +39,7 @@ export function ParsedInput(props: ParsedInputProps) {
   }
 
   return (
-    <TextInput
+    <FieldInput
       aria-label={label}
       aria-invalid={props.isInvalid}
       autoComplete="off"
@@ -47,6 +48,7 @@ export function ParsedInput(props: ParsedInputProps) {
       value={text}
       onChangeText={changeText}
       onBlur={finishTyping}
+      onSubmitEditing={finishTyping}
       {...inputProps}
       style={[styles.input, props.textStyle, inputProps.style]}
     />

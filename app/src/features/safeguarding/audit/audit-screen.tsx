@@ -44,7 +44,7 @@ function AuditLog() {
   const entries = useApiList('/api/audit', {
     query: { taskId, personId, topic: topic === 'all' ? undefined : topic },
   });
-  useResultCountAnnouncement(entries);
+  useResultCountAnnouncement(entries.data && entries);
 
   return (
     <ListScreen

@@ -26,7 +26,7 @@ function ConcernList() {
   const { getRowProps } = useListSelection(BASE_PATH);
   const [state, setState] = useState<(typeof STATES)[number]>('unclosed');
   const concerns = useApiList('/api/concerns', { query: { state } });
-  useResultCountAnnouncement(concerns);
+  useResultCountAnnouncement(concerns.data && concerns);
 
   return (
     <ListScreen
