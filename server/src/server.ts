@@ -3,7 +3,7 @@ import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import fastify, { LogController } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerAccessControl } from './access/access-control';
 import { registerAppLinkRoutes } from './app-links/routes';
 import type { Services } from './context';
@@ -11,6 +11,7 @@ import type { Api } from './http/api';
 import { ApiError } from './http/api-error';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
+import { compileSerializer } from './http/serialization';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
 import type { Settings } from './settings';
@@ -65,7 +66,7 @@ export async function createServer(services: Services): Promise<Api> {
 
   server.decorate('settings', settings);
   server.setValidatorCompiler(compileValidator);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.addHook('onRequest', (request, reply, done) => {
     void reply.header('x-request-id', request.id);

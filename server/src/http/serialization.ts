@@ -1,0 +1,12 @@
+import type { FastifySerializerCompiler } from 'fastify';
+import { z } from 'zod';
+
+/** Passes a reply through its schema, which drops every field that it does not name. */
+export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  // Compiled on first use, so that start-up does not pay for every route.
+  let compiledSchema: z.ZodType | undefined;
+  return (reply) => {
+    compiledSchema ??= z.compile(schema);
+    return JSON.stringify(compiledSchema.parse(reply));
+  };
+};
