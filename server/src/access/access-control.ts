@@ -5,7 +5,7 @@ import { ApiError } from '../http/api-error';
 import { getRequestLocale } from '../http/locale';
 import { assertRelation, assertRole, type Permission } from './permissions';
 import { createRateLimit } from './rate-limit';
-import { findViewer, type Viewer } from './viewer';
+import { createViewerLoader, type Viewer } from './viewer';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -32,6 +32,7 @@ function getBearerToken(request: FastifyRequest): string {
 /** Builds each request's context and enforces its route's permission. */
 export function registerAccessControl(api: Api, services: Services): void {
   const enforceRateLimit = createRateLimit(services.settings.RATE_LIMIT_PER_MINUTE);
+  const viewerLoader = createViewerLoader(services.pool);
   api.decorateRequest('publicContext');
   api.decorateRequest('context');
   api.decorateRequest('viewer');
@@ -50,14 +51,14 @@ export function registerAccessControl(api: Api, services: Services): void {
 
     const permission = getPermission(request.routeOptions);
     if (permission === 'public') {
-      request.publicContext = { ...services, now, viewer: null, locale: getRequestLocale(request) };
+      request.publicContext = { now, viewer: null, locale: getRequestLocale(request), ...services };
       return;
     }
-    const viewer = claims && (await findViewer(services.db, claims, now));
+    const viewer = claims && (await viewerLoader.load({ now, ...claims }));
     if (!viewer) throw new ApiError('unauthenticated');
 
     request.viewer = viewer;
-    request.context = { ...services, now, viewer, locale: getRequestLocale(request, viewer.locale) };
+    request.context = { now, viewer, locale: getRequestLocale(request, viewer.locale), ...services };
     assertRole(viewer, permission);
   });
 

@@ -1,42 +1,72 @@
 import type pg from 'pg';
 import { createQueryBuilder, type Database } from './database';
 import { getSocket } from './pool';
-import { createPreparingClient } from './prepared-statements';
+import { createPreparingClient, type QueryClient } from './prepared-statements';
+
+/** Query only through `db` or `client`: waiting for a second connection can exhaust the pool. */
+export interface PipelinedTransaction {
+  db: Database;
+  /** The same connection as `db`, for precompiled queries. */
+  client: QueryClient;
+  /** Accepts a statement that has been sent, so that its caller need not wait. A failure fails the transaction. */
+  defer: (statement: Promise<unknown>) => void;
+  /** Sends COMMIT directly behind a statement that has been sent, and resolves to that statement's result. */
+  commitWith: <Result>(statement: Promise<Result>) => Promise<Result>;
+}
 
 /**
- * Runs `work` in the transaction that the statement `begin` opens. Statements that `work` starts together,
- * as with `Promise.all`, share one round trip and run in the order they were started. Kysely's own
- * transactions would wait for each reply before sending the next statement.
+ * Runs `work` in the transaction that the statement `begin` opens. Statements that are sent in the same tick
+ * share one round trip and run in the order they were sent. Kysely's own transactions would wait for each
+ * reply before sending the next statement.
  */
 export async function runPipelinedTransaction<Result>(
   pool: pg.Pool,
   begin: string,
-  work: (db: Database) => Promise<Result>,
+  work: (transaction: PipelinedTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const client = await pool.connect();
-  const socket = getSocket(client);
+  const connection = await pool.connect();
+  const socket = getSocket(connection);
+  const deferredStatements: Promise<unknown>[] = [];
   let isOpen = true;
 
-  function sendQuery(config: pg.QueryConfig) {
+  function query(config: string | pg.QueryConfig) {
     // When one branch of a `Promise.all` fails, the others must not write after the rollback.
     if (!isOpen) return Promise.reject(new Error('The transaction has already ended'));
-    socket.cork();
-    process.nextTick(() => socket.uncork());
-    return client.query(config);
+    if (socket.writableCorked === 0) {
+      socket.cork();
+      process.nextTick(() => socket.uncork());
+    }
+    return connection.query(config);
   }
-  const pinnedClient = createPreparingClient(sendQuery, () => undefined);
-  const db = createQueryBuilder(() => Promise.resolve(pinnedClient));
 
+  function defer(statement: Promise<unknown>): void {
+    // A rejection is rethrown below. Until then it must not count as unhandled.
+    statement.catch(() => undefined);
+    deferredStatements.push(statement);
+  }
+
+  function endTransaction(command: 'commit' | 'rollback'): void {
+    if (isOpen) defer(query(command));
+    isOpen = false;
+  }
+
+  function commitWith<Value>(statement: Promise<Value>): Promise<Value> {
+    endTransaction('commit');
+    return statement;
+  }
+
+  const client = { query };
+  const db = createQueryBuilder(() => Promise.resolve(createPreparingClient(client, () => undefined)));
   try {
-    const [, result] = await Promise.all([sendQuery({ text: begin }), work(db)]).finally(() => {
-      isOpen = false;
-    });
-    await client.query('commit');
+    defer(query(begin));
+    const result = await work({ db, client, defer, commitWith });
+    endTransaction('commit');
     return result;
-  } catch (error) {
-    await client.query('rollback');
-    throw error;
   } finally {
-    client.release();
+    endTransaction('rollback');
+    await Promise.allSettled(deferredStatements);
+    connection.release();
+    // This error takes precedence, because the statements behind it fail only with "transaction is aborted".
+    await Promise.all(deferredStatements);
   }
 }

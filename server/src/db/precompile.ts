@@ -1,5 +1,6 @@
-import { CompiledQuery, sql, type Expression, type RawBuilder } from 'kysely';
-import type { Database } from './database';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { compileQueryText } from './database';
+import { getStatementName, type QueryClient } from './prepared-statements';
 
 /** A value to bind, or an SQL expression that yields one, such as a column or a precompiled parameter. */
 export type SqlValue<Value> = Value | Expression<unknown>;
@@ -16,32 +17,34 @@ interface ValueBySqlType {
 }
 
 /**
- * Builds the text of a statement once, for the busiest requests, where assembling it from fragments
- * costs more than running it. `sqlTypes` names the parameters, and `buildQuery` gets a placeholder for each.
+ * For the busiest requests, where building a statement and mapping its rows cost more than running it.
+ * `sqlTypes` names the parameters, and `buildQuery` is called once with a placeholder for each.
+ * The returned function sends the statement at once and resolves to the first column of its first row.
  */
-export function precompileQuery<const SqlTypes extends Record<string, keyof ValueBySqlType>, Row>(
+export function precompileQuery<const SqlTypes extends Record<string, keyof ValueBySqlType>, Result>(
   sqlTypes: SqlTypes,
-  buildQuery: (parameters: Record<keyof SqlTypes, Expression<unknown>>) => RawBuilder<Row>,
+  buildQuery: (parameters: Record<keyof SqlTypes, Expression<unknown>>) => RawBuilder<Result>,
 ) {
   const names: (keyof SqlTypes)[] = Object.keys(sqlTypes);
   const placeholders = names.map((name, index) => [
     name,
     sql.raw(`$${index + 1}::${String(sqlTypes[name])}`),
   ]);
-  const query = buildQuery(Object.fromEntries(placeholders) as Record<keyof SqlTypes, Expression<unknown>>);
-  let text: string | undefined;
+  const text = compileQueryText(
+    buildQuery(Object.fromEntries(placeholders) as Record<keyof SqlTypes, Expression<unknown>>),
+  );
+  const statementName = getStatementName(text, names.length);
 
   return async (
-    db: Database,
+    client: QueryClient,
     values: { [Name in keyof SqlTypes]: ValueBySqlType[SqlTypes[Name]] },
-  ): Promise<Row[]> => {
-    text ??= query.compile(db).sql;
-    const { rows } = await db.executeQuery<Row>(
-      CompiledQuery.raw(
-        text,
-        names.map((name) => values[name]),
-      ),
-    );
-    return rows;
+  ): Promise<Result | undefined> => {
+    const { rows } = await client.query<[Result]>({
+      name: statementName,
+      text,
+      values: names.map((name) => values[name]),
+      rowMode: 'array',
+    });
+    return rows[0]?.[0];
   };
 }

@@ -1,6 +1,13 @@
 import type { PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
+/** A pool, a connection or a transaction. */
+export interface QueryClient {
+  query<Row extends pg.QueryResultRow>(
+    config: pg.QueryConfig | pg.QueryArrayConfig,
+  ): Promise<pg.QueryResult<Row>>;
+}
+
 // Bounds the memory that each connection spends on cached plans.
 const MAX_STATEMENT_COUNT = 500;
 
@@ -9,7 +16,7 @@ const MAX_PARAMETER_COUNT = 60;
 
 const namesByText = new Map<string, string>();
 
-function getStatementName(text: string, parameterCount: number): string | undefined {
+export function getStatementName(text: string, parameterCount: number): string | undefined {
   if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return undefined;
   if (!namesByText.has(text) && namesByText.size < MAX_STATEMENT_COUNT) {
     namesByText.set(text, `statement_${namesByText.size}`);
@@ -18,12 +25,9 @@ function getStatementName(text: string, parameterCount: number): string | undefi
 }
 
 /** A client for Kysely that names each statement, so that PostgreSQL parses it once per connection. */
-export function createPreparingClient(
-  sendQuery: (config: pg.QueryConfig) => Promise<pg.QueryResult>,
-  release: () => void,
-): PostgresPoolClient {
+export function createPreparingClient(client: QueryClient, release: () => void): PostgresPoolClient {
   const query = (text: string, values: unknown[]) =>
-    sendQuery({ text, values, name: getStatementName(text, values.length) });
+    client.query({ text, values, name: getStatementName(text, values.length) });
   // The cast omits Kysely's cursor overload, which needs a `cursor` option that is not set.
   return { query: query as unknown as PostgresPoolClient['query'], release };
 }

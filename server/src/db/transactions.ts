@@ -5,19 +5,15 @@
 import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import type { Database } from './database';
 import { getFirstRow } from './json';
-import { runPipelinedTransaction } from './pipeline';
-import { precompileQuery } from './precompile';
+import { runPipelinedTransaction, type PipelinedTransaction } from './pipeline';
 import type { TaskRow } from './tables/tasks';
 
 const GLOBAL_LOCK_KEY = 1;
-const BEGIN_SHARED = `begin; select pg_advisory_xact_lock_shared(${GLOBAL_LOCK_KEY})`;
-const BEGIN_EXCLUSIVE = `begin; select pg_advisory_xact_lock(${GLOBAL_LOCK_KEY})`;
+const BEGIN_SHARED = `begin; select from pg_advisory_xact_lock_shared(${GLOBAL_LOCK_KEY})`;
+const BEGIN_EXCLUSIVE = `begin; select from pg_advisory_xact_lock(${GLOBAL_LOCK_KEY})`;
 
-/** Inside a transaction, query only through its `db`: waiting for a second connection can exhaust the pool. */
-export interface Transaction {
-  db: Database;
+export interface Transaction extends PipelinedTransaction {
   now: Instant;
   /** Null for the sweep and server commands. */
   actorId: string | null;
@@ -32,8 +28,8 @@ type Work<Result> = (tx: Transaction) => Promise<Result>;
 async function runTransaction<Result>(context: TransactionContext, begin: string, work: Work<Result>) {
   const changedTaskIds = new Set<string>();
   const actorId = context.viewer?.id ?? null;
-  const result = await runPipelinedTransaction(context.pool, begin, async (db) =>
-    work({ db, now: context.now, actorId, changedTaskIds }),
+  const result = await runPipelinedTransaction(context.pool, begin, (transaction) =>
+    work({ now: context.now, actorId, changedTaskIds, ...transaction }),
   );
   context.changePublisher.publish(changedTaskIds);
   return result;
@@ -58,11 +54,6 @@ export function withGlobalLock<Result>(context: TransactionContext, work: Work<R
   return runTransaction(context, BEGIN_EXCLUSIVE, work);
 }
 
-const lockTaskRow = precompileQuery(
-  { taskId: 'uuid' },
-  ({ taskId }) => sql<TaskRow>`select * from tasks where id = ${taskId} for no key update`,
-);
-
 /** Returns the current rows, earliest first. Outside `withGlobalLock`, a transaction locks all its tasks at once. */
 export async function lockTasks(tx: Transaction, taskIds: string[]): Promise<TaskRow[]> {
   for (const taskId of taskIds) tx.changedTaskIds.add(taskId);
@@ -75,6 +66,5 @@ export async function lockTasks(tx: Transaction, taskIds: string[]): Promise<Tas
 
 /** `lockTasks` for one task, which must exist. */
 export async function lockTask(tx: Transaction, taskId: string): Promise<TaskRow> {
-  tx.changedTaskIds.add(taskId);
-  return getFirstRow(await lockTaskRow(tx.db, { taskId }));
+  return getFirstRow(await lockTasks(tx, [taskId]));
 }

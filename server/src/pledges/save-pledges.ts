@@ -1,6 +1,6 @@
 import { decidePledge } from '@volunteer/core/pledges/decide-pledge';
 import { sql } from 'kysely';
-import type { TaskRow } from '../db/tables/tasks';
+import type { TaskFacts, TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { ApiError, assertAllowed } from '../http/api-error';
 import { notifyOrganiser, notifyOrganisers } from '../notices/create-notices';
@@ -30,7 +30,7 @@ function listItems(tx: Transaction, taskId: string, userId: string) {
 /** If `pledges` name an item twice, the last one applies. */
 export async function savePledges(
   tx: Transaction,
-  task: TaskRow,
+  task: TaskFacts,
   userId: string,
   pledges: Pledge[],
 ): Promise<void> {

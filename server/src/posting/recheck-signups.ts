@@ -72,7 +72,7 @@ async function moveSlots(tx: Transaction, keptSignups: { signup: SignupRow; slot
     .filter(({ signup, slot }) => slot.slotStart !== signup.slotStart)
     .map(({ signup, slot }) => ({ ...signup, ...slot }));
   await deleteReminders(tx, signupsWithNewStart);
-  await scheduleReminders(tx, signupsWithNewStart);
+  scheduleReminders(tx, signupsWithNewStart);
 }
 
 /**

@@ -11,13 +11,13 @@ const insertReminders = precompileQuery(
     select * from jsonb_to_recordset(${reminders}) as reminder ("signupId" uuid, kind text, "sendAt" timestamptz)`,
 );
 
-export async function scheduleReminders(tx: Transaction, signups: SignupSlot[]): Promise<void> {
+export function scheduleReminders(tx: Transaction, signups: SignupSlot[]): void {
   const reminders = signups
     .filter((signup) => signup.status === 'confirmed' && signup.userId !== null)
     .flatMap((signup) =>
       listReminders(signup.slotStart, tx.now).map((reminder) => ({ ...reminder, signupId: signup.id })),
     );
-  if (reminders.length > 0) await insertReminders(tx.db, { reminders: JSON.stringify(reminders) });
+  if (reminders.length > 0) tx.defer(insertReminders(tx.client, { reminders: JSON.stringify(reminders) }));
 }
 
 export async function deleteReminders(tx: Transaction, signups: SignupSlot[]): Promise<void> {

@@ -7,7 +7,7 @@ import { ApiError, assertAllowed } from '../http/api-error';
 import { notifyVolunteers } from '../notices/create-notices';
 import { getTask } from '../tasks/get-task';
 import { applyConfirmation } from './apply-confirmation';
-import { lockVolunteer } from './volunteer-facts';
+import { lockVolunteer } from './lock-volunteer';
 import { withSignupLock } from './with-signup-lock';
 
 export async function approveSignup(context: ViewerContext, signupId: string): Promise<Task> {

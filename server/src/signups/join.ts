@@ -5,13 +5,13 @@ import { decideJoin } from '@volunteer/core/signups/decide-join';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
 import { precompileQuery } from '../db/precompile';
-import { lockTask, withTransaction } from '../db/transactions';
+import { withTransaction } from '../db/transactions';
 import { ApiError, assertAllowed } from '../http/api-error';
 import { notifyOrganiser } from '../notices/create-notices';
 import { savePledges } from '../pledges/save-pledges';
 import { getTask } from '../tasks/get-task';
 import { applyConfirmation } from './apply-confirmation';
-import { lockVolunteer } from './volunteer-facts';
+import { lockVolunteer } from './lock-volunteer';
 
 const insertSignup = precompileQuery(
   {
@@ -31,34 +31,25 @@ const insertSignup = precompileQuery(
     )`,
 );
 
-/** Each `Promise.all` here is one round trip, whose statements run in the order written. */
+/** An ordinary join takes two round trips: the locks with the facts, then the writes with the reply. */
 export function joinTask(context: ViewerContext, taskId: string, request: JoinRequest): Promise<Task> {
   const { viewer, locale, now } = context;
 
   return withTransaction(context, async (tx) => {
-    const readTask = () => getTask({ ...context, db: tx.db }, taskId);
-
-    const [task, { volunteer, latestSignup }] = await Promise.all([
-      lockTask(tx, taskId),
-      lockVolunteer(tx, taskId, viewer.id, locale),
-    ]);
+    const { task, volunteer, latestSignup } = await lockVolunteer(tx, taskId, viewer.id, locale);
     if (task.status === 'draft') throw new ApiError('not_found');
 
     const decision = decideJoin({ task, volunteer, latestSignup, requestedSlot: request, now });
     // A double tap or a retry gets the existing signup.
-    if (!decision.ok && decision.code === 'already_joined') return readTask();
+    if (!decision.ok && decision.code === 'already_joined') return getTask(context, taskId, tx.client);
     assertAllowed(decision);
 
     await savePledges(tx, task, viewer.id, request.pledges ?? []);
     const { slot, status } = decision;
-    const signup = { ...slot, id: randomUUID(), taskId, userId: viewer.id, status, createdAt: now };
-    const [, , freshTask] = await Promise.all([
-      insertSignup(tx.db, signup),
-      status === 'confirmed'
-        ? applyConfirmation(tx, task, signup, volunteer)
-        : notifyOrganiser(tx, task, 'signup_requested'),
-      readTask(),
-    ]);
-    return freshTask;
+    const signup = { id: randomUUID(), taskId, userId: viewer.id, status, createdAt: now, ...slot };
+    tx.defer(insertSignup(tx.client, signup));
+    if (status === 'confirmed') await applyConfirmation(tx, task, signup, volunteer);
+    else await notifyOrganiser(tx, task, 'signup_requested');
+    return tx.commitWith(getTask(context, taskId, tx.client));
   });
 }

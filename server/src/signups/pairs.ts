@@ -4,7 +4,7 @@ import { DAY, getMinutesBetween, isBefore, type Instant } from '@volunteer/core/
 import { sql } from 'kysely';
 import type { SqlValue } from '../db/precompile';
 import type { SignupRow } from '../db/tables/signups';
-import type { TaskRow } from '../db/tables/tasks';
+import type { TaskFacts, TaskRow } from '../db/tables/tasks';
 import { lockTasks, type Transaction } from '../db/transactions';
 import {
   createNotices,
@@ -34,7 +34,7 @@ export async function recordPairWarnings(tx: Transaction, tasks: TaskRow[]): Pro
 }
 
 /** Call after confirming a signup on a pair task. */
-export async function notifyPairStatus(tx: Transaction, task: TaskRow): Promise<void> {
+export async function notifyPairStatus(tx: Transaction, task: TaskFacts): Promise<void> {
   const members = await listSignups(tx, [task], OCCUPYING_STATUSES);
   if (members.length === 1 && task.pairWarnedAt) await notifyVolunteers(tx, members, 'pair_incomplete');
   if (members.length !== 2) return;

@@ -2,8 +2,9 @@ import type { PrivateFields, Task } from '@volunteer/core/schemas/tasks';
 import { sql } from 'kysely';
 import { canManageTask } from '../access/permissions';
 import type { ViewerContext } from '../context';
-import { getFirstRow, toJsonArray } from '../db/json';
+import { toJsonArray } from '../db/json';
 import { precompileQuery } from '../db/precompile';
+import type { QueryClient } from '../db/prepared-statements';
 import { ApiError } from '../http/api-error';
 import { selectLatestSignup, selectVolunteerFacts } from '../signups/volunteer-facts';
 import {
@@ -11,6 +12,7 @@ import {
   safeguardingColumns,
   selectCardColumns,
   selectPrivateFields,
+  signupObject,
 } from './task-columns';
 
 interface StoredTask extends Omit<Task, 'canManage' | 'myFacts'> {
@@ -24,8 +26,8 @@ const selectTask = precompileQuery(
   { taskId: 'uuid', viewerId: 'uuid', locale: 'text', now: 'timestamptz' },
   ({ taskId, viewerId, locale, now }) => {
     const reader = { viewer: { id: viewerId }, locale, now };
-    return sql<{ task: StoredTask }>`
-    select to_json(task) as task from (
+    return sql<StoredTask>`
+    select to_json(task) from (
       select
         ${selectCardColumns(reader)}, ${safeguardingColumns},
         tasks.version, tasks.languages, tasks.min_minutes as "minMinutes", tasks.drop_off as "dropOff",
@@ -54,7 +56,7 @@ const selectTask = precompileQuery(
           where announcements.task_id = tasks.id order by created_at desc
         `)} as announcements,
         exists (select from waitlist_entries where task_id = tasks.id and user_id = ${viewerId}) as "onWaitlist",
-        ${selectLatestSignup(viewerId)} as "mySignup",
+        ${selectLatestSignup(viewerId, signupObject)} as "mySignup",
         ${selectVolunteerFacts(viewerId, locale)} as "myFacts",
         ${selectPrivateFields(reader)} as "privateFields"
       from tasks where tasks.id = ${taskId}
@@ -62,14 +64,20 @@ const selectTask = precompileQuery(
   },
 );
 
-export async function getTask({ db, viewer, locale, now }: ViewerContext, taskId: string): Promise<Task> {
-  const row = getFirstRow(await selectTask(db, { taskId, viewerId: viewer.id, locale, now }));
-  const { privateFields, myFacts, ...task } = row.task;
+/** Inside a transaction, pass its `client`. */
+export async function getTask(
+  { pool, viewer, locale, now }: ViewerContext,
+  taskId: string,
+  client: QueryClient = pool,
+): Promise<Task> {
+  const task = await selectTask(client, { taskId, viewerId: viewer.id, locale, now });
+  if (!task) throw new ApiError('not_found');
+  const { privateFields, myFacts } = task;
   if (!myFacts) throw new ApiError('unauthenticated');
   const canManage = canManageTask(viewer, task);
   if (task.status === 'draft' && !canManage) throw new ApiError('not_found');
 
   const isParticipant = task.myStatus !== null || task.items.some((item) => item.myQuantity > 0);
   const announcements = canManage || isParticipant ? task.announcements : [];
-  return { ...task, ...privateFields, myFacts, canManage, announcements };
+  return Object.assign(task, privateFields, { myFacts, canManage, announcements });
 }

@@ -6,16 +6,19 @@ import { FILTER_PARAMETERS, getFilterValues, matchesFilter } from './matching';
 
 const selectPins = precompileQuery(
   FILTER_PARAMETERS,
-  (filter) => sql<TaskPin>`
-    select area_postcode, area_name, area_lat, area_lng, count(*) as task_count
-    from tasks where ${matchesFilter(filter)}
-    group by area_lat, area_lng, area_postcode, area_name`,
+  (filter) => sql<TaskPin[] | null>`
+    select json_agg(pin) from (
+      select area_postcode as "areaPostcode", area_name as "areaName", area_lat as "areaLat", area_lng as "areaLng",
+        count(*) as "taskCount"
+      from tasks where ${matchesFilter(filter)}
+      group by area_lat, area_lng, area_postcode, area_name
+    ) as pin`,
 );
 
 /** Returns one pin per location, with the number of matching tasks there. */
 export async function listTaskPins(
-  { db, viewer, now }: ViewerContext,
+  { pool, viewer, now }: ViewerContext,
   filter: TaskFilter,
 ): Promise<{ items: TaskPin[] }> {
-  return { items: await selectPins(db, getFilterValues(viewer, filter, now)) };
+  return { items: (await selectPins(pool, getFilterValues(viewer, filter, now))) ?? [] };
 }

@@ -1,8 +1,9 @@
+import assert from 'node:assert';
 import type { TaskCard, TaskList, TaskListQuery } from '@volunteer/core/schemas/tasks';
 import { getTodayWindow } from '@volunteer/core/signups/today-window';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
-import { getFirstRow, toJsonArray } from '../db/json';
+import { toJsonArray } from '../db/json';
 import { precompileQuery } from '../db/precompile';
 import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
 import { FILTER_PARAMETERS, getFilterValues, matchesFilter } from './matching';
@@ -30,24 +31,25 @@ const selectTaskList = precompileQuery(
         where ${matchesFilter(filter)} and (tasks.starts_at, tasks.id) > (${cursorAt}, ${cursorId})
         order by tasks.starts_at, tasks.id limit ${sql.lit(PAGE_SIZE + 1)}
       )
-      select
-        ${toJsonArray(sql`
+      select json_build_object(
+        'cards', ${toJsonArray(sql`
           select ${selectCardColumns(reader)} from page join tasks using (id) order by tasks.starts_at, tasks.id
-        `)} as cards,
-        case when isfinite(${cursorAt}) then '[]' else ${selectTodayTasks(reader, { endsAfter, startsBy })} end as today,
-        case when (select count(*) from page) <= ${sql.lit(PAGE_SIZE)} then
+        `)},
+        'today', case when isfinite(${cursorAt}) then '[]' else ${selectTodayTasks(reader, { endsAfter, startsBy })} end,
+        'moreCount', case when (select count(*) from page) <= ${sql.lit(PAGE_SIZE)} then
           (select count(*) from tasks where tasks.listed_until > ${filter.now})
           - (select count(*) from page)
           - case when isfinite(${cursorAt}) then (
             select count(*) from tasks
             where ${matchesFilter(filter)} and (tasks.starts_at, tasks.id) <= (${cursorAt}, ${cursorId})
           ) else 0 end
-        end as more_count`;
+        end
+      )`;
   },
 );
 
 export async function listTasks(
-  { db, viewer, locale, now }: ViewerContext,
+  { pool, viewer, locale, now }: ViewerContext,
   query: TaskListQuery,
 ): Promise<TaskList> {
   const [cursorAt, cursorId] = parseCursor(query.cursor, instantAndIdKey) ?? LOWEST_KEY;
@@ -59,6 +61,8 @@ export async function listTasks(
     cursorAt,
     cursorId,
   };
-  const { cards, today, moreCount } = getFirstRow(await selectTaskList(db, values));
+  const list = await selectTaskList(pool, values);
+  assert(list);
+  const { cards, today, moreCount } = list;
   return { ...toPage(cards, (card) => [card.startsAt, card.id]), today, moreCount };
 }

@@ -54,3 +54,16 @@ test('a refresh token is not an access token', async () => {
   const { refreshToken } = await app.signedOut.post('/dev/people', { contact: 'amina@example.org' });
   expect(await getStatus(refreshToken)).toBe(401);
 });
+
+test('simultaneous requests each act as their own sender, around one whose session has ended', async () => {
+  const people = [await app.createPerson(), await app.createPerson(), await app.createPerson()];
+  await app.db.deleteFrom('sessions').where('userId', '=', people[1].id).execute();
+
+  const results = await Promise.allSettled(people.map((person) => person.get('/api/me')));
+
+  expect(results).toMatchObject([
+    { value: { id: people[0].id } },
+    { reason: { code: 'unauthenticated' } },
+    { value: { id: people[2].id } },
+  ]);
+});

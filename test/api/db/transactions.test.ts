@@ -17,6 +17,10 @@ function insertUser({ db, now }) {
     .execute();
 }
 
+function divideByZero({ client }) {
+  return client.query({ text: 'select 1 / 0' });
+}
+
 function listLocales(db) {
   return db.selectFrom('users').select('locale').execute();
 }
@@ -43,6 +47,35 @@ test('a statement first prepared in a failed transaction works afterwards', asyn
   ).rejects.toThrow();
 
   expect((await runTransaction(selectNumber)).rows).toEqual([{ value: 7 }]);
+});
+
+test('a deferred statement that fails rolls back the transaction', async () => {
+  const transaction = runTransaction(async (tx) => {
+    await insertUser(tx);
+    tx.defer(divideByZero(tx));
+  });
+
+  await expect(transaction).rejects.toThrow('division by zero');
+  expect(await listLocales(app.db)).toEqual([]);
+});
+
+test('the error of a deferred statement is reported instead of those that it causes', async () => {
+  const transaction = runTransaction((tx) => {
+    tx.defer(divideByZero(tx));
+    return listLocales(tx.db);
+  });
+
+  await expect(transaction).rejects.toThrow('division by zero');
+});
+
+test('a statement that fails directly before the commit rolls back the transaction', async () => {
+  const transaction = runTransaction(async (tx) => {
+    await insertUser(tx);
+    return tx.commitWith(divideByZero(tx));
+  });
+
+  await expect(transaction).rejects.toThrow('division by zero');
+  expect(await listLocales(app.db)).toEqual([]);
 });
 
 test('an ended transaction rejects further statements', async () => {

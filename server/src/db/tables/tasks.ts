@@ -1,5 +1,6 @@
 import type { Category } from '@volunteer/core/categories';
 import type { Language } from '@volunteer/core/locales';
+import type { JoinableTask } from '@volunteer/core/signups/decide-join';
 import type { SafetyFlags } from '@volunteer/core/tasks/flags';
 import type { TaskStatus } from '@volunteer/core/tasks/status';
 import type { Translations } from '@volunteer/core/tasks/task-fields';
@@ -47,6 +48,9 @@ interface TasksTable extends SafetyFlags {
   goingAhead: GeneratedAlways<boolean>;
 }
 export type TaskRow = Selectable<TasksTable>;
+
+/** The columns that joining needs. Parsing the whole row would take a tenth of a join's time. */
+export type TaskFacts = Pick<TaskRow, keyof JoinableTask | 'id' | 'organiserId' | 'pairWarnedAt'>;
 
 /** Selecting it yields `never`: the only reader is the SQL function `read_task_private`. */
 type WriteOnlyText = ColumnType<never, string | null, string | null>;
