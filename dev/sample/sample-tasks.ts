@@ -121,6 +121,7 @@ const bazaar: Listing = {
   areaPostcode: 'LS1 3AD',
   addressPrivate: 'The marquee, Example Square',
   dropOff: 'The cake stall, from 09:30',
+  dropOffTranslations: { tr: 'Pasta standı, 09:30’dan itibaren', ar: 'ركن الحلويات، ابتداءً من 09:30' },
   items: [
     { name: 'Trays of börek', nameTranslations: { tr: 'Tepsi börek', ar: 'صواني بوريك' }, quantityNeeded: 3 },
     {
@@ -144,6 +145,7 @@ const baking: Listing = {
   category: 'bazaar_cooking',
   capacity: 0,
   dropOff: 'The side door of the community hall',
+  dropOffTranslations: { tr: 'Salonun yan kapısı', ar: 'الباب الجانبي للقاعة' },
   items: [{ name: 'Cakes', nameTranslations: { tr: 'Kek', ar: 'قوالب كعك' }, quantityNeeded: 10 }],
   title: 'Bake for the bazaar',
   titleTranslations: { tr: 'Kermes için kek yapın', ar: 'حلويات للسوق الخيري' },

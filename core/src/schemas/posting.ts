@@ -61,6 +61,7 @@ export const taskFieldsSchema = z.object({
   organiserContactPrivate: createTextSchema(200).nullable(),
   recipientAgreed: z.boolean(),
   dropOff: createTextSchema(300).nullable(),
+  dropOffTranslations: createTranslationsSchema(300),
   items: z.array(itemFieldsSchema).max(MAX_ITEM_COUNT),
 });
 export type TaskFields = z.infer<typeof taskFieldsSchema>;

@@ -39,6 +39,7 @@ export function decideLaterFields(
     // A text is copied with its translations, and a postcode with its address.
     ...('title' in changes && { titleTranslations: next.titleTranslations }),
     ...('description' in changes && { descriptionTranslations: next.descriptionTranslations }),
+    ...('dropOff' in changes && { dropOffTranslations: next.dropOffTranslations }),
     ...(hasNewLocation && { areaPostcode: next.areaPostcode, addressPrivate: next.addressPrivate }),
     // A task that receives a home's details becomes a home task, which keeps them private.
     ...(next.atHome &&

@@ -48,6 +48,7 @@ export function normalizeTaskFields(input: Omit<TaskInput, 'status'>): TaskField
     organiserContactPrivate: input.organiserContactPrivate || null,
     recipientAgreed: input.recipientAgreed ?? false,
     dropOff: input.dropOff || null,
+    dropOffTranslations: input.dropOff ? normalizeTranslations(input.dropOffTranslations) : {},
     items: (input.items ?? []).map(({ id, name, nameTranslations, quantityNeeded }) => ({
       id,
       name,
@@ -85,6 +86,7 @@ export function mergeTaskFields(stored: TaskFields, changes: Partial<TaskFields>
     ...stored,
     ...(requested.title !== stored.title && { titleTranslations: {} }),
     ...(requested.description !== stored.description && { descriptionTranslations: {} }),
+    ...(requested.dropOff !== stored.dropOff && { dropOffTranslations: {} }),
     ...(stored.atHome && !applyForcedFlags(requested).atHome && CLEARED_HOME_FIELDS),
     ...changes,
     items: mergeItems(stored.items, requested.items),

@@ -60,7 +60,7 @@ function listHomeIssues(task: TaskFields): TaskIssue[] {
   const publicTexts = [
     ...listTextEntries('title', task.title, task.titleTranslations),
     ...listTextEntries('description', task.description, task.descriptionTranslations),
-    ...listTextEntries('dropOff', task.dropOff ?? ''),
+    ...listTextEntries('dropOff', task.dropOff ?? '', task.dropOffTranslations),
     ...task.items.flatMap((item, index) =>
       listTextEntries(`items.${index}.name`, item.name, item.nameTranslations),
     ),

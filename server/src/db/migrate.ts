@@ -12,6 +12,7 @@ import { outreachMigration } from './migrations/008-outreach';
 import { communityMigration } from './migrations/009-community';
 import { reportsMigration } from './migrations/010-reports';
 import { coveringIndexesMigration } from './migrations/011-covering-indexes';
+import { dropOffTranslationsMigration } from './migrations/012-drop-off-translations';
 
 // A released migration never changes: append a new one.
 const MIGRATION_SCRIPTS = {
@@ -26,6 +27,7 @@ const MIGRATION_SCRIPTS = {
   '009-community': communityMigration,
   '010-reports': reportsMigration,
   '011-covering-indexes': coveringIndexesMigration,
+  '012-drop-off-translations': dropOffTranslationsMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that makes concurrent starts safe. */

@@ -18,6 +18,7 @@ export function toTaskValues(fields: TaskFields) {
     minMinutes: fields.minMinutes,
     capacity: fields.capacity,
     dropOff: fields.dropOff,
+    dropOffTranslations: fields.dropOffTranslations,
     joinDeadlineAt: getJoinDeadline(fields),
     ...applyForcedFlags(fields),
     ...getTaskMasks(fields),

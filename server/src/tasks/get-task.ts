@@ -30,7 +30,8 @@ const selectTask = precompileQuery(
     select to_json(task) from (
       select
         ${selectCardColumns(reader)}, ${safeguardingColumns},
-        tasks.version, tasks.languages, tasks.min_minutes as "minMinutes", tasks.drop_off as "dropOff",
+        tasks.version, tasks.languages, tasks.min_minutes as "minMinutes",
+        localize(tasks.drop_off, tasks.drop_off_translations, ${locale}) as "dropOff",
         tasks.series_id as "seriesId", tasks.organiser_id as "organiserId",
         localize(tasks.description, tasks.description_translations, ${locale}) as description,
         (

@@ -115,6 +115,7 @@ describe('a home task’s public text', () => {
     ['titleTranslations.ar', { titleTranslations: { ar: text } }],
     ['descriptionTranslations.tr', { descriptionTranslations: { tr: text } }],
     ['dropOff', { dropOff: text }],
+    ['dropOffTranslations.ar', { dropOff: 'The hall', dropOffTranslations: { ar: text } }],
     ['items.0.name', { items: [{ name: text, quantityNeeded: 1 }] }],
     [
       'items.0.nameTranslations.tr',
@@ -142,12 +143,22 @@ describe('translations', () => {
   const fields = {
     titleTranslations: { tr: 'Salon temizliği', ar: '' },
     descriptionTranslations: { tr: 'Yerleri süpürün.' },
+    dropOff: 'The side door',
+    dropOffTranslations: { tr: 'Yan kapı' },
     items: [{ name: 'Brooms', nameTranslations: { tr: 'Süpürge' }, quantityNeeded: 2 }],
   };
 
   test.each([
-    ['tr', { title: 'Salon temizliği', description: 'Yerleri süpürün.', items: [{ name: 'Süpürge' }] }],
-    ['ar', { title: 'Clean the hall', items: [{ name: 'Brooms' }] }],
+    [
+      'tr',
+      {
+        title: 'Salon temizliği',
+        description: 'Yerleri süpürün.',
+        dropOff: 'Yan kapı',
+        items: [{ name: 'Süpürge' }],
+      },
+    ],
+    ['ar', { title: 'Clean the hall', dropOff: 'The side door', items: [{ name: 'Brooms' }] }],
   ])('give a reader of %s their language, or else the original', async (locale, expected) => {
     const task = await createTask(organiser, fields);
 

@@ -52,13 +52,19 @@ describe('an edit', () => {
     ]);
   });
 
-  test('of a title drops the translations of the old title', async () => {
-    const task = await createTask(organiser, { titleTranslations: { tr: 'Salon temizliği' } });
+  test.each(['title', 'description', 'dropOff'])(
+    'of %s drops the translations of the old text',
+    async (field) => {
+      const task = await createTask(organiser, {
+        [field]: 'The hall',
+        [`${field}Translations`]: { tr: 'Salon' },
+      });
 
-    await editTask(organiser, task, { title: 'Paint the hall' });
+      await editTask(organiser, task, { [field]: 'The kitchen' });
 
-    expect(await readTask(volunteer, task)).toMatchObject({ title: 'Paint the hall' });
-  });
+      expect(await readTask(volunteer, task)).toMatchObject({ [field]: 'The kitchen' });
+    },
+  );
 
   test('obeys the rules for a new task', async () => {
     const task = await createTask(organiser, HOME_TASK);

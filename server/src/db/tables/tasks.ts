@@ -36,6 +36,7 @@ interface TasksTable extends SafetyFlags {
   areaLat: number;
   areaLng: number;
   dropOff: string | null;
+  dropOffTranslations: Translations;
   pairWarnedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;

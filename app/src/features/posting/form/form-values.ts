@@ -46,6 +46,7 @@ function toValuesWithoutHours(fields: Partial<TaskFields> & Pick<TaskFields, 'ca
     organiserContactPrivate: fields.organiserContactPrivate ?? '',
     recipientAgreed: fields.recipientAgreed ?? false,
     dropOff: fields.dropOff ?? '',
+    dropOffTranslations: fillTranslations(fields.dropOffTranslations),
     items: fields.items?.map(toItemValues) ?? [],
   };
 }

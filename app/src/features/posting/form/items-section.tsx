@@ -7,7 +7,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { FormTextField } from '../../../ui/form/form-fields';
 import { Section } from '../../../ui/section';
-import { toItemValues } from './form-values';
+import { fillTranslations, toItemValues } from './form-values';
 import { TranslationFields } from './translation-fields';
 import type { TaskForm } from './use-task-form';
 
@@ -23,7 +23,7 @@ export function ItemsSection({ form, hint }: { form: TaskForm; hint: string }) {
 
   function removeItem(index: number) {
     remove(index);
-    if (items.length === 1) form.changeValues({ dropOff: '' });
+    if (items.length === 1) form.changeValues({ dropOff: '', dropOffTranslations: fillTranslations() });
   }
 
   return (
@@ -45,7 +45,10 @@ export function ItemsSection({ form, hint }: { form: TaskForm; hint: string }) {
         />
       )}
       {hasDropOff && (
-        <FormTextField control={form.control} name="dropOff" label={t('posting.form.dropOff')} />
+        <Card>
+          <FormTextField control={form.control} name="dropOff" label={t('posting.form.dropOff')} />
+          <TranslationFields form={form} fields={[{ name: 'dropOff', label: t('posting.form.dropOff') }]} />
+        </Card>
       )}
     </Section>
   );

@@ -9,7 +9,7 @@ import type { TaskForm } from './use-task-form';
 
 /** The field of an original text. */
 interface TranslatedField {
-  name: 'title' | 'description' | `items.${number}.name`;
+  name: 'title' | 'description' | 'dropOff' | `items.${number}.name`;
   label: string;
   multiline?: boolean;
 }

@@ -1,0 +1,3 @@
+export const dropOffTranslationsMigration = `
+alter table tasks add column drop_off_translations jsonb not null default '{}';
+`;
