@@ -19,6 +19,8 @@ export interface NoticeParams {
   previousAreaName?: string;
   day?: Day;
   total?: number;
+  /** Above 0, appends that the notice also applies to this many later tasks of the series. */
+  laterCount?: number;
   /** Appends the reminder to phone the recipient of a home task, who does not use the app. */
   phoneRecipient?: boolean;
 }
@@ -34,9 +36,10 @@ export function renderNotice({ kind, params }: { kind: NoticeKind; params: Notic
     previousWhen: formatRange(params.previousStartsAt, params.previousEndsAt),
     day: params.day && formatDayWithYear(params.day, locale),
   };
-  const body = t(`notices.${kind}.body`, { replace });
-  return {
-    title: t(`notices.${kind}.title`, { replace }),
-    body: params.phoneRecipient ? `${body} ${t('signups.phoneRecipient')}` : body,
-  };
+  const sentences = [
+    t(`notices.${kind}.body`, { replace }),
+    params.laterCount && t('roster.appliesToLater', { number: params.laterCount }),
+    params.phoneRecipient && t('signups.phoneRecipient'),
+  ];
+  return { title: t(`notices.${kind}.title`, { replace }), body: sentences.filter(Boolean).join(' ') };
 }

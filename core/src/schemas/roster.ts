@@ -3,6 +3,7 @@ import { ROLES } from '../roles';
 import { MAX_GUEST_NAME_LENGTH } from '../signups/guests';
 import { CANCEL_REASONS } from '../signups/status';
 import { createPageSchema, createTextSchema, idSchema, instantInputSchema, pageQuerySchema } from './fields';
+import { seriesScopeSchema } from './posting';
 import { signupSchema, taskCardSchema, taskSchema } from './tasks';
 
 export const ineligibleReasonSchema = z.enum([
@@ -60,6 +61,9 @@ export const rosterSchema = createPageSchema(rosterEntrySchema).extend({
   itemNeeds: z.array(rosterNeedSchema),
   /** Null below three ratings. Feedback with a concern about the viewer is not counted. */
   averageRating: z.number().nullable(),
+  /** The number of further tasks that `includeLater` selects, and how many of them need a lead. */
+  laterCount: z.number(),
+  laterWithoutLeadCount: z.number(),
 });
 export type Roster = z.infer<typeof rosterSchema>;
 
@@ -81,7 +85,8 @@ export type GuestRequest = z.infer<typeof guestRequestSchema>;
 export const receiptParamsSchema = z.object({ id: idSchema, pledgeId: idSchema });
 export const receiptSchema = z.object({ received: z.boolean() });
 
-export const handOverRequestSchema = z.object({ organiserId: idSchema });
+export const handOverRequestSchema = seriesScopeSchema.extend({ organiserId: idSchema });
+export type HandOverRequest = z.infer<typeof handOverRequestSchema>;
 
 export const organiserQuerySchema = pageQuerySchema.extend({ search: createTextSchema(60).optional() });
 export type OrganiserQuery = z.infer<typeof organiserQuerySchema>;

@@ -13,8 +13,8 @@ import { assertCanManage } from './assert-can-manage';
  * published tasks never change together.
  */
 export function selectLaterTasks(viewer: Viewer) {
-  return sql<{ id: string }>`(
-    select later.id from tasks as later
+  return sql`(
+    select later.id, later.needs_lead from tasks as later
     where later.series_id = tasks.series_id and later.starts_at > tasks.starts_at
       and later.status in ('draft', 'open', 'full') and (later.status = 'draft') = (tasks.status = 'draft')
       and ${isTaskManagedBy(viewer, 'later')}

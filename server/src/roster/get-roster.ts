@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { ViewerContext } from '../context';
 import { selectRow, toJsonArray } from '../db/json';
 import { parseCursor, toPage } from '../http/pagination';
+import { selectLaterTasks } from '../posting/series';
 import { isFeedbackVisibleTo } from '../safeguarding/concern-visibility';
 import { selectEntryColumns, selectRosterTask, toRosterEntry, type EntryRow } from './roster-entries';
 
@@ -15,7 +16,7 @@ const MIN_RATING_COUNT = 3;
 
 const sequenceKey = z.tuple([z.int()]);
 
-interface RosterRow extends Pick<Roster, 'task' | 'itemNeeds' | 'averageRating'> {
+interface RosterRow extends Omit<Roster, 'items' | 'nextCursor'> {
   entries: (EntryRow & { sequence: number })[];
 }
 
@@ -52,8 +53,13 @@ export async function getRoster(
         select round(avg(feedback.rating), 1) from signups join feedback on feedback.signup_id = signups.id
         where signups.task_id = tasks.id and ${isFeedbackVisibleTo(viewer.id)}
         having count(*) >= ${sql.lit(MIN_RATING_COUNT)}
-      ) as average_rating
-    from tasks where tasks.id = ${taskId}
+      ) as average_rating,
+      series.later_count, series.later_without_lead_count
+    from tasks, lateral (
+      select count(*) as later_count, count(*) filter (where later.needs_lead) as later_without_lead_count
+      from ${selectLaterTasks(viewer)} as later
+    ) as series
+    where tasks.id = ${taskId}
   `,
   );
 

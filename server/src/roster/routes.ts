@@ -1,4 +1,5 @@
-import { emptyBodySchema, idParamsSchema, pageQuerySchema } from '@volunteer/core/schemas/fields';
+import { idParamsSchema, pageQuerySchema } from '@volunteer/core/schemas/fields';
+import { seriesScopeSchema } from '@volunteer/core/schemas/posting';
 import {
   approvalListSchema,
   guestRequestSchema,
@@ -83,9 +84,13 @@ export function registerRosterRoutes(api: Api): void {
     '/tasks/:id/lead',
     {
       config: { permission: 'manageTask' },
-      schema: { ...rosterRoute, summary: 'Accept the lead of a children’s task', body: emptyBodySchema },
+      schema: {
+        ...rosterRoute,
+        summary: 'Accept the lead of a children’s task',
+        body: seriesScopeSchema.nullish(),
+      },
     },
-    ({ context, params }) => acceptLead(context, params.id),
+    ({ context, params, body }) => acceptLead(context, params.id, body?.includeLater),
   );
 
   api.put(
@@ -94,7 +99,7 @@ export function registerRosterRoutes(api: Api): void {
       config: { permission: 'coordinator' },
       schema: { ...rosterRoute, summary: 'Hand a task to another organiser', body: handOverRequestSchema },
     },
-    ({ context, params, body }) => handOverTask(context, params.id, body.organiserId),
+    ({ context, params, body }) => handOverTask(context, params.id, body),
   );
 
   api.get(

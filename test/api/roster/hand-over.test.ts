@@ -1,8 +1,9 @@
 import { PAGE_SIZE } from '@volunteer/server/http/pagination';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { handOverTask } from '../../support/roster-fixtures';
+import { handOverTask, readRoster } from '../../support/roster-fixtures';
 import { CHILDREN_TASK, createTask, joinTask, readTask } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
+import { copyTask } from '../posting/posting-requests';
 
 const app = useTestServer();
 let coordinator, organiser, successor;
@@ -92,6 +93,56 @@ describe('the lead of a children’s task', () => {
     await expect(coordinator.post(`/api/tasks/${task.id}/lead`)).rejects.toMatchObject({
       code: 'lead_not_needed',
     });
+  });
+});
+
+describe('handing over a task and the later ones of its series', () => {
+  let tasks;
+
+  const readTasks = () => Promise.all(tasks.map((task) => readTask(successor, task)));
+
+  beforeEach(async () => {
+    const firstTask = await createTask(organiser, CHILDREN_TASK);
+    tasks = [firstTask, ...(await copyTask(organiser, firstTask, ['2027-06-19', '2027-06-26']))];
+    await coordinator.put(`/api/tasks/${tasks[1].id}/organiser`, {
+      organiserId: successor.id,
+      includeLater: true,
+    });
+  });
+
+  test('leaves the earlier tasks with their organiser', async () => {
+    expect((await readTasks()).map((task) => task.canManage)).toEqual([false, true, true]);
+  });
+
+  test('sends each organiser one notice, which counts the later tasks', async () => {
+    for (const person of [organiser, successor]) {
+      expect((await person.get('/api/me/notices')).items).toMatchObject([
+        { taskId: tasks[1].id, body: expect.stringMatching(/19 June.*later tasks.*: 1\.$/i) },
+      ]);
+    }
+  });
+
+  test('counts the later tasks that need a lead', async () => {
+    await coordinator.post(`/api/tasks/${tasks[2].id}/lead`);
+
+    expect(await readRoster(coordinator, tasks[0])).toMatchObject({
+      laterCount: 2,
+      laterWithoutLeadCount: 1,
+    });
+  });
+
+  test('lets the new organiser accept every lead at once', async () => {
+    await successor.post(`/api/tasks/${tasks[1].id}/lead`, { includeLater: true });
+
+    expect((await readTasks()).map((task) => task.leadName)).toEqual(['Omar', 'İsmail', 'İsmail']);
+  });
+
+  test('does not let the new organiser take a later lead that someone has accepted', async () => {
+    await coordinator.post(`/api/tasks/${tasks[2].id}/lead`);
+
+    await successor.post(`/api/tasks/${tasks[1].id}/lead`, { includeLater: true });
+
+    expect((await readTasks()).map((task) => task.leadName)).toEqual(['Omar', 'İsmail', 'Zeynep']);
   });
 });
 
