@@ -182,7 +182,7 @@ test('cancelling this and later tasks first shows who will be told', async ({ ap
   await pressButton(page, 'Cancel 3 tasks');
   await pressButton(page, 'Done');
 
-  await expect(page.getByText('Nothing posted yet')).toBeVisible();
+  await expect(page.getByText('Nothing coming up')).toBeVisible();
 });
 
 test('cancelling a home visit offers to phone the neighbour', async ({ page, openAs }) => {

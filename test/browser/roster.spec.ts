@@ -1,3 +1,4 @@
+import { copyTask } from '../api/posting/posting-requests';
 import { expect, expectAccessible, test } from '../support/browser';
 import { addGuest, insertGuests } from '../support/roster-fixtures';
 import {
@@ -8,6 +9,7 @@ import {
   ITEMS_TASK,
   joinTask,
   pledgeFirstItem,
+  readTask,
 } from '../support/task-fixtures';
 
 const KEYBOARD_HEIGHT = 340;
@@ -170,7 +172,18 @@ test('an organiser marks a pledge as received', async ({ page, openAs }) => {
   await expect(getCard(page, 'Trays of börek')).toContainText(/Received\s*2 of 2/);
 });
 
-test('a coordinator hands a children’s task over, and its new organiser accepts the lead', async ({
+test('search finds someone who only brings items', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser, { ...ITEMS_TASK, capacity: 10 });
+  await insertGuests(app, task, 8);
+  await pledgeFirstItem(volunteer, task, 2);
+  await openAs(organiser, `/organise/${task.id}`);
+
+  await page.getByLabel('Find a name').fill('ayse');
+
+  await expect(getCard(page, 'Trays of börek').getByRole('checkbox', { name: 'Ayşe' })).toBeVisible();
+});
+
+test('a coordinator hands a children’s series over, and its new organiser accepts the lead', async ({
   app,
   page,
   openAs,
@@ -178,15 +191,19 @@ test('a coordinator hands a children’s task over, and its new organiser accept
 }) => {
   const coordinator = await app.createPerson({ role: 'coordinator' });
   const task = await createTask(coordinator, CHILDREN_TASK);
+  const [laterTask] = await copyTask(coordinator, task, ['2027-06-19']);
   await openAs(coordinator, `/organise/${task.id}`);
   await page.getByRole('radio', { name: 'Manage' }).click();
   await page.getByRole('link', { name: 'Hand over' }).click();
   await page.getByRole('button', { name: 'Omar' }).click();
+  await page.getByRole('radio', { name: 'This one and 1 later task' }).click();
   await page.getByRole('button', { name: 'Yes, hand over' }).click();
   await expect(page.getByText('now organises this task')).toBeVisible();
 
   const organiserPage = await openOtherDeviceAs(organiser, `/organise/${task.id}`);
+  await organiserPage.getByRole('radio', { name: 'This one and 1 later task' }).click();
   await organiserPage.getByRole('button', { name: 'I will lead it' }).click();
 
   await expect(organiserPage.getByText('You are leading this activity')).toBeVisible();
+  expect(await readTask(organiser, laterTask)).toMatchObject({ canManage: true, leadName: 'Omar' });
 });

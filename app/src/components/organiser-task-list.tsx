@@ -27,6 +27,10 @@ function getStatusLine(t: Translator, task: OrganiserTask): StatusLine {
   if (task.hasVisitAlert) return { tone: 'danger', icon: CircleAlert, text: t('safeguarding.visit.title') };
   if (status === 'draft' || status === 'cancelled')
     return { tone: 'neutral', text: t(`posting.list.${status}`) };
+  if (status === 'done') {
+    const attendance = t('posting.list.attended', { number: capacity - placesLeft });
+    return { tone: 'neutral', text: capacity > 0 ? attendance : t('tasks.closed.done') };
+  }
   if (task.needsLead) return { tone: 'danger', icon: CircleAlert, text: t('posting.list.needsLead') };
 
   const lines = [

@@ -1,4 +1,4 @@
-import type { GuestRequest } from '@volunteer/core/schemas/roster';
+import type { GuestRequest, HandOverRequest } from '@volunteer/core/schemas/roster';
 import type { AttendanceRecord } from '@volunteer/core/schemas/signups';
 import { useEffect, useEffectEvent } from 'react';
 import { useApiList } from './use-api-list';
@@ -70,15 +70,16 @@ export function useAddGuest(taskId: string) {
 
 export function useAcceptLead(taskId: string, onSuccess: () => void) {
   return useApiMutation(
-    (api) => api.POST('/api/tasks/{id}/lead', { params: { path: { id: taskId } }, body: {} }),
+    (api, includeLater: boolean) =>
+      api.POST('/api/tasks/{id}/lead', { params: { path: { id: taskId } }, body: { includeLater } }),
     { onSuccess },
   );
 }
 
 export function useHandOverTask(taskId: string, onSuccess: () => void) {
   return useApiMutation(
-    (api, organiserId: string) =>
-      api.PUT('/api/tasks/{id}/organiser', { params: { path: { id: taskId } }, body: { organiserId } }),
+    (api, body: HandOverRequest) =>
+      api.PUT('/api/tasks/{id}/organiser', { params: { path: { id: taskId } }, body }),
     { onSuccess },
   );
 }

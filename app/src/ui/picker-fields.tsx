@@ -9,6 +9,9 @@ import { Field, useInputBoxStyle, type FieldProps } from './field';
 import { useTextStyle } from './text';
 import { useColors } from './theme';
 
+/** Fits "30 September 2027" beside the calendar button. */
+export const DAY_FIELD_MIN_WIDTH = 240;
+
 interface PickerFieldProps<Value> extends FieldProps {
   value: Value | null | undefined;
   onChange: (value: Value | null) => void;
@@ -65,7 +68,9 @@ export function DayField({ minDay, maxDay, ...props }: DayFieldProps) {
   );
 }
 
-export function TimeField(props: PickerFieldProps<TimeOfDay>) {
+export type TimeFieldProps = PickerFieldProps<TimeOfDay>;
+
+export function TimeField(props: TimeFieldProps) {
   const { TimePicker } = useDevice();
   return <PickerField {...props} renderPicker={(picker) => <TimePicker {...picker} />} />;
 }

@@ -1,12 +1,22 @@
 import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from './font-scale';
 import { Icon } from './icon';
 import { RadioOptions, type SingleChoiceProps } from './radio-options';
 import { Text } from './text';
 import { radius, sizes, spacing, useColors } from './theme';
 
+interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
+  /** Puts each icon above a small label, so that four options fit on one line at 320 px. */
+  stacked?: boolean;
+}
+
 /** Switches between two to four views. `label` names the group for screen readers and is not shown. */
-export function SegmentedControl<Value extends string | number>(props: SingleChoiceProps<Value>) {
+export function SegmentedControl<Value extends string | number>({
+  stacked = false,
+  ...props
+}: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   return (
     <RadioOptions
       {...props}
@@ -18,12 +28,20 @@ export function SegmentedControl<Value extends string | number>(props: SingleCho
       }}
       getOptionStyle={(isSelected) => [
         styles.segment,
+        stacked && styles.stacked,
+        stacked && isNarrow && styles.halfWidth,
         isSelected && { borderColor: colors.primary, backgroundColor: colors.card },
       ]}
       renderOption={({ label, icon, lang }, isSelected) => (
         <>
           {icon && <Icon icon={icon} color={isSelected ? 'primary' : 'muted'} size={20} />}
-          <Text lang={lang} bold={isSelected} color={isSelected ? 'primary' : 'muted'} align="center">
+          <Text
+            variant={stacked ? 'small' : 'body'}
+            lang={lang}
+            bold={isSelected}
+            color={isSelected ? 'primary' : 'muted'}
+            align="center"
+          >
             {label}
           </Text>
         </>
@@ -45,4 +63,12 @@ const styles = StyleSheet.create({
     borderWidth: sizes.controlBorder,
     borderColor: 'transparent',
   },
+  stacked: {
+    flexDirection: 'column',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  halfWidth: { minWidth: '50%' },
 });

@@ -5,6 +5,7 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Card } from '../../ui/card';
 import { FactRow } from '../../ui/fact-row';
 import { Section } from '../../ui/section';
+import { Tag } from '../../ui/tag';
 
 type AffectedPerson = Impact['people'][number];
 
@@ -27,7 +28,11 @@ export function AffectedPeople({ title, hint, impact, outcome }: AffectedPeopleP
   }
 
   return (
-    <Section title={title} hint={hint}>
+    <Section
+      title={title}
+      hint={hint}
+      action={<Tag label={t('common.personCount', { count: people.length })} />}
+    >
       <Card accessibilityLabel={title} tone={outcome === 'cancelled' ? 'danger' : undefined}>
         {people.map((person, index) => (
           <FactRow

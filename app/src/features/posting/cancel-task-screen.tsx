@@ -1,6 +1,7 @@
 import type { EditableTask } from '@volunteer/core/schemas/posting';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
+import { SeriesScopeField } from '../../components/series-scope-field';
 import { TaskSummary } from '../../components/task-summary';
 import { useCancelPreview, useCancelTask, useDiscardDraft } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
@@ -13,7 +14,6 @@ import { Text } from '../../ui/text';
 import { AffectedPeople } from './affected-people';
 import { EditableTaskLoader } from './editable-task-loader';
 import { ResultScreen } from './result-screen';
-import { SeriesScopeField } from './series-scope-field';
 
 /** Called before the task has loaded, so that the preview is requested in parallel with it. */
 function useCancellationScope(taskId: string) {

@@ -3,23 +3,23 @@ import { isSameInstant } from '@volunteer/core/time/instant';
 import { useLocalSearchParams } from 'expo-router';
 import Save from 'lucide-react-native/icons/save';
 import { useState } from 'react';
+import { SeriesScopeField } from '../../components/series-scope-field';
 import { TaskSummary } from '../../components/task-summary';
 import { useEditTask, usePreviewEdit } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
+import { FormError } from '../../ui/form/form-error';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { throwIfFailed, useAction } from '../../ui/use-action';
 import { AffectedPeople } from './affected-people';
 import { EditableTaskLoader } from './editable-task-loader';
 import { toFormValues } from './form/form-values';
-import { TaskFormError } from './form/task-form-error';
 import { TaskFormFields } from './form/task-form-fields';
 import { useTaskForm } from './form/use-task-form';
 import { ResultScreen } from './result-screen';
-import { SeriesScopeField } from './series-scope-field';
 
 type CompleteEdit = TaskEdit & TaskFields;
 
@@ -88,7 +88,7 @@ function EditTaskForm({ task }: { task: EditableTask }) {
           wide
           footer={
             <>
-              <TaskFormError form={form} />
+              <FormError control={form.control} />
               <Button
                 variant="filled"
                 label={t(isDraft ? 'posting.form.publish' : 'posting.form.saveChanges')}
@@ -144,7 +144,9 @@ function ReviewStep({
       }
     >
       <TaskSummary task={edit} />
-      <Banner message={t('posting.impact.taskCount', { count: impact.taskCount })} />
+      {impact.taskCount > 1 && (
+        <Banner message={t('posting.impact.taskCount', { count: impact.taskCount })} />
+      )}
       {impact.people.length === 0 && <Text>{t('posting.impact.nobody')}</Text>}
       {(['cancelled', 'notified'] as const).map((outcome) => (
         <AffectedPeople

@@ -10,12 +10,12 @@ import { useCreateTask, useRecentVenues } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
+import { FormError } from '../../ui/form/form-error';
 import { Screen } from '../../ui/screen';
 import { throwIfFailed } from '../../ui/use-action';
 import { CategoryGrid } from './category-grid';
 import { EditableTaskLoader } from './editable-task-loader';
 import { getCopyValues, getTemplateValues } from './form/form-values';
-import { TaskFormError } from './form/task-form-error';
 import { TaskFormFields } from './form/task-form-fields';
 import { useTaskForm } from './form/use-task-form';
 
@@ -75,7 +75,7 @@ function NewTaskForm({ initialValues, version, onBack }: NewTaskFormProps) {
       onBack={isDirty ? undefined : onBack}
       footer={
         <>
-          <TaskFormError form={form} />
+          <FormError control={form.control} />
           <Button variant="filled" label={t('posting.form.publish')} onPress={createSaveHandler('open')} />
         </>
       }

@@ -6,7 +6,7 @@ import { useNow } from '../../data/use-now';
 import { useI18n } from '../../i18n/use-i18n';
 import { SingleSelectChips } from '../../ui/chips';
 import { Column, Row } from '../../ui/layout';
-import { DayField } from '../../ui/picker-fields';
+import { DAY_FIELD_MIN_WIDTH, DayField } from '../../ui/picker-fields';
 
 const OPTIONS = [...PERIOD_PRESETS, 'custom'] as const;
 
@@ -46,7 +46,7 @@ export function PeriodPicker({ choice }: { choice: ReturnType<typeof usePeriodCh
       {option === 'custom' && (
         <Row wrap align="flex-start">
           {(['firstDay', 'lastDay'] as const).map((field) => (
-            <Column key={field} minWidth={170}>
+            <Column key={field} minWidth={DAY_FIELD_MIN_WIDTH}>
               <DayField
                 label={t(`reports.${field}`)}
                 error={getError(field)}

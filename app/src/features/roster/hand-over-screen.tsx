@@ -1,4 +1,4 @@
-import type { OrganiserList, RosterTask } from '@volunteer/core/schemas/roster';
+import type { OrganiserList, Roster } from '@volunteer/core/schemas/roster';
 import { isolateText } from '@volunteer/core/text/bidi';
 import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
@@ -6,6 +6,7 @@ import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { SearchField } from '../../components/search-field';
+import { SeriesScopeField } from '../../components/series-scope-field';
 import { TaskSummary } from '../../components/task-summary';
 import { useHandOverTask, useRoster } from '../../data/roster';
 import { useApiList } from '../../data/use-api-list';
@@ -18,14 +19,22 @@ import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { EmptyState } from '../../ui/states';
 
-function OrganiserRow({ task, organiser }: { task: RosterTask; organiser: OrganiserList['items'][number] }) {
+function OrganiserRow({ roster, organiser }: { roster: Roster; organiser: OrganiserList['items'][number] }) {
   const { t } = useI18n();
+  const { task, laterCount } = roster;
+  const [includeLater, setIncludeLater] = useState(false);
   const [step, setStep] = useState<'idle' | 'confirming' | 'done'>('idle');
   const handOver = useHandOverTask(task.id, () => setStep('done'));
   const name = isolateText(organiser.displayName);
 
   if (organiser.id === task.organiserId) {
-    if (step === 'done') return <Banner tone="success" message={t('roster.handOver.done', { name })} />;
+    if (step === 'done')
+      return (
+        <Banner
+          tone="success"
+          message={t(includeLater ? 'roster.handOver.doneWithLater' : 'roster.handOver.done', { name })}
+        />
+      );
     return (
       <Card tone="success">
         <FactRow
@@ -44,9 +53,10 @@ function OrganiserRow({ task, organiser }: { task: RosterTask; organiser: Organi
         question={t('roster.handOver.question', { name })}
         message={t('roster.handOver.message')}
         confirmLabel={t('roster.handOver.confirm')}
-        onConfirm={() => handOver.run(organiser.id)}
+        onConfirm={() => handOver.run({ organiserId: organiser.id, includeLater })}
         onCancel={() => setStep('idle')}
       >
+        <SeriesScopeField laterCount={laterCount} includeLater={includeLater} onChange={setIncludeLater} />
         {task.children && <Banner announced={false} message={t('roster.handOver.leadWarning')} />}
       </Confirmation>
     );
@@ -65,12 +75,12 @@ export function HandOverScreen() {
   const { t } = useI18n();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [search, setSearch] = useState('');
-  const roster = useRoster(id);
+  const rosterList = useRoster(id);
   const organisers = useApiList('/api/organisers', { query: { search } }, { keepPreviousData: true });
-  const task = roster.data?.task;
-  const list = task
-    ? { ...organisers, items: organisers.items.map((organiser) => ({ task, organiser })) }
-    : { ...roster, items: [] };
+  const roster = rosterList.data;
+  const list = roster
+    ? { ...organisers, items: organisers.items.map((organiser) => ({ roster, organiser })) }
+    : { ...rosterList, items: [] };
 
   return (
     <ListScreen
@@ -83,7 +93,7 @@ export function HandOverScreen() {
         <EmptyState icon={Search} title={t('roster.noMatch.title')} message={t('roster.noMatch.message')} />
       }
     >
-      {task && <TaskSummary task={task} />}
+      {roster && <TaskSummary task={roster.task} />}
       <SearchField label={t('roster.search')} value={search} onChange={setSearch} />
     </ListScreen>
   );

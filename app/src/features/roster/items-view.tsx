@@ -7,8 +7,13 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Card } from '../../ui/card';
 import { Checkbox } from '../../ui/checkbox';
 import { Divider, Stack } from '../../ui/layout';
+import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { ProgressRow } from './progress-row';
+
+export function sumReceivedQuantity(pledges: RosterPledge[]): number {
+  return pledges.reduce((sum, pledge) => sum + (pledge.received ? pledge.quantity : 0), 0);
+}
 
 function PledgeCheckbox({ taskId, pledge }: { taskId: string; pledge: RosterPledge }) {
   const { t } = useI18n();
@@ -34,10 +39,6 @@ function PledgeCheckbox({ taskId, pledge }: { taskId: string; pledge: RosterPled
 
 function NeedCard({ taskId, need }: { taskId: string; need: RosterNeed }) {
   const { t, locale } = useI18n();
-  const quantityReceived = need.pledges.reduce(
-    (sum, pledge) => sum + (pledge.received ? pledge.quantity : 0),
-    0,
-  );
   return (
     <Card accessibilityLabel={need.name}>
       <Text variant="heading" headingLevel={2} direction="auto">
@@ -51,7 +52,7 @@ function NeedCard({ taskId, need }: { taskId: string; need: RosterNeed }) {
       {need.pledges.length > 0 && (
         <ProgressRow
           label={t('roster.items.received')}
-          value={quantityReceived}
+          value={sumReceivedQuantity(need.pledges)}
           total={need.quantityPledged}
         />
       )}
@@ -70,4 +71,18 @@ function NeedCard({ taskId, need }: { taskId: string; need: RosterNeed }) {
 
 export function ItemsView({ taskId, itemNeeds }: { taskId: string; itemNeeds: RosterNeed[] }) {
   return itemNeeds.map((need) => <NeedCard key={need.id} taskId={taskId} need={need} />);
+}
+
+/** The result of a search: `itemNeeds` hold only the pledges that match, so there are no totals. */
+export function MatchingPledges({ taskId, itemNeeds }: { taskId: string; itemNeeds: RosterNeed[] }) {
+  const { locale } = useI18n();
+  return itemNeeds.map((need) => (
+    <Section key={need.id} title={isolateText(need.name)}>
+      <Card gap="none" accessibilityLabel={need.name}>
+        {sortByName(need.pledges, locale).map((pledge) => (
+          <PledgeCheckbox key={pledge.id} taskId={taskId} pledge={pledge} />
+        ))}
+      </Card>
+    </Section>
+  ));
 }

@@ -31,7 +31,6 @@ export function ManageView({ task }: { task: RosterTask }) {
 
   return (
     <>
-      <PrivateDetails taskId={id} />
       {!isDraft && (
         <Section title={t('roster.manage.volunteers')}>
           {showsShare && (
@@ -68,6 +67,7 @@ export function ManageView({ task }: { task: RosterTask }) {
           />
         )}
       </Section>
+      <PrivateDetails taskId={id} />
       {!isDraft && (
         <Section title={t('roster.manage.safeguarding')}>
           <ListRow icon={Flag} title={t('common.raiseConcern')} href={`/concerns/new?taskId=${id}`} />

@@ -6,6 +6,7 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { hasCheckInOpened } from './check-in';
+import { sumReceivedQuantity } from './items-view';
 import { ProgressRow } from './progress-row';
 import { RecruitButtons } from './recruit-buttons';
 
@@ -20,31 +21,38 @@ export function RosterSummary({ roster, entries }: { roster: Roster; entries: Ro
   const expectedEntries = entries.filter(isOnRegister);
   const arrivedCount = expectedEntries.filter((entry) => entry.startedAt !== null).length;
   const quantityNeeded = itemNeeds.reduce((sum, need) => sum + need.quantityNeeded, 0);
-  const hasOffers = entries.length > 0 || task.itemsRemaining < quantityNeeded;
+  const quantityPledged = quantityNeeded - task.itemsRemaining;
+  const hasOffers = entries.length > 0 || quantityPledged > 0;
+  const isDone = task.status === 'done';
+  const showsArrivals = expectedEntries.length > 0 && hasCheckInOpened(task, now);
+  const showsReceipts = quantityPledged > 0 && hasCheckInOpened(task, now);
   return (
     <Card accessibilityLabel={t('roster.summary.label')}>
       {needsHelp(task, now) && !hasOffers && (
         <Banner tone="success" message={t('roster.summary.published')} />
       )}
-      {task.capacity > 0 && (
+      {task.capacity > 0 && !(isDone && showsArrivals) && (
         <ProgressRow
           label={t('roster.summary.places')}
           value={task.capacity - task.placesLeft}
           total={task.capacity}
         />
       )}
-      {expectedEntries.length > 0 && hasCheckInOpened(task, now) && (
+      {showsArrivals && (
         <ProgressRow
           label={t('roster.summary.arrived')}
           value={arrivedCount}
           total={expectedEntries.length}
         />
       )}
-      {quantityNeeded > 0 && (
+      {quantityNeeded > 0 && !showsReceipts && (
+        <ProgressRow label={t('roster.summary.pledged')} value={quantityPledged} total={quantityNeeded} />
+      )}
+      {showsReceipts && (
         <ProgressRow
-          label={t('roster.summary.pledged')}
-          value={quantityNeeded - task.itemsRemaining}
-          total={quantityNeeded}
+          label={t('roster.summary.received')}
+          value={sumReceivedQuantity(itemNeeds.flatMap((need) => need.pledges))}
+          total={quantityPledged}
         />
       )}
       {averageRating !== null && (

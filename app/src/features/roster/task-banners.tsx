@@ -1,8 +1,9 @@
-import type { RosterTask } from '@volunteer/core/schemas/roster';
+import type { Roster } from '@volunteer/core/schemas/roster';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { RecipientPhoneRow } from '../../components/private-rows';
+import { SeriesScopeField } from '../../components/series-scope-field';
 import { VisitAlertBanner } from '../../components/visit-alert-banner';
 import { useAcceptLead } from '../../data/roster';
 import { useTask } from '../../data/tasks';
@@ -11,17 +12,23 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 
-function LeadBanner({ task }: { task: RosterTask }) {
+function LeadBanner({ roster: { task, laterWithoutLeadCount } }: { roster: Roster }) {
   const { t } = useI18n();
   const isCoordinator = useSession().user?.role === 'coordinator';
   const [hasAccepted, setHasAccepted] = useState(false);
+  const [includeLater, setIncludeLater] = useState(false);
   const acceptLead = useAcceptLead(task.id, () => setHasAccepted(true));
 
   if (!task.needsLead) return hasAccepted && <Banner tone="success" message={t('roster.lead.accepted')} />;
   return (
     <Banner tone="danger" title={t('roster.lead.title')} message={t('roster.lead.message')}>
+      <SeriesScopeField
+        laterCount={laterWithoutLeadCount}
+        includeLater={includeLater}
+        onChange={setIncludeLater}
+      />
       <ErrorBanner error={acceptLead.error} />
-      <Button variant="filled" label={t('roster.lead.accept')} onPress={acceptLead.run} />
+      <Button variant="filled" label={t('roster.lead.accept')} onPress={() => acceptLead.run(includeLater)} />
       {isCoordinator && <Button label={t('roster.handOver.title')} href={`/organise/${task.id}/hand-over`} />}
     </Banner>
   );
@@ -39,8 +46,9 @@ export function HomeVisitBanner({ taskId }: { taskId: string }) {
 }
 
 /** Whatever stops the task from going ahead as planned. */
-export function TaskBanners({ task }: { task: RosterTask }) {
+export function TaskBanners({ roster }: { roster: Roster }) {
   const { t } = useI18n();
+  const { task } = roster;
   const { id, status } = task;
   return (
     <>
@@ -51,7 +59,7 @@ export function TaskBanners({ task }: { task: RosterTask }) {
           )}
         </Banner>
       )}
-      <LeadBanner task={task} />
+      <LeadBanner roster={roster} />
       {isTaskActive(task) && !task.goingAhead && <Banner icon={Users} message={t('roster.pairIncomplete')} />}
     </>
   );

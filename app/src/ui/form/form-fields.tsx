@@ -2,7 +2,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { Checkbox, type CheckboxProps } from '../checkbox';
 import { MultiSelectChips, SingleSelectChips, type MultiSelectChipsProps } from '../chips';
 import { FocusTarget } from '../focus-target';
-import { DayField, type DayFieldProps } from '../picker-fields';
+import { DayField, TimeField, type DayFieldProps, type TimeFieldProps } from '../picker-fields';
 import { RadioGroup, type RadioGroupProps } from '../radio-group';
 import { Stepper, type StepperProps } from '../stepper';
 import { TextField, type TextFieldProps } from '../text-field';
@@ -87,13 +87,26 @@ export function FormStepper<Input extends FieldValues, Output>(
   );
 }
 
+// A day or a time affects other fields, so the next two leave storing it to the caller's `onChange`.
+
 export function FormDayField<Input extends FieldValues, Output>(
-  props: BoundProps<DayFieldProps, Input, Output>,
+  props: BoundProps<DayFieldProps, Input, Output> & Pick<DayFieldProps, 'onChange'>,
 ) {
   const [binding, ref] = useBinding(props);
   return (
     <FocusTarget ref={ref}>
-      <DayField {...props} {...binding} />
+      <DayField {...binding} {...props} />
+    </FocusTarget>
+  );
+}
+
+export function FormTimeField<Input extends FieldValues, Output>(
+  props: BoundProps<TimeFieldProps, Input, Output> & Pick<TimeFieldProps, 'onChange'>,
+) {
+  const [binding, ref] = useBinding(props);
+  return (
+    <FocusTarget ref={ref}>
+      <TimeField {...binding} {...props} />
     </FocusTarget>
   );
 }

@@ -13,6 +13,7 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     pending_many: '{{count}} شخصًا ينتظرون الرد',
     pending_other: '{{count}} شخص ينتظرون الرد',
     filled: 'الأماكن المشغولة: {{filled}} من {{capacity}}',
+    attended: 'عدد المتطوعين الذين حضروا: {{number}}',
     itemsRemaining: 'أغراض ما زالت مطلوبة: {{remaining}}',
     needsLead: 'تحتاج إلى منظّم يشرف عليها',
     draft: 'مسودة لا يراها المتطوعون',
@@ -20,7 +21,7 @@ export const posting: Translation<typeof en.posting, 'ar'> = {
     placeholder: 'يُرجى اختيار مهمة لمعرفة من سيحضر.',
     empty: {
       upcoming: {
-        title: 'لا مهام منشورة بعد',
+        title: 'لا مهام قادمة',
         message: 'يكفي اختيار نوع المهمة واليوم والمكان، ونحن نكمل الباقي.',
       },
       drafts: { title: 'لا توجد مسودات', message: 'إن لم تكن المهمة جاهزة للنشر فيمكن حفظها مسودةً هنا.' },

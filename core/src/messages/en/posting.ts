@@ -6,6 +6,7 @@ export const posting = {
     pending_one: '{{count}} person is waiting for an answer',
     pending_other: '{{count}} people are waiting for an answer',
     filled: 'Places filled: {{filled}} of {{capacity}}',
+    attended: 'Volunteers who came: {{number}}',
     itemsRemaining: 'Items still needed: {{remaining}}',
     needsLead: 'Needs an organiser to lead it',
     draft: 'Draft. Volunteers cannot see it',
@@ -13,7 +14,7 @@ export const posting = {
     placeholder: 'Choose a task to see who is coming.',
     empty: {
       upcoming: {
-        title: 'Nothing posted yet',
+        title: 'Nothing coming up',
         message: 'Pick a kind of task, a day and a place. We fill in the rest.',
       },
       drafts: {

@@ -9,6 +9,7 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     pending_one: '{{count}} kişi yanıt bekliyor',
     pending_other: '{{count}} kişi yanıt bekliyor',
     filled: 'Dolan yer: {{filled}} / {{capacity}}',
+    attended: 'Gelen gönüllü: {{number}}',
     itemsRemaining: 'Getirileceklerden eksik: {{remaining}}',
     needsLead: 'Sorumlu olacak bir organizatör gerekiyor',
     draft: 'Taslak. Gönüllüler göremez',
@@ -16,7 +17,7 @@ export const posting: Translation<typeof en.posting, 'tr'> = {
     placeholder: 'Kimlerin geleceğini görmek için bir görev seçin.',
     empty: {
       upcoming: {
-        title: 'Henüz görev yok',
+        title: 'Yaklaşan görev yok',
         message: 'Görev türünü, günü ve yeri seçin. Gerisini biz doldururuz.',
       },
       drafts: {

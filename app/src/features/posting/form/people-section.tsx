@@ -5,10 +5,12 @@ import { formatDuration } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
 import { FormCheckbox, FormStepper, FormTextField } from '../../../ui/form/form-fields';
 import { Section } from '../../../ui/section';
+import { FlagCheckbox } from './flag-checkbox';
 import type { TaskForm } from './use-task-form';
 
-export function PeopleSection({ form: { control }, needsPair }: { form: TaskForm; needsPair: boolean }) {
+export function PeopleSection({ form, needsPair }: { form: TaskForm; needsPair: boolean }) {
   const { t } = useI18n();
+  const { control } = form;
   const isFlexible = useWatch({ control, name: 'flexible' });
   return (
     <Section title={t('posting.form.people')}>
@@ -38,6 +40,7 @@ export function PeopleSection({ form: { control }, needsPair }: { form: TaskForm
           formatValue={(minutes) => formatDuration(t, minutes)}
         />
       )}
+      <FlagCheckbox form={form} flag="needsApproval" />
     </Section>
   );
 }

@@ -10,11 +10,11 @@ import { useController, useWatch } from 'react-hook-form';
 import { useNow } from '../../../data/use-now';
 import { formatDuration } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
+import { Card } from '../../../ui/card';
 import { Checkbox } from '../../../ui/checkbox';
 import { FactRow } from '../../../ui/fact-row';
-import { FormDayField } from '../../../ui/form/form-fields';
+import { FormDayField, FormTimeField } from '../../../ui/form/form-fields';
 import { Column, Row } from '../../../ui/layout';
-import { DayField, TimeField } from '../../../ui/picker-fields';
 import { Section } from '../../../ui/section';
 import { AudienceCount } from './audience-count';
 import type { TaskForm } from './use-task-form';
@@ -36,12 +36,8 @@ export function TimeSection({ form }: { form: TaskForm }) {
   const { control } = form;
   const today = getLondonDay(useNow());
   const range = useTimeRange(form);
-  const start = useController({ control, name: 'startTime' });
-  const end = useController({ control, name: 'endTime' });
-  const day = useWatch({ control, name: 'day' });
-  // Null means a task of one day, and '' a last day that is still missing.
-  const endDay = useController({ control, name: 'endDay' });
-  const hasEndDay = endDay.field.value !== null;
+  // An `endDay` of null means a task of one day, and '' a last day that is still missing.
+  const [day, endDay] = useWatch({ control, name: ['day', 'endDay'] });
   const [keepsTemplateDuration, setKeepsTemplateDuration] = useState(form.isFromTemplate);
 
   function changeStartTime(startTime: TimeOfDay | null) {
@@ -59,48 +55,57 @@ export function TimeSection({ form }: { form: TaskForm }) {
 
   return (
     <Section title={t('posting.form.when')}>
-      <FormDayField control={control} name="day" label={t('posting.form.day')} minDay={today} />
+      <FormDayField
+        control={control}
+        name="day"
+        label={t('posting.form.day')}
+        minDay={today}
+        onChange={(value) => form.changeValues({ day: value })}
+      />
       <Row wrap align="flex-start" gap="md">
-        <Column>
-          <TimeField
+        <Column minWidth={120}>
+          <FormTimeField
+            control={control}
+            name="startTime"
             label={t('posting.form.startTime')}
-            value={start.field.value}
-            error={start.fieldState.error?.message}
             onChange={changeStartTime}
           />
         </Column>
-        <Column>
-          <TimeField
+        <Column minWidth={120}>
+          <FormTimeField
+            control={control}
+            name="endTime"
             label={t('posting.form.endTime')}
-            value={end.field.value}
-            error={end.fieldState.error?.message}
             onChange={changeEndTime}
           />
         </Column>
       </Row>
       <Checkbox
         label={t('posting.form.severalDays')}
-        value={hasEndDay}
-        onChange={(isRequested) => form.changeValues({ endDay: isRequested ? '' : null })}
+        value={endDay !== null}
+        onChange={(hasEndDay) => form.changeValues({ endDay: hasEndDay ? '' : null })}
       />
-      {hasEndDay && (
-        <DayField
+      {endDay !== null && (
+        <FormDayField
+          control={control}
+          name="endDay"
           label={t('posting.form.endDay')}
           minDay={day ?? today}
-          value={endDay.field.value}
-          error={endDay.fieldState.error?.message}
           onChange={(value) => form.changeValues({ endDay: value ?? '' })}
         />
       )}
       {range && (
-        <FactRow
-          bold
-          icon={Clock}
-          text={formatDayAndTimeRange(range.startsAt, range.endsAt, locale)}
-          hint={formatDuration(t, getMinutesBetween(range.startsAt, range.endsAt))}
-        />
+        <Card>
+          {' '}
+          <FactRow
+            bold
+            icon={Clock}
+            text={formatDayAndTimeRange(range.startsAt, range.endsAt, locale)}
+            hint={formatDuration(t, getMinutesBetween(range.startsAt, range.endsAt))}
+          />
+          <AudienceCount form={form} range={range} />
+        </Card>
       )}
-      {range && <AudienceCount form={form} range={range} />}
     </Section>
   );
 }

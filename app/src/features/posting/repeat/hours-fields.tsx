@@ -12,9 +12,9 @@ export function HoursFields({
 }) {
   const { t } = useI18n();
   return (
-    <Row wrap gap="md">
+    <Row wrap gap="md" align="flex-start">
       {(['startTime', 'endTime'] as const).map((field) => (
-        <Column key={field}>
+        <Column key={field} minWidth={120}>
           <TimeField
             label={t(`posting.form.${field}`)}
             value={hours[field]}

@@ -24,6 +24,11 @@ export function PlannedDays({ plan }: { plan: RepeatPlan }) {
     setEditedDay(day);
   }
 
+  const [firstDay] = plan.plannedDays;
+  if (!firstDay) return null;
+  if (plan.period.frequency === 'once' && firstDay.isIncluded) {
+    return <HoursFields hours={firstDay} onChange={(hours) => plan.setHours([firstDay.day], hours)} />;
+  }
   return (
     <Section title={t('posting.repeat.days')} hint={t('posting.repeat.daysHint')}>
       <Button

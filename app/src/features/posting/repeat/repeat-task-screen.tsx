@@ -1,5 +1,5 @@
 import { translateError } from '@volunteer/core/errors';
-import type { EditableTask } from '@volunteer/core/schemas/posting';
+import type { EditableTask, OrganiserTask } from '@volunteer/core/schemas/posting';
 import { formatDay } from '@volunteer/core/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -11,7 +11,7 @@ import { Button } from '../../../ui/button';
 import { DiscardGuard } from '../../../ui/discard-guard';
 import { FieldError } from '../../../ui/field';
 import { Column, Row, Stack } from '../../../ui/layout';
-import { DayField } from '../../../ui/picker-fields';
+import { DAY_FIELD_MIN_WIDTH, DayField } from '../../../ui/picker-fields';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { EditableTaskLoader } from '../editable-task-loader';
@@ -34,22 +34,23 @@ function RepeatTask({ task }: { task: EditableTask }) {
   const { t, locale } = useI18n();
   const plan = useRepeatPlan(task);
   const copy = useCopyTask(task.id);
-  const [savedCount, setSavedCount] = useState<number | null>(null);
+  const [copies, setCopies] = useState<OrganiserTask[] | null>(null);
   const isDraft = task.status === 'draft';
 
   async function saveCopies() {
     const result = await copy.run({ days: plan.occurrences });
-    if (result.ok) setSavedCount(result.data.items.length);
+    if (result.ok) setCopies(result.data.items);
   }
 
-  if (savedCount !== null) {
+  if (copies) {
+    const { startsAt, endsAt } = copies[0] ?? task;
     return (
       <ResultScreen
         title={t('common.saved')}
         message={
-          isDraft ? t('posting.repeat.draftsSaved') : t('posting.repeat.published', { count: savedCount })
+          isDraft ? t('posting.repeat.draftsSaved') : t('posting.repeat.published', { count: copies.length })
         }
-        task={task}
+        task={{ ...task, startsAt, endsAt }}
         doneHref="/organise"
       />
     );
@@ -90,7 +91,9 @@ function RepeatTask({ task }: { task: EditableTask }) {
             {(plan.plannedDays.length > 2 || plan.gradualHours) && <GradualHoursFields plan={plan} />}
           </Stack>
         </Column>
-        <Column minWidth={360}>{plan.plannedDays.length > 0 && <PlannedDays plan={plan} />}</Column>
+        <Column minWidth={360}>
+          <PlannedDays plan={plan} />
+        </Column>
       </Row>
       <DiscardGuard hasChanges={plan.hasOwnHours} />
     </Screen>
@@ -108,8 +111,8 @@ function PeriodFields({ period }: { period: RepeatPlan['period'] }) {
         value={period.frequency}
         onChange={period.setFrequency}
       />
-      <Row wrap gap="md">
-        <Column minWidth={170}>
+      <Row wrap gap="md" align="flex-start">
+        <Column minWidth={DAY_FIELD_MIN_WIDTH}>
           <DayField
             label={t(isOnce ? 'posting.form.day' : 'posting.repeat.firstDay')}
             value={period.firstDay}
@@ -118,7 +121,7 @@ function PeriodFields({ period }: { period: RepeatPlan['period'] }) {
           />
         </Column>
         {!isOnce && (
-          <Column minWidth={170}>
+          <Column minWidth={DAY_FIELD_MIN_WIDTH}>
             <DayField
               label={t('posting.repeat.lastDay')}
               value={period.lastDay}

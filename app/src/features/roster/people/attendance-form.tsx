@@ -28,7 +28,10 @@ export function AttendanceForm({ entry, onSaved }: { entry: RosterEntry; onSaved
   const hasArrival = status !== 'no_show';
   const hasDeparture = status === 'finished';
   const isIncomplete = (hasArrival && !arrival.instant) || (hasDeparture && !departure.instant);
-  const showsDay = spansMidnight(getCheckInOpensAt(entry), addMinutes(entry.slotEnd, CLOSE_AFTER_MINUTES));
+  const closesAt = addMinutes(entry.slotEnd, CLOSE_AFTER_MINUTES);
+  const showsDay = spansMidnight(getCheckInOpensAt(entry), closesAt);
+  // After `closesAt`, the sweep would at once finish a signup that is saved as started.
+  const statuses = ATTENDANCE_STATUSES.filter((value) => value !== 'started' || !isAfter(now, closesAt));
 
   async function saveAttendance(): Promise<void> {
     const result = await recordAttendance.run({
@@ -42,7 +45,7 @@ export function AttendanceForm({ entry, onSaved }: { entry: RosterEntry; onSaved
     <>
       <SingleSelectChips
         label={t('roster.attendance.label')}
-        options={ATTENDANCE_STATUSES.map((value) => ({
+        options={statuses.map((value) => ({
           value,
           label: t(`roster.attendance.statuses.${value}`),
         }))}

@@ -27,7 +27,7 @@ export function PeopleTools({ task, people, isLongList }: PeopleToolsProps) {
   const { t } = useI18n();
   const now = useNow();
   const [isAddingGuest, setIsAddingGuest] = useState(false);
-  const acceptsGuests = allowsGuests(task) && task.status !== 'cancelled';
+  const acceptsGuests = task.capacity > 0 && allowsGuests(task) && task.status !== 'cancelled';
   const showsGuestButton = acceptsGuests && (!people.isSearching || people.rows.length === 0);
   const showsArrivalFilter = isLongList && !people.isSearching && hasCheckInOpened(task, now);
 
@@ -46,7 +46,7 @@ export function PeopleTools({ task, people, isLongList }: PeopleToolsProps) {
       )}
       {showsArrivalFilter && (
         <ToggleChip
-          label={t('roster.notArrivedOnly')}
+          label={t(task.status === 'done' ? 'roster.noCheckInOnly' : 'roster.notArrivedOnly')}
           value={people.hidesArrived}
           onChange={people.setHidesArrived}
         />

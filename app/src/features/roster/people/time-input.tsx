@@ -9,7 +9,7 @@ import {
 import { useState } from 'react';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Column, Stack } from '../../../ui/layout';
-import { DayField, TimeField } from '../../../ui/picker-fields';
+import { DAY_FIELD_MIN_WIDTH, DayField, TimeField } from '../../../ui/picker-fields';
 
 /** The state of a London day and time. `instant` is null while they are incomplete or do not exist. */
 export function useTimeInput(defaultInstant: Instant) {
@@ -34,7 +34,7 @@ interface TimeInputProps {
 export function TimeInput({ label, input: { value, setValue, instant }, showsDay }: TimeInputProps) {
   const { t } = useI18n();
   return (
-    <Column minWidth={showsDay ? 200 : 130}>
+    <Column minWidth={showsDay ? DAY_FIELD_MIN_WIDTH : 120}>
       <Stack>
         {showsDay && (
           <DayField

@@ -1,5 +1,5 @@
 import { isOnRegister, sortByName } from '@volunteer/core/reports/register-table';
-import type { RosterEntry, RosterTask } from '@volunteer/core/schemas/roster';
+import type { Roster, RosterEntry, RosterTask } from '@volunteer/core/schemas/roster';
 import { toSearchKey } from '@volunteer/core/text/normalize';
 import { useState } from 'react';
 import { useI18n } from '../../../i18n/use-i18n';
@@ -15,7 +15,7 @@ export interface PeopleRow {
 export type PeopleList = ReturnType<typeof usePeopleList>;
 
 /** Groups, sorts and filters `entries`. A check-in never moves a row, so the next tap lands where it was aimed. */
-export function usePeopleList(task: RosterTask | undefined, entries: RosterEntry[]) {
+export function usePeopleList(roster: Roster | undefined, entries: RosterEntry[]) {
   const { locale } = useI18n();
   const [search, setSearch] = useState('');
   // Those who had arrived when the filter was turned on, or null while it is off.
@@ -26,11 +26,17 @@ export function usePeopleList(task: RosterTask | undefined, entries: RosterEntry
 
   const searchKey = toSearchKey(search);
   const isSearching = searchKey !== '';
+  const matchesSearch = ({ displayName }: { displayName: string | null }) =>
+    toSearchKey(displayName ?? '').includes(searchKey);
+  const matchingNeeds = (roster?.itemNeeds ?? [])
+    .map((need) => ({ ...need, pledges: isSearching ? need.pledges.filter(matchesSearch) : [] }))
+    .filter((need) => need.pledges.length > 0);
 
   function createRows(group: PeopleRow['group'], groupEntries: RosterEntry[]): PeopleRow[] {
-    const matches = groupEntries.filter(({ id, displayName }) =>
-      isSearching ? toSearchKey(displayName ?? '').includes(searchKey) : !hiddenIds?.includes(id),
+    const matches = groupEntries.filter((entry) =>
+      isSearching ? matchesSearch(entry) : !hiddenIds?.includes(entry.id),
     );
+    const task = roster?.task;
     return task ? matches.map((entry) => ({ group, groupSize: matches.length, task, entry })) : [];
   }
 
@@ -49,6 +55,7 @@ export function usePeopleList(task: RosterTask | undefined, entries: RosterEntry
   ];
   return {
     rows,
+    matchingNeeds,
     recordAnswer,
     search,
     setSearch,

@@ -1,5 +1,5 @@
-import { useI18n } from '../../i18n/use-i18n';
-import { RadioGroup } from '../../ui/radio-group';
+import { useI18n } from '../i18n/use-i18n';
+import { RadioGroup } from '../ui/radio-group';
 
 interface SeriesScopeFieldProps {
   laterCount: number;
