@@ -44,7 +44,7 @@ test('an items-only listing takes a pledge and offers no place', async ({ page, 
   await page.getByRole('button', { name: 'Increase: Trays of börek' }).click();
   await page.getByRole('button', { name: 'I’ll bring these' }).click();
 
-  await expect(page.getByText('You are bringing 1')).toBeVisible();
+  await expect(page.getByText(/1 × .Trays of börek/)).toBeInViewport();
   await expect(page.getByRole('button', { name: 'I’ll do it' })).toBeHidden();
 });
 

@@ -1,3 +1,4 @@
+import { hasPledged } from '@volunteer/core/pledges/has-pledged';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -10,7 +11,7 @@ import { Button } from '../ui/button';
 export function AddToCalendarButton({ task }: { task: Task }) {
   const { t } = useI18n();
   const addToCalendar = useAddToCalendar(task.id);
-  const hasOnlyPledged = task.myStatus === null && task.items.some((item) => item.myQuantity > 0);
+  const hasOnlyPledged = task.myStatus === null && hasPledged(task);
   if (!isTaskActive(task) || (task.myStatus !== 'confirmed' && !hasOnlyPledged)) return null;
 
   return (

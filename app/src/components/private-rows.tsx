@@ -2,7 +2,6 @@ import type { PrivateFields } from '@volunteer/core/schemas/tasks';
 import { isolateText } from '@volunteer/core/text/bidi';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Phone from 'lucide-react-native/icons/phone';
 import { useDevice } from '../device/use-device';
@@ -50,19 +49,6 @@ export function VisitNotesRow({ task }: { task: PrivateFields }) {
       text={task.visitNotesPrivate}
       direction="auto"
       hint={t('common.visitNotes')}
-    />
-  );
-}
-
-export function OrganiserContactRow({ task }: { task: PrivateFields }) {
-  const { t } = useI18n();
-  if (!task.organiserContactPrivate) return null;
-  return (
-    <FactRow
-      icon={MessageCircle}
-      text={task.organiserContactPrivate}
-      direction="ltr"
-      hint={t('tasks.facts.organiserContact')}
     />
   );
 }

@@ -1,17 +1,16 @@
 import type { PledgedTask } from '@volunteer/core/schemas/my-tasks';
 import type { MyTask } from '@volunteer/core/schemas/tasks';
-import { isolateText } from '@volunteer/core/text/bidi';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Package from 'lucide-react-native/icons/package';
 import { memo } from 'react';
+import { formatPledges } from '../../components/format-pledges';
 import { NotificationBanner } from '../../components/notification-banner';
 import { SignupCard } from '../../components/signup-card';
 import { TaskCard } from '../../components/task-card';
 import { TodayCard } from '../../components/today-card';
 import { useMyTasks } from '../../data/tasks';
 import { useTodayTasks } from '../../data/use-today-tasks';
-import { formatList } from '../../i18n/format';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { ListScreen } from '../../ui/list-screen';
@@ -24,15 +23,11 @@ type Entry =
 function PledgeCard({ task }: { task: PledgedTask }) {
   const { t } = useI18n();
   const { id, title, category, areaName, startsAt, endsAt, myPledges } = task;
-  const text = formatList(
-    t,
-    myPledges.map(({ name, quantity }) => `${quantity} × ${isolateText(name)}`),
-  );
   return (
     <TaskCard
       showDay
       task={{ id, title, category, areaName, startsAt, endsAt }}
-      statusLine={{ text, tone: 'success', icon: Package }}
+      statusLine={{ text: formatPledges(t, myPledges), tone: 'success', icon: Package }}
     />
   );
 }

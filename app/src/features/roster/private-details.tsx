@@ -4,12 +4,8 @@ import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import {
-  AddressRow,
-  OrganiserContactRow,
-  RecipientPhoneRow,
-  VisitNotesRow,
-} from '../../components/private-rows';
+import { OrganiserContactRow } from '../../components/organiser-contact-row';
+import { AddressRow, RecipientPhoneRow, VisitNotesRow } from '../../components/private-rows';
 import { TaskTags } from '../../components/task-tags';
 import { useTask } from '../../data/tasks';
 import { useI18n } from '../../i18n/use-i18n';

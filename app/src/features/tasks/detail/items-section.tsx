@@ -4,7 +4,7 @@ import type { ItemNeed, Task } from '@volunteer/core/schemas/tasks';
 import Minus from 'lucide-react-native/icons/minus';
 import Package from 'lucide-react-native/icons/package';
 import X from 'lucide-react-native/icons/x';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment } from 'react';
 import { useSetPledge } from '../../../data/tasks';
 import { useNow } from '../../../data/use-now';
 import { useI18n } from '../../../i18n/use-i18n';
@@ -65,7 +65,7 @@ function ItemRow({ task, item, choice }: { task: Task; item: ItemNeed; choice: P
       {item.myQuantity > 0 && (
         <Banner tone="success" message={t('tasks.items.mine', { quantity: item.myQuantity })}>
           {canPledge(0) && (
-            <Row wrap justify="space-between">
+            <Row wrap gap="xl" style={{ rowGap: 0 }}>
               {item.myQuantity > 1 && renderReduceButton(t('tasks.items.oneFewer'), item.myQuantity - 1)}
               {renderReduceButton(t('tasks.items.withdraw'), 0)}
             </Row>
@@ -77,15 +77,7 @@ function ItemRow({ task, item, choice }: { task: Task; item: ItemNeed; choice: P
   );
 }
 
-export function ItemsSection({
-  task,
-  choice,
-  children,
-}: {
-  task: Task;
-  choice: PledgeChoice;
-  children: ReactNode;
-}) {
+export function ItemsSection({ task, choice }: { task: Task; choice: PledgeChoice }) {
   const { t } = useI18n();
   return (
     <Section title={t('tasks.items.title')}>
@@ -96,7 +88,6 @@ export function ItemsSection({
             <ItemRow task={task} item={item} choice={choice} />
           </Fragment>
         ))}
-        {children}
       </Card>
       {task.dropOff ? (
         <FactRow bold icon={Package} text={t('tasks.items.dropOff')}>

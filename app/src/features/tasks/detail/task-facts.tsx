@@ -7,17 +7,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import House from 'lucide-react-native/icons/house';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
-import {
-  AddressRow,
-  OrganiserContactRow,
-  PartnerRow,
-  RecipientPhoneRow,
-  VisitNotesRow,
-} from '../../../components/private-rows';
+import { OrganiserContactRow } from '../../../components/organiser-contact-row';
+import { AddressRow, PartnerRow, RecipientPhoneRow, VisitNotesRow } from '../../../components/private-rows';
 import { describePlaces } from '../../../components/task-status-line';
 import { listTimeParts } from '../../../components/task-time';
 import { formatList } from '../../../i18n/format';
@@ -93,7 +89,7 @@ function OrganiserRows({ task }: { task: Task }) {
   );
 }
 
-export function TaskFacts({ task }: { task: Task }) {
+export function TaskFacts({ task, onShowItems }: { task: Task; onShowItems: () => void }) {
   const { t } = useI18n();
   const pairHint = t(task.goingAhead ? 'tasks.facts.goingAhead' : 'tasks.facts.notGoingAhead');
   const languageNames = task.languages.map((language) => t(`common.languages.${language}`));
@@ -104,6 +100,13 @@ export function TaskFacts({ task }: { task: Task }) {
       <RecipientRows task={task} />
       {task.capacity > 0 && isTaskActive(task) && (
         <FactRow icon={Users} text={describePlaces(t, task)} hint={task.needsPair ? pairHint : undefined} />
+      )}
+      {task.itemsRemaining > 0 && isTaskActive(task) && (
+        <FactRow
+          icon={Package}
+          text={t('tasks.itemsWanted', { count: task.itemsRemaining })}
+          action={{ label: t('tasks.items.show'), onPress: onShowItems }}
+        />
       )}
       <PartnerRow task={task} />
       <OrganiserRows task={task} />

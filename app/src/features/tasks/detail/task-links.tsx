@@ -1,3 +1,4 @@
+import { hasPledged } from '@volunteer/core/pledges/has-pledged';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -13,7 +14,7 @@ export function TaskLinks({ task }: { task: Task }) {
   const { t } = useI18n();
   return (
     <Stack gap="none" align="flex-start">
-      {task.myStatus && (
+      {(task.myStatus || hasPledged(task)) && (
         <Button
           variant="quiet"
           icon={CalendarCheck}

@@ -1,10 +1,10 @@
-import type { Decision } from '@volunteer/core/errors';
+import { hasPledged } from '@volunteer/core/pledges/has-pledged';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { decideJoin, getJoinDeadline } from '@volunteer/core/signups/decide-join';
-import { isTaskActive } from '@volunteer/core/tasks/status';
 import { isBefore } from '@volunteer/core/time/instant';
 import { useLocalSearchParams } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
+import { useRef } from 'react';
 import { AnnouncementList } from '../../../components/announcement-list';
 import { CategoryTile } from '../../../components/category-tile';
 import { MoneyNotice } from '../../../components/money-notice';
@@ -15,6 +15,7 @@ import { useNow } from '../../../data/use-now';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { FocusTarget, type Focusable } from '../../../ui/focus-target';
 import { Divider, Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../../ui/states';
@@ -24,6 +25,8 @@ import { DbsNotice } from './dbs-notice';
 import { HoursSection } from './hours-section';
 import { ItemsSection } from './items-section';
 import { JoinBar } from './join-bar';
+import { getMainAction } from './main-action';
+import { MyPledges } from './my-pledges';
 import { MyStatus } from './my-status';
 import { PledgeBar, PledgeOnlyButton } from './pledge-actions';
 import { TaskFacts } from './task-facts';
@@ -33,21 +36,6 @@ import { usePledgeChoice } from './use-pledge-choice';
 import { useSlotChoice } from './use-slot-choice';
 import { useStatusFocus } from './use-status-focus';
 
-/** Chooses what the bottom bar offers. A blocked join keeps its bar, which gives the reason. */
-function getMainAction(
-  task: Task,
-  joinDecision: Decision,
-  hasChosenItems: boolean,
-): 'join' | 'pledge' | null {
-  if (!isTaskActive(task)) return null;
-  const rejectionCode = joinDecision.ok ? null : joinDecision.code;
-  if (rejectionCode === 'already_joined') return hasChosenItems ? 'pledge' : null;
-  const hasNoPlaces = rejectionCode === 'task_full' || rejectionCode === 'items_only';
-  if (hasNoPlaces && task.itemsRemaining > 0) return 'pledge';
-  return task.capacity > 0 ? 'join' : null;
-}
-
-/** The next step for someone who followed an old link. */
 function FindTaskButton() {
   const { t } = useI18n();
   return <Button variant="filled" label={t('common.findTask')} href="/" dismissTo />;
@@ -69,7 +57,18 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
   const mainAction = getMainAction(task, decision, pledgeChoice.extraCount > 0);
   const canChooseHours =
     task.flexible && mainAction === 'join' && task.placesLeft > 0 && isBefore(now, getJoinDeadline(task));
-  const { scrollRef, statusRef } = useStatusFocus(mySignup?.status);
+  const { scrollRef, statusRef, pledgesRef } = useStatusFocus(task);
+  const itemsRef = useRef<Focusable>(null);
+  const footers = {
+    join: (
+      <>
+        <JoinBar task={task} decision={decision} pledgeChoice={pledgeChoice} />
+        <PledgeOnlyButton choice={pledgeChoice} />
+      </>
+    ),
+    pledge: <PledgeBar choice={pledgeChoice} />,
+    find_task: <FindTaskButton />,
+  };
 
   return (
     <Screen
@@ -88,22 +87,15 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
           <TaskLinks task={task} />
         </>
       }
-      footer={
-        mainAction === 'join' ? (
-          <JoinBar task={task} decision={decision} pledgeChoice={pledgeChoice} />
-        ) : (
-          mainAction === 'pledge' && <PledgeBar choice={pledgeChoice} />
-        )
-      }
+      footer={mainAction && footers[mainAction]}
     >
       {status !== 'open' && status !== 'full' && mySignup?.cancelReason !== 'task_cancelled' && (
-        <Banner tone="neutral" message={t(`tasks.closed.${status}`)}>
-          {!mySignup && !task.canManage && <FindTaskButton />}
-        </Banner>
+        <Banner tone="neutral" message={t(`tasks.closed.${status}`)} />
       )}
       {mySignup && <MyStatus ref={statusRef} task={{ ...task, mySignup }} />}
+      <MyPledges ref={pledgesRef} task={task} />
       {mainAction === 'join' && <DbsNotice taskId={task.id} decision={decision} />}
-      <TaskFacts task={task} />
+      <TaskFacts task={task} onShowItems={() => itemsRef.current?.focus()} />
       {mainAction === 'pledge' && !decision.ok && decision.code === 'task_full' && (
         <WaitlistButton task={task} variant="outline" />
       )}
@@ -112,14 +104,12 @@ function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown 
       <TaskRequirements task={task} />
       {canChooseHours && <HoursSection task={task} choice={slotChoice} />}
       {task.items.length > 0 && (
-        <ItemsSection task={task} choice={pledgeChoice}>
-          {mainAction === 'join' && <PledgeOnlyButton choice={pledgeChoice} />}
-        </ItemsSection>
+        <FocusTarget ref={itemsRef}>
+          <ItemsSection task={task} choice={pledgeChoice} />
+        </FocusTarget>
       )}
       <MoneyNotice />
-      {mySignup && (
-        <CancelSignup signup={mySignup} hasPledges={task.items.some((item) => item.myQuantity > 0)} />
-      )}
+      {mySignup && <CancelSignup signup={mySignup} hasPledges={hasPledged(task)} />}
     </Screen>
   );
 }
