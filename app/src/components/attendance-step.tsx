@@ -17,6 +17,7 @@ import { FactRow } from '../ui/fact-row';
 import { Stack } from '../ui/layout';
 import { useAction } from '../ui/use-action';
 import { DatesCard } from './dates-card';
+import { getSafetyWarning } from './safety-warning';
 
 function MissedStep() {
   const { t } = useI18n();
@@ -35,8 +36,8 @@ function StartStep({ task, onStart }: { task: MyTask; onStart: () => unknown }) 
   const decision = decideStart(task, { signup: task.mySignup, at: now, now });
   if (decision.ok) return <Button variant="filled" label={t('myTasks.attendance.start')} onPress={onStart} />;
   if (decision.code === 'check_in_too_late') return <MissedStep />;
-  // `getSafetyWarning` explains the remaining rejections: an incomplete pair or a missing lead.
-  if (decision.code !== 'check_in_too_early') return null;
+  // The safety warning explains an incomplete pair or a missing lead, and a start time would contradict it.
+  if (decision.code !== 'check_in_too_early' || getSafetyWarning(t, task)) return null;
   const time = getLondonTime(getCheckInOpensAt(task.mySignup));
   return <FactRow icon={Clock} text={t('myTasks.attendance.opensAt', { time })} />;
 }
@@ -95,9 +96,6 @@ export function AttendanceStep({ task }: { task: MyTask }) {
 
   return (
     <Stack aria-live="polite">
-      {isQueued && (
-        <Banner icon={CloudOff} title={t('offline.savedOnPhone')} message={t('offline.savedOnPhoneHint')} />
-      )}
       <ErrorBanner error={record.error} />
       {status === 'confirmed' && <StartStep task={task} onStart={() => record.run('start')} />}
       {status === 'started' && startedAt && (
@@ -110,6 +108,9 @@ export function AttendanceStep({ task }: { task: MyTask }) {
           <DatesCard count={datesAwarded} />
         ))}
       {status === 'no_show' && <MissedStep />}
+      {isQueued && (
+        <Banner icon={CloudOff} title={t('offline.savedOnPhone')} message={t('offline.savedOnPhoneHint')} />
+      )}
     </Stack>
   );
 }

@@ -40,12 +40,14 @@ export function TaskCard({ task, statusLine, showDay = false, href, onPress, sel
   const { t, locale } = useI18n();
   const isNarrow = useIsNarrowLayout();
   const timeParts = listTimeParts(task, locale, showDay);
-  if (task.flexible) timeParts.push(t('common.chooseHours'));
-  const categoryLine = `${t(`common.categories.${task.category}`)} · ${isolateText(task.areaName)}`;
+  const category = t(`common.categories.${task.category}`);
+  const area = isolateText(task.areaName);
   const accessibilityLabel = formatList(t, [
     task.title,
     ...timeParts,
-    categoryLine,
+    ...(task.flexible ? [t('common.chooseHours')] : []),
+    category,
+    area,
     ...listTaskTags(task).map(({ flag }) => t(`common.tags.${flag}`)),
     ...(statusLine ? [statusLine.text] : []),
   ]);
@@ -57,7 +59,14 @@ export function TaskCard({ task, statusLine, showDay = false, href, onPress, sel
       highlighted={selected}
       accessibilityLabel={accessibilityLabel}
     >
-      {isNarrow && <CategoryTile category={task.category} />}
+      {isNarrow && (
+        <Row gap="md">
+          <CategoryTile category={task.category} />
+          <Text variant="small" color="muted">
+            {category}
+          </Text>
+        </Row>
+      )}
       <Row gap="md" align="flex-start">
         {!isNarrow && <CategoryTile category={task.category} />}
         <Stack gap="none" grow>
@@ -65,9 +74,12 @@ export function TaskCard({ task, statusLine, showDay = false, href, onPress, sel
           <Text variant="heading" direction="auto">
             {task.title}
           </Text>
-          <Text variant="small" color="muted">
-            {categoryLine}
-          </Text>
+          <Phrases
+            variant="small"
+            color="muted"
+            separator=" · "
+            phrases={isNarrow ? [area] : [category, area]}
+          />
         </Stack>
       </Row>
       <TaskTags task={task} />

@@ -1,4 +1,5 @@
 import type { SafetyFlags } from '@volunteer/core/tasks/flags';
+import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
@@ -16,12 +17,13 @@ export function listTaskTags(task: Partial<SafetyFlags>) {
   return TAGS.filter(({ flag }) => task[flag]);
 }
 
-export function TaskTags({ task }: { task: Partial<SafetyFlags> }) {
+export function TaskTags({ task }: { task: Partial<SafetyFlags> & { flexible?: boolean } }) {
   const { t } = useI18n();
   const tags = listTaskTags(task);
-  if (tags.length === 0) return null;
+  if (tags.length === 0 && !task.flexible) return null;
   return (
     <Row wrap>
+      {task.flexible && <Tag icon={Clock} tone="fruit" label={t('common.chooseHours')} />}
       {tags.map(({ flag, icon }) => (
         <Tag key={flag} icon={icon} label={t(`common.tags.${flag}`)} />
       ))}

@@ -9,6 +9,7 @@ import { formatRelativeDay } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
 import { Banner } from '../ui/banner';
 import { Card } from '../ui/card';
+import { useIsNarrowLayout } from '../ui/font-scale';
 import { Icon } from '../ui/icon';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -23,9 +24,10 @@ export function TodayCard({ task }: { task: TodayTask }) {
   const mySignup = useCheckInQueue().applyQueue(task.mySignup);
   const { slotStart, slotEnd } = mySignup;
   const warning = getSafetyWarning(t, { ...task, mySignup });
-  const time = spansMidnight(slotStart, slotEnd)
-    ? formatDayAndTimeRange(slotStart, slotEnd, locale)
-    : `${formatRelativeDay(t, locale, getLondonDay(slotStart), today)} · ${formatTimeRange(slotStart, slotEnd)}`;
+  const isNarrow = useIsNarrowLayout();
+  const timeParts = spansMidnight(slotStart, slotEnd)
+    ? [formatDayAndTimeRange(slotStart, slotEnd, locale)]
+    : [formatRelativeDay(t, locale, getLondonDay(slotStart), today), formatTimeRange(slotStart, slotEnd)];
 
   return (
     <Card tone="success" highlighted gap="lg" accessibilityLabel={task.title}>
@@ -34,7 +36,7 @@ export function TodayCard({ task }: { task: TodayTask }) {
           <Row>
             <Stack gap="xs" grow>
               <Text bold color="primary">
-                {time}
+                {timeParts.join(isNarrow ? '\n' : ' · ')}
               </Text>
               <Text variant="title" direction="auto">
                 {task.title}
@@ -44,6 +46,8 @@ export function TodayCard({ task }: { task: TodayTask }) {
           </Row>
         </Touchable>
         {warning && <Banner {...warning} />}
+        {/* With very large text, the address would push the button off the screen. */}
+        {isNarrow && <AttendanceStep task={task} />}
         {UNFINISHED_STATUSES.includes(mySignup.status) && (
           <>
             <PartnerRow task={task} />
@@ -52,7 +56,7 @@ export function TodayCard({ task }: { task: TodayTask }) {
           </>
         )}
       </Stack>
-      <AttendanceStep task={task} />
+      {!isNarrow && <AttendanceStep task={task} />}
     </Card>
   );
 }

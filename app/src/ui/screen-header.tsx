@@ -10,6 +10,14 @@ import { Text } from './text';
 import { spacing } from './theme';
 import { Touchable } from './touchable';
 
+const MAX_DISPLAY_TITLE_LENGTH = 40;
+const LONG_WORD = /\S{15}/;
+
+/** At the display size on a small phone, such a title would fill half the screen or break inside a word. */
+function isLongTitle(title: string): boolean {
+  return title.length > MAX_DISPLAY_TITLE_LENGTH || LONG_WORD.test(title);
+}
+
 /** Returns a function that goes back, or opens `fallbackHref` when a deep link left no history. */
 export function useGoBack(fallbackHref: Href): () => void {
   const router = useRouter();
@@ -48,7 +56,11 @@ export function ScreenHeader({ title, subtitle, overline, actions }: ScreenHeade
       {overline}
       <Stack gap="xs">
         <Row justify="space-between" wrap>
-          <Text variant={isPane ? 'title' : 'display'} headingLevel={isPane ? 2 : 1} direction="auto">
+          <Text
+            variant={isPane || isLongTitle(title) ? 'title' : 'display'}
+            headingLevel={isPane ? 2 : 1}
+            direction="auto"
+          >
             {title}
           </Text>
           {actions}

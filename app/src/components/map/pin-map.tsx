@@ -5,6 +5,7 @@ import { isolateLeftToRight } from '@volunteer/core/text/bidi';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { MapMarker, TravelArea } from '../../device/map';
 import { isInView, type Size } from '../../device/map-geometry';
@@ -104,7 +105,7 @@ export function PinMap({ pins, selectedPostcode, onSelect, ...mapProps }: PinMap
       <Row wrap gap="lg" style={{ rowGap: 0 }}>
         <Button variant="quiet" icon={Plus} label={t('map.zoomIn')} onPress={() => changeZoom(1)} />
         <Button variant="quiet" icon={Minus} label={t('map.zoomOut')} onPress={() => changeZoom(-1)} />
-        <Button variant="quiet" label={t('map.resetView')} onPress={showOverview} />
+        <Button variant="quiet" icon={Scan} label={t('map.resetView')} onPress={showOverview} />
       </Row>
       {travelArea && (
         <Row>

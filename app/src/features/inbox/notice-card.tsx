@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useI18n } from '../../i18n/use-i18n';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Row, Stack } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 
@@ -12,25 +12,23 @@ export function NoticeCard({ notice }: { notice: Notice }) {
   const { t } = useI18n();
   const isUnread = notice.readAt === null;
   return (
-    <Card href={notice.path ?? undefined} highlighted={isUnread}>
+    <Card gap="xs" href={notice.path ?? undefined} highlighted={isUnread}>
       <Row>
-        <Stack gap="xs" grow>
-          <Row wrap>
-            {isUnread && <Tag tone="success" label={t('notifications.inbox.unread')} />}
-            <Text variant="small" color="muted">
-              {getLondonTime(notice.createdAt)}
-            </Text>
-          </Row>
-          <Text variant="heading">{notice.title}</Text>
-          {notice.taskTitle ? (
-            <Text bold color="fruit" direction="auto">
-              {notice.taskTitle}
-            </Text>
-          ) : null}
-          <Text>{notice.body}</Text>
-        </Stack>
+        <Row wrap grow>
+          {isUnread && <Tag tone="success" label={t('notifications.inbox.unread')} />}
+          <Text variant="small" color="muted">
+            {getLondonTime(notice.createdAt)}
+          </Text>
+        </Row>
         {notice.path ? <Icon icon={ChevronRight} color="muted" mirrored /> : null}
       </Row>
+      <Text variant="heading">{notice.title}</Text>
+      {notice.taskTitle ? (
+        <Text bold color="fruit" direction="auto">
+          {notice.taskTitle}
+        </Text>
+      ) : null}
+      <Text>{notice.body}</Text>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { useCodeChannels } from '../../data/one-time-codes';
 import { useCommunityName } from '../../data/use-community-name';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
+import { useIsNarrowLayout } from '../../ui/font-scale';
 import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -14,6 +15,7 @@ import { StreetIllustration } from './street-illustration';
 export function WelcomeScreen(props: Omit<ContactFormProps, 'channel'>) {
   const { t } = useI18n();
   const returnsToTask = useReturnsToTask();
+  const isNarrow = useIsNarrowLayout();
   const channels = useCodeChannels();
   const communityName = useCommunityName();
   const onlyChannel = channels?.length === 1 ? channels[0] : undefined;
@@ -26,7 +28,8 @@ export function WelcomeScreen(props: Omit<ContactFormProps, 'channel'>) {
       overline={
         <Stack gap="lg">
           <LanguageSwitch />
-          <StreetIllustration />
+          {/* With very large text, the picture would push the whole form off the screen. */}
+          {!isNarrow && <StreetIllustration />}
         </Stack>
       }
     >

@@ -53,18 +53,20 @@ function DayFilter({ filter, today, onChange }: FilterProps) {
 
 function OtherDayField({ filter, today, onChange }: FilterProps) {
   const { t } = useI18n();
-  // A partly typed year is a valid day, so the field holds its own value until that is in range.
+  // A typed day can be out of range, so the field holds its own value.
   const [typedDay, setTypedDay] = useState(filter.day ?? null);
   const maxDay = addDays(today, 2 * 365);
+  const isInRange = (day: Day) => day >= today && day <= maxDay;
 
   function changeDay(day: Day | null) {
     setTypedDay(day);
-    onChange({ ...filter, day: day && day >= today && day <= maxDay ? day : undefined });
+    onChange({ ...filter, day: day && isInRange(day) ? day : undefined });
   }
 
   return (
     <DayField
       label={t('tasks.filters.chooseDay')}
+      error={typedDay && !isInRange(typedDay) ? t('tasks.filters.dayOutOfRange') : undefined}
       minDay={today}
       maxDay={maxDay}
       value={typedDay}

@@ -2,9 +2,10 @@ import type { TaskFilter } from '@volunteer/core/schemas/tasks';
 import type { Day } from '@volunteer/core/time/london';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
-import type { View } from 'react-native';
+import { View } from 'react-native';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
+import { useIsNarrowLayout } from '../../../ui/font-scale';
 import { Column, Row } from '../../../ui/layout';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { FilterPanel, FilterSummary } from './task-filters';
@@ -23,6 +24,7 @@ interface TaskToolbarProps {
 export function TaskToolbar({ view, filter, today, onViewChange, onFilterChange }: TaskToolbarProps) {
   const { t } = useI18n();
   const [isFilterPanelOpen, setIsFilterPanelOpen] = useState(false);
+  const isNarrow = useIsNarrowLayout();
   const filterButtonRef = useRef<View>(null);
   const filterProps = { filter, today, onChange: onFilterChange };
 
@@ -45,13 +47,15 @@ export function TaskToolbar({ view, filter, today, onViewChange, onFilterChange 
             onChange={onViewChange}
           />
         </Column>
-        <Button
-          ref={filterButtonRef}
-          icon={SlidersHorizontal}
-          label={t('tasks.filters.title')}
-          expanded={isFilterPanelOpen}
-          onPress={() => setIsFilterPanelOpen(!isFilterPanelOpen)}
-        />
+        <View style={isNarrow && { flexGrow: 1 }}>
+          <Button
+            ref={filterButtonRef}
+            icon={SlidersHorizontal}
+            label={t('tasks.filters.title')}
+            expanded={isFilterPanelOpen}
+            onPress={() => setIsFilterPanelOpen(!isFilterPanelOpen)}
+          />
+        </View>
       </Row>
       {isFilterPanelOpen ? (
         <FilterPanel {...filterProps} onClose={closeFilterPanel} />

@@ -16,15 +16,16 @@ import { Button } from '../../../ui/button';
 import { ListScreen } from '../../../ui/list-screen';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
+import { useResultCountAnnouncement } from '../../../ui/use-announcement';
 import { MapSection } from './map-section';
 import { TaskToolbar, type TaskView } from './task-toolbar';
 
 // Memoized, so that a tap on a filter or the arrival of a page does not render every card again.
 const ListedTask = memo(function ListedTask({ task }: { task: TaskCardData }) {
   const { t } = useI18n();
-  // A volunteer who has joined has already chosen their hours.
-  const flexible = task.flexible && !task.myStatus;
-  return <TaskCard task={{ ...task, flexible }} statusLine={getTaskStatusLine(t, task)} />;
+  // After joining, the hours are chosen and the status line says whether approval is still awaited.
+  const cardTask = task.myStatus ? { ...task, flexible: false, needsApproval: false } : task;
+  return <TaskCard task={cardTask} statusLine={getTaskStatusLine(t, task)} />;
 });
 
 // Memoized, because the router renders every mounted tab again on each navigation.
@@ -43,6 +44,7 @@ export const TasksScreen = memo(function TasksScreen() {
   const unfilteredList = useTaskList({});
   const filteredList = useTaskList(isFiltered ? listFilter : null);
   const list = isFiltered ? filteredList : unfilteredList;
+  useResultCountAnnouncement(isFiltered ? list.data && list : undefined);
   const todayTasks = useTodayTasks(unfilteredList.data?.today);
   const moreCount = list.lastPage?.moreCount ?? 0;
 
