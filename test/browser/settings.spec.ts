@@ -84,7 +84,7 @@ test('a mobile number is added by code', async ({ app, page, openAs }) => {
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByLabel('6-digit code').waitFor();
   await page.keyboard.type(getLatestCode(app));
-  await expect(page.getByText('+447700900123')).toBeVisible();
+  await expect(page.getByText('07700 900123')).toBeVisible();
 });
 
 test('other devices are signed out', async ({ app, page, openAs }) => {

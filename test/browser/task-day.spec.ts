@@ -111,7 +111,7 @@ test('reporting an issue in feedback requires whom it is about', async ({ app, p
   await expect(page.getByRole('button', { name: '999' })).toBeVisible();
 
   await getButton(page, 'Send').click();
-  await expect(page.getByText('Please fill this in')).toBeVisible();
+  await expect(page.getByText('Please choose one')).toBeVisible();
   await page.getByRole('radio', { name: 'organiser' }).click();
   await getButton(page, 'Send').click();
 

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../i18n/error-message';
@@ -25,7 +26,7 @@ interface EmptyStateProps {
   icon?: IconSource;
   /** Replaces `icon`. */
   illustration?: ReactNode;
-  title: string;
+  title?: string;
   /** Says what to do next. */
   message?: string;
   /** Buttons below the message. */
@@ -38,9 +39,11 @@ export function EmptyState({ icon, illustration, title, message, children }: Emp
   return (
     <Stack style={styles.state}>
       {picture && <View style={[styles.picture, { backgroundColor: colors.fruitSoft }]}>{picture}</View>}
-      <Text variant="heading" align="center">
-        {title}
-      </Text>
+      {title ? (
+        <Text variant="heading" align="center">
+          {title}
+        </Text>
+      ) : null}
       {message ? (
         <Text color="muted" align="center">
           {message}
@@ -61,6 +64,16 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
         <Button label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
     </View>
+  );
+}
+
+/** The result of an action that leaves nothing else on the screen. */
+export function SuccessState({ message, children }: { message: string; children: ReactNode }) {
+  useAnnouncement(message);
+  return (
+    <EmptyState icon={CircleCheck} message={message}>
+      {children}
+    </EmptyState>
   );
 }
 

@@ -3,13 +3,16 @@ import type { Community } from '@volunteer/core/schemas/community';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Users from 'lucide-react-native/icons/users';
 import { ContactRows } from '../../components/contact-rows';
+import { LanguageSwitch } from '../../components/language-switch';
 import { useApiQuery } from '../../data/use-api-query';
+import { useSession } from '../../data/use-session';
 import { useDevice } from '../../device/use-device';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { DateFruit } from '../../ui/date-fruit';
 import { FactRow } from '../../ui/fact-row';
+import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { QueryView } from '../../ui/states';
@@ -64,11 +67,17 @@ function CreditsSection({ title, credits, licence }: CreditsSectionProps) {
 
 export function AboutScreen() {
   const { t } = useI18n();
+  const { user } = useSession();
   const query = useApiQuery('/api/about', {});
   return (
-    <Screen title={t('community.about.title')} backHref="/settings">
+    <Screen title={t('community.about.title')} overline={!user && <LanguageSwitch />} backHref="/settings">
       <Card tone="fruit">
-        <DateFruit size={56} />
+        <Row wrap>
+          <DateFruit size={56} />
+          <Text variant="title" color="fruit">
+            {t('common.appName')}
+          </Text>
+        </Row>
         <Text>{t('community.about.summary')}</Text>
       </Card>
       <QueryView query={query}>

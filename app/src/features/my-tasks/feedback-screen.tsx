@@ -2,6 +2,7 @@ import type { Feedback } from '@volunteer/core/schemas/signups';
 import type { MyTask } from '@volunteer/core/schemas/tasks';
 import { isolateText } from '@volunteer/core/text/bidi';
 import { useLocalSearchParams } from 'expo-router';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { DatesCard } from '../../components/dates-card';
 import { useSubmitFeedback, useTask } from '../../data/tasks';
@@ -9,7 +10,7 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { QueryView } from '../../ui/states';
+import { EmptyState, QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { FeedbackForm } from './feedback-form';
 
@@ -46,7 +47,13 @@ export function FeedbackScreen() {
   }
   return (
     <Screen title={t('myTasks.feedback.title')} backHref="/my-tasks" onRefresh={query.refresh}>
-      <QueryView query={query}>{() => <Banner message={t('errors.signup_not_finished')} />}</QueryView>
+      <QueryView query={query}>
+        {() => (
+          <EmptyState icon={Hourglass} message={t('errors.signup_not_finished')}>
+            <Button replace variant="filled" label={t('common.openTask')} href={`/tasks/${id}`} />
+          </EmptyState>
+        )}
+      </QueryView>
     </Screen>
   );
 }

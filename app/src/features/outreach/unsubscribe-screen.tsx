@@ -1,15 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
 import { LanguageSwitch } from '../../components/language-switch';
 import { useUnsubscribe } from '../../data/outreach';
 import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
-import { Banner, ErrorBanner } from '../../ui/banner';
+import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { FactRow } from '../../ui/fact-row';
 import { Screen } from '../../ui/screen';
+import { EmptyState, SuccessState } from '../../ui/states';
+
+function ProfileLink() {
+  const { t } = useI18n();
+  return <Button label={t('outreach.unsubscribe.profile')} href="/profile" />;
+}
 
 /** Acts only on a press, because mail scanners open every link and some run its scripts. */
 function UnsubscribeForm({ token }: { token: string }) {
@@ -21,15 +26,19 @@ function UnsubscribeForm({ token }: { token: string }) {
     if (user) void refreshUser();
   });
 
-  if (isUnsubscribed) return <Banner tone="success" message={t('outreach.unsubscribe.done')} />;
+  if (isUnsubscribed) {
+    return (
+      <SuccessState message={t('outreach.unsubscribe.done')}>
+        <ProfileLink />
+      </SuccessState>
+    );
+  }
   return (
-    <>
-      <Card>
-        <FactRow icon={BellOff} text={t('outreach.unsubscribe.message')} />
-      </Card>
+    <EmptyState icon={BellOff} message={t('outreach.unsubscribe.message')}>
       <ErrorBanner error={unsubscribe.error} />
       <Button variant="filled" label={t('outreach.unsubscribe.confirm')} onPress={() => unsubscribe.run()} />
-    </>
+      <ProfileLink />
+    </EmptyState>
   );
 }
 
@@ -42,9 +51,10 @@ export function UnsubscribeScreen() {
       {token ? (
         <UnsubscribeForm token={token} />
       ) : (
-        <Banner tone="danger" message={t('errors.unsubscribe_link_invalid')} />
+        <EmptyState icon={Signpost} message={t('errors.unsubscribe_link_invalid')}>
+          <ProfileLink />
+        </EmptyState>
       )}
-      <Button label={t('outreach.unsubscribe.profile')} href="/profile" />
     </Screen>
   );
 }

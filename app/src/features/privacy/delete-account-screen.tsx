@@ -1,5 +1,6 @@
 import type { Me } from '@volunteer/core/schemas/account';
 import { isolateLeftToRight } from '@volunteer/core/text/bidi';
+import { formatPhoneNumber } from '@volunteer/core/text/format-phone-number';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { DownloadDataButton } from '../../components/download-data-button';
@@ -8,10 +9,10 @@ import { PersonPicker } from '../../components/person-picker';
 import { useDeleteAccount } from '../../data/account';
 import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirmation';
 import { Screen } from '../../ui/screen';
+import { SuccessState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { formatRetentionPeriods } from './retention-periods';
 import { StatementSection } from './statement-section';
@@ -21,7 +22,7 @@ function DeleteButton({ user, onDeleted }: { user: Me; onDeleted: () => void }) 
   const deleteAccount = useDeleteAccount(onDeleted);
   const [needsSuccessor, setNeedsSuccessor] = useState(false);
   const [successorId, setSuccessorId] = useState<string>();
-  const contact = isolateLeftToRight(user.contactEmail ?? user.contactPhone ?? '');
+  const contact = isolateLeftToRight(user.contactEmail ?? formatPhoneNumber(user.contactPhone ?? '') ?? '');
 
   async function confirmDeletion() {
     const result = await deleteAccount.run(successorId);
@@ -65,8 +66,9 @@ export function DeleteAccountScreen() {
   if (isDeleted) {
     return (
       <Screen title={t('privacy.deletion.deletedTitle')} backHref={null}>
-        <Banner tone="success" message={t('privacy.deletion.deleted')} />
-        <Button variant="filled" label={t('common.done')} href="/sign-in" dismissTo />
+        <SuccessState message={t('privacy.deletion.deleted')}>
+          <Button variant="filled" label={t('common.done')} href="/sign-in" dismissTo />
+        </SuccessState>
       </Screen>
     );
   }

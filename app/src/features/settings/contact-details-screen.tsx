@@ -1,4 +1,5 @@
 import { CODE_CHANNELS, type CodeChannel } from '@volunteer/core/accounts/codes';
+import { formatPhoneNumber } from '@volunteer/core/text/format-phone-number';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
@@ -78,7 +79,10 @@ export function ContactDetailsScreen() {
       />
     );
   }
-  const addresses = { email: user.contactEmail, sms: user.contactPhone };
+  const addresses = {
+    email: user.contactEmail,
+    sms: user.contactPhone && (formatPhoneNumber(user.contactPhone) ?? user.contactPhone),
+  };
   return (
     <Screen
       title={t('account.contacts.title')}

@@ -34,8 +34,7 @@ export const account = {
   profile: {
     title: 'My profile',
     setupTitle: 'Set up your profile',
-    setupSubtitle:
-      'Welcome. A few answers help us find tasks that suit you. You can change them at any time.',
+    setupSubtitle: 'Welcome. Your name and postcode are enough to start.',
     name: 'Your name',
     nameHint: 'Organisers see it when you take a task.',
     postcode: 'Your postcode',

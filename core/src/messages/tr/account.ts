@@ -37,8 +37,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
   profile: {
     title: 'Profilim',
     setupTitle: 'Profilinizi oluşturun',
-    setupSubtitle:
-      'Hoş geldiniz. Size uyan görevleri bulabilmemiz için birkaç sorumuz var. Yanıtlarınızı istediğiniz zaman değiştirebilirsiniz.',
+    setupSubtitle: 'Hoş geldiniz. Başlamak için adınız ve posta kodunuz yeterli.',
     name: 'Adınız',
     nameHint: 'Bir görev aldığınızda organizatörler adınızı görür.',
     postcode: 'Posta kodunuz',
