@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { PathSequencer } from './test/support/path-sequencer';
 
 export default defineConfig({
   test: {
@@ -7,6 +8,9 @@ export default defineConfig({
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
     isolate: false,
+    sequence: { sequencer: PathSequencer },
+    // These only bound a failure. They are generous so that a loaded machine causes none.
+    expect: { poll: { timeout: 30_000 } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

@@ -164,7 +164,7 @@ describe('durability', () => {
     child.kill('SIGKILL');
     await startTestWorker({ timing });
 
-    await expect.poll(() => new Set(listRecipients()).size, { timeout: 30_000 }).toBe(150);
+    await expect.poll(() => new Set(listRecipients()).size).toBe(150);
   });
 
   test('with the production timing, a killed worker’s jobs run again within 5 minutes', () => {

@@ -9,7 +9,6 @@ import { createTask, HOME_TASK, joinTask } from '../../support/task-fixtures';
 import { createTestServer } from '../../support/test-server';
 import { useTestServer } from '../../support/use-test-server';
 
-const POLL_OPTIONS = { timeout: 5000 };
 const RESYNC_EVENT = { event: 'resync', taskId: null };
 
 const app = useTestServer();
@@ -30,7 +29,7 @@ async function openStream(person) {
 }
 
 function expectChangeEvent(stream, task) {
-  return expect.poll(() => stream.events, POLL_OPTIONS).toContainEqual({ event: 'change', taskId: task.id });
+  return expect.poll(() => stream.events).toContainEqual({ event: 'change', taskId: task.id });
 }
 
 describe('events', () => {
@@ -39,7 +38,7 @@ describe('events', () => {
 
     expect(response.headers.get('content-type')).toBe('text/event-stream; charset=utf-8');
     expect(response.headers.get('x-accel-buffering')).toBe('no');
-    await expect.poll(() => events, POLL_OPTIONS).toEqual([RESYNC_EVENT]);
+    await expect.poll(() => events).toEqual([RESYNC_EVENT]);
   });
 
   test('tell an organiser of a signup to their task', async () => {
@@ -83,9 +82,7 @@ describe('events', () => {
     await app.services.pool.query(`
       select pg_terminate_backend(pid) from pg_stat_activity
       where application_name = 'change-listener' and datname = current_database()`);
-    await expect
-      .poll(() => stream.events.filter(({ event }) => event === 'resync'), POLL_OPTIONS)
-      .toHaveLength(2);
+    await expect.poll(() => stream.events.filter(({ event }) => event === 'resync')).toHaveLength(2);
     await joinTask(await app.createPerson(), task);
 
     await expectChangeEvent(stream, task);
@@ -143,7 +140,7 @@ describe('the limit on open streams', () => {
 
     stream.close();
 
-    await expect.poll(async () => (await openStream(organiser)).response.status, POLL_OPTIONS).toBe(200);
+    await expect.poll(async () => (await openStream(organiser)).response.status).toBe(200);
   });
 
   test('rejects one more for the same server', async () => {

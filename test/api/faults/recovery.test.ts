@@ -4,7 +4,6 @@ import { createProductionCommunity, joinWithPledge, postJson } from './productio
 
 const CLIENT_COUNT = 30;
 const ACKNOWLEDGEMENTS_BEFORE_FAULT = 40;
-const POLL_OPTIONS = { timeout: 30_000 };
 
 let community;
 
@@ -56,7 +55,7 @@ async function expectDurableJoins(server, { acknowledgedJoins, failedJoins }) {
 
 function expectEmailTo({ contact }) {
   const listRecipients = () => community.installation.emails.map(({ to }) => to[0].address);
-  return expect.poll(listRecipients, POLL_OPTIONS).toContain(contact);
+  return expect.poll(listRecipients).toContain(contact);
 }
 
 test('SIGKILL under load loses no acknowledged write and leaves none partial', async () => {
@@ -95,9 +94,7 @@ describe('database connections cut under load', () => {
 
   async function restoreConnections() {
     proxy.restore();
-    await expect
-      .poll(async () => (await fetch(`${server.origin}/api/health`)).status, POLL_OPTIONS)
-      .toBe(200);
+    await expect.poll(async () => (await fetch(`${server.origin}/api/health`)).status).toBe(200);
   }
 
   test('every request that fails meanwhile gets 503', async () => {
@@ -121,12 +118,12 @@ describe('database connections cut under load', () => {
     const [{ volunteer, task }] = acknowledgedJoins;
     events.length = 0;
     await restoreConnections();
-    await expect.poll(() => events, POLL_OPTIONS).toContainEqual({ event: 'resync', taskId: null });
+    await expect.poll(() => events).toContainEqual({ event: 'resync', taskId: null });
     events.length = 0;
 
     await postJson(server, community.organiser, `/api/tasks/${task.id}/cancel`);
 
-    await expect.poll(() => events, POLL_OPTIONS).toContainEqual({ event: 'change', taskId: task.id });
+    await expect.poll(() => events).toContainEqual({ event: 'change', taskId: task.id });
     await expectEmailTo(volunteer);
   });
 });

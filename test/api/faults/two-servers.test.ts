@@ -29,12 +29,10 @@ test('an organiser’s stream on one server reports a signup on the other', asyn
   const events = await community.collectEvents(servers[0]);
   // The creation of `task` may still be published, but not after that of a later task.
   const laterTask = await community.createTask(servers[0], 1);
-  await expect
-    .poll(() => events, { timeout: 20_000 })
-    .toContainEqual({ event: 'change', taskId: laterTask.id });
+  await expect.poll(() => events).toContainEqual({ event: 'change', taskId: laterTask.id });
   events.length = 0;
 
   await joinWithPledge(servers[1], community.volunteers[0], task);
 
-  await expect.poll(() => events, { timeout: 20_000 }).toEqual([{ event: 'change', taskId: task.id }]);
+  await expect.poll(() => events).toEqual([{ event: 'change', taskId: task.id }]);
 });

@@ -34,7 +34,7 @@ describe.concurrent('database timeouts', () => {
     proxy.disconnect();
     expect(await getHealthStatus()).toBe(503);
     proxy.restore();
-    await expect.poll(getHealthStatus, { timeout: 20_000 }).toBe(200);
+    await expect.poll(getHealthStatus).toBe(200);
   });
 
   test('every running and queued request gets 503 when the network goes silent', async ({

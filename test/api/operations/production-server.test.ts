@@ -4,8 +4,6 @@ import { runStatement } from '../../../dev/local-database';
 import { createInstallation } from '../../support/production-server';
 import { createTestDatabase } from '../../support/test-database';
 
-const POLL_OPTIONS = { timeout: 20_000 };
-
 let installation;
 let server;
 
@@ -38,7 +36,7 @@ test('the log of a sign-in holds no contact, code or token', async () => {
   const { accessToken } = await server.signIn('private@example.org');
   const [code] = /\b\d{6}\b/.exec(installation.emails.at(-1).text);
   const lastRequestId = (await fetch(`${server.origin}/api/health`)).headers.get('x-request-id');
-  await expect.poll(server.getOutput, POLL_OPTIONS).toContain(lastRequestId);
+  await expect.poll(server.getOutput).toContain(lastRequestId);
   expect(server.getOutput()).not.toMatch(new RegExp(`private@|\\b${code}\\b|${accessToken}`));
 });
 
@@ -69,10 +67,10 @@ test('SIGTERM lets a request in flight finish, then exits cleanly', async () => 
   const countWaiters = async () =>
     (await lockHolder.query("select from pg_locks where relation = 'community'::regclass and not granted"))
       .rowCount;
-  await expect.poll(countWaiters, POLL_OPTIONS).toBe(1);
+  await expect.poll(countWaiters).toBe(1);
 
   const exit = drainingServer.stop('SIGTERM');
-  await expect.poll(drainingServer.getOutput, POLL_OPTIONS).toContain('Shutting down');
+  await expect.poll(drainingServer.getOutput).toContain('Shutting down');
   await lockHolder.end();
 
   expect((await response).status).toBe(200);

@@ -54,8 +54,6 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('the database of release %s', (ve
     const worker = await startWorker(services);
     onTestFinished(worker.stop);
 
-    await expect
-      .poll(() => messages.map(({ data }) => data?.signupId), { timeout: 20_000 })
-      .toContain(reminder.signupId);
+    await expect.poll(() => messages.map(({ data }) => data?.signupId)).toContain(reminder.signupId);
   });
 });
