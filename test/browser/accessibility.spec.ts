@@ -3,6 +3,7 @@ import { getTranslator } from '@volunteer/core/messages/all-translators';
 import { trackApiRequests } from '../support/api-requests';
 import { expect, expectAccessible, test } from '../support/browser';
 import { listBrokenButtonWords, listOverflowingElements, listSmallTargets } from '../support/layout-checks';
+import { getTitle, navigateTo } from '../support/navigation-steps';
 import { completeTask } from '../support/safeguarding-fixtures';
 import {
   atTime,
@@ -113,20 +114,6 @@ async function createCommunity(app) {
   };
 }
 
-const getTitle = (page) => page.getByRole('heading', { level: 1 });
-
-/** Loads the app once, then navigates through the History API, which costs a fraction of a page load. */
-async function openPath(page, path) {
-  if (page.url() === 'about:blank') return page.goto(path);
-
-  const previousTitle = await getTitle(page).elementHandle();
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-  await previousTitle.waitForElementState('hidden');
-}
-
 async function waitForScreen(page, apiRequests) {
   await expect(getTitle(page)).toHaveCSS('font-family', /Rubik/);
   await apiRequests.waitUntilSettled();
@@ -165,7 +152,7 @@ for (const locale of ['en', 'ar'] as const) {
         for (const pattern of Object.values(routes)) {
           await test.step(pattern, async () => {
             const path = pattern.replace(/:(\w+)/, (_match, name) => ids[name]);
-            await openPath(page, path);
+            await (page.url() === 'about:blank' ? page.goto(path) : navigateTo(page, path));
             await waitForScreen(page, apiRequests);
             // A redirect or an error state would pass the checks in place of the screen.
             await expect(page).toHaveURL(path);

@@ -30,6 +30,8 @@ test('a shared link leads through sign-in and profile setup to a pledge', async 
   await page.goto(toRelativeUrl(lines.at(-1)));
   await signInThroughScreens(app, page, 'newcomer@example.org');
   await submitProfile(page);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(task.title);
+  await expect(page).toHaveURL(`/tasks/${task.id}`);
   await page.getByRole('button', { name: 'Increase: Trays of börek' }).click();
   await page.getByRole('button', { name: 'I’ll only bring these' }).click();
 

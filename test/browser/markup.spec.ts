@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser';
 import { openPrintedDocument } from '../support/browser-exports';
+import { navigateTo } from '../support/navigation-steps';
 import { createVisit } from '../support/safeguarding-fixtures';
 
 /** HTML, an entity, and the two kinds of placeholder that the translation library expands. */
@@ -45,9 +46,9 @@ test('markup stays text on a volunteer’s screens', async ({ page, openAs }) =>
 
   await openAs(volunteer, `/tasks/${task.id}`);
   await expectLiteralMarkup(page, [...TASK_FIELDS, 'organiser', 'item', 'announcement']);
-  await page.goto('/inbox');
+  await navigateTo(page, '/inbox');
   await expectLiteralMarkup(page, ['title']);
-  await page.goto('/safeguarding');
+  await navigateTo(page, '/safeguarding');
   await expectLiteralMarkup(page, ['contact', 'role']);
 });
 
@@ -71,13 +72,13 @@ test('markup stays text on a coordinator’s screens', async ({ app, page, openA
 
   await openAs(coordinator, `/organise/${task.id}`);
   await expectLiteralMarkup(page, ['title', 'volunteer']);
-  await page.goto(`/coordinate/concerns/${concern.id}`);
+  await navigateTo(page, `/coordinate/concerns/${concern.id}`);
   await expectLiteralMarkup(page, ['subject', 'caller', 'concern', 'note', 'outcome']);
-  await page.goto(`/coordinate/people/${volunteer.id}`);
+  await navigateTo(page, `/coordinate/people/${volunteer.id}`);
   await expectLiteralMarkup(page, ['volunteer', 'reason']);
-  await page.goto('/coordinate/feedback');
+  await navigateTo(page, '/coordinate/feedback');
   await expectLiteralMarkup(page, ['feedback']);
-  await page.goto('/coordinate/audit');
+  await navigateTo(page, '/coordinate/audit');
   await expectLiteralMarkup(page, ['organiser', 'volunteer']);
 });
 

@@ -1,3 +1,4 @@
+import { trackApiRequests } from '../support/api-requests';
 import { expect, test } from '../support/browser';
 import { signInThroughScreens } from '../support/sign-in-steps';
 import { atTime, HOME_TASK } from '../support/task-fixtures';
@@ -53,8 +54,10 @@ test('returning to the app reveals a cancellation and erases the address', async
   const { organiser, volunteer, task } = await createTodaySignup(app);
   await openAs(volunteer, `/tasks/${task.id}`);
   await expect(getVisibleText(page, task.addressPrivate)).toBeVisible();
-  await page.goto('/', { waitUntil: 'networkidle' });
+  const apiRequests = trackApiRequests(page);
+  await page.goto('/');
   await expect(page.getByText(task.addressPrivate)).toBeVisible();
+  await apiRequests.waitUntilSettled();
 
   await setPageVisibility(page, 'hidden');
   await organiser.post(`/api/tasks/${task.id}/cancel`);
@@ -81,9 +84,10 @@ test("the recipient's phone appears when the London date changes", async ({ app,
 test('an address expires while the app stays open offline', async ({ app, context, page, openAs }) => {
   const { volunteer, task } = await createTodaySignup(app);
   await page.clock.install();
+  const apiRequests = trackApiRequests(page);
   await openAs(volunteer, `/tasks/${task.id}`);
   await expect(getVisibleText(page, task.addressPrivate)).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await apiRequests.waitUntilSettled();
 
   await context.setOffline(true);
   await page.clock.fastForward('26:01:00');
@@ -135,6 +139,7 @@ test('a queued check-in that the server rejects is shown until it is dismissed',
   await context.setOffline(true);
   await organiser.post(`/api/tasks/${task.id}/cancel`);
   await startButton.click();
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
 
   await context.setOffline(false);
   await page.reload();

@@ -1,6 +1,11 @@
 import { expect, expectAccessible, test } from '../support/browser';
 import { atTime, createTask, readSignup } from '../support/task-fixtures';
-import { createTodaySignup, getVisibleText, waitForServiceWorker } from '../support/offline-steps';
+import {
+  createTodaySignup,
+  getVisibleText,
+  waitForCachedText,
+  waitForServiceWorker,
+} from '../support/offline-steps';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -14,6 +19,7 @@ test('check-ins made offline earn the right dates once, after the no-show job ha
   // The device's clock is wrong by years.
   await page.clock.setFixedTime('2020-01-01T00:00:00Z');
   await openAs(volunteer);
+  await expect(page.getByText(task.addressPrivate)).toBeVisible();
   await waitForServiceWorker(page);
 
   await context.setOffline(true);
@@ -57,6 +63,8 @@ test('links open offline in a new tab, including My tasks if it was never visite
     endsAt: atTime('17:00'),
   });
   await openAs(volunteer, `/tasks/${otherTask.id}`);
+  await waitForCachedText(page, otherTask.title);
+  await waitForCachedText(page, '"upcoming":[{');
   await waitForServiceWorker(page);
   await context.setOffline(true);
   const newTab = await context.newPage();
@@ -79,7 +87,7 @@ test('a task joined on Monday has its today card on Saturday, with no connection
   await openAs(await app.createPerson());
   await page.getByRole('link', { name: task.title }).click();
   await page.getByRole('button', { name: 'I’ll do it' }).click();
-  await expect.poll(() => page.evaluate(() => localStorage['query-cache'])).toContain('"upcoming":[{');
+  await waitForCachedText(page, '"upcoming":[{');
   await waitForServiceWorker(page);
 
   await context.setOffline(true);

@@ -12,29 +12,26 @@ import {
 
 /** Serves a private copy of the web build, which a test can replace. */
 const test = base.extend({
-  serverOptions: [
-    async ({ browserName }, use) => {
-      const webDirectory = mkdtempSync(join(tmpdir(), `volunteer-${browserName}-`));
-      cpSync(WEB_DIRECTORY, webDirectory, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
-      await use({ webDirectory });
-      rmSync(webDirectory, { recursive: true });
-    },
-    { scope: 'worker' },
-  ],
+  serverOptions: async ({ browserName }, use) => {
+    const webDirectory = mkdtempSync(join(tmpdir(), `volunteer-${browserName}-`));
+    cpSync(WEB_DIRECTORY, webDirectory, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
+    await use({ webDirectory });
+    rmSync(webDirectory, { recursive: true });
+  },
 });
 
 test.use({ serviceWorkers: 'allow' });
 
 /** Gives every script a new content hash and removes the old files, as a deployment does. */
-function deployRelease(webDirectory, releaseName) {
+function deployRelease(webDirectory) {
   const replaceHashes = (text) => text.replace(/-([0-9a-f])([0-9a-f]{31})\.js/g, '-$2$1.js');
   for (const file of readdirSync(webDirectory, { recursive: true }).filter((name) =>
     /\.(js|html)$/.test(name),
   )) {
     const path = join(webDirectory, file);
     const content = replaceHashes(readFileSync(path, 'utf8'))
-      .replace(/\bid:"\w+",files/, `id:"${releaseName}",files`)
-      .replace(/^<html .*>$/m, `<html data-release="${releaseName}">`);
+      .replace(/\bid:"\w+",files/, 'id:"next",files')
+      .replace(/^<html .*>$/m, '<html data-release="next">');
     writeFileSync(path, content);
     renameSync(path, replaceHashes(path));
   }
@@ -62,11 +59,11 @@ test('a hidden page moves to a new release and keeps its queue', async ({
   await page.getByRole('button', { name: 'I’ve started' }).click();
   await waitForServiceWorker(page);
 
-  deployRelease(serverOptions.webDirectory, 'second');
+  deployRelease(serverOptions.webDirectory);
   await returnAndWaitForUpdate(page);
   await setPageVisibility(page, 'hidden');
 
-  await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
+  await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
   await expect(getVisibleText(page, 'Saved on this phone')).toBeVisible();
   await page.unrouteAll();
   await page.reload();
@@ -83,7 +80,7 @@ test('a page with a form stays on its release and still loads its own chunks', a
   await page.getByRole('textbox').fill('ayse@example.org');
   await waitForServiceWorker(page);
 
-  deployRelease(serverOptions.webDirectory, 'third');
+  deployRelease(serverOptions.webDirectory);
   await returnAndWaitForUpdate(page);
   await setPageVisibility(page, 'hidden');
   await setPageVisibility(page, 'visible');

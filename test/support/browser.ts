@@ -27,21 +27,22 @@ async function openAsPerson(page, person, path = '/') {
   return page;
 }
 
-export const test = base.extend({
-  /** Options for `createTestServer`. Set them for a file with `test.use`. */
-  serverOptions: [{}, { scope: 'worker', option: true }],
+async function provideServer(use, options = {}) {
+  const server = await createTestServer({ webDirectory: WEB_DIRECTORY, ...options });
+  await use({ ...server, origin: await server.listen() });
+  await server.close();
+}
 
-  workerServer: [
-    async ({ serverOptions }, use) => {
-      const server = await createTestServer({ webDirectory: WEB_DIRECTORY, ...serverOptions });
-      await use({ ...server, origin: await server.listen() });
-      await server.close();
-    },
-    { scope: 'worker' },
-  ],
+export const test = base.extend({
+  /** Options for `createTestServer`. A test that sets them with `test.use` gets a server of its own. */
+  serverOptions: [null, { option: true }],
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  workerServer: [({}, use) => provideServer(use), { scope: 'worker' }],
 
   /** The test server, with an empty database and a reset clock. */
-  app: async ({ workerServer }, use) => {
+  app: async ({ workerServer, serverOptions }, use) => {
+    if (serverOptions) return provideServer(use, serverOptions);
     await workerServer.reset();
     await use(workerServer);
   },

@@ -18,6 +18,11 @@ export function dumpLocalStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
+/** Waits until the responses that the app has persisted contain `text`. */
+export async function waitForCachedText(page, text) {
+  await expect.poll(() => page.evaluate(() => localStorage['query-cache'] ?? '')).toContain(text);
+}
+
 /** Ignores the copies on tabs that are mounted but hidden. */
 export function getVisibleText(page, text) {
   return page.getByRole('main').getByText(text);

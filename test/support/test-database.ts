@@ -1,8 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { createDatabase } from '@volunteer/server/db/database';
 import { migrateDatabase } from '@volunteer/server/db/migrate';
 import { createPool } from '@volunteer/server/db/pool';
 import { getLocalDatabaseUrl, replaceDatabaseName, runStatement } from '../../dev/local-database';
+
+const IDLE_POLL_INTERVAL_MS = 5;
 
 /** Tests use only the server that DATABASE_URL names, never its database. */
 const adminUrl = replaceDatabaseName(process.env.DATABASE_URL ?? getLocalDatabaseUrl('postgres'), 'postgres');
@@ -33,6 +36,8 @@ export async function createMigratedDatabase() {
 
 /** Deletes every row, which is much quicker than truncating or cloning for tables this small. */
 export async function clearDatabase(pool) {
+  // A request that outlived the previous test could deadlock with the deletion, or write after it.
+  while (pool.idleCount < pool.totalCount) await delay(IDLE_POLL_INTERVAL_MS);
   const { rows } = await pool.query(`
     select format('delete from %I.%I;', schemaname, tablename) as statement from pg_tables
     where (schemaname = 'public' and tablename not like 'kysely%')
