@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser';
+import { waitForCachedText, waitForServiceWorker } from '../support/offline-steps';
 import { createVisit, listAttentionIds } from '../support/safeguarding-fixtures';
 import { atTime, createTask } from '../support/task-fixtures';
 
@@ -128,7 +129,8 @@ test.describe('offline', () => {
   }) => {
     await coordinator.put('/api/safeguarding/contacts', { contacts: [CONTACT] });
     await openAs(organiser, '/');
-    await page.evaluate(() => navigator.serviceWorker.ready);
+    await waitForCachedText(page, CONTACT.name);
+    await waitForServiceWorker(page);
 
     await context.setOffline(true);
     await page.goto('/safeguarding');
