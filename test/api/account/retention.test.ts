@@ -3,6 +3,7 @@ import { addMinutes, DAY } from '@volunteer/core/time/instant';
 import { describe, expect, test } from 'vitest';
 import { requestSignInCode } from '../../support/code-fixtures';
 import { insertNotices } from '../../support/notice-fixtures';
+import { addGuest } from '../../support/roster-fixtures';
 import { CLEANING_TASK, createTask, HOME_TASK, readTask } from '../../support/task-fixtures';
 import { INITIAL_NOW } from '../../support/test-server';
 import { useTestServer } from '../../support/use-test-server';
@@ -78,11 +79,20 @@ describe('30 days after a task', () => {
   test('a guest’s name is erased', async () => {
     const coordinator = await createCoordinator();
     const task = await createTask(coordinator);
-    await coordinator.post(`/api/tasks/${task.id}/guests`, { id: randomUUID(), name: 'Uncle Hasan' });
+    await addGuest(coordinator, task, { name: 'Uncle Hasan' });
     await app.advanceTo(addMinutes(ERASURE_AT, -1));
     expect(await listRows('signups')).toMatchObject([{ guestName: 'Uncle Hasan' }]);
     await app.advanceTo(ERASURE_AT);
     expect(await listRows('signups')).toMatchObject([{ guestName: null }]);
+  });
+
+  test('an open concern holds a guest’s name', async () => {
+    const coordinator = await createCoordinator();
+    const task = await createTask(coordinator);
+    await addGuest(coordinator, task, { name: 'Uncle Hasan' });
+    await raiseConcern(coordinator, task.id);
+    await app.advanceTo(ERASURE_AT);
+    expect(await listRows('signups')).toMatchObject([{ guestName: 'Uncle Hasan' }]);
   });
 });
 

@@ -1,7 +1,14 @@
 import { recordDbs } from '@volunteer/server/people/record-dbs';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { confirmChildrenDay, createVisit, DBS_RECORD, saveDbs } from '../../support/safeguarding-fixtures';
-import { createTask, getTaskHours, HOME_TASK, joinTask, readSignup } from '../../support/task-fixtures';
+import {
+  CHILDREN_TASK,
+  createTask,
+  getTaskHours,
+  HOME_TASK,
+  joinTask,
+  readSignup,
+} from '../../support/task-fixtures';
 import { INITIAL_NOW } from '../../support/test-server';
 import { useTestServer } from '../../support/use-test-server';
 
@@ -111,6 +118,18 @@ describe('losing eligibility', () => {
       'cancelled',
       'confirmed',
     ]);
+  });
+
+  test('cancels an earlier request that would be a fourth day with children', async () => {
+    await saveDbs(coordinator, volunteer);
+    const tasks = [await joinOnDay(CHILDREN_TASK, '2027-06-10')];
+    for (const day of ['2027-06-11', '2027-06-12', '2027-06-13']) {
+      tasks.push(await confirmChildrenDay(organiser, volunteer, day));
+    }
+
+    await saveDbs(coordinator, volunteer, { verified: false });
+
+    expect(await listStatuses(tasks)).toEqual(['cancelled', 'confirmed', 'confirmed', 'confirmed']);
   });
 
   test('tells the partner not to go alone, without the reason', async () => {

@@ -180,6 +180,15 @@ describe('an alert stays armed', () => {
     expect(await listAlertKindsAt('12:30')).toEqual(['no_check_out']);
   });
 
+  test('for the second volunteer after the first checks out', async () => {
+    await sendAction('start', '10:00', first, second);
+    await app.advanceTo(atTime('12:30'));
+
+    await sendAction('finish', '12:35', first);
+
+    expect(await listAlertKindsAt('12:36')).toEqual(['no_check_out']);
+  });
+
   test('when it was raised after the organiser’s screen loaded', async () => {
     await sendAction('start', '10:00', first);
     await app.advanceTo(atTime('10:15'));

@@ -57,8 +57,12 @@ describe('a queued event', () => {
 
   test('is never later than now', async () => {
     await postAt('10:00', 'start', { at: atTime('11:00') });
+    await postAt('10:30', 'finish', { at: atTime('13:00') });
 
-    expect(await readSignup(volunteer, task)).toMatchObject({ startedAt: atTime('10:00') });
+    expect(await readSignup(volunteer, task)).toMatchObject({
+      startedAt: atTime('10:00'),
+      finishedAt: atTime('10:30'),
+    });
   });
 
   test('changes nothing when replayed', async () => {
@@ -85,6 +89,15 @@ describe('a queued event', () => {
     await app.advanceTo(atTime('10:01', '2027-06-19'));
 
     await expect(volunteer.post(`${signupUrl}/start`, { at: atTime('10:00') })).rejects.toMatchObject({
+      code: 'attendance_too_old',
+    });
+  });
+
+  test('does not replace an estimated finish after 7 days', async () => {
+    await postAt('10:00', 'start');
+    await app.advanceTo(atTime('13:01', '2027-06-19'));
+
+    await expect(volunteer.post(`${signupUrl}/finish`, { at: atTime('13:00') })).rejects.toMatchObject({
       code: 'attendance_too_old',
     });
   });

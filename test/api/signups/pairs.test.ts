@@ -94,6 +94,12 @@ describe('with two volunteers', () => {
     expect(await readTask(first, task)).toMatchObject({ goingAhead: true, partnerNamesPrivate: ['Zeynep'] });
   });
 
+  test('a partner who has cancelled is no longer named', async () => {
+    await second.post(`${secondUrl}/cancel`);
+
+    expect(await readTask(first, task)).not.toHaveProperty('partnerNamesPrivate');
+  });
+
   test('the volunteer who completed the pair is not notified of their own action', async () => {
     expect(await listPairNotices(second)).toEqual([]);
   });

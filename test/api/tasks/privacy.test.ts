@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { saveDbs } from '../../support/safeguarding-fixtures';
 import {
   atTime,
+  CHILDREN_TASK,
   createSignup,
   createTask,
   HOME_TASK,
@@ -91,8 +93,7 @@ describe('no private field is shown', () => {
     });
 
     test('once the DBS check no longer covers adults', async () => {
-      const record = { verified: true, expiry: '2030-01-01', covers: 'children' };
-      await coordinator.put(`/api/people/${volunteer.id}/dbs`, record);
+      await saveDbs(coordinator, volunteer, { covers: 'children' });
 
       expect(listPrivateKeys(await readTask(volunteer, task))).toEqual([]);
     });
@@ -110,6 +111,19 @@ describe('no private field is shown', () => {
     });
   });
 
+  test('for finished work with children, once the DBS check no longer covers them', async () => {
+    volunteer = await app.createPerson({ dbs: { covers: 'children' } });
+    task = await createTask(organiser, { ...CHILDREN_TASK, needsDbs: true });
+    const signupUrl = await createSignup(volunteer, task);
+    await organiser.post(`${signupUrl}/approve`);
+    app.clock.setNow(task.endsAt);
+    await organiser.put(`${signupUrl}/attendance`, { startedAt: task.startsAt, finishedAt: task.endsAt });
+
+    await saveDbs(await app.createPerson({ role: 'coordinator' }), volunteer, { covers: 'adults' });
+
+    expect(listPrivateKeys(await readTask(volunteer, task))).toEqual([]);
+  });
+
   test('from 24 hours after the slot', async () => {
     await joinTask(volunteer, task);
 
@@ -119,6 +133,15 @@ describe('no private field is shown', () => {
 
   test('to the organiser of another task', async () => {
     expect(listPrivateKeys(await readTask(await app.createPerson({ role: 'organiser' }), task))).toEqual([]);
+  });
+
+  test('to the organiser of an ended task, once they are demoted', async () => {
+    const coordinator = await app.createPerson({ role: 'coordinator' });
+    await app.advanceTo(atTime('14:00'));
+
+    await coordinator.patch(`/api/people/${organiser.id}`, { role: 'volunteer' });
+
+    expect(listPrivateKeys(await readTask(organiser, task))).toEqual([]);
   });
 
   test('in the list, even to a confirmed volunteer', async () => {
@@ -162,6 +185,15 @@ describe('the recipient’s phone', () => {
     await joinTask(volunteer, task);
 
     expect('recipientPhonePrivate' in (await readTaskAt(atTime(time, day)))).toBe(isShown);
+  });
+
+  test('ends with a slot that ends at midnight', async () => {
+    const midnight = atTime('00:00', '2027-06-13');
+    task = await createTask(organiser, { ...HOME_TASK, startsAt: atTime('22:00'), endsAt: midnight });
+    await joinTask(volunteer, task);
+
+    expect(await readTaskAt(atTime('23:59'))).toHaveProperty('recipientPhonePrivate');
+    expect(await readTaskAt(midnight)).not.toHaveProperty('recipientPhonePrivate');
   });
 
   test('lasts through both days of a slot over midnight', async () => {
