@@ -1,10 +1,9 @@
 import { expect, test } from '../support/browser';
 import { getLatestCode } from '../support/code-fixtures';
+import { getTitle } from '../support/navigation-steps';
 import { atTime, createTask } from '../support/task-fixtures';
 
 const MAX_TAB_PRESSES = 80;
-
-const getTitle = (page) => page.getByRole('heading', { level: 1 });
 
 /** Presses Tab until `target` has the focus, and asserts that it shows the focus ring. */
 async function tabTo(target) {
