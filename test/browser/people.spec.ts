@@ -39,7 +39,7 @@ test('removing a check first shows the places that it will cancel', async ({ app
   await openAs(coordinator, `/coordinate/people/${first.id}`);
 
   await page.getByRole('button', { name: 'Remove the check' }).click();
-  await expect(page.getByRole('alert')).toContainText(task.title);
+  await expect(page.getByRole('group', { name: 'Remove this DBS check?' })).toContainText(task.title);
   await page.getByRole('button', { name: 'Yes, remove it' }).click();
 
   await expect(page.getByText('No check on record')).toBeVisible();
@@ -59,9 +59,9 @@ test('on a laptop, a coordinator finds İsmail and pauses his account beside the
 
   await page.getByLabel('Search').fill('ismail');
   await personRow.click();
-  await expect(page.getByText('07400 123456')).toBeVisible();
+  await expect(page.getByText(/^07400\u00a0123456$/)).toBeVisible();
   await page.getByRole('button', { name: 'Pause this account' }).click();
-  await expect(page.getByRole('alert')).toContainText(task.title);
+  await expect(page.getByRole('group', { name: 'Pause the account' })).toContainText(task.title);
   await page.getByLabel('Reason (optional)').fill('Please ring Zehra.');
   await page.getByRole('button', { name: 'Yes, pause it' }).click();
 

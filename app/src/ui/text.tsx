@@ -32,6 +32,11 @@ interface TextProps extends Omit<NativeTextProps, 'dir'> {
   children: ReactNode;
 }
 
+/** In right-to-left text, an ordinary space would reverse the groups of "07700 900123". */
+function joinDigitGroups(text: string): string {
+  return text.replace(/(\d{3}) (?=\d{3})/g, '$1\u00a0');
+}
+
 /** An e-mail address may break before its "@" and its dots. "10:00–11:30" may not break after its dash. */
 function setLineBreaks(text: string): ReactNode {
   if (!text.includes('@')) return text.replace(/–(?=\d)/g, '–\u2060');
@@ -67,7 +72,7 @@ export function Text({
   const colors = useColors();
   const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
   const textStyle = useTextStyle(variant, bold, maxFontScale);
-  const content = typeof children === 'string' ? setLineBreaks(children) : children;
+  const content = typeof children === 'string' ? setLineBreaks(joinDigitGroups(children)) : children;
   return (
     <NativeText
       dir={align === 'natural' ? 'auto' : layoutDirection}

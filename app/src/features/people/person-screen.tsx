@@ -15,7 +15,6 @@ import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { Section } from '../../ui/section';
-import { EmptyState } from '../../ui/states';
 import { AccountSection } from './account-section';
 import { DbsSection } from './dbs-section';
 import { HistoryRow, HistorySummary } from './history';
@@ -68,7 +67,7 @@ export function PersonScreen({ personId }: { personId: string }) {
       list={history}
       getKey={(entry) => entry.id}
       renderItem={(entry) => <HistoryRow entry={entry} />}
-      empty={<EmptyState title={t('people.history.empty')} />}
+      empty={null}
     >
       {person && (
         <Stack gap="xl">

@@ -100,7 +100,6 @@ export const people: Translation<typeof en.people, 'ar'> = {
     privacy: 'لا يرى هذا إلا صاحب الحساب والمنسّقون.',
     finished: 'المهام المنجزة: {{total}}',
     noShows: 'مهام بلا تسجيل وصول: {{total}}',
-    empty: 'لا مهام بعد',
   },
 };
 

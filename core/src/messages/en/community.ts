@@ -37,8 +37,8 @@ export const community = {
     title: 'Failed sends in the last 7 days',
     hint: 'If these keep coming, show them to whoever runs the server.',
     none: 'None',
-    summary_one: '{{channel}}: {{count}} message',
-    summary_other: '{{channel}}: {{count}} messages',
+    summary_one: '{{channel}}: {{count}} failure',
+    summary_other: '{{channel}}: {{count}} failures',
     latest: 'Latest: {{when}}',
   },
   postcodes: {

@@ -97,7 +97,6 @@ export const people = {
     privacy: 'Only they and the coordinators can see this.',
     finished: 'Tasks finished: {{total}}',
     noShows: 'No check-in recorded: {{total}}',
-    empty: 'No tasks yet',
   },
 };
 

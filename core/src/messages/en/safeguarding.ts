@@ -237,7 +237,7 @@ export const safeguarding = {
     subtitle: 'Enter the neighbour’s postcode to see everyone the app has shown their address to.',
     postcode: 'The home’s postcode',
     search: 'Find out',
-    total: 'People who were shown it: {{total}}',
+    total: 'People who were shown it:\u00a0{{total}}',
     scope: 'This covers every home at this postcode, for the visits listed below.',
     noVisits:
       'No recent or planned home visit has this postcode. Please check it, and look at any older visits below.',

@@ -101,7 +101,6 @@ export const people: Translation<typeof en.people, 'tr'> = {
     privacy: 'Bunu yalnızca kendisi ve koordinatörler görebilir.',
     finished: 'Tamamlanan görev: {{total}}',
     noShows: 'Başlama kaydı olmayan: {{total}}',
-    empty: 'Henüz görev yok',
   },
 };
 

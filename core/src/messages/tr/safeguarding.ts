@@ -241,7 +241,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     subtitle: 'Uygulamanın adresi kimlere gösterdiğini görmek için komşunun posta kodunu yazın.',
     postcode: 'Evin posta kodu',
     search: 'Göster',
-    total: 'Adresin gösterildiği kişi sayısı: {{total}}',
+    total: 'Adresin gösterildiği kişi sayısı:\u00a0{{total}}',
     scope: 'Bu sayı, aşağıdaki ziyaretler için bu posta kodundaki tüm evleri kapsar.',
     noVisits:
       'Bu posta kodunda yakın zamanda yapılmış ya da planlanmış ev ziyareti yok. Kodu kontrol edin ve varsa aşağıdaki eski ziyaretlere bakın.',

@@ -3,12 +3,12 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import { useRef } from 'react';
-import type { ScrollView } from 'react-native';
 import { useApiQuery } from '../../../data/use-api-query';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { FocusTarget, type Focusable } from '../../../ui/focus-target';
 import { Column, Row, Stack } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
@@ -73,14 +73,13 @@ function AttentionSections({ sections, pendingSetupSteps, isSweepStalled }: Atte
 export function AttentionScreen() {
   const { t } = useI18n();
   const isWide = useIsWideLayout();
-  const scrollRef = useRef<ScrollView>(null);
+  const menuRef = useRef<Focusable>(null);
   const attention = useApiQuery('/api/attention', {}, { refreshInterval: REFRESH_INTERVAL_MS });
   return (
     <Screen
       wide
       title={t('safeguarding.attention.title')}
       backHref={isWide ? null : '/'}
-      scrollRef={scrollRef}
       onRefresh={attention.refresh}
     >
       {/* On a phone the menu is below every row. */}
@@ -96,7 +95,7 @@ export function AttentionScreen() {
             variant="quiet"
             icon={ArrowDown}
             label={t('safeguarding.attention.showMenu')}
-            onPress={() => scrollRef.current?.scrollToEnd()}
+            onPress={() => menuRef.current?.focus()}
           />
         </Row>
       )}
@@ -105,9 +104,11 @@ export function AttentionScreen() {
           <QueryView query={attention}>{(data) => <AttentionSections {...data} />}</QueryView>
         </Column>
         <Column minWidth={240}>
-          <Section title={t('safeguarding.attention.links')}>
-            <CoordinatorMenu />
-          </Section>
+          <FocusTarget ref={menuRef}>
+            <Section title={t('safeguarding.attention.links')}>
+              <CoordinatorMenu />
+            </Section>
+          </FocusTarget>
         </Column>
       </Row>
     </Screen>

@@ -13,7 +13,7 @@ import { DisclosureResults } from './disclosure-results';
 function DisclosureSearch() {
   const { t } = useI18n();
   const [disclosures, setDisclosures] = useState<Disclosures>();
-  const { control, createSubmitHandler } = useSchemaForm(disclosureSearchSchema, { postcode: '' });
+  const { control, formState, createSubmitHandler } = useSchemaForm(disclosureSearchSchema, { postcode: '' });
   const searchDisclosures = useApiMutation(
     (api, body: { postcode: string }) => api.POST('/api/audit/disclosures', { body }),
     {
@@ -46,7 +46,7 @@ function DisclosureSearch() {
         enterKeyHint="search"
         onSubmitEditing={() => void submitSearch()}
       />
-      <FormError control={control} />
+      {formState.errors.root && <FormError control={control} />}
       <Button
         variant="filled"
         label={t('safeguarding.disclosures.search')}
