@@ -27,8 +27,8 @@ async function countNotified(db: Database, task: TaskRow): Promise<number> {
 
 function isNotifiable({ viewer, now }: ViewerContext, task: TaskRow) {
   return sql<boolean>`(
-    person.id <> ${viewer.id} and person.id not in (${selectNotifiedIds(task)})
-    and not exists (select from outreach_recipients where user_id = person.id and ${hasReachedDailyLimit(now)})
+    users.id <> ${viewer.id} and users.id not in (${selectNotifiedIds(task)})
+    and not exists (select from outreach_recipients where user_id = users.id and ${hasReachedDailyLimit(now)})
   )`;
 }
 

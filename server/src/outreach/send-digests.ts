@@ -40,17 +40,17 @@ async function listSubscribers({ db, now }: Transaction, afterUserId: string): P
     )
     select ${candidateColumns}, array(
       select tasks.id from upcoming as tasks
-      where ${fitsAvailability(sql.ref('person.availability_mask'))} and ${isNewMatch}
+      where ${fitsAvailability(sql.ref('users.availability_mask'))} and ${isNewMatch}
       order by tasks.starts_at
     ) as task_ids
     from (
       select * from users where alert_preference = 'digest' and id > ${afterUserId}
       order by id limit ${sql.lit(BATCH_SIZE)}
-    ) as person, (
+    ) as users, (
       select gen_random_uuid() as id, true as children, ${now}::timestamptz as starts_at,
         ${addMinutes(latestStartAt, MAX_TASK_MINUTES)}::timestamptz as ends_at
     ) as tasks
-    order by person.id
+    order by users.id
   `.execute(db);
   return rows;
 }

@@ -9,21 +9,33 @@ import type { SqlValue } from '../db/precompile';
 import { isActiveTask } from './task-columns';
 
 const KM_PER_DEGREE = sql.raw('111.2::float8');
+const MAX_LATITUDE = sql.lit(89);
 const UNLIMITED_RADIUS_KM = 40_000;
 const ALWAYS_AVAILABLE_MASK = -1;
 
+type Circle = Record<'areaLat' | 'areaLng' | 'radiusKm', Expression<unknown>>;
+
 /** Parameters, to find tasks for one person, or columns of `users`, to find people for one task. */
-type Profile = Record<'areaLat' | 'areaLng' | 'radiusKm' | 'interests' | 'languages', Expression<unknown>>;
+type Profile = Circle & Record<'interests' | 'languages', Expression<unknown>>;
+
+/**
+ * The row of `table` lies in a box around the given circle. That is implied by the distance in
+ * `matchesProfile`, whichever of the two is the centre, and unlike it can be an index condition.
+ */
+export function isInBoundingBox(table: 'tasks' | 'users', { areaLat, areaLng, radiusKm }: Circle) {
+  const latRadius = sql`(${radiusKm} / ${KM_PER_DEGREE})`;
+  const lngRadius = sql`(${latRadius} / cosd(least(abs(${areaLat}) + ${latRadius}, ${MAX_LATITUDE})))`;
+  return sql<boolean>`(
+    ${sql.table(table)}.area_lat between ${areaLat} - ${latRadius} and ${areaLat} + ${latRadius}
+    and ${sql.table(table)}.area_lng between ${areaLng} - ${lngRadius} and ${areaLng} + ${lngRadius}
+  )`;
+}
 
 /** A flat-earth distance is accurate to a few metres across a city. */
 export function matchesProfile({ areaLat, areaLng, radiusKm, interests, languages }: Profile) {
-  const radius = sql`(${radiusKm} / ${KM_PER_DEGREE})`;
-  const lngScale = sql`cosd(${areaLat})`;
-  // The bounding box is implied by the distance, but an index can test it without reading the row.
   return sql<boolean>`(
-    tasks.area_lat between ${areaLat} - ${radius} and ${areaLat} + ${radius}
-    and tasks.area_lng between ${areaLng} - ${radius} / ${lngScale} and ${areaLng} + ${radius} / ${lngScale}
-    and (tasks.area_lat - ${areaLat}) ^ 2 + ((tasks.area_lng - ${areaLng}) * ${lngScale}) ^ 2 <= ${radius} ^ 2
+    (tasks.area_lat - ${areaLat}) ^ 2 + ((tasks.area_lng - ${areaLng}) * cosd(${areaLat})) ^ 2
+      <= (${radiusKm} / ${KM_PER_DEGREE}) ^ 2
     and (cardinality(${interests}) = 0 or tasks.category = any(${interests}))
     and (cardinality(tasks.languages) = 0 or tasks.languages && ${languages})
   )`;
@@ -80,8 +92,8 @@ export function getFilterValues(viewer: Viewer, filter: TaskFilter, now: Instant
 
 export function matchesFilter(filter: Record<keyof typeof FILTER_PARAMETERS, Expression<unknown>>) {
   return sql<boolean>`(
-    ${matchesProfile(filter)} and ${fitsAvailability(filter.availabilityMask)}
-    and ${isListed(filter.now, filter.includeFull)}
+    ${isInBoundingBox('tasks', filter)} and ${matchesProfile(filter)}
+    and ${fitsAvailability(filter.availabilityMask)} and ${isListed(filter.now, filter.includeFull)}
     and tasks.starts_at < ${filter.dayEndsAt} and tasks.ends_at > ${filter.dayStartsAt}
     and (${filter.areaPostcode} is null or tasks.area_postcode = ${filter.areaPostcode})
   )`;
