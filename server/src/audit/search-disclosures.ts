@@ -10,16 +10,16 @@ function selectVisits({ db, locale }: ViewerContext) {
   return db
     .selectFrom('tasks')
     .select(['id', 'startsAt', selectTaskTitle(locale).as('title')])
-    .where(sql<boolean>`at_home`)
-    .orderBy('startsAt', 'desc')
-    .orderBy('id', 'desc');
+    .where(sql<boolean>`at_home`);
 }
 
 /** Lists the home tasks at the full `postcode`, and everyone who was shown their private details. */
 export async function searchDisclosures(context: ViewerContext, postcode: string): Promise<Disclosures> {
   const sector = getSector(postcode);
   const visits = await selectVisits(context)
-    .where(sql<boolean>`id = any(find_unerased_tasks(${postcode}))`)
+    .where(sql<boolean>`id in (select unnest(find_unerased_tasks(${postcode})))`)
+    .orderBy('startsAt', 'desc')
+    .orderBy('id', 'desc')
     .execute();
 
   // Entries of deleted accounts have no id, so they are grouped by name.
@@ -39,14 +39,17 @@ export async function searchDisclosures(context: ViewerContext, postcode: string
 export async function listErasedVisits(context: ViewerContext, sector: string, cursor?: string) {
   // A home task's public area is its sector ("LS6 2") or, if that is small, its district ("LS6").
   const [district = sector] = sector.split(' ');
-  // The offset keeps the outer condition out of this subquery, so that it is tested only until a page is full.
-  const sectorVisits = selectVisits(context)
-    .where('areaPostcode', 'in', [sector, district])
-    .offset(sql.lit(0));
-  const query = context.db
-    .selectFrom(sectorVisits.as('visits'))
-    .selectAll()
-    .where(sql<boolean>`not has_private_postcode(id)`);
-  const visits = await pageNewestFirst(query, ['startsAt', 'id'], cursor);
+  // The index is ordered within one area, so a page of each costs less than sorting both.
+  const pages = await Promise.all(
+    [...new Set([sector, district])].map((areaPostcode) => {
+      const query = selectVisits(context)
+        .where('areaPostcode', '=', areaPostcode)
+        .where(sql<boolean>`not has_private_postcode(id)`);
+      return pageNewestFirst(query, ['startsAt', 'id'], cursor);
+    }),
+  );
+  const visits = pages
+    .flat()
+    .sort((left, right) => (left.startsAt + left.id < right.startsAt + right.id ? 1 : -1));
   return toPage(visits, (visit) => [visit.startsAt, visit.id]);
 }

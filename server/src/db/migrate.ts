@@ -13,6 +13,7 @@ import { communityMigration } from './migrations/009-community';
 import { reportsMigration } from './migrations/010-reports';
 import { coveringIndexesMigration } from './migrations/011-covering-indexes';
 import { dropOffTranslationsMigration } from './migrations/012-drop-off-translations';
+import { pageIndexesMigration } from './migrations/013-page-indexes';
 
 // A released migration never changes: append a new one.
 const MIGRATION_SCRIPTS = {
@@ -28,6 +29,7 @@ const MIGRATION_SCRIPTS = {
   '010-reports': reportsMigration,
   '011-covering-indexes': coveringIndexesMigration,
   '012-drop-off-translations': dropOffTranslationsMigration,
+  '013-page-indexes': pageIndexesMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that makes concurrent starts safe. */

@@ -16,6 +16,8 @@ const SOCKET_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1000;
 const IDLE_IN_TRANSACTION_TIMEOUT_MS = 10_000;
 // Long, because a burst of joins on one task runs serially. An outage empties the queue much sooner.
 const QUEUE_TIMEOUT_MS = 30_000;
+// A new connection must plan every statement again, and pg would close one after 10 idle seconds.
+const IDLE_CONNECTION_TIMEOUT_MS = 120_000;
 
 const { builtins } = pg.types;
 
@@ -80,6 +82,7 @@ export function createPool(databaseUrl: string, size = DEFAULT_POOL_SIZE): pg.Po
     max: size,
     pipeline: true,
     connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,
   });

@@ -2,6 +2,7 @@ import type { MyTasks } from '@volunteer/core/schemas/my-tasks';
 import { getTodayWindow } from '@volunteer/core/signups/today-window';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
+import { isAfterRecent } from '../db/is-after-recent';
 import { selectRow, toJsonArray } from '../db/json';
 import { selectCardColumns, type Reader } from '../tasks/task-columns';
 import { selectTodayTasks } from '../tasks/today';
@@ -13,13 +14,15 @@ const isSuperseded = sql`(signups.status = 'cancelled' and exists (
 ))`;
 
 /** Every unfinished signup meets it. It lets the index skip a person's history, which holds none. */
-const followsOldestUnfinished = sql`signups.slot_end > (
-  select min(slot_start) from signups where status in ('pending', 'confirmed', 'started')
-)`;
+const followsOldestUnfinished = isAfterRecent(
+  'signups.slot_end',
+  sql`(select min(slot_start) from signups where status in ('pending', 'confirmed', 'started'))`,
+);
 
 function selectPledgedTasks(reader: Reader, isFirstPage: boolean) {
   return toJsonArray(sql`
-    select ${selectCardColumns(reader)}, tasks.drop_off as "dropOff",
+    select ${selectCardColumns(reader)},
+      localize(tasks.drop_off, tasks.drop_off_translations, ${reader.locale}) as "dropOff",
       json_agg(json_build_object(
         'itemId', item_needs.id, 'quantity', pledges.quantity,
         'name', localize(item_needs.name, item_needs.name_translations, ${reader.locale})
@@ -27,7 +30,7 @@ function selectPledgedTasks(reader: Reader, isFirstPage: boolean) {
     from pledges
     join item_needs on item_needs.id = pledges.item_need_id
     join tasks on tasks.id = pledges.task_id
-    where ${isFirstPage} and pledges.user_id = ${reader.viewer.id} and tasks.ends_at > ${reader.now}
+    where ${isFirstPage} and pledges.user_id = ${reader.viewer.id} and ${isAfterRecent('tasks.ends_at', reader.now)}
     group by tasks.id order by tasks.starts_at`);
 }
 

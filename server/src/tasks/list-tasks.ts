@@ -3,11 +3,12 @@ import type { TaskCard, TaskList, TaskListQuery } from '@volunteer/core/schemas/
 import { getTodayWindow } from '@volunteer/core/signups/today-window';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
+import { isAfterRecent } from '../db/is-after-recent';
 import { toJsonArray } from '../db/json';
 import { precompileQuery } from '../db/precompile';
 import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
 import { FILTER_PARAMETERS, getFilterValues, matchesFilter } from './matching';
-import { selectCardColumns } from './task-columns';
+import { isActiveTask, selectCardColumns } from './task-columns';
 import { selectTodayTasks } from './today';
 
 const LOWEST_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'] as const;
@@ -24,20 +25,22 @@ const selectTaskList = precompileQuery(
   },
   ({ viewerId, locale, cursorAt, cursorId, endsAfter, startsBy, ...filter }) => {
     const reader = { viewer: { id: viewerId }, locale, now: filter.now };
-    // `page` reads only the covering index. The table is read for the matching rows alone.
+    // `page` reads only the covering index. The table is read for the matching rows alone, through the
+    // same index, which unlike the primary key does not grow with the history.
     return sql<Pick<TaskList, 'today' | 'moreCount'> & { cards: TaskCard[] }>`
       with page as materialized (
-        select tasks.id from tasks
+        select tasks.starts_at, tasks.id from tasks
         where ${matchesFilter(filter)} and (tasks.starts_at, tasks.id) > (${cursorAt}, ${cursorId})
         order by tasks.starts_at, tasks.id limit ${sql.lit(PAGE_SIZE + 1)}
       )
       select json_build_object(
         'cards', ${toJsonArray(sql`
-          select ${selectCardColumns(reader)} from page join tasks using (id) order by tasks.starts_at, tasks.id
+          select ${selectCardColumns(reader)} from page join tasks using (starts_at, id)
+          where ${isActiveTask} order by tasks.starts_at, tasks.id
         `)},
         'today', case when isfinite(${cursorAt}) then '[]' else ${selectTodayTasks(reader, { endsAfter, startsBy })} end,
         'moreCount', case when (select count(*) from page) <= ${sql.lit(PAGE_SIZE)} then
-          (select count(*) from tasks where tasks.listed_until > ${filter.now})
+          (select count(*) from tasks where ${isAfterRecent('tasks.listed_until', filter.now)})
           - (select count(*) from page)
           - case when isfinite(${cursorAt}) then (
             select count(*) from tasks

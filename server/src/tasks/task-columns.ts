@@ -46,7 +46,7 @@ export const signupObject = sql`json_build_object(
   'slotStart', to_instant(signups.slot_start), 'slotEnd', to_instant(signups.slot_end),
   'startedAt', to_instant(signups.started_at), 'finishedAt', to_instant(signups.finished_at),
   'finishEstimated', signups.finish_estimated,
-  'datesAwarded', (select amount from date_awards where date_awards.signup_id = signups.id)
+  'datesAwarded', signups.dates_awarded
 )`;
 
 /** `PrivateFields`, or null if the viewer may see none of them. */

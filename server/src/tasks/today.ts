@@ -1,5 +1,6 @@
 import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
+import { isAfterRecent } from '../db/is-after-recent';
 import type { SqlValue } from '../db/precompile';
 import {
   safeguardingColumns,
@@ -26,6 +27,6 @@ export function selectTodayTasks(reader: Reader, { endsAfter, startsBy }: TodayW
     ) as task
     where signups.user_id = ${reader.viewer.id}
       and signups.status in ('confirmed', 'started', 'finished', 'no_show')
-      and signups.slot_end > ${endsAfter} and signups.slot_start <= ${startsBy}
+      and ${isAfterRecent('signups.slot_end', endsAfter)} and signups.slot_start <= ${startsBy}
   )`;
 }

@@ -5,6 +5,7 @@ import { addMinutes, DAY } from '@volunteer/core/time/instant';
 import { addDays, getLondonDay } from '@volunteer/core/time/london';
 import { sql, type RawBuilder } from 'kysely';
 import type { ViewerContext } from '../../context';
+import { isAfterRecent } from '../../db/is-after-recent';
 import { isActiveTask, occupyingStatuses } from '../../tasks/task-columns';
 import { isConcernVisibleTo } from '../concern-visibility';
 import { concernExcerpt } from '../concerns/read-concerns';
@@ -33,6 +34,7 @@ export function createAttentionQueries({
   const today = getLondonDay(now);
   const addDaysToNow = (dayCount: number) => addMinutes(now, dayCount * DAY);
   const taskTitle = selectTaskTitle(locale);
+  const isUpcomingChildrenTask = sql`(${isActiveTask} and tasks.children and tasks.ends_at > ${now})`;
 
   return {
     visit_alerts: sql`
@@ -56,14 +58,18 @@ export function createAttentionQueries({
       select users.id, users.display_name, max(audit_entries.created_at)
       from audit_entries join users on users.id = audit_entries.subject_id
       where kind = 'suspended_contact_returned' and not users.suspended
-        and audit_entries.created_at > ${addDaysToNow(-RETURNED_CONTACT_LOOKBACK_DAYS)}
+        and ${isAfterRecent('audit_entries.created_at', addDaysToNow(-RETURNED_CONTACT_LOOKBACK_DAYS))}
       group by users.id`,
 
+    // The planner expects few tasks, so a plain join would read the lead's row once for each.
     unchecked_leads: sql`
-      select users.id, users.display_name, min(tasks.starts_at)
-      from tasks join users on users.id = tasks.lead_id
-      where ${isActiveTask} and tasks.children and tasks.ends_at > ${now} and ${lacksChildrenDbs(sql`tasks.ends_at`)}
-      group by users.id`,
+      select users.id, users.display_name, unchecked.starts_at
+      from users, lateral (
+        select min(starts_at) as starts_at from tasks
+        where lead_id = users.id and ${isUpcomingChildrenTask} and ${lacksChildrenDbs(sql`tasks.ends_at`)}
+      ) as unchecked
+      where users.id = any(array(select distinct lead_id from tasks where ${isUpcomingChildrenTask}))
+        and unchecked.starts_at is not null`,
 
     dbs_requests: sql`
       select users.id, users.display_name, dbs_requests.created_at
@@ -74,7 +80,8 @@ export function createAttentionQueries({
       from children_limit_warnings
       join signups on signups.id = children_limit_warnings.signup_id
       join users on users.id = signups.user_id
-      where signups.status in ${occupyingStatuses} and signups.slot_end > ${addDaysToNow(-CHILDREN_PERIOD_DAYS)}
+      where signups.status in ${occupyingStatuses}
+        and ${isAfterRecent('signups.slot_end', addDaysToNow(-CHILDREN_PERIOD_DAYS))}
         and not users.suspended and ${lacksChildrenDbs(sql`signups.slot_end`)}
       group by users.id`,
 
@@ -86,7 +93,8 @@ export function createAttentionQueries({
     no_shows: sql`
       select users.id, users.display_name, max(signups.slot_start)
       from signups join users on users.id = signups.user_id
-      where signups.status = 'no_show' and signups.slot_end > ${addDaysToNow(-NO_SHOW_LOOKBACK_DAYS)}
+      where signups.status = 'no_show'
+        and ${isAfterRecent('signups.slot_end', addDaysToNow(-NO_SHOW_LOOKBACK_DAYS))}
       group by users.id`,
   };
 }
