@@ -14,6 +14,7 @@ export function createApi(serverUrl: string, sendRequest: SendRequest): Api {
         path: request.url.slice(serverUrl.length),
         headers: Object.fromEntries(request.headers),
         body: (await request.text()) || undefined,
+        signal: request.signal,
         // Buffering the body puts its transfer under the request timeout.
         readResponse: async (response) =>
           new Response((await response.text()) || null, { status: response.status }),

@@ -28,13 +28,14 @@ interface QueueDependencies {
   storage: KeyValueStorage;
   user: Observable<{ id: string } | null>;
   isOnline: Observable<boolean>;
+  isForeground: Observable<boolean>;
 }
 
 export function isSameCheckIn(left: CheckIn, right: CheckIn | null): boolean {
   return left.signupId === right?.signupId && left.action === right.action;
 }
 
-export function createCheckInQueue({ api, clock, storage, user, isOnline }: QueueDependencies) {
+export function createCheckInQueue({ api, clock, storage, user, isOnline, isForeground }: QueueDependencies) {
   const entries = createPersistedStore<QueuedCheckIn[]>(storage, 'check-in-queue', []);
   /** The entry that is being sent at the moment it was made. The server's clock times that one. */
   const immediateEntry = createStore<CheckIn | null>(null);
@@ -49,15 +50,37 @@ export function createCheckInQueue({ api, clock, storage, user, isOnline }: Queu
     entries.update((current) => current.filter((entry) => !isSameCheckIn(entry, checkIn)));
   }
 
+  async function postCheckIn({ action, signupId }: CheckIn, body: { at?: Instant }, signal?: AbortSignal) {
+    const params = { path: { id: signupId } };
+    return (await api.POST(`/api/signups/{id}/${action}`, { params, body, signal })).data;
+  }
+
+  /**
+   * A phone suspends the requests and timeouts of a backgrounded app, so an immediate entry could reach the
+   * server hours late. Leaving the foreground therefore aborts it, and it is sent again with its own time.
+   */
+  async function sendEntry(entry: QueuedCheckIn): Promise<Task | undefined> {
+    if (isSameCheckIn(entry, immediateEntry.get())) {
+      const request = new AbortController();
+      const unsubscribe = isForeground.subscribe(() => request.abort());
+      try {
+        return await postCheckIn(entry, {}, request.signal);
+      } catch (error) {
+        if (!request.signal.aborted) throw error;
+        immediateEntry.set(null);
+      } finally {
+        unsubscribe();
+      }
+    }
+    return postCheckIn(entry, { at: entry.at });
+  }
+
   /** Sends the signed-in user's entries in order, and stops at the first that must be retried. */
   const flush = deduplicateCalls(async () => {
     for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
       try {
-        const { data } = await api.POST(`/api/signups/{id}/${entry.action}`, {
-          params: { path: { id: entry.signupId } },
-          body: isSameCheckIn(entry, immediateEntry.get()) ? {} : { at: entry.at },
-        });
-        if (user.get()?.id === entry.userId) acceptedTask.set(data);
+        const task = await sendEntry(entry);
+        if (user.get()?.id === entry.userId) acceptedTask.set(task);
         remove(entry);
       } catch (error) {
         const { isTransient, status, code, params } = toApiError(error);
@@ -87,6 +110,8 @@ export function createCheckInQueue({ api, clock, storage, user, isOnline }: Queu
     if (!isImmediate) return undefined;
 
     await flushing;
+    // The user has left the app, so a rejection stays in the queue until they have seen it.
+    if (!immediateEntry.get()) return undefined;
     const rejection = findEntry(checkIn)?.rejection;
     if (rejection) remove(checkIn);
     immediateEntry.set(null);

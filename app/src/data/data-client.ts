@@ -26,6 +26,7 @@ export function createDataClient(device: Device) {
     api,
     clock,
     isOnline,
+    isForeground: device.isForeground,
     storage: device.storage,
     user: session.user,
   });

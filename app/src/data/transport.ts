@@ -32,8 +32,8 @@ export function createTransport(device: Device, clock: Clock, locale: Observable
   device.hasNetwork.subscribe(() => isOnline.set(device.hasNetwork.get()));
   let failureCount = 0;
 
-  async function fetchResponse(request: ApiRequest<unknown>, timeoutSignal: AbortSignal): Promise<Response> {
-    const { method, path, headers, body, signal } = request;
+  async function fetchResponse(request: ApiRequest<unknown>, signal: AbortSignal): Promise<Response> {
+    const { method, path, headers, body } = request;
     const sentAtMs = Date.now();
     const response = await device.fetch(device.serverUrl + path, {
       method,
@@ -44,7 +44,7 @@ export function createTransport(device: Device, clock: Clock, locale: Observable
         ...(!device.secrets && { 'x-refresh-token-transport': 'cookie' }),
         ...headers,
       },
-      signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
+      signal,
     });
     const serverTime = response.headers.get('x-server-time');
     // A proxy or a captive portal answered, so the status says nothing about the session or the request.
@@ -54,11 +54,15 @@ export function createTransport(device: Device, clock: Clock, locale: Observable
   }
 
   const sendRequest: SendRequest = async (request) => {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    // Safari before 17.4 has no AbortSignal.any.
+    if (request.signal?.aborted) abortRequest();
+    request.signal?.addEventListener('abort', abortRequest);
     const initialFailureCount = failureCount;
     try {
-      const response = await fetchResponse(request, timeout.signal);
+      const response = await fetchResponse(request, controller.signal);
       const result = response.ok
         ? await request.readResponse(response)
         : new ApiError((await response.json()) as Problem);
@@ -72,7 +76,7 @@ export function createTransport(device: Device, clock: Clock, locale: Observable
         failureCount += 1;
         isOnline.set(false);
       }
-      const code = timeout.signal.aborted ? 'connection_timeout' : 'connection_required';
+      const code = controller.signal.aborted ? 'connection_timeout' : 'connection_required';
       throw new ApiError({ status: 0, code }, { cause: error });
     } finally {
       clearTimeout(timer);

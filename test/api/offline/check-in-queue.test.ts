@@ -33,6 +33,22 @@ async function reconnectAt(instant) {
   await client.checkInQueue.flush();
 }
 
+/** Taps "I've started" while online. The phone then suspends the app, and its request, until `resumeTime`. */
+async function enqueueAndSuspend(tapTime, resumeTime) {
+  const fetchFromNetwork = device.fetch;
+  let resumeApp;
+  const resumption = new Promise((resolve) => (resumeApp = resolve));
+  device.fetch = vi.fn((url, init) => resumption.then(() => fetchFromNetwork(url, init)));
+
+  const enqueuing = enqueueAt(tapTime, 'start');
+  await expect.poll(() => device.fetch).toHaveBeenCalled();
+  device.isForeground.set(false);
+  setTime(atTime(resumeTime));
+  device.isForeground.set(true);
+  resumeApp();
+  await enqueuing;
+}
+
 beforeEach(async () => {
   setTime(atTime('08:00'));
   organiser = await app.createPerson({ role: 'organiser' });
@@ -70,6 +86,21 @@ test('an online rejection is returned and not queued', async () => {
   expect(await enqueueAt('08:05', 'start')).toMatchObject({ code: 'check_in_too_early' });
 
   expect(client.checkInQueue.entries.get()).toEqual([]);
+});
+
+test.each(['10:45', '18:00'])(
+  'an online check-in suspended until %s keeps its own time',
+  async (resumeTime) => {
+    await enqueueAndSuspend('10:05', resumeTime);
+
+    expect((await readSignup(volunteer, task)).startedAt).toBe(atTime('10:05'));
+  },
+);
+
+test('the rejection of a suspended check-in is kept', async () => {
+  await enqueueAndSuspend('08:05', '08:10');
+
+  expect(client.checkInQueue.entries.get()).toMatchObject([{ rejection: { code: 'check_in_too_early' } }]);
 });
 
 test('a repeated tap keeps the time of the first', async () => {
