@@ -1,6 +1,7 @@
 /** Makes the web export installable and usable offline. Runs after `expo export`. */
 import { readFile, writeFile } from 'node:fs/promises';
 import config from '../app.config';
+import { addCompileHint } from './add-compile-hint';
 import { buildServiceWorker } from './build-service-worker';
 import { compressFiles } from './compress-files';
 
@@ -26,6 +27,7 @@ async function buildPwa(): Promise<void> {
   const links = '<link rel="manifest" href="/manifest.webmanifest">';
   await writeFile(`${OUTPUT_DIRECTORY}/index.html`, html.replace('</head>', `${links}</head>`));
 
+  await addCompileHint(OUTPUT_DIRECTORY);
   await buildServiceWorker(OUTPUT_DIRECTORY);
   await compressFiles(OUTPUT_DIRECTORY);
 }

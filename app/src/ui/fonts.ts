@@ -18,6 +18,8 @@ let activeFont: Record<'regular' | 'bold', TextStyle> = SYSTEM_FONT;
 let loading: Promise<void> | undefined;
 
 async function loadRubik(): Promise<void> {
+  // The first screen is painted before the font loader runs.
+  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
   await loadAsync({
     Rubik_400Regular: { uri: Rubik_400Regular, display: FontDisplay.SWAP },
     Rubik_600SemiBold: { uri: Rubik_600SemiBold, display: FontDisplay.SWAP },
