@@ -7,7 +7,6 @@ const generatedFiles = [
   '**/dist',
   '**/.expo',
   'test-results',
-  'app/entry/route-files.js',
   'app/public/*.mjs',
   'app/src/data/api-types.d.ts',
 ];

@@ -10,9 +10,13 @@ import { ctx } from 'expo-router/_ctx';
 import * as SplashScreen from 'expo-splash-screen';
 import { App } from '../src/app';
 import { createPhoneDevice } from '../src/device/phone/phone-device';
+import * as screens from '../src/shell/screens';
 
 void SplashScreen.preventAutoHideAsync();
 
 const device = createPhoneDevice();
+const getScreens = () => screens;
 
-registerRootComponent(() => <App device={device} context={ctx} onReady={SplashScreen.hide} />);
+registerRootComponent(() => (
+  <App device={device} context={ctx} getScreens={getScreens} onReady={SplashScreen.hide} />
+));

@@ -6,19 +6,25 @@ import type { Device } from './device/device';
 import { useObservable } from './device/store';
 import { DeviceContext } from './device/use-device';
 import { I18nProvider } from './i18n/i18n-provider';
+import { GetScreensContext, type GetScreens } from './shell/lazy-screen';
 
 interface AppProps extends Pick<ComponentProps<typeof ExpoRoot>, 'context' | 'location'> {
   device: Device;
+  getScreens: GetScreens;
   /** Called once the catalog has loaded and the router has mounted. */
   onReady?: () => void;
 }
 
 // Rendering ExpoRoot again remounts every screen, which would discard their state on a change of locale.
-const Router = memo(function Router({ onReady, ...routerProps }: Omit<AppProps, 'device'>) {
+const Router = memo(function Router({ getScreens, onReady, ...routerProps }: Omit<AppProps, 'device'>) {
   useEffect(() => {
     onReady?.();
   }, [onReady]);
-  return <ExpoRoot {...routerProps} />;
+  return (
+    <GetScreensContext value={getScreens}>
+      <ExpoRoot {...routerProps} />
+    </GetScreensContext>
+  );
 });
 
 export function App({ device, ...routerProps }: AppProps) {

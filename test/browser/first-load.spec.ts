@@ -7,7 +7,7 @@ test.use({ locale: 'ar' });
 
 test('the sign-in screen needs at most 350 KB of compressed JavaScript', async ({ page }) => {
   // The deferred chunk never arrives, which proves that the screen does not depend on it.
-  await page.route('**/deferred-routes-*', () => undefined);
+  await page.route('**/deferred-chunk-*', () => undefined);
   await page.goto('/');
   await expect(page.getByRole('textbox')).toBeEditable();
 
@@ -40,7 +40,7 @@ test('changing language keeps what was typed', async ({ page }) => {
 test('the service worker precaches the screens and not the map', async ({ request }) => {
   const script = await (await request.get('/service-worker.js')).text();
 
-  expect(script).toContain('deferred-routes');
+  expect(script).toContain('deferred-chunk');
   expect(script).not.toContain('maplibre');
 });
 

@@ -2,6 +2,7 @@ import { configure, fireEvent, render, screen } from '@testing-library/react-nat
 import { getMockContext } from 'expo-router/testing-library';
 import { Dimensions, FlatList, TextInput } from 'react-native';
 import { App } from '../../app/src/app';
+import * as screens from '../../app/src/shell/screens';
 import { getLatestCode } from '../support/code-fixtures';
 import { createFakeDevice } from '../support/fake-device';
 
@@ -43,7 +44,7 @@ export function createFakePhone(serverUrl) {
 export function launchApp(device, path = '/') {
   // Responses arrive at any moment, so their updates cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  render(<App device={device} context={routeContext} location={path} />);
+  render(<App device={device} context={routeContext} getScreens={() => screens} location={path} />);
 }
 
 export async function pressControl(role, name) {

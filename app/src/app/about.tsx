@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '../features/community/about-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('AboutScreen');

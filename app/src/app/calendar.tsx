@@ -1,1 +1,3 @@
-export { CalendarScreen as default } from '../features/outreach/calendar-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('CalendarScreen');

@@ -1,1 +1,3 @@
-export { ContactDetailsScreen as default } from '../features/settings/contact-details-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('ContactDetailsScreen');

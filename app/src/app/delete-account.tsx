@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../features/privacy/delete-account-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '../features/inbox/inbox-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('InboxScreen');

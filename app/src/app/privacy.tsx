@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '../features/privacy/privacy-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('PrivacyScreen');

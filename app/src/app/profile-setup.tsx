@@ -1,1 +1,3 @@
-export { ProfileSetupScreen as default } from '../features/profile/profile-setup-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('ProfileSetupScreen');

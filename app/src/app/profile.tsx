@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '../features/profile/profile-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('ProfileScreen');

@@ -1,1 +1,3 @@
-export { ContactsScreen as default } from '../features/safeguarding/contacts/contacts-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('ContactsScreen');

@@ -1,1 +1,3 @@
-export { SessionsScreen as default } from '../features/settings/sessions-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('SessionsScreen');

@@ -1,1 +1,3 @@
-export { StatementScreen as default } from '../features/reports/statement-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('StatementScreen');

@@ -1,1 +1,3 @@
-export { UnsubscribeScreen as default } from '../features/outreach/unsubscribe-screen';
+import { createLazyScreen } from '../shell/lazy-screen';
+
+export default createLazyScreen('UnsubscribeScreen');

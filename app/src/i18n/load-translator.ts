@@ -8,6 +8,10 @@ const CATALOG_LOADERS: Record<Locale, () => Promise<Catalog>> = {
   ar: async () => (await import('@volunteer/core/messages/ar')).ar,
 };
 
+export function loadCatalog(locale: Locale): Promise<Catalog> {
+  return CATALOG_LOADERS[locale]();
+}
+
 export async function loadTranslator(locale: Locale): Promise<Translator> {
-  return createTranslator(locale, await CATALOG_LOADERS[locale]());
+  return createTranslator(locale, await loadCatalog(locale));
 }

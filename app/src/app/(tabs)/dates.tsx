@@ -1,1 +1,3 @@
-export { DatesScreen as default } from '../../features/dates/dates-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('DatesScreen');

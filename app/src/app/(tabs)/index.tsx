@@ -1,1 +1,3 @@
-export { TasksScreen as default } from '../../features/tasks/list/tasks-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('TasksScreen');

@@ -1,1 +1,3 @@
-export { MyTasksScreen as default } from '../../features/my-tasks/my-tasks-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('MyTasksScreen');

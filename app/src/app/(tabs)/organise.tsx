@@ -1,1 +1,3 @@
-export { OrganiseScreen as default } from '../../features/posting/organise-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('OrganiseScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../features/settings/settings-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { RaiseConcernScreen as default } from '../../features/safeguarding/concerns/raise-concern-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('RaiseConcernScreen');

@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '../../features/safeguarding/audit/audit-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('AuditScreen');

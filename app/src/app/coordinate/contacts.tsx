@@ -1,1 +1,3 @@
-export { EditContactsScreen as default } from '../../features/safeguarding/contacts/edit-contacts-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('EditContactsScreen');

@@ -1,1 +1,3 @@
-export { DisclosuresScreen as default } from '../../features/safeguarding/audit/disclosures-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('DisclosuresScreen');

@@ -1,1 +1,3 @@
-export { FeedbackListScreen as default } from '../../features/safeguarding/feedback-list-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('FeedbackListScreen');

@@ -1,1 +1,3 @@
-export { AttentionScreen as default } from '../../features/safeguarding/attention/attention-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('AttentionScreen');

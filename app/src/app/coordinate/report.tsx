@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '../../features/reports/report-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('ReportScreen');

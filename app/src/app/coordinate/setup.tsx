@@ -1,1 +1,3 @@
-export { SetupScreen as default } from '../../features/community/setup-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('SetupScreen');

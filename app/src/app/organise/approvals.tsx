@@ -1,1 +1,3 @@
-export { ApprovalsScreen as default } from '../../features/roster/approvals-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('ApprovalsScreen');

@@ -1,1 +1,3 @@
-export { NewTaskScreen as default } from '../../features/posting/new-task-screen';
+import { createLazyScreen } from '../../shell/lazy-screen';
+
+export default createLazyScreen('NewTaskScreen');

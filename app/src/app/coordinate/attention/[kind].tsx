@@ -1,1 +1,3 @@
-export { AttentionSectionScreen as default } from '../../../features/safeguarding/attention/attention-section-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('AttentionSectionScreen');

@@ -1,1 +1,3 @@
-export { ConcernsScreen as default } from '../../../features/safeguarding/concerns/concerns-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('ConcernsScreen');

@@ -1,1 +1,3 @@
-export { PeopleScreen as default } from '../../../features/people/people-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('PeopleScreen');

@@ -1,1 +1,3 @@
-export { AnnouncementScreen as default } from '../../../features/outreach/announcement-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('AnnouncementScreen');

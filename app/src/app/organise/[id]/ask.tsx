@@ -1,1 +1,3 @@
-export { HelpRequestScreen as default } from '../../../features/outreach/help-request-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('HelpRequestScreen');

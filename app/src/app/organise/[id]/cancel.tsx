@@ -1,1 +1,3 @@
-export { CancelTaskScreen as default } from '../../../features/posting/cancel-task-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('CancelTaskScreen');

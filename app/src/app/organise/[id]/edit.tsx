@@ -1,1 +1,3 @@
-export { EditTaskScreen as default } from '../../../features/posting/edit-task-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('EditTaskScreen');

@@ -1,1 +1,3 @@
-export { HandOverScreen as default } from '../../../features/roster/hand-over-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('HandOverScreen');

@@ -1,1 +1,3 @@
-export { RosterScreen as default } from '../../../features/roster/roster-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('RosterScreen');

@@ -1,1 +1,3 @@
-export { RegisterScreen as default } from '../../../features/roster/register-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('RegisterScreen');

@@ -1,1 +1,3 @@
-export { RepeatTaskScreen as default } from '../../../features/posting/repeat/repeat-task-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('RepeatTaskScreen');

@@ -1,1 +1,3 @@
-export { FeedbackScreen as default } from '../../../features/my-tasks/feedback-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('FeedbackScreen');

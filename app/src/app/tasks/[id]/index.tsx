@@ -1,1 +1,3 @@
-export { TaskScreen as default } from '../../../features/tasks/detail/task-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('TaskScreen');

@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '../../../features/outreach/share-screen';
+import { createLazyScreen } from '../../../shell/lazy-screen';
+
+export default createLazyScreen('ShareScreen');

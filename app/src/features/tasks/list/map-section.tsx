@@ -1,8 +1,8 @@
 import type { TaskFilter, TaskPin } from '@volunteer/core/schemas/tasks';
 import { isolateText } from '@volunteer/core/text/bidi';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, useState } from 'react';
-import type * as TaskMapModule from '../../../components/task-map';
+import { useState } from 'react';
+import { TaskMap } from '../../../components/task-map';
 import { useTaskPins } from '../../../data/tasks';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
@@ -20,21 +20,12 @@ export function MapSection({ filter, selectedPin, onSelect }: MapSectionProps) {
   const { t } = useI18n();
   const pins = useTaskPins(filter);
   const [hasMapFailed, setHasMapFailed] = useState(false);
-  const [mapModule, setMapModule] = useState<typeof TaskMapModule>();
-
-  // The dynamic import keeps the map out of the web app's first load.
-  useEffect(() => {
-    import('../../../components/task-map').then(
-      ({ TaskMap }) => setMapModule({ TaskMap }),
-      () => setHasMapFailed(true),
-    );
-  }, []);
 
   function renderMap() {
     if (hasMapFailed || pins.error) return <Banner message={t('map.unavailable')} />;
-    if (!pins.data || !mapModule) return <LoadingState />;
+    if (!pins.data) return <LoadingState />;
     return (
-      <mapModule.TaskMap
+      <TaskMap
         pins={pins.data.items}
         selectedPostcode={selectedPin?.areaPostcode}
         onSelect={onSelect}
