@@ -3,6 +3,7 @@ import { CommandError, getErrorMessage } from '@volunteer/server/command-error';
 import { prepareDatabase } from '@volunteer/server/db/prepare-database';
 import { startWorker } from '@volunteer/server/delivery/worker';
 import { runCommand } from '@volunteer/server/run-command';
+import { omitBlankValues, parseDatabaseUrl } from '@volunteer/server/settings';
 import { startListening } from '@volunteer/server/start-listening';
 import { createDevServer } from './dev-server';
 import { proxyExpoDevServer } from './expo-dev-server';
@@ -25,12 +26,13 @@ async function startDevServer(): Promise<void> {
     HOST = '127.0.0.1',
     PUBLIC_URL = `http://localhost:${PORT}`,
     DATABASE_URL = getLocalDatabaseUrl(options.empty ? 'volunteer_dev_empty' : 'volunteer_dev'),
-  } = process.env;
+  } = omitBlankValues(process.env);
+  const databaseUrl = parseDatabaseUrl({ DATABASE_URL });
 
-  await createDatabaseIfMissing(DATABASE_URL).catch((error: unknown) => {
+  await createDatabaseIfMissing(databaseUrl).catch((error: unknown) => {
     throw createConnectionError(error);
   });
-  await prepareDatabase(DATABASE_URL, 'development');
+  await prepareDatabase(databaseUrl, 'development');
   const devServer = await createDevServer({
     environment: { ...process.env, PORT, HOST, PUBLIC_URL, DATABASE_URL },
     onMessage({ to, code }) {
