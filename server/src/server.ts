@@ -10,14 +10,14 @@ import type { Services } from './context';
 import type { Api } from './http/api';
 import { ApiError } from './http/api-error';
 import { handleError } from './http/error-handler';
+import { registerJsonBodyParser } from './http/json-body';
 import { registerOpenApi } from './http/openapi';
+import { registerRequestLog } from './http/request-log';
+import { registerApiSecurityHeaders } from './http/security-headers';
 import { compileSerializer } from './http/serialization';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
 import type { Settings } from './settings';
-import { registerJsonBodyParser } from './web/json-body';
-import { registerRequestLog } from './web/request-log';
-import { registerApiSecurityHeaders } from './web/security-headers';
 
 declare module 'fastify' {
   interface FastifyInstance {

@@ -7,7 +7,7 @@ import type { ViewerContext } from '../context';
 import type { Database } from '../db/database';
 import { withTaskLock } from '../db/transactions';
 import { ApiError } from '../http/api-error';
-import { createNotices } from '../notices/create-notices';
+import { createNotices, toTaskNotice } from '../notices/create-notices';
 import { getPublishedTask } from '../tasks/get-published-task';
 import { liveStatuses } from '../tasks/task-columns';
 import { localizeTitle } from './localize-title';
@@ -72,10 +72,9 @@ export async function sendAnnouncement(
 
     await tx.db.insertInto('announcements').values({ taskId, text, createdAt: tx.now }).execute();
     const recipientIds = await listRecipientIds(tx.db, taskId, context.viewer.id);
-    const params = { startsAt: task.startsAt, endsAt: task.endsAt };
     await createNotices(
       tx,
-      recipientIds.map((userId) => ({ userId, kind: 'announcement', taskId, params })),
+      recipientIds.map((userId) => ({ userId, ...toTaskNotice(task, 'announcement') })),
     );
   });
   return listAnnouncements(context, taskId);

@@ -4,7 +4,7 @@ import { getTranslator } from '@volunteer/core/messages/all-translators';
 import type { TaskEdit, TaskFields } from '@volunteer/core/schemas/posting';
 import { listEditIssues } from '@volunteer/core/tasks/edit-issues';
 import { decideLaterFields } from '@volunteer/core/tasks/series-edit';
-import { mergeTaskFields } from '@volunteer/core/tasks/task-fields';
+import { hasSameFields, mergeTaskFields } from '@volunteer/core/tasks/task-fields';
 import { listPublishingIssues, type TaskIssue } from '@volunteer/core/tasks/task-issues';
 import { formatDay } from '@volunteer/core/time/format';
 import type { Instant } from '@volunteer/core/time/instant';
@@ -23,6 +23,10 @@ export interface EditPlan {
   publishes: boolean;
   /** Set if the public area changes. */
   area?: Area;
+}
+
+function hasChanges({ stored, next, publishes }: EditPlan): boolean {
+  return publishes || !hasSameFields(stored, next);
 }
 
 function listPlanIssues({ stored, next, publishes }: EditPlan, now: Instant): TaskIssue[] {
@@ -61,8 +65,8 @@ async function locatePlans(context: ViewerContext, plans: EditPlan[]): Promise<E
 }
 
 /**
- * Returns a valid plan for each of the locked tasks `taskIds`, earliest first. The edit describes the
- * earliest. `context.db` must be the transaction that holds the lock.
+ * Returns a valid plan for each of the locked tasks `taskIds` that changes, earliest first. The edit
+ * describes the earliest. `context.db` must be the transaction that holds the lock.
  */
 export async function planEdit(
   context: ViewerContext,
@@ -81,5 +85,5 @@ export async function planEdit(
   assertNoIssues(listPlanIssues(plan, context.now));
 
   const laterPlans = laterTasks.map((later) => planLaterEdit(context, later, plan));
-  return locatePlans(context, [plan, ...laterPlans]);
+  return locatePlans(context, [plan, ...laterPlans].filter(hasChanges));
 }

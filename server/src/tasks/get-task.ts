@@ -1,3 +1,4 @@
+import { hasPledged } from '@volunteer/core/pledges/has-pledged';
 import type { PrivateFields, Task } from '@volunteer/core/schemas/tasks';
 import { sql } from 'kysely';
 import { canManageTask } from '../access/permissions';
@@ -78,7 +79,7 @@ export async function getTask(
   const canManage = canManageTask(viewer, task);
   if (task.status === 'draft' && !canManage) throw new ApiError('not_found');
 
-  const isParticipant = task.myStatus !== null || task.items.some((item) => item.myQuantity > 0);
+  const isParticipant = task.myStatus !== null || hasPledged(task);
   const announcements = canManage || isParticipant ? task.announcements : [];
   return Object.assign(task, privateFields, { myFacts, canManage, announcements });
 }

@@ -2,7 +2,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
-import { registerWebSecurityHeaders } from './security-headers';
+import { registerWebSecurityHeaders } from '../http/security-headers';
 
 /** Every file name under these paths contains a hash of the content. */
 const HASHED_ASSET_PATH = /^\/(_expo|assets)\//;

@@ -8,7 +8,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { ConcernSubjectField } from '../../../components/concern-subject-field';
 import { EmergencyBanner } from '../../../components/emergency-banner';
 import { TaskSummary } from '../../../components/task-summary';
-import { useApiQuery } from '../../../data/use-api-query';
+import { useTask } from '../../../data/tasks';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
 import { DiscardGuard } from '../../../ui/discard-guard';
@@ -20,7 +20,7 @@ import { Screen } from '../../../ui/screen';
 
 /** A suspended person cannot read the task, but their concern is still linked to it. */
 function TaskRow({ taskId }: { taskId: string }) {
-  const { data: task } = useApiQuery('/api/tasks/{id}', { path: { id: taskId } });
+  const { data: task } = useTask(taskId);
   return task ? <TaskSummary task={task} /> : null;
 }
 

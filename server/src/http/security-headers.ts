@@ -1,7 +1,7 @@
 import helmet from 'helmet';
-import type { Api } from '../http/api';
 import { listMapOrigins } from '../map/settings';
 import type { Settings } from '../settings';
+import type { Api } from './api';
 
 type Directives = Record<string, string[]>;
 

@@ -1,4 +1,4 @@
-import type { Api } from '../http/api';
+import type { Api } from './api';
 
 /** Logs the route's pattern and never the URL, whose path and query can hold a secret or a name. */
 export function registerRequestLog(server: Api): void {

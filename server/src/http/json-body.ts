@@ -1,4 +1,4 @@
-import type { Api } from '../http/api';
+import type { Api } from './api';
 
 /** Treats an empty JSON body as no body, because many clients send the content type with every request. */
 export function registerJsonBodyParser(api: Api): void {
