@@ -30,8 +30,8 @@ const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 /** A smaller reply fits in about one packet as it is. */
 const COMPRESSION_THRESHOLD_BYTES = 2048;
-/** Up to this size, one call costs less time and memory than a compression stream. */
-const SYNC_COMPRESSION_LIMIT_BYTES = 64 * 1024;
+/** One call costs less than a compression stream, and up to this size blocks for a few milliseconds at most. */
+const SYNC_COMPRESSION_LIMIT_BYTES = 1024 * 1024;
 
 async function registerApi(api: Api, services: Services): Promise<void> {
   await api.register(compress, {
