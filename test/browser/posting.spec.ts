@@ -134,6 +134,16 @@ test('editing a title reveals its translations for review', async ({ page, openA
   await expect(getField(page, 'Title (Turkish)')).toHaveValue('Salon temizliği');
 });
 
+test('an edit opened from a link asks before Back discards it', async ({ page, openAs }) => {
+  const task = await createTask(organiser);
+  await openAs(organiser, `/organise/${task.id}/edit`);
+  await getField(page, 'Until').fill('13:00');
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('dialog', { name: 'Leave without saving?' })).toBeVisible();
+});
+
 test('an edit shows whom it affects before it is saved', async ({ app, page, openAs }) => {
   const task = await createTask(organiser);
   const busyVolunteer = await app.createPerson({ displayName: 'Bilal' });

@@ -11,7 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/use-device';
 import { useFontScale } from './font-scale';
-import { ScreenContext } from './screen-context';
+import { BackInterceptorContext, ScreenContext, type BackInterceptor } from './screen-context';
 import { BackButton } from './screen-header';
 import { sizes, spacing, useColors, useIsWideLayout } from './theme';
 
@@ -59,6 +59,7 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
 
   const { setTitle, focusScreen, interceptBackButton } = useDevice();
   const screenRef = useRef<View>(null);
+  const backInterceptorRef = useRef<BackInterceptor>(null);
   useFocusEffect(
     useCallback(() => {
       setTitle(title);
@@ -80,12 +81,14 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
           paddingHorizontal: Math.max(insets.left, insets.right),
         }}
       >
-        {hasBackButton && (
-          <View style={columnStyle}>
-            <BackButton fallbackHref={backHref ?? '/'} onPress={onBack} />
-          </View>
-        )}
-        <View style={{ flex: 1 }}>{children}</View>
+        <BackInterceptorContext value={backInterceptorRef}>
+          {hasBackButton && (
+            <View style={columnStyle}>
+              <BackButton fallbackHref={backHref ?? '/'} onPress={onBack} />
+            </View>
+          )}
+          <View style={{ flex: 1 }}>{children}</View>
+        </BackInterceptorContext>
         {footer && isFooterFixed ? (
           <ScrollView
             // A browser announces a banner reliably only inside a live region that already exists.

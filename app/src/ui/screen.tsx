@@ -1,7 +1,7 @@
 import { useCallback, useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Stack } from './layout';
-import { BackInterceptorContext, ScrollToViewContext, type BackInterceptor } from './screen-context';
+import { ScrollToViewContext } from './screen-context';
 import { ScreenFrame, useIsFooterFixed, type ScreenFrameProps } from './screen-frame';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { spacing } from './theme';
@@ -20,7 +20,6 @@ interface ScreenProps extends ScreenFrameProps, ScreenHeaderProps {
 export function Screen({ onRefresh, scrollRef: parentScrollRef, end, children, ...props }: ScreenProps) {
   const scrollProps = useScrollProps({ wide: props.wide, onRefresh });
   const isFooterFixed = useIsFooterFixed();
-  const backInterceptorRef = useRef<BackInterceptor>(null);
   const ownScrollRef = useRef<ScrollView>(null);
   const scrollRef = parentScrollRef ?? ownScrollRef;
   const contentRef = useRef<View>(null);
@@ -34,17 +33,15 @@ export function Screen({ onRefresh, scrollRef: parentScrollRef, end, children, .
   );
 
   return (
-    <BackInterceptorContext value={backInterceptorRef}>
-      <ScreenFrame {...props}>
-        <ScrollView {...scrollProps} ref={scrollRef}>
-          <View ref={contentRef} style={{ gap: spacing.lg }}>
-            <ScreenHeader {...props} />
-            <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
-            {props.footer && !isFooterFixed ? <Stack gap="sm">{props.footer}</Stack> : null}
-            {end}
-          </View>
-        </ScrollView>
-      </ScreenFrame>
-    </BackInterceptorContext>
+    <ScreenFrame {...props}>
+      <ScrollView {...scrollProps} ref={scrollRef}>
+        <View ref={contentRef} style={{ gap: spacing.lg }}>
+          <ScreenHeader {...props} />
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+          {props.footer && !isFooterFixed ? <Stack gap="sm">{props.footer}</Stack> : null}
+          {end}
+        </View>
+      </ScrollView>
+    </ScreenFrame>
   );
 }

@@ -77,48 +77,41 @@ function EditTaskForm({ task }: { task: EditableTask }) {
       />
     );
   }
+  if (review?.edit.version === version) {
+    return <ReviewStep {...review} onBack={() => setReview(null)} onConfirm={() => saveEdit(review.edit)} />;
+  }
   return (
-    <>
-      {review?.edit.version === version ? (
-        <ReviewStep {...review} onBack={() => setReview(null)} onConfirm={() => saveEdit(review.edit)} />
-      ) : (
-        <Screen
-          title={t('posting.form.editTitle')}
-          backHref={`/organise/${id}`}
-          wide
-          footer={
-            <>
-              <FormError control={form.control} />
-              <Button
-                variant="filled"
-                label={t(isDraft ? 'posting.form.publish' : 'posting.form.saveChanges')}
-                onPress={createSaveHandler('open')}
-              />
-            </>
-          }
-        >
-          <SeriesScopeField
-            laterCount={task.laterCount}
-            laterHint={t('posting.scope.editHint')}
-            includeLater={includeLater}
-            onChange={setIncludeLater}
+    <Screen
+      title={t('posting.form.editTitle')}
+      backHref={`/organise/${id}`}
+      wide
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button
+            variant="filled"
+            label={t(isDraft ? 'posting.form.publish' : 'posting.form.saveChanges')}
+            onPress={createSaveHandler('open')}
           />
-          <TaskFormFields
-            form={form}
-            actions={
-              isDraft && (
-                <Button
-                  icon={Save}
-                  label={t('posting.form.saveDraft')}
-                  onPress={createSaveHandler('draft')}
-                />
-              )
-            }
-          />
-        </Screen>
-      )}
+        </>
+      }
+    >
+      <SeriesScopeField
+        laterCount={task.laterCount}
+        laterHint={t('posting.scope.editHint')}
+        includeLater={includeLater}
+        onChange={setIncludeLater}
+      />
+      <TaskFormFields
+        form={form}
+        actions={
+          isDraft && (
+            <Button icon={Save} label={t('posting.form.saveDraft')} onPress={createSaveHandler('draft')} />
+          )
+        }
+      />
       <DiscardGuard hasChanges={form.formState.isDirty} />
-    </>
+    </Screen>
   );
 }
 
@@ -157,6 +150,7 @@ function ReviewStep({
           outcome={outcome}
         />
       ))}
+      <DiscardGuard hasChanges />
     </Screen>
   );
 }
