@@ -32,10 +32,18 @@ export async function listParticipants(db: Database, taskIds: string[]): Promise
   return rows;
 }
 
+/** Someone who loses their place on a task is not listed a second time for their pledges on it. */
+function omitRedundantEffects(effects: Effect[]): Effect[] {
+  const getKey = ({ participant }: Effect) =>
+    `${participant.taskId} ${participant.userId ?? participant.signupId}`;
+  const cancelledKeys = new Set(effects.filter(({ outcome }) => outcome === 'cancelled').map(getKey));
+  return effects.filter((effect) => effect.outcome === 'cancelled' || !cancelledKeys.has(getKey(effect)));
+}
+
 /** Groups `effects` by person and outcome, in order of name. */
 export function summarizeImpact(taskCount: number, effects: Effect[]): Impact {
   const groups = new Map<string, Effect & { taskIds: Set<string> }>();
-  for (const { participant, outcome } of effects) {
+  for (const { participant, outcome } of omitRedundantEffects(effects)) {
     const key = JSON.stringify([participant.userId ?? participant.signupId, outcome]);
     const group = groups.get(key) ?? { participant, outcome, taskIds: new Set() };
     group.taskIds.add(participant.taskId);

@@ -239,6 +239,14 @@ describe('the preview', () => {
     ]);
   });
 
+  test('lists a pledger who loses their place once', async () => {
+    const task = await createJoinedTask(ITEMS_TASK);
+    await pledgeFirstItem(volunteer, task);
+    await joinTask(volunteer, await createTask(organiser, NEXT_WEEK));
+
+    expect((await previewEdit(organiser, task, NEXT_WEEK)).people).toMatchObject([{ outcome: 'cancelled' }]);
+  });
+
   test('saves nothing and notifies nobody', async () => {
     const task = await createJoinedTask();
 
