@@ -24,12 +24,13 @@ export function AddressRow({ task }: { task: PrivateFields }) {
   return <FactRow icon={MapPin} text={text} direction="ltr" action={action} />;
 }
 
-export function RecipientPhoneRow({ task }: { task: PrivateFields }) {
+export function RecipientPhoneRow({ task }: { task: PrivateFields & { canManage?: boolean } }) {
   const { t } = useI18n();
   const { dialPhone } = useDevice();
   const phoneNumber = task.recipientPhonePrivate;
   if (!phoneNumber) return null;
-  const action = { label: t('tasks.facts.callNeighbour'), onPress: () => void dialPhone(phoneNumber) };
+  const label = t(task.canManage ? 'roster.callRecipient' : 'tasks.facts.callNeighbour');
+  const action = { label, onPress: () => void dialPhone(phoneNumber) };
   return <FactRow icon={Phone} text={phoneNumber} direction="ltr" action={action} />;
 }
 

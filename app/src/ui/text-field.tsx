@@ -45,8 +45,8 @@ export function TextField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
-        // An empty value has no direction of its own, so the caret follows the interface.
-        dir={direction === 'auto' && props.value === '' ? layoutDirection : direction}
+        // An empty value or a number has no direction of its own, so it follows the interface.
+        dir={direction === 'auto' && /^\p{Number}*$/u.test(props.value) ? layoutDirection : direction}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         onChangeText={onChange}

@@ -12,6 +12,7 @@ import { useApiQuery } from '../../data/use-api-query';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { FactRow } from '../../ui/fact-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -60,10 +61,12 @@ export function HelpRequestScreen() {
               <Banner tone="success" message={t('outreach.ask.notified', { count: notifiedCount })} />
             )}
             <Section title={t('outreach.ask.who')}>
-              <FactRow icon={MapPin} text={t('outreach.ask.matching')} />
-              <FactRow icon={Clock} text={t('outreach.ask.free')} />
-              <FactRow icon={Bell} text={t('outreach.ask.limit')} />
-              <FactRow icon={EyeOff} text={t('outreach.ask.anonymous')} />
+              <Card>
+                <FactRow icon={MapPin} text={t('outreach.ask.matching')} />
+                <FactRow icon={Clock} text={t('outreach.ask.free')} />
+                <FactRow icon={Bell} text={t('outreach.ask.limit')} />
+                <FactRow icon={EyeOff} text={t('outreach.ask.anonymous')} />
+              </Card>
             </Section>
           </>
         )}

@@ -26,7 +26,9 @@ export function ResultScreen({ title, message, task, doneHref, affectsRecipient 
       <Banner tone="success" message={message} />
       {affectsRecipient && task.atHome && (
         <Banner message={t('signups.phoneRecipient')}>
-          <RecipientPhoneRow task={{ recipientPhonePrivate: task.recipientPhonePrivate ?? undefined }} />
+          <RecipientPhoneRow
+            task={{ recipientPhonePrivate: task.recipientPhonePrivate ?? undefined, canManage: true }}
+          />
         </Banner>
       )}
       <Button variant="filled" label={t('common.done')} onPress={close} />

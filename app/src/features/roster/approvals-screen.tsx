@@ -12,6 +12,7 @@ import { Stack } from '../../ui/layout';
 import { ListScreen } from '../../ui/list-screen';
 import { SplitView } from '../../ui/split-view';
 import { EmptyState } from '../../ui/states';
+import { spacing } from '../../ui/theme';
 import { RequestCard } from './people/request-card';
 import { useAnsweredRequests } from './people/use-answered-requests';
 
@@ -47,7 +48,7 @@ function ApprovalQueue() {
       list={{ ...list, items: rows }}
       getKey={({ request }) => request.id}
       renderItem={({ request, isFirstOfTask }) => (
-        <Stack>
+        <Stack style={isFirstOfTask && { paddingTop: spacing.md }}>
           {isFirstOfTask && <TaskHeading task={request.task} />}
           <RequestCard
             task={request.task}

@@ -14,6 +14,7 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
     rating: 'متوسط التقييم',
   },
   pairIncomplete: 'لا يمكن تنفيذ المهمة بعد. يلزم تأكيد مشاركة متطوعَين اثنين.',
+  callRecipient: 'الاتصال بالجار',
   lead: {
     title: 'نشاط الأطفال هذا يحتاج إلى مشرف',
     message:
@@ -82,6 +83,7 @@ export const roster: Translation<typeof en.roster, 'ar'> = {
     attended: 'تأكيد الحضور',
     actionNamed: '{{action}}: {{name}}',
     arrivedAt: 'الوصول {{time}}',
+    opensAt: 'لم تبدأ ساعات هذه المشاركة بعد. يُفتح تسجيل الوصول يوم {{when}}.',
     arrivedAndLeft: 'الوصول {{arrival}}، المغادرة {{departure}}',
     label: 'الحضور',
     statuses: { started: 'هنا الآن', finished: 'حضور ثم مغادرة', no_show: 'غياب' },

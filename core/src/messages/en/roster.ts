@@ -11,6 +11,7 @@ export const roster = {
     rating: 'Average rating',
   },
   pairIncomplete: 'Not going ahead yet. This task needs two confirmed volunteers.',
+  callRecipient: 'Call the neighbour',
   lead: {
     title: 'This children’s activity needs a lead',
     message:
@@ -80,6 +81,7 @@ export const roster = {
     attended: 'They came',
     actionNamed: '{{action}}: {{name}}',
     arrivedAt: 'Arrived {{time}}',
+    opensAt: 'Their hours have not started. Check-in opens on {{when}}.',
     arrivedAndLeft: 'Arrived {{arrival}}, left {{departure}}',
     label: 'Attendance',
     statuses: { started: 'Still here', finished: 'Came and left', no_show: 'Did not come' },

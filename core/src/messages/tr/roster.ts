@@ -14,6 +14,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     rating: 'Ortalama puan',
   },
   pairIncomplete: 'Görev henüz yapılamıyor. İki gönüllünün yerinin kesinleşmesi gerekiyor.',
+  callRecipient: 'Komşuyu ara',
   lead: {
     title: 'Bu çocuk etkinliğine bir sorumlu gerekiyor',
     message:
@@ -84,6 +85,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     attended: 'Katıldı',
     actionNamed: '{{action}}: {{name}}',
     arrivedAt: 'Geliş {{time}}',
+    opensAt: 'Seçtiği saatler henüz başlamadı. Başlama kaydının açılacağı zaman: {{when}}.',
     arrivedAndLeft: 'Geliş {{arrival}}, ayrılış {{departure}}',
     label: 'Katılım',
     statuses: { started: 'Hâlâ burada', finished: 'Geldi ve ayrıldı', no_show: 'Gelmedi' },

@@ -1,9 +1,10 @@
 import { getEntryName } from '@volunteer/core/reports/register-table';
 import type { RosterEntry, RosterTask } from '@volunteer/core/schemas/roster';
 import type { AttendanceRecord } from '@volunteer/core/schemas/signups';
-import { decideAttendanceRecord } from '@volunteer/core/signups/attendance';
+import { decideAttendanceRecord, getCheckInOpensAt } from '@volunteer/core/signups/attendance';
 import { UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
 import { isolateText } from '@volunteer/core/text/bidi';
+import { formatDayAndTime } from '@volunteer/core/time/format';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
@@ -15,15 +16,19 @@ import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ConfirmButton } from '../../../ui/confirmation';
+import { useFontScale } from '../../../ui/font-scale';
 import { Icon } from '../../../ui/icon';
-import { Column, Divider, Row, Stack } from '../../../ui/layout';
+import { Divider, Row, Stack } from '../../../ui/layout';
 import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { getQuickAction } from '../check-in';
+import { getQuickAction, hasCheckInOpened } from '../check-in';
 import { AttendanceForm } from './attendance-form';
 import { describeStatus, EntrySummary } from './entry-summary';
 import { PersonLink } from './person-link';
+
+// Check out appears by itself, so the name gives way to it instead of moving the rows below.
+const NAME_WIDTH = 200;
 
 function RemoveButton({ entry }: { entry: RosterEntry }) {
   const { t } = useI18n();
@@ -42,8 +47,9 @@ function RemoveButton({ entry }: { entry: RosterEntry }) {
 
 /** A person on the roster, with a one-tap attendance button. Pressing the name opens the other actions. */
 export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntry }) {
-  const { t } = useI18n();
+  const { t, locale } = useI18n();
   const now = useNow();
+  const fontScale = useFontScale();
   const recordAttendance = useRecordAttendance(entry.id);
   const [panel, setPanel] = useState<'closed' | 'open' | 'saved'>('closed');
   // Only a change made on this card is announced, or every arrival at a large event would be read out.
@@ -72,7 +78,7 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
   return (
     <Card accessibilityLabel={name}>
       <Row wrap>
-        <Column minWidth={185}>
+        <Stack style={[styles.name, quickAction?.name === 'leave' && { flexBasis: NAME_WIDTH * fontScale }]}>
           <Touchable
             aria-expanded={isOpen}
             onPress={() => setPanel(isOpen ? 'closed' : 'open')}
@@ -83,17 +89,19 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
               <EntrySummary task={task} entry={entry} />
             </Stack>
           </Touchable>
-        </Column>
+        </Stack>
         {quickAction && !isOpen && (
-          <Button
-            variant={quickAction.name === 'leave' ? 'quiet' : 'outline'}
-            label={t(`roster.attendance.${quickAction.name}`)}
-            accessibilityLabel={t('roster.attendance.actionNamed', {
-              action: t(`roster.attendance.${quickAction.name}`),
-              name,
-            })}
-            onPress={() => saveRecord(quickAction.record)}
-          />
+          <Stack style={styles.action}>
+            <Button
+              variant={quickAction.name === 'leave' ? 'quiet' : 'outline'}
+              label={t(`roster.attendance.${quickAction.name}`)}
+              accessibilityLabel={t('roster.attendance.actionNamed', {
+                action: t(`roster.attendance.${quickAction.name}`),
+                name,
+              })}
+              onPress={() => saveRecord(quickAction.record)}
+            />
+          </Stack>
         )}
       </Row>
       <ErrorBanner error={recordAttendance.error} />
@@ -101,6 +109,14 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
       {isOpen && (
         <>
           <Divider />
+          {!canCorrect && hasCheckInOpened(task, now) && (
+            <Banner
+              announced={false}
+              message={t('roster.attendance.opensAt', {
+                when: formatDayAndTime(getCheckInOpensAt(entry), locale),
+              })}
+            />
+          )}
           {canCorrect && <AttendanceForm entry={entry} onSaved={() => setPanel('saved')} />}
           {canRemove && <RemoveButton entry={entry} />}
           <PersonLink entry={entry} />
@@ -110,4 +126,9 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
   );
 }
 
-const styles = StyleSheet.create({ toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  // The action stands beside a name that leaves room for it, and otherwise fills a line of its own.
+  name: { flexGrow: 1000, flexShrink: 1 },
+  action: { flexGrow: 1 },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

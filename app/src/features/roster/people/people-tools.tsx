@@ -5,7 +5,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useNow } from '../../../data/use-now';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
@@ -26,7 +25,7 @@ interface PeopleToolsProps {
 export function PeopleTools({ task, people, isLongList }: PeopleToolsProps) {
   const { t } = useI18n();
   const now = useNow();
-  const [isAddingGuest, setIsAddingGuest] = useState(false);
+  const { isAddingGuest, setIsAddingGuest } = people;
   const acceptsGuests = task.capacity > 0 && allowsGuests(task) && task.status !== 'cancelled';
   const showsGuestButton = acceptsGuests && (!people.isSearching || people.rows.length === 0);
   const showsArrivalFilter = isLongList && !people.isSearching && hasCheckInOpened(task, now);
@@ -57,6 +56,7 @@ export function PeopleTools({ task, people, isLongList }: PeopleToolsProps) {
 
 export function PeopleEmptyState({ task, people }: { task: RosterTask; people: PeopleList }) {
   const { t } = useI18n();
+  if (people.isAddingGuest) return null;
   if (people.isSearching) {
     return (
       <EmptyState icon={Search} title={t('roster.noMatch.title')} message={t('roster.noMatch.message')} />

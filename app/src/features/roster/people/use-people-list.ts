@@ -3,6 +3,7 @@ import type { Roster, RosterEntry, RosterTask } from '@volunteer/core/schemas/ro
 import { toSearchKey } from '@volunteer/core/text/normalize';
 import { useState } from 'react';
 import { useI18n } from '../../../i18n/use-i18n';
+import { useResultCountAnnouncement } from '../../../ui/use-announcement';
 import { useAnsweredRequests } from './use-answered-requests';
 
 export interface PeopleRow {
@@ -18,6 +19,7 @@ export type PeopleList = ReturnType<typeof usePeopleList>;
 export function usePeopleList(roster: Roster | undefined, entries: RosterEntry[]) {
   const { locale } = useI18n();
   const [search, setSearch] = useState('');
+  const [isAddingGuest, setIsAddingGuest] = useState(false);
   // Those who had arrived when the filter was turned on, or null while it is off.
   const [hiddenIds, setHiddenIds] = useState<string[] | null>(null);
   const { requests, recordAnswer } = useAnsweredRequests(
@@ -53,6 +55,9 @@ export function usePeopleList(roster: Roster | undefined, entries: RosterEntry[]
     ...createRows('expected', sortedEntries.filter(isOnRegister)),
     ...createRows('ended', endedEntries),
   ];
+  const results = [...rows, ...matchingNeeds.flatMap((need) => need.pledges)];
+  useResultCountAnnouncement(isSearching ? { items: results } : undefined);
+
   return {
     rows,
     matchingNeeds,
@@ -60,6 +65,8 @@ export function usePeopleList(roster: Roster | undefined, entries: RosterEntry[]
     search,
     setSearch,
     isSearching,
+    isAddingGuest,
+    setIsAddingGuest,
     hidesArrived: hiddenIds !== null,
     setHidesArrived,
   };
