@@ -17,6 +17,10 @@ const FEW_ROWS = {
 };
 const MANY_ROWS = { ...FEW_ROWS, personCount: 100, openTaskCount: 100, openTaskInterval: 6 };
 
+// The scenario suspends a random person, whose kinds of signup decide which queries run.
+// multi-task-query-counts.test.ts counts a suspension on fixed data instead.
+const SUSPENSION_LABEL = 'PATCH /api/people/{id}';
+
 /** Runs the benchmark's scenario on a community of `size`, and records the queries of each call by label. */
 async function countScenarioQueries(size, groupSize) {
   const app = await createTestServer({ clock: createFakeClock() });
@@ -74,7 +78,7 @@ test('the scenario calls every operation in the OpenAPI document', () => {
 
 test('no route runs more queries when there are more rows', () => {
   const growingCalls = Object.keys(fewRows.queryCounts)
-    .filter((label) => label !== 'sweep')
+    .filter((label) => label !== 'sweep' && label !== SUSPENSION_LABEL)
     .map((label) => ({ label, fewRows: fewRows.queryCounts[label], manyRows: manyRows.queryCounts[label] }))
     .filter((counts) => counts.manyRows > counts.fewRows);
 
