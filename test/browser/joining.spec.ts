@@ -41,8 +41,9 @@ test('4. Approval', async ({ page, openAs, openOtherDeviceAs }) => {
   await expect(page.getByText('1 Example Street')).toBeHidden();
 
   const organiserPage = await openOtherDeviceAs(organiser, `/organise/${task.id}`);
-  await organiserPage.getByRole('button', { name: /^Approve/ }).click();
-  await expect.poll(async () => (await readTask(volunteer, task)).myStatus).toBe('confirmed');
+  await organiserPage.getByRole('button', { name: 'Approve Yusuf' }).click();
+  await expect(organiserPage.getByText('Approved. We have told them.')).toBeVisible();
+  expect((await readTask(volunteer, task)).myStatus).toBe('confirmed');
 
   await page.reload();
   await expect(page.getByText('You’re confirmed')).toBeVisible();
