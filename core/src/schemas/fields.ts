@@ -14,7 +14,8 @@ function isInSupportedYears(isoText: string): boolean {
   return isoText >= '2000' && isoText < '2100';
 }
 
-export const idSchema = z.guid();
+/** Lower case, as PostgreSQL prints it, so that ids can be compared as strings. */
+export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const localeSchema = z.enum(LOCALES);
 

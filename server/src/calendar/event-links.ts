@@ -17,7 +17,7 @@ function computeSignature({ settings }: Context, claims: Omit<EventLinkQuery, 's
 export function createEventLink(context: ViewerContext, taskId: string): { path: string } {
   const claims = {
     userId: context.viewer.id,
-    taskId: taskId.toLowerCase(),
+    taskId,
     expiresAt: addMinutes(context.now, LIFETIME_MINUTES),
   };
   const query = new URLSearchParams({ ...claims, signature: computeSignature(context, claims) });

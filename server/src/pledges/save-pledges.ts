@@ -27,7 +27,7 @@ function listItems(tx: Transaction, taskId: string, userId: string) {
     .execute();
 }
 
-/** If `pledges` name an item twice, the last one applies. */
+/** If `pledges` name an item twice, the last one applies. A rejection is thrown before any write. */
 export async function savePledges(
   tx: Transaction,
   task: TaskFacts,
@@ -37,7 +37,7 @@ export async function savePledges(
   if (pledges.length === 0) return;
 
   const items = await listItems(tx, task.id, userId);
-  const quantitiesById = new Map(pledges.map(({ itemId, quantity }) => [itemId.toLowerCase(), quantity]));
+  const quantitiesById = new Map(pledges.map(({ itemId, quantity }) => [itemId, quantity]));
   const changes = [...quantitiesById].flatMap(([itemId, quantity]) => {
     const item = items.find(({ id }) => id === itemId);
     if (!item) throw new ApiError('not_found');
