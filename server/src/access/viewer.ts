@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { SessionClaims } from '../auth/access-tokens';
-import { precompileQuery } from '../db/precompile';
+import { precompileBatchQuery } from '../db/precompile';
 import type { UserRow } from '../db/tables/accounts';
 
 /** The signed-in person, with the profile fields that matching needs. */
@@ -28,20 +28,16 @@ interface ViewerLookup extends SessionClaims {
   now: Instant;
 }
 
-const selectViewers = precompileQuery(
-  { lookups: 'jsonb' },
-  ({ lookups }) => sql<(Viewer | null)[]>`
-    select json_agg((
-      select json_build_object(
-        'id', users.id, 'sessionId', sessions.id, 'role', role, 'suspended', suspended, 'locale', locale,
-        'profileComplete', profile_complete, 'areaLat', area_lat, 'areaLng', area_lng, 'radiusKm', radius_km,
-        'languages', languages, 'interests', interests, 'availabilityMask', availability_mask
-      )
-      from sessions join users on users.id = sessions.user_id
-      where sessions.id = lookup."sessionId" and users.id = lookup."userId" and sessions.expires_at > lookup.now
-    ) order by lookup.ordinality)
-    from rows from (jsonb_to_recordset(${lookups}) as ("sessionId" uuid, "userId" uuid, now timestamptz))
-      with ordinality as lookup`,
+const selectViewers = precompileBatchQuery(
+  { sessionId: 'uuid', userId: 'uuid', now: 'timestamptz' },
+  ({ sessionId, userId, now }) => sql<Viewer>`
+    select json_build_object(
+      'id', users.id, 'sessionId', sessions.id, 'role', role, 'suspended', suspended, 'locale', locale,
+      'profileComplete', profile_complete, 'areaLat', area_lat, 'areaLng', area_lng, 'radiusKm', radius_km,
+      'languages', languages, 'interests', interests, 'availabilityMask', availability_mask
+    )
+    from sessions join users on users.id = sessions.user_id
+    where sessions.id = ${sessionId} and users.id = ${userId} and sessions.expires_at > ${now}`,
 );
 
 /**
@@ -49,8 +45,8 @@ const selectViewers = precompileQuery(
  * Requests that arrive in the same iteration of the event loop share one query. Nothing is cached.
  */
 export function createViewerLoader(pool: pg.Pool) {
-  return new DataLoader<ViewerLookup, Viewer | null>(
-    async (lookups) => (await selectViewers(pool, { lookups: JSON.stringify(lookups) })) ?? [],
-    { cache: false, batchScheduleFn: setImmediate },
-  );
+  return new DataLoader<ViewerLookup, Viewer | null>((lookups) => selectViewers(pool, lookups), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
 }

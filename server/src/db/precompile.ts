@@ -7,6 +7,7 @@ export type SqlValue<Value> = Value | Expression<unknown>;
 
 interface ValueBySqlType {
   uuid: string;
+  'uuid[]': readonly string[];
   text: string | null;
   'text[]': readonly string[];
   timestamptz: string | null;
@@ -16,29 +17,35 @@ interface ValueBySqlType {
   boolean: boolean;
 }
 
+type SqlTypes = Record<string, keyof ValueBySqlType>;
+type Placeholders<Types extends SqlTypes> = Record<keyof Types, Expression<unknown>>;
+type Values<Types extends SqlTypes> = { [Name in keyof Types]: ValueBySqlType[Types[Name]] };
+
+function createPlaceholders<Types extends SqlTypes>(
+  sqlTypes: Types,
+  getSql: (name: string, index: number) => string,
+) {
+  const entries = Object.entries(sqlTypes).map(([name, sqlType], index) => [
+    name,
+    sql.raw(`${getSql(name, index)}::${sqlType}`),
+  ]);
+  return Object.fromEntries(entries) as Placeholders<Types>;
+}
+
 /**
  * For the busiest requests, where building a statement and mapping its rows cost more than running it.
  * `sqlTypes` names the parameters, and `buildQuery` is called once with a placeholder for each.
  * The returned function sends the statement at once and resolves to the first column of its first row.
  */
-export function precompileQuery<const SqlTypes extends Record<string, keyof ValueBySqlType>, Result>(
-  sqlTypes: SqlTypes,
-  buildQuery: (parameters: Record<keyof SqlTypes, Expression<unknown>>) => RawBuilder<Result>,
+export function precompileQuery<const Types extends SqlTypes, Result>(
+  sqlTypes: Types,
+  buildQuery: (parameters: Placeholders<Types>) => RawBuilder<Result>,
 ) {
-  const names: (keyof SqlTypes)[] = Object.keys(sqlTypes);
-  const placeholders = names.map((name, index) => [
-    name,
-    sql.raw(`$${index + 1}::${String(sqlTypes[name])}`),
-  ]);
-  const text = compileQueryText(
-    buildQuery(Object.fromEntries(placeholders) as Record<keyof SqlTypes, Expression<unknown>>),
-  );
+  const names: (keyof Types)[] = Object.keys(sqlTypes);
+  const text = compileQueryText(buildQuery(createPlaceholders(sqlTypes, (_name, index) => `$${index + 1}`)));
   const statementName = getStatementName(text, names.length);
 
-  return async (
-    client: QueryClient,
-    values: { [Name in keyof SqlTypes]: ValueBySqlType[SqlTypes[Name]] },
-  ): Promise<Result | undefined> => {
+  return async (client: QueryClient, values: Values<Types>): Promise<Result | undefined> => {
     const { rows } = await client.query<[Result]>({
       name: statementName,
       text,
@@ -47,4 +54,26 @@ export function precompileQuery<const SqlTypes extends Record<string, keyof Valu
     });
     return rows[0]?.[0];
   };
+}
+
+/**
+ * As `precompileQuery`, for a query that returns one value or no row. The returned function runs it for each
+ * element of `batch`, all in one statement, and resolves to the values in the same order, with null for no row.
+ */
+export function precompileBatchQuery<const Types extends SqlTypes, Result>(
+  sqlTypes: Types,
+  buildQuery: (parameters: Placeholders<Types>) => RawBuilder<Result>,
+) {
+  const definitions = Object.entries(sqlTypes).map(([name, sqlType]) => `"${name}" ${sqlType}`);
+  const query = buildQuery(createPlaceholders(sqlTypes, (name) => `batch."${name}"`));
+  const runQuery = precompileQuery(
+    { elements: 'jsonb' },
+    ({ elements }) => sql<(Result | null)[] | null>`
+      select json_agg((${query}) order by batch.ordinality)
+      from rows from (jsonb_to_recordset(${elements}) as (${sql.raw(definitions.join(', '))}))
+        with ordinality as batch`,
+  );
+
+  return async (client: QueryClient, batch: readonly Values<Types>[]): Promise<(Result | null)[]> =>
+    (await runQuery(client, { elements: JSON.stringify(batch) })) ?? [];
 }

@@ -4,7 +4,7 @@ import { decideJoin } from '@volunteer/core/signups/decide-join';
 import type { ViewerContext } from '../context';
 import { withTaskLock } from '../db/transactions';
 import { ApiError, assertAllowed } from '../http/api-error';
-import { lockVolunteer } from '../signups/lock-volunteer';
+import { lockVolunteer } from '../signups/lock-volunteers';
 import { getTask } from '../tasks/get-task';
 
 /** Accepts only a volunteer whom nothing but the task's capacity prevents from joining. */

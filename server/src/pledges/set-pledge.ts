@@ -2,7 +2,7 @@ import type { Task } from '@volunteer/core/schemas/tasks';
 import type { ViewerContext } from '../context';
 import { withTaskLock } from '../db/transactions';
 import { ApiError } from '../http/api-error';
-import { lockVolunteer } from '../signups/lock-volunteer';
+import { lockVolunteer } from '../signups/lock-volunteers';
 import { getTask } from '../tasks/get-task';
 import { savePledges, type Pledge } from './save-pledges';
 

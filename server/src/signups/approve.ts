@@ -5,9 +5,10 @@ import { occupiesCapacity } from '@volunteer/core/signups/status';
 import type { ViewerContext } from '../context';
 import { ApiError, assertAllowed } from '../http/api-error';
 import { notifyVolunteers } from '../notices/create-notices';
+import { scheduleReminders } from '../reminders/schedule-reminders';
 import { getTask } from '../tasks/get-task';
-import { applyConfirmation } from './apply-confirmation';
-import { lockVolunteer } from './lock-volunteer';
+import { lockVolunteer } from './lock-volunteers';
+import { notifyConfirmation } from './notify-confirmation';
 import { withSignupLock } from './with-signup-lock';
 
 export async function approveSignup(context: ViewerContext, signupId: string): Promise<Task> {
@@ -31,8 +32,9 @@ export async function approveSignup(context: ViewerContext, signupId: string): P
       .where('id', '=', signupId)
       .returningAll()
       .executeTakeFirstOrThrow();
+    scheduleReminders(tx, [confirmedSignup]);
     await notifyVolunteers(tx, [confirmedSignup], 'signup_approved');
-    await applyConfirmation(tx, task, confirmedSignup, volunteer);
+    await notifyConfirmation(tx, task, confirmedSignup, volunteer);
   });
   return getTask(context, taskId);
 }

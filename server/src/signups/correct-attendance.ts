@@ -9,7 +9,7 @@ import { ApiError, assertAllowed } from '../http/api-error';
 import { getTask } from '../tasks/get-task';
 import { notifyVacancies } from './pairs';
 import { saveAttendance } from './save-attendance';
-import { lockVolunteer } from './lock-volunteer';
+import { lockVolunteer } from './lock-volunteers';
 import { withSignupLock } from './with-signup-lock';
 
 export async function correctAttendance(

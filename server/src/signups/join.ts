@@ -3,53 +3,84 @@ import type { JoinRequest } from '@volunteer/core/schemas/signups';
 import type { Task } from '@volunteer/core/schemas/tasks';
 import { decideJoin } from '@volunteer/core/signups/decide-join';
 import { sql } from 'kysely';
-import type { ViewerContext } from '../context';
 import { precompileQuery } from '../db/precompile';
-import { withTransaction } from '../db/transactions';
+import type { Transaction } from '../db/transactions';
 import { ApiError, assertAllowed } from '../http/api-error';
 import { notifyOrganiser } from '../notices/create-notices';
 import { savePledges } from '../pledges/save-pledges';
-import { getTask } from '../tasks/get-task';
-import { applyConfirmation } from './apply-confirmation';
-import { lockVolunteer } from './lock-volunteer';
+import { scheduleReminders } from '../reminders/schedule-reminders';
+import { getTasks, type TaskLookup } from '../tasks/get-task';
+import { lockVolunteers, type JoinFacts } from './lock-volunteers';
+import { notifyConfirmation } from './notify-confirmation';
 
-const insertSignup = precompileQuery(
-  {
-    id: 'uuid',
-    taskId: 'uuid',
-    userId: 'uuid',
-    status: 'text',
-    slotStart: 'timestamptz',
-    slotEnd: 'timestamptz',
-    createdAt: 'timestamptz',
-  },
-  ({ id, taskId, userId, status, slotStart, slotEnd, createdAt }) => sql`
+export interface JoinAttempt extends TaskLookup {
+  request: JoinRequest;
+}
+
+export type JoinResults = Map<JoinAttempt, Task | ApiError>;
+
+const insertSignups = precompileQuery(
+  { signups: 'jsonb', now: 'timestamptz' },
+  ({ signups, now }) => sql`
     insert into signups (id, task_id, user_id, status, slot_start, slot_end, created_at, confirmed_at)
-    values (
-      ${id}, ${taskId}, ${userId}, ${status}, ${slotStart}, ${slotEnd}, ${createdAt},
-      case when ${status} = 'confirmed' then ${createdAt} end
+    select signup.*, ${now}, case when status = 'confirmed' then ${now} end
+    from jsonb_to_recordset(${signups}) as signup (
+      id uuid, "taskId" uuid, "userId" uuid, status text, "slotStart" timestamptz, "slotEnd" timestamptz
     )`,
 );
 
-/** An ordinary join takes two round trips: the locks with the facts, then the writes with the reply. */
-export function joinTask(context: ViewerContext, taskId: string, request: JoinRequest): Promise<Task> {
-  const { viewer, locale, now } = context;
+/**
+ * Saves the pledges of an allowed attempt and returns its new signup, or null if it already has one.
+ * A rejection is thrown before anything is written, so that the other attempts in `tx` can proceed.
+ */
+async function prepareJoin(tx: Transaction, { viewer, request }: JoinAttempt, facts?: JoinFacts | null) {
+  if (!facts || facts.task.status === 'draft') throw new ApiError('not_found');
+  const { task, volunteer, latestSignup } = facts;
 
-  return withTransaction(context, async (tx) => {
-    const { task, volunteer, latestSignup } = await lockVolunteer(tx, taskId, viewer.id, locale);
-    if (task.status === 'draft') throw new ApiError('not_found');
+  const decision = decideJoin({ task, volunteer, latestSignup, requestedSlot: request, now: tx.now });
+  // A double tap or a retry gets the existing signup.
+  if (!decision.ok && decision.code === 'already_joined') return null;
+  assertAllowed(decision);
 
-    const decision = decideJoin({ task, volunteer, latestSignup, requestedSlot: request, now });
-    // A double tap or a retry gets the existing signup.
-    if (!decision.ok && decision.code === 'already_joined') return getTask(context, taskId, tx.client);
-    assertAllowed(decision);
+  const actorTx = { ...tx, actorId: viewer.id };
+  await savePledges(actorTx, task, viewer.id, request.pledges ?? []);
+  const { status, slot } = decision;
+  const signup = { id: randomUUID(), taskId: task.id, userId: viewer.id, status, ...slot };
+  return { actorTx, task, volunteer, signup };
+}
 
-    await savePledges(tx, task, viewer.id, request.pledges ?? []);
-    const { slot, status } = decision;
-    const signup = { id: randomUUID(), taskId, userId: viewer.id, status, createdAt: now, ...slot };
-    tx.defer(insertSignup(tx.client, signup));
-    if (status === 'confirmed') await applyConfirmation(tx, task, signup, volunteer);
-    else await notifyOrganiser(tx, task, 'signup_requested');
-    return tx.commitWith(getTask(context, taskId, tx.client));
-  });
+/**
+ * No two of `attempts` may share a task or a viewer, because the facts are read once. Ordinary joins take two
+ * round trips in all: the locks with the facts, then the writes with the replies and the commit.
+ */
+export async function joinTasks(tx: Transaction, attempts: JoinAttempt[]): Promise<JoinResults> {
+  const facts = await lockVolunteers(
+    tx,
+    attempts.map(({ taskId, viewer, locale }) => ({ taskId, userId: viewer.id, locale })),
+  );
+
+  const joins = [];
+  const rejections: JoinResults = new Map();
+  for (const [index, attempt] of attempts.entries()) {
+    try {
+      const join = await prepareJoin(tx, attempt, facts[index]);
+      if (join) joins.push(join);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      rejections.set(attempt, error);
+    }
+  }
+  const allowedAttempts = attempts.filter((attempt) => !rejections.has(attempt));
+  if (allowedAttempts.length === 0) return rejections;
+
+  const signups = joins.map(({ signup }) => signup);
+  tx.defer(insertSignups(tx.client, { signups: JSON.stringify(signups), now: tx.now }));
+  scheduleReminders(tx, signups);
+  for (const { actorTx, task, signup, volunteer } of joins) {
+    if (signup.status === 'confirmed') await notifyConfirmation(actorTx, task, signup, volunteer);
+    else await notifyOrganiser(actorTx, task, 'signup_requested');
+  }
+
+  const freshTasks = await tx.commitWith(getTasks(tx.client, allowedAttempts, tx.now));
+  return new Map([...rejections, ...freshTasks]);
 }

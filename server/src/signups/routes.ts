@@ -13,7 +13,7 @@ import { cancelSignup } from './cancel';
 import { correctAttendance } from './correct-attendance';
 import { declineSignup } from './decline';
 import { finishSignup } from './finish';
-import { joinTask } from './join';
+import { createJoinBatcher } from './join-batcher';
 import { removeSignup } from './remove';
 import { startSignup } from './start';
 import { submitFeedback } from './submit-feedback';
@@ -22,6 +22,8 @@ import { submitFeedback } from './submit-feedback';
 const action = { params: idParamsSchema, response: { 200: taskSchema } };
 
 export function registerSignupRoutes(api: Api): void {
+  const joinTask = createJoinBatcher();
+
   api.post(
     '/tasks/:id/signups',
     {

@@ -13,7 +13,7 @@ import { wasLeadMissing } from '../tasks/lead';
 import { applyAttendanceEvent } from './attendance-event';
 import { wasPairComplete } from './pairs';
 import { saveAttendance } from './save-attendance';
-import { lockVolunteer } from './lock-volunteer';
+import { lockVolunteer } from './lock-volunteers';
 
 /** Evaluates the start against the task's pair and lead at `at`, and the volunteer's eligibility now. */
 async function evaluateStart(

@@ -1,10 +1,12 @@
 import { hasPledged } from '@volunteer/core/pledges/has-pledged';
 import type { PrivateFields, Task } from '@volunteer/core/schemas/tasks';
+import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import { canManageTask } from '../access/permissions';
+import type { Viewer } from '../access/viewer';
 import type { ViewerContext } from '../context';
 import { toJsonArray } from '../db/json';
-import { precompileQuery } from '../db/precompile';
+import { precompileBatchQuery } from '../db/precompile';
 import type { QueryClient } from '../db/prepared-statements';
 import { ApiError } from '../http/api-error';
 import { selectLatestSignup, selectVolunteerFacts } from '../signups/volunteer-facts';
@@ -16,6 +18,10 @@ import {
   signupObject,
 } from './task-columns';
 
+export interface TaskLookup extends Pick<ViewerContext, 'viewer' | 'locale'> {
+  taskId: string;
+}
+
 interface StoredTask extends Omit<Task, 'canManage' | 'myFacts'> {
   /** Null if the viewer's account was deleted while the request ran. */
   myFacts: Task['myFacts'] | null;
@@ -23,7 +29,7 @@ interface StoredTask extends Omit<Task, 'canManage' | 'myFacts'> {
   privateFields: PrivateFields | null;
 }
 
-const selectTask = precompileQuery(
+const selectTasks = precompileBatchQuery(
   { taskId: 'uuid', viewerId: 'uuid', locale: 'text', now: 'timestamptz' },
   ({ taskId, viewerId, locale, now }) => {
     const reader = { viewer: { id: viewerId }, locale, now };
@@ -57,7 +63,9 @@ const selectTask = precompileQuery(
           select id, text, to_instant(created_at) as "createdAt" from announcements
           where announcements.task_id = tasks.id order by created_at desc
         `)} as announcements,
-        exists (select from waitlist_entries where task_id = tasks.id and user_id = ${viewerId}) as "onWaitlist",
+        (
+          select count(*) > 0 from waitlist_entries where task_id = tasks.id and user_id = ${viewerId}
+        ) as "onWaitlist",
         ${selectLatestSignup(viewerId, signupObject)} as "mySignup",
         ${selectVolunteerFacts(viewerId, locale)} as "myFacts",
         ${selectPrivateFields(reader)} as "privateFields"
@@ -66,13 +74,7 @@ const selectTask = precompileQuery(
   },
 );
 
-/** Inside a transaction, pass its `client`. */
-export async function getTask(
-  { pool, viewer, locale, now }: ViewerContext,
-  taskId: string,
-  client: QueryClient = pool,
-): Promise<Task> {
-  const task = await selectTask(client, { taskId, viewerId: viewer.id, locale, now });
+function toReply(viewer: Viewer, task?: StoredTask | null): Task {
   if (!task) throw new ApiError('not_found');
   const { privateFields, myFacts } = task;
   if (!myFacts) throw new ApiError('unauthenticated');
@@ -82,4 +84,22 @@ export async function getTask(
   const isParticipant = task.myStatus !== null || hasPledged(task);
   const announcements = canManage || isParticipant ? task.announcements : [];
   return Object.assign(task, privateFields, { myFacts, canManage, announcements });
+}
+
+export async function getTask({ pool, viewer, locale, now }: ViewerContext, taskId: string): Promise<Task> {
+  const [task] = await selectTasks(pool, [{ taskId, viewerId: viewer.id, locale, now }]);
+  return toReply(viewer, task);
+}
+
+/** `getTask` for each of `lookups`, in one statement. */
+export async function getTasks<Lookup extends TaskLookup>(
+  client: QueryClient,
+  lookups: Lookup[],
+  now: Instant,
+): Promise<Map<Lookup, Task>> {
+  const tasks = await selectTasks(
+    client,
+    lookups.map(({ taskId, viewer, locale }) => ({ taskId, viewerId: viewer.id, locale, now })),
+  );
+  return new Map(lookups.map((lookup, index) => [lookup, toReply(lookup.viewer, tasks[index])]));
 }

@@ -1,0 +1,77 @@
+import { DEFAULT_LOCALE, type Locale } from '@volunteer/core/locales';
+import type { VolunteerFacts } from '@volunteer/core/signups/eligibility';
+import { sql } from 'kysely';
+import { precompileBatchQuery, precompileQuery } from '../db/precompile';
+import type { SignupRow } from '../db/tables/signups';
+import type { TaskFacts } from '../db/tables/tasks';
+import type { Transaction } from '../db/transactions';
+import { ApiError } from '../http/api-error';
+import { safeguardingColumns } from '../tasks/task-columns';
+import { buildVolunteerFacts, selectLatestSignup } from './volunteer-facts';
+
+export interface JoinFacts {
+  task: TaskFacts;
+  volunteer: VolunteerFacts;
+  latestSignup: Pick<SignupRow, 'status' | 'cancelReason'> | null;
+}
+
+// Counting `locked_tasks` locks all of them before the first user. The subqueries hide the lengths of the
+// arrays, for which PostgreSQL would otherwise plan every execution again.
+const lockRows = precompileQuery(
+  { taskIds: 'uuid[]', userIds: 'uuid[]' },
+  ({ taskIds, userIds }) => sql`
+    with locked_tasks as materialized (
+      select from tasks where id = any((select ${taskIds})::uuid[]) order by id for no key update
+    )
+    select from users where id = any((select ${userIds})::uuid[]) and (select count(*) from locked_tasks) > 0
+    order by id for no key update`,
+);
+
+const signupOutcome = sql`json_build_object('status', signups.status, 'cancelReason', signups.cancel_reason)`;
+
+const selectFacts = precompileBatchQuery(
+  { taskId: 'uuid', userId: 'uuid', locale: 'text' },
+  ({ taskId, userId, locale }) => sql<JoinFacts>`
+    select json_build_object(
+      'task', to_json(task),
+      'volunteer', ${buildVolunteerFacts(locale)},
+      'latestSignup', ${selectLatestSignup(userId, signupOutcome)}
+    )
+    from users, tasks, lateral (
+      select
+        tasks.id, tasks.status, tasks.flexible, tasks.capacity, tasks.places_left as "placesLeft",
+        tasks.organiser_id as "organiserId", tasks.min_minutes as "minMinutes", ${safeguardingColumns},
+        tasks.needs_approval as "needsApproval", tasks.needs_pair as "needsPair", tasks.needs_dbs as "needsDbs",
+        to_instant(tasks.starts_at) as "startsAt", to_instant(tasks.ends_at) as "endsAt",
+        to_instant(tasks.pair_warned_at) as "pairWarnedAt"
+    ) as task
+    where tasks.id = ${taskId} and users.id = ${userId}`,
+);
+
+/**
+ * Locks the tasks, then the users' rows, and returns the facts of each lookup, or null if either row is missing.
+ * The user's lock stops concurrent signups on two tasks from each missing the other in the checks on overlaps
+ * and days with children.
+ */
+export function lockVolunteers(
+  tx: Transaction,
+  lookups: { taskId: string; userId: string; locale: Locale }[],
+): Promise<(JoinFacts | null)[]> {
+  const taskIds = lookups.map(({ taskId }) => taskId);
+  for (const taskId of taskIds) tx.changedTaskIds.add(taskId);
+  // Two statements, because one that waits for a lock does not see what was committed meanwhile.
+  tx.defer(lockRows(tx.client, { taskIds, userIds: lookups.map(({ userId }) => userId) }));
+  return selectFacts(tx.client, lookups);
+}
+
+/** `lockVolunteers` for one task and user, which must exist. */
+export async function lockVolunteer(
+  tx: Transaction,
+  taskId: string,
+  userId: string,
+  locale = DEFAULT_LOCALE,
+): Promise<JoinFacts> {
+  const [facts] = await lockVolunteers(tx, [{ taskId, userId, locale }]);
+  if (!facts) throw new ApiError('not_found');
+  return facts;
+}
