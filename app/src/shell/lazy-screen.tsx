@@ -1,3 +1,4 @@
+import { useNavigationContainerRef } from 'expo-router';
 import { createContext, createElement, memo, use, useDeferredValue, useEffect, useState } from 'react';
 import { LoadingState } from '../ui/states';
 import { useIsWideLayout } from '../ui/theme';
@@ -22,6 +23,14 @@ function PendingScreen() {
   return isSpinnerVisible && <LoadingState />;
 }
 
+function useRendersImmediately(): boolean {
+  // No tap is waiting for the screen that the app starts on.
+  const isStarting = !useNavigationContainerRef().isReady();
+  // On a wide layout consecutive routes show the same list pane, which an empty frame would make flicker.
+  const isWide = useIsWideLayout();
+  return isStarting || isWide;
+}
+
 /**
  * Returns a route's component. The navigation is painted first, and the screen `name` then renders in the
  * background. It is memoized, because the router renders every mounted route again on each navigation.
@@ -32,9 +41,7 @@ export function createLazyScreen(name: keyof Screens) {
     if (!getScreens) throw new Error('LazyScreen requires a GetScreensContext ancestor');
     const screens = getScreens();
     const isDownloading = screens instanceof Promise;
-    // On a wide layout consecutive routes show the same list pane, which an empty frame would make flicker.
-    const rendersImmediately = useIsWideLayout() && !isDownloading;
-    const isReady = useDeferredValue(true, rendersImmediately);
+    const isReady = useDeferredValue(true, useRendersImmediately() && !isDownloading);
 
     if (!isReady) return <PendingScreen />;
     // Suspending a deferred render keeps PendingScreen visible. A failed download reaches the error boundary.

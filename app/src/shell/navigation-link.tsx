@@ -1,4 +1,5 @@
 import { usePathname } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Icon } from '../ui/icon';
@@ -18,20 +19,20 @@ interface NavigationLinkProps {
   maxFontScale?: number;
 }
 
-export function NavigationLink({
+// Memoized, so that a navigation renders only the links whose `isCurrent` has changed.
+const DestinationLink = memo(function DestinationLink({
   destination,
   layout,
   unreadCount = 0,
   dismissTo,
   maxFontScale,
-}: NavigationLinkProps) {
+  isCurrent,
+}: NavigationLinkProps & { isCurrent: boolean }) {
   const { t } = useI18n();
   const colors = useColors();
-  const pathname = usePathname();
   const { path, icon } = DESTINATIONS[destination];
   const label = t(`common.navigation.${destination}`);
   const isStacked = layout === 'stacked';
-  const isCurrent = pathname === path || pathname.startsWith(`${path}/`);
   const color = isCurrent ? 'primary' : 'muted';
   const highlight = isCurrent && { backgroundColor: colors.primarySoft };
 
@@ -64,6 +65,12 @@ export function NavigationLink({
       )}
     </Touchable>
   );
+});
+
+export function NavigationLink(props: NavigationLinkProps) {
+  const pathname = usePathname();
+  const { path } = DESTINATIONS[props.destination];
+  return <DestinationLink {...props} isCurrent={pathname === path || pathname.startsWith(`${path}/`)} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { ErrorBanner } from './banner';
 import { Button } from './button';
+import { DeferredUpdates } from './deferred';
 import { Stack } from './layout';
 import { ScreenFrame, useIsFooterFixed, type ScreenFrameProps } from './screen-frame';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -64,14 +65,16 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
     const heading = getHeading?.(item);
     const isFirstOfGroup = previousItem === undefined || getHeading?.(previousItem) !== heading;
     return (
-      <Stack style={styles.row}>
-        {heading && isFirstOfGroup ? (
-          <Text variant="heading" headingLevel={2} style={styles.heading}>
-            {heading}
-          </Text>
-        ) : null}
-        {renderItem(item)}
-      </Stack>
+      <DeferredUpdates>
+        <Stack style={styles.row}>
+          {heading && isFirstOfGroup ? (
+            <Text variant="heading" headingLevel={2} style={styles.heading}>
+              {heading}
+            </Text>
+          ) : null}
+          {renderItem(item)}
+        </Stack>
+      </DeferredUpdates>
     );
   }
 

@@ -1,7 +1,6 @@
 import { formatMonth } from '@volunteer/core/time/format';
 import { getLondonDay } from '@volunteer/core/time/london';
 import FileText from 'lucide-react-native/icons/file-text';
-import { memo } from 'react';
 import { DatesCard } from '../../components/dates-card';
 import { SignupCard } from '../../components/signup-card';
 import { useMyDates } from '../../data/tasks';
@@ -12,8 +11,7 @@ import { ListScreen } from '../../ui/list-screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 
-// Memoized, because the router renders every mounted tab again on each navigation.
-export const DatesScreen = memo(function DatesScreen() {
+export function DatesScreen() {
   const { t, locale } = useI18n();
   const list = useMyDates();
   const { total = 0, awaitingFeedback = [] } = list.data ?? {};
@@ -48,4 +46,4 @@ export const DatesScreen = memo(function DatesScreen() {
       )}
     </ListScreen>
   );
-});
+}

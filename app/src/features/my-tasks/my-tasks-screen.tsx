@@ -3,7 +3,6 @@ import type { MyTask } from '@volunteer/core/schemas/tasks';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Package from 'lucide-react-native/icons/package';
-import { memo } from 'react';
 import { formatPledges } from '../../components/format-pledges';
 import { NotificationBanner } from '../../components/notification-banner';
 import { SignupCard } from '../../components/signup-card';
@@ -15,7 +14,6 @@ import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
 import { ListScreen } from '../../ui/list-screen';
 import { EmptyState } from '../../ui/states';
-import { useHasPainted } from '../../ui/use-has-painted';
 
 type Entry =
   { section: 'upcoming' | 'pending' | 'past'; task: MyTask } | { section: 'pledged'; task: PledgedTask };
@@ -32,10 +30,8 @@ function PledgeCard({ task }: { task: PledgedTask }) {
   );
 }
 
-// Memoized, because the router renders every mounted tab again on each navigation.
-export const MyTasksScreen = memo(function MyTasksScreen() {
+export function MyTasksScreen() {
   const { t } = useI18n();
-  const hasPainted = useHasPainted();
   const list = useMyTasks();
   const today = useTodayTasks(list.data?.today);
   const { upcoming = [], pending = [], pledged = [] } = list.data ?? {};
@@ -46,7 +42,6 @@ export const MyTasksScreen = memo(function MyTasksScreen() {
     ...pledged.map((task): Entry => ({ section: 'pledged', task })),
     ...list.items.filter(hasNoTodayCard).map((task): Entry => ({ section: 'past', task })),
   ];
-  const pendingList = { data: undefined, items: [], error: undefined, refresh: list.refresh };
   const calendarLink = (
     <Button variant="quiet" icon={CalendarSync} label={t('myTasks.calendar')} href="/calendar" />
   );
@@ -54,7 +49,7 @@ export const MyTasksScreen = memo(function MyTasksScreen() {
   return (
     <ListScreen
       title={t('common.navigation.myTasks')}
-      list={hasPainted ? { ...list, items: entries } : pendingList}
+      list={{ ...list, items: entries }}
       getKey={({ section, task }) => (section === 'pledged' ? task.id : task.mySignup.id)}
       getHeading={({ section }) => t(`myTasks.sections.${section}`)}
       renderItem={({ section, task }) =>
@@ -75,8 +70,10 @@ export const MyTasksScreen = memo(function MyTasksScreen() {
         )
       }
     >
-      {hasPainted && today.map((task) => <TodayCard key={task.mySignup.id} task={task} />)}
+      {today.map((task) => (
+        <TodayCard key={task.mySignup.id} task={task} />
+      ))}
       <NotificationBanner />
     </ListScreen>
   );
-});
+}

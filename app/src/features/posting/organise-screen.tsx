@@ -1,10 +1,8 @@
-import { memo } from 'react';
 import { OrganiserTaskList } from '../../components/organiser-task-list';
 import { useI18n } from '../../i18n/use-i18n';
 import { SplitView } from '../../ui/split-view';
 
-// Memoized, because the router renders every mounted tab again on each navigation.
-export const OrganiseScreen = memo(function OrganiseScreen() {
+export function OrganiseScreen() {
   const { t } = useI18n();
   return <SplitView list={<OrganiserTaskList />} detail={null} placeholder={t('posting.list.placeholder')} />;
-});
+}

@@ -5,6 +5,7 @@ import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { DeferredUpdates } from '../../ui/deferred';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { FormError } from '../../ui/form/form-error';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
@@ -37,8 +38,10 @@ function ProfileForm({ user }: { user: Me }) {
         </>
       }
     >
-      <RequiredFields control={form.control} />
-      <PreferenceFields control={form.control} />
+      <DeferredUpdates>
+        <RequiredFields control={form.control} />
+        <PreferenceFields control={form.control} />
+      </DeferredUpdates>
       <DiscardGuard hasChanges={isDirty} />
     </Screen>
   );

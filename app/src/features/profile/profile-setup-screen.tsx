@@ -7,6 +7,7 @@ import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { DeferredUpdates } from '../../ui/deferred';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { FormError } from '../../ui/form/form-error';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
@@ -54,7 +55,9 @@ function ProfileSetupForm({ user }: { user: Me }) {
         title={t('account.profile.optionalTitle')}
         message={t('account.profile.optionalHint')}
       />
-      <PreferenceFields control={form.control} />
+      <DeferredUpdates>
+        <PreferenceFields control={form.control} />
+      </DeferredUpdates>
       <Stack gap="none">
         <Text variant="small" color="muted">
           {t('account.profile.otherAccount')}

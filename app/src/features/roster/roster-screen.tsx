@@ -10,6 +10,7 @@ import { SearchField } from '../../components/search-field';
 import { listTimeParts } from '../../components/task-time';
 import { useRoster } from '../../data/roster';
 import { useI18n } from '../../i18n/use-i18n';
+import { DeferredUpdates } from '../../ui/deferred';
 import { ListScreen } from '../../ui/list-screen';
 import { Phrases } from '../../ui/phrases';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -102,9 +103,11 @@ function TaskRoster({ taskId }: { taskId: string }) {
             />
           )}
           {view === 'people' && <PeopleTools task={roster.task} people={people} isLongList={isLongList} />}
-          {view === 'hours' && <CoverageView task={roster.task} entries={entries} />}
-          {view === 'items' && <ItemsView taskId={taskId} itemNeeds={roster.itemNeeds} />}
-          {view === 'manage' && <ManageView task={roster.task} />}
+          <DeferredUpdates>
+            {view === 'hours' && <CoverageView task={roster.task} entries={entries} />}
+            {view === 'items' && <ItemsView taskId={taskId} itemNeeds={roster.itemNeeds} />}
+            {view === 'manage' && <ManageView task={roster.task} />}
+          </DeferredUpdates>
         </>
       )}
     </ListScreen>

@@ -9,7 +9,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
 import { DownloadDataButton } from '../../components/download-data-button';
 import { LanguageSwitch } from '../../components/language-switch';
 import { NotificationStatus } from '../../components/notification-status';
@@ -24,7 +23,6 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { useHasPainted } from '../../ui/use-has-painted';
 import { DbsStatus } from './dbs-status';
 
 function ProfileCard({ user }: { user: Me }) {
@@ -100,11 +98,9 @@ function AccountSections({ user }: { user: Me }) {
   );
 }
 
-// Memoized, because the router renders every mounted tab again on each navigation.
-export const SettingsScreen = memo(function SettingsScreen() {
+export function SettingsScreen() {
   const { t } = useI18n();
   const { user, refreshUser } = useSession();
-  const hasPainted = useHasPainted();
   if (!user) return null;
 
   return (
@@ -116,8 +112,8 @@ export const SettingsScreen = memo(function SettingsScreen() {
           <LanguageSwitch />
         </Section>
 
-        {hasPainted && <AccountSections user={user} />}
+        <AccountSections user={user} />
       </Stack>
     </Screen>
   );
-});
+}

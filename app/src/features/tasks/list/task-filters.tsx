@@ -10,6 +10,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Checkbox } from '../../../ui/checkbox';
 import { SingleSelectChips } from '../../../ui/chips';
+import { DeferredMount } from '../../../ui/deferred';
 import { Row, Stack } from '../../../ui/layout';
 import { DayField } from '../../../ui/picker-fields';
 import { Tag } from '../../../ui/tag';
@@ -85,26 +86,28 @@ export function FilterPanel({ filter, today, onChange, onClose }: FilterProps & 
   return (
     <Card gap="lg" accessibilityLabel={t('tasks.filters.title')}>
       <DayFilter filter={filter} today={today} onChange={onChange} />
-      <SingleSelectChips
-        label={t('tasks.filters.category')}
-        options={[{ value: ANY, label: t('tasks.filters.anyCategory') }, ...categoryOptions]}
-        value={filter.category ?? ANY}
-        onChange={(value) => onChange({ ...filter, category: value === ANY ? undefined : value })}
-      />
-      <Stack gap="xs">
-        <Checkbox
-          label={t('tasks.filters.fitsAvailability')}
-          value={filter.fitsAvailability ?? false}
-          onChange={(fitsAvailability) => onChange({ ...filter, fitsAvailability })}
+      <DeferredMount>
+        <SingleSelectChips
+          label={t('tasks.filters.category')}
+          options={[{ value: ANY, label: t('tasks.filters.anyCategory') }, ...categoryOptions]}
+          value={filter.category ?? ANY}
+          onChange={(value) => onChange({ ...filter, category: value === ANY ? undefined : value })}
         />
-        <Checkbox
-          label={t('tasks.filters.widen')}
-          hint={t('tasks.filters.widenHint')}
-          value={filter.widen ?? false}
-          onChange={(widen) => onChange({ ...filter, widen })}
-        />
-      </Stack>
-      <Button label={t('common.done')} onPress={onClose} />
+        <Stack gap="xs">
+          <Checkbox
+            label={t('tasks.filters.fitsAvailability')}
+            value={filter.fitsAvailability ?? false}
+            onChange={(fitsAvailability) => onChange({ ...filter, fitsAvailability })}
+          />
+          <Checkbox
+            label={t('tasks.filters.widen')}
+            hint={t('tasks.filters.widenHint')}
+            value={filter.widen ?? false}
+            onChange={(widen) => onChange({ ...filter, widen })}
+          />
+        </Stack>
+        <Button label={t('common.done')} onPress={onClose} />
+      </DeferredMount>
     </Card>
   );
 }

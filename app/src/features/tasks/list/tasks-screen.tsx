@@ -28,8 +28,7 @@ const ListedTask = memo(function ListedTask({ task }: { task: TaskCardData }) {
   return <TaskCard task={cardTask} statusLine={getTaskStatusLine(t, task)} />;
 });
 
-// Memoized, because the router renders every mounted tab again on each navigation.
-export const TasksScreen = memo(function TasksScreen() {
+export function TasksScreen() {
   const { t, locale } = useI18n();
   const now = useNow();
   const today = getLondonDay(now);
@@ -103,4 +102,4 @@ export const TasksScreen = memo(function TasksScreen() {
       {view === 'map' && <MapSection filter={filter} selectedPin={selectedPin} onSelect={setSelectedPin} />}
     </ListScreen>
   );
-});
+}
