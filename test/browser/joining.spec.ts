@@ -114,8 +114,10 @@ test('a flexible event names the hours with the fewest volunteers', async ({ app
 test('a lone volunteer reads "Do not go alone" until a partner is named', async ({ app, page, openAs }) => {
   const task = await createTask(organiser, { needsPair: true });
   await joinTask(volunteer, task);
+  app.clock.setNow(atTime('08:00'));
   await openAs(volunteer, `/tasks/${task.id}`);
   await expect(page.getByText('Do not go alone')).toBeVisible();
+  await expect(page.getByText('You can start from')).toBeHidden();
 
   await joinTask(await app.createPerson({ displayName: 'Omar' }), task);
   await page.reload();

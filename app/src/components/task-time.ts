@@ -1,10 +1,5 @@
 import type { Locale } from '@volunteer/core/locales';
-import {
-  formatDay,
-  formatDayAndTimeRange,
-  formatTimeRange,
-  spansMidnight,
-} from '@volunteer/core/time/format';
+import { formatDay, formatDayAndTime, formatTimeRange, spansMidnight } from '@volunteer/core/time/format';
 import type { Instant } from '@volunteer/core/time/instant';
 import { getLondonDay } from '@volunteer/core/time/london';
 
@@ -15,7 +10,9 @@ export function listTimeParts(
   showDay: boolean,
 ): string[] {
   const { startsAt, endsAt } = task;
-  if (spansMidnight(startsAt, endsAt)) return [formatDayAndTimeRange(startsAt, endsAt, locale)];
+  if (spansMidnight(startsAt, endsAt)) {
+    return [`${formatDayAndTime(startsAt, locale)} –\n${formatDayAndTime(endsAt, locale)}`];
+  }
   const hours = formatTimeRange(startsAt, endsAt);
   return showDay ? [formatDay(getLondonDay(startsAt), locale), hours] : [hours];
 }

@@ -33,17 +33,17 @@ export function TodayCard({ task }: { task: TodayTask }) {
     <Card tone="success" highlighted gap="lg" accessibilityLabel={task.title}>
       <Stack>
         <Touchable href={`/tasks/${task.id}`}>
-          <Row>
-            <Stack gap="xs" grow>
+          <Stack gap="xs">
+            <Row justify="space-between">
               <Text bold color="primary">
                 {timeParts.join(isNarrow ? '\n' : ' · ')}
               </Text>
-              <Text variant="title" direction="auto">
-                {task.title}
-              </Text>
-            </Stack>
-            <Icon icon={ChevronRight} color="primary" mirrored />
-          </Row>
+              <Icon icon={ChevronRight} color="primary" />
+            </Row>
+            <Text variant="title" direction="auto">
+              {task.title}
+            </Text>
+          </Stack>
         </Touchable>
         {warning && <Banner {...warning} />}
         {/* With very large text, the address would push the button off the screen. */}

@@ -49,7 +49,7 @@ export function ListRow({ title, subtitle, icon, href, onPress, selected, danger
         ) : null}
         {children}
       </Stack>
-      <Icon icon={ChevronRight} color="muted" mirrored />
+      <Icon icon={ChevronRight} color="muted" />
     </Touchable>
   );
 }

@@ -31,7 +31,7 @@ export function BackButton({ fallbackHref, onPress }: { fallbackHref: Href; onPr
   const requestBack = () => (interceptorRef?.current ? interceptorRef.current(goBack) : goBack());
   return (
     <Touchable onPress={onPress ?? requestBack} style={styles.backButton}>
-      <Icon icon={ArrowLeft} color="primary" mirrored />
+      <Icon icon={ArrowLeft} color="primary" />
       <Text bold color="primary">
         {t('common.back')}
       </Text>
@@ -55,7 +55,8 @@ export function ScreenHeader({ title, subtitle, overline, actions }: ScreenHeade
     <Stack>
       {overline}
       <Stack gap="xs">
-        <Row justify="space-between" wrap>
+        {/* When the line is too short, a tab's shortcuts keep their corner and the title goes below them. */}
+        <Row justify="space-between" style={{ flexWrap: headerActions ? 'wrap-reverse' : 'wrap' }}>
           <Text
             variant={isPane || isLongTitle(title) ? 'title' : 'display'}
             headingLevel={isPane ? 2 : 1}

@@ -102,7 +102,7 @@ export function PinMap({ pins, selectedPostcode, onSelect, ...mapProps }: PinMap
           onCreditsChange={setCredits}
         />
       </MapFrame>
-      <Row wrap gap="lg" style={{ rowGap: 0 }}>
+      <Row wrap gap="md" style={{ rowGap: 0 }}>
         <Button variant="quiet" icon={Plus} label={t('map.zoomIn')} onPress={() => changeZoom(1)} />
         <Button variant="quiet" icon={Minus} label={t('map.zoomOut')} onPress={() => changeZoom(-1)} />
         <Button variant="quiet" icon={Scan} label={t('map.resetView')} onPress={showOverview} />

@@ -20,7 +20,7 @@ export function NoticeCard({ notice }: { notice: Notice }) {
             {getLondonTime(notice.createdAt)}
           </Text>
         </Row>
-        {notice.path ? <Icon icon={ChevronRight} color="muted" mirrored /> : null}
+        {notice.path ? <Icon icon={ChevronRight} color="muted" /> : null}
       </Row>
       <Text variant="heading">{notice.title}</Text>
       {notice.taskTitle ? (

@@ -10,6 +10,7 @@ import { FocusTarget } from '../../ui/focus-target';
 import { FormError } from '../../ui/form/form-error';
 import { FormCheckbox, FormTextField } from '../../ui/form/form-fields';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { Divider } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { ConcernFields } from './concern-fields';
 import { RatingField } from './rating-field';
@@ -30,7 +31,12 @@ export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
       title={t('myTasks.feedback.title')}
       subtitle={taskTitle}
       backHref="/my-tasks"
-      end={<MoneyNotice />}
+      end={
+        <>
+          <Divider />
+          <MoneyNotice />
+        </>
+      }
       footer={
         <>
           <FormError control={control} />

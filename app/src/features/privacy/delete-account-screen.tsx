@@ -1,5 +1,4 @@
 import type { Me } from '@volunteer/core/schemas/account';
-import { isolateLeftToRight } from '@volunteer/core/text/bidi';
 import { formatPhoneNumber } from '@volunteer/core/text/format-phone-number';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -22,7 +21,7 @@ function DeleteButton({ user, onDeleted }: { user: Me; onDeleted: () => void }) 
   const deleteAccount = useDeleteAccount(onDeleted);
   const [needsSuccessor, setNeedsSuccessor] = useState(false);
   const [successorId, setSuccessorId] = useState<string>();
-  const contact = isolateLeftToRight(user.contactEmail ?? formatPhoneNumber(user.contactPhone ?? '') ?? '');
+  const contact = user.contactEmail ?? formatPhoneNumber(user.contactPhone ?? '');
 
   async function confirmDeletion() {
     const result = await deleteAccount.run(successorId);
@@ -36,11 +35,14 @@ function DeleteButton({ user, onDeleted }: { user: Me; onDeleted: () => void }) 
       icon={Trash}
       label={t('privacy.deletion.title')}
       question={t('privacy.deletion.question')}
-      message={t('privacy.deletion.message', { contact })}
+      message={t('privacy.deletion.message')}
       confirmLabel={t('privacy.deletion.confirm')}
       cancelLabel={t('privacy.deletion.keep')}
       onConfirm={confirmDeletion}
     >
+      <Text bold direction="ltr">
+        {contact}
+      </Text>
       {needsSuccessor && (
         <PersonPicker
           searchLabel={t('privacy.deletion.search')}

@@ -165,7 +165,7 @@ export const account: Translation<typeof en.account, 'ar'> = {
 
 export const accountErrors: Translation<typeof en.accountErrors, 'ar'> = {
   invalid_contact_email: 'يُرجى كتابة البريد الإلكتروني كاملًا، مثل \u2066name@example.org\u2069.',
-  invalid_contact_phone: 'يُرجى كتابة رقم الجوال كاملًا، مثل \u206607700 900123\u2069.',
+  invalid_contact_phone: 'يُرجى كتابة رقم الجوال كاملًا، مثل \u206607700\u00A0900123\u2069.',
   mobile_number_required:
     'لا يمكننا إرسال رسالة نصية إلى هذا الرقم. يُرجى استخدام رقم جوال بريطاني أو بريد إلكتروني.',
   sms_codes_unavailable: 'لا يمكننا إرسال رسائل نصية حاليًا. يُرجى استخدام بريد إلكتروني.',

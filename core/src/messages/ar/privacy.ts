@@ -108,7 +108,7 @@ export const privacy: Translation<typeof en.privacy, 'ar'> = {
     signInHint: 'يلزم تسجيل الدخول أولًا لنتأكد أن الحساب لك.',
     signIn: 'تسجيل الدخول للمتابعة',
     question: 'حذف حسابك نهائيًا؟',
-    message: 'سيُحذف حساب {{contact}}.',
+    message: 'الحساب الذي سيُحذف:',
     confirm: 'نعم، حذف حسابي',
     keep: 'الإبقاء على حسابي',
     search: 'البحث عن المنسّق التالي بالاسم',

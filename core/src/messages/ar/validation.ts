@@ -11,7 +11,7 @@ export const validationErrors: Translation<typeof en.validationErrors, 'ar'> = {
   invalid_time: 'يُرجى كتابة يوم ووقت صحيحين.',
   time_unreadable: 'يُرجى كتابة الوقت، مثل 09:30 أو 17:00.',
   invalid_cursor: 'تغيّرت هذه القائمة. يُرجى فتحها من جديد.',
-  invalid_postcode: 'يُرجى كتابة رمز بريدي بريطاني كامل، مثل \u2066LS6 1JD\u2069.',
+  invalid_postcode: 'يُرجى كتابة رمز بريدي بريطاني كامل، مثل \u2066LS6\u00A01JD\u2069.',
   postcode_not_found: 'لم نجد الرمز البريدي',
   text_too_long: 'النص طويل جدًا. الحد الأقصى لعدد الأحرف هو {{maximum}}.',
   number_too_small: 'يُرجى كتابة {{minimum}} أو أكثر.',

@@ -158,7 +158,7 @@ export const account = {
 
 export const accountErrors = {
   invalid_contact_email: 'Enter a full e-mail address, such as name@example.org.',
-  invalid_contact_phone: 'Enter a full mobile number, such as 07700 900123.',
+  invalid_contact_phone: 'Enter a full mobile number, such as 07700\u00A0900123.',
   mobile_number_required: 'We cannot text this number. Use a UK mobile number or an e-mail address.',
   sms_codes_unavailable: 'We cannot send texts at the moment. Please use an e-mail address.',
   email_codes_unavailable: 'We cannot send e-mail at the moment. Please use a mobile number.',

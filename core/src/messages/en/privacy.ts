@@ -100,7 +100,7 @@ export const privacy = {
     signInHint: 'First sign in, so we know the account is yours.',
     signIn: 'Sign in to continue',
     question: 'Delete your account for good?',
-    message: 'This deletes the account of {{contact}}.',
+    message: 'This account will be deleted:',
     confirm: 'Yes, delete my account',
     keep: 'Keep my account',
     search: 'Find the next coordinator by name',

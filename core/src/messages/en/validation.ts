@@ -8,7 +8,7 @@ export const validationErrors = {
   invalid_time: 'Enter a real day and time.',
   time_unreadable: 'Enter a time such as 09:30 or 17:00.',
   invalid_cursor: 'This list has changed. Please open it again.',
-  invalid_postcode: 'Enter a full UK postcode, such as LS6 1JD.',
+  invalid_postcode: 'Enter a full UK postcode, such as LS6\u00A01JD.',
   postcode_not_found: 'Postcode not found',
   text_too_long: 'This is too long. Use up to {{maximum}} characters.',
   number_too_small: 'Enter {{minimum}} or more.',

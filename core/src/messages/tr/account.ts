@@ -163,7 +163,7 @@ export const account: Translation<typeof en.account, 'tr'> = {
 
 export const accountErrors: Translation<typeof en.accountErrors, 'tr'> = {
   invalid_contact_email: 'E-posta adresinizi eksiksiz yazın, örneğin ad@example.org.',
-  invalid_contact_phone: 'Cep telefonu numaranızı eksiksiz yazın, örneğin 07700 900123.',
+  invalid_contact_phone: 'Cep telefonu numaranızı eksiksiz yazın, örneğin 07700\u00A0900123.',
   mobile_number_required:
     'Bu numaraya kısa mesaj gönderemiyoruz. Birleşik Krallık cep numarası ya da e-posta adresi kullanın.',
   sms_codes_unavailable: 'Şu an kısa mesaj gönderemiyoruz. Lütfen e-posta adresi kullanın.',

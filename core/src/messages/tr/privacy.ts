@@ -104,7 +104,7 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
     signInHint: 'Hesabın size ait olduğunu bilmemiz için önce giriş yapın.',
     signIn: 'Devam etmek için giriş yap',
     question: 'Hesabınız kalıcı olarak silinsin mi?',
-    message: 'Silinecek hesap: {{contact}}',
+    message: 'Silinecek hesap:',
     confirm: 'Evet, hesabımı sil',
     keep: 'Hesabım kalsın',
     search: 'Yeni koordinatörü adıyla bulun',

@@ -11,7 +11,7 @@ export const validationErrors: Translation<typeof en.validationErrors, 'tr'> = {
   invalid_time: 'Geçerli bir gün ve saat yazın.',
   time_unreadable: 'Saati 09:30 ya da 17:00 gibi yazın.',
   invalid_cursor: 'Bu liste değişti. Lütfen yeniden açın.',
-  invalid_postcode: 'Birleşik Krallık posta kodunu eksiksiz yazın, örneğin LS6 1JD.',
+  invalid_postcode: 'Birleşik Krallık posta kodunu eksiksiz yazın, örneğin LS6\u00A01JD.',
   postcode_not_found: 'Posta kodu bulunamadı',
   text_too_long: 'Bu çok uzun. En fazla {{maximum}} karakter yazabilirsiniz.',
   number_too_small: 'En az {{minimum}} yazın.',

@@ -57,11 +57,7 @@ export function CalendarDialog(props: CalendarDialogProps) {
         onPress={() => setActiveDay(day)}
         style={styles.monthButton}
       >
-        <Icon
-          icon={monthOffset < 0 ? ChevronLeft : ChevronRight}
-          color={isAtLimit ? 'line' : 'primary'}
-          mirrored
-        />
+        <Icon icon={monthOffset < 0 ? ChevronLeft : ChevronRight} color={isAtLimit ? 'line' : 'primary'} />
       </Touchable>
     );
   }
