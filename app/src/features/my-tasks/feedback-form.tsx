@@ -23,7 +23,10 @@ interface FeedbackFormProps {
 export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
   const { t } = useI18n();
   const { control, createSubmitHandler } = useSchemaForm(feedbackFormSchema, { text: '', issue: false });
-  const rating = useController({ control, name: 'rating' });
+  const {
+    field: { ref: ratingRef, value: rating, onChange: setRating },
+    fieldState: ratingState,
+  } = useController({ control, name: 'rating' });
   const { text, issue } = useWatch({ control });
 
   return (
@@ -44,12 +47,8 @@ export function FeedbackForm({ taskTitle, onSubmit }: FeedbackFormProps) {
         </>
       }
     >
-      <FocusTarget ref={rating.field.ref}>
-        <RatingField
-          value={rating.field.value}
-          onChange={rating.field.onChange}
-          isInvalid={rating.fieldState.invalid}
-        />
+      <FocusTarget ref={ratingRef}>
+        <RatingField value={rating} onChange={setRating} isInvalid={ratingState.invalid} />
       </FocusTarget>
       <FormTextField
         multiline
