@@ -5,22 +5,25 @@ import { EmergencyBanner } from '../../components/emergency-banner';
 import { FocusTarget } from '../../ui/focus-target';
 
 export function ConcernFields({ control }: { control: Control<Feedback, unknown, Feedback> }) {
-  const about = useController({ control, name: 'about' });
+  const {
+    field: { ref: aboutRef, ...aboutField },
+    fieldState: aboutState,
+  } = useController({ control, name: 'about' });
   const personId = useController({ control, name: 'aboutPersonId' });
   const name = useController({ control, name: 'aboutName' });
   return (
     <>
       <EmergencyBanner />
-      <FocusTarget ref={about.field.ref}>
+      <FocusTarget ref={aboutRef}>
         <ConcernSubjectField
           value={{
-            about: about.field.value,
+            about: aboutField.value,
             aboutPersonId: personId.field.value,
             aboutName: name.field.value,
           }}
-          error={about.fieldState.error?.message}
+          error={aboutState.error?.message}
           onChange={(subject) => {
-            about.field.onChange(subject.about);
+            aboutField.onChange(subject.about);
             personId.field.onChange(subject.aboutPersonId);
             name.field.onChange(subject.aboutName);
           }}

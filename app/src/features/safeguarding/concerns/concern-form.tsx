@@ -38,10 +38,13 @@ export function ConcernForm({ taskId, isCall, onSubmit }: ConcernFormProps) {
     caller: '',
   });
   const { text, caller, ...subject } = useWatch({ control });
-  const about = useController({ control, name: 'about' });
+  const {
+    field: { ref: aboutRef, ...aboutField },
+    fieldState: aboutState,
+  } = useController({ control, name: 'about' });
 
   function setSubject(newSubject: Partial<ConcernSubject>) {
-    about.field.onChange(newSubject.about);
+    aboutField.onChange(newSubject.about);
     setValue('aboutPersonId', newSubject.aboutPersonId);
     setValue('aboutName', newSubject.aboutName);
   }
@@ -73,8 +76,8 @@ export function ConcernForm({ taskId, isCall, onSubmit }: ConcernFormProps) {
           autoComplete="off"
         />
       )}
-      <FocusTarget ref={about.field.ref}>
-        <ConcernSubjectField value={subject} onChange={setSubject} error={about.fieldState.error?.message} />
+      <FocusTarget ref={aboutRef}>
+        <ConcernSubjectField value={subject} onChange={setSubject} error={aboutState.error?.message} />
       </FocusTarget>
       <FormTextField
         multiline
