@@ -14,6 +14,7 @@ import { reportsMigration } from './migrations/010-reports';
 import { coveringIndexesMigration } from './migrations/011-covering-indexes';
 import { dropOffTranslationsMigration } from './migrations/012-drop-off-translations';
 import { pageIndexesMigration } from './migrations/013-page-indexes';
+import { venueIndexMigration } from './migrations/014-venue-index';
 
 // A released migration never changes: append a new one.
 const MIGRATION_SCRIPTS = {
@@ -30,6 +31,7 @@ const MIGRATION_SCRIPTS = {
   '011-covering-indexes': coveringIndexesMigration,
   '012-drop-off-translations': dropOffTranslationsMigration,
   '013-page-indexes': pageIndexesMigration,
+  '014-venue-index': venueIndexMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that makes concurrent starts safe. */

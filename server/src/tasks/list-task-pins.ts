@@ -4,14 +4,15 @@ import type { ViewerContext } from '../context';
 import { precompileQuery } from '../db/precompile';
 import { FILTER_PARAMETERS, getFilterValues, matchesFilter } from './matching';
 
-type Location = [areaPostcode: string, areaName: string, areaLat: string, areaLng: string];
+/** Each array has one element per task. */
+type AreaColumns = [postcodes: string[], names: string[], lats: number[], lngs: number[]];
 
-// PostgreSQL writes arrays of text in under half the time that it takes to group the rows and write objects.
-const selectLocations = precompileQuery(
+// PostgreSQL writes these arrays in under half the time that it takes to group the rows and write objects.
+const selectAreaColumns = precompileQuery(
   FILTER_PARAMETERS,
-  (filter) => sql<Location[] | null>`
-    select to_json(array_agg(array[area_postcode, area_name, area_lat::text, area_lng::text]))
-    from tasks where ${matchesFilter(filter)}`,
+  (filter) => sql<AreaColumns>`
+    select json_build_array(array_agg(area_postcode), array_agg(area_name), array_agg(area_lat), array_agg(area_lng))
+    from tasks where ${matchesFilter(filter)} having count(*) > 0`,
 );
 
 /** Returns one pin per postcode, with the number of matching tasks there. */
@@ -19,11 +20,19 @@ export async function listTaskPins(
   { pool, viewer, now }: ViewerContext,
   filter: TaskFilter,
 ): Promise<{ items: TaskPin[] }> {
-  const locations = (await selectLocations(pool, getFilterValues(viewer, filter, now))) ?? [];
+  const columns = await selectAreaColumns(pool, getFilterValues(viewer, filter, now));
+  if (!columns) return { items: [] };
+
+  const [postcodes, names, lats, lngs] = columns;
   const pins = new Map<string, TaskPin>();
-  for (const [areaPostcode, areaName, lat, lng] of locations) {
-    const taskCount = (pins.get(areaPostcode)?.taskCount ?? 0) + 1;
-    pins.set(areaPostcode, { areaPostcode, areaName, areaLat: Number(lat), areaLng: Number(lng), taskCount });
+  for (const [index, areaPostcode] of postcodes.entries()) {
+    pins.set(areaPostcode, {
+      areaPostcode,
+      areaName: names[index] ?? '',
+      areaLat: lats[index] ?? 0,
+      areaLng: lngs[index] ?? 0,
+      taskCount: (pins.get(areaPostcode)?.taskCount ?? 0) + 1,
+    });
   }
   return { items: [...pins.values()] };
 }

@@ -42,6 +42,8 @@ const VIOLATION_QUERIES = {
     select id from date_awards join signups on signups.id = signup_id
     where amount <> case when status = 'finished'
       then least(5, 1 + floor(extract(epoch from finished_at - started_at) / 3600)) else 0 end`,
+  'dates_awarded differs from the award': `
+    select id from signups left join date_awards on signup_id = id where dates_awarded is distinct from amount`,
   'reminder for a signup that is not confirmed': `
     select id from reminders join signups on signups.id = signup_id where status <> 'confirmed'`,
   'reminder missing or at the wrong time': `
