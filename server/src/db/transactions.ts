@@ -5,6 +5,7 @@
 import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { isOneOf } from './is-one-of';
 import { getFirstRow } from './json';
 import { runPipelinedTransaction, type PipelinedTransaction } from './pipeline';
 import type { TaskRow } from './tables/tasks';
@@ -58,7 +59,7 @@ export function withGlobalLock<Result>(context: TransactionContext, work: Work<R
 export async function lockTasks(tx: Transaction, taskIds: string[]): Promise<TaskRow[]> {
   for (const taskId of taskIds) tx.changedTaskIds.add(taskId);
   const { rows } = await sql<TaskRow>`
-    select * from (select * from tasks where id = any(${taskIds}) order by id for no key update) as tasks
+    select * from (select * from tasks where ${isOneOf('id', taskIds)} order by id for no key update) as tasks
     order by starts_at
   `.execute(tx.db);
   return rows;

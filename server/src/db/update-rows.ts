@@ -1,5 +1,6 @@
 import { sql, type Updateable } from 'kysely';
 import type { Database, Tables } from './database';
+import { isOneOf } from './is-one-of';
 
 const KEY_COLUMNS = { tasks: 'id', taskPrivate: 'taskId', signups: 'id', dateAwards: 'signupId' } as const;
 
@@ -18,11 +19,12 @@ export async function updateRows<Table extends keyof typeof KEY_COLUMNS>(
   const columnNames = new Set(updates.flatMap(({ changes }) => Object.keys(changes)));
   const columns = sql.join([...columnNames].map((name) => sql.ref(name)));
   const changesById = Object.fromEntries(updates.map(({ id, changes }) => [id, toSnakeCaseKeys(changes)]));
-  const key = sql.ref(`target.${KEY_COLUMNS[table]}`);
+  const keyColumn = `target.${KEY_COLUMNS[table]}`;
   await sql`
     update ${sql.table(table)} as target set (${columns}) = (
-      select ${columns} from jsonb_populate_record(target, ${JSON.stringify(changesById)}::jsonb -> ${key}::text)
+      select ${columns}
+      from jsonb_populate_record(target, ${JSON.stringify(changesById)}::jsonb -> ${sql.ref(keyColumn)}::text)
     )
-    where ${key} = any(${Object.keys(changesById)})
+    where ${isOneOf(keyColumn, Object.keys(changesById))}
   `.execute(db);
 }

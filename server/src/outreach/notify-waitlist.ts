@@ -1,5 +1,6 @@
 import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
+import { isOneOf } from '../db/is-one-of';
 import type { Transaction } from '../db/transactions';
 import { createNotices } from '../notices/create-notices';
 
@@ -9,7 +10,7 @@ export async function notifyWaitlists(tx: Transaction, taskIds?: string[]): Prom
     with due as materialized (
       select entry.user_id, entry.task_id, tasks.starts_at, tasks.ends_at
       from waitlist_entries as entry join tasks on tasks.id = entry.task_id
-      where ${taskIds ? sql`entry.task_id = any(${taskIds})` : sql.lit(true)} and not entry.notified
+      where ${taskIds ? isOneOf('entry.task_id', taskIds) : sql.lit(true)} and not entry.notified
         and tasks.status = 'open' and tasks.places_left > 0 and not tasks.needs_lead
         and tasks.join_deadline_at > ${tx.now}
       for no key update of entry skip locked

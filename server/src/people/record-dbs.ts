@@ -2,8 +2,8 @@ import { DEFAULT_LOCALE } from '@volunteer/core/locales';
 import { listIneligibleCommitments, NO_DBS_RECORD } from '@volunteer/core/safeguarding/dbs';
 import type { DbsUpdate } from '@volunteer/core/schemas/people';
 import type { DbsRecord } from '@volunteer/core/signups/eligibility';
-import { sql } from 'kysely';
 import { recordAuditEntry } from '../audit/record-audit-entry';
+import { isOneOf } from '../db/is-one-of';
 import { withGlobalLock, type Transaction, type TransactionContext } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { createNotices } from '../notices/create-notices';
@@ -23,11 +23,7 @@ function toDbsRecord(update: DbsUpdate): DbsRecord {
 async function cancelIneligibleSignups(tx: Transaction, userId: string, record: DbsRecord): Promise<void> {
   const commitments = await listCommitments(tx.db, [userId], tx.now, DEFAULT_LOCALE);
   const signupIds = listIneligibleCommitments(record, commitments, tx.now).map(({ id }) => id);
-  const signups = await tx.db
-    .selectFrom('signups')
-    .selectAll()
-    .where(sql<boolean>`id = any(${signupIds})`)
-    .execute();
+  const signups = await tx.db.selectFrom('signups').selectAll().where(isOneOf('id', signupIds)).execute();
   await endSignups(tx, signups, 'ineligible');
 }
 

@@ -2,8 +2,9 @@ import type { Locale } from '@volunteer/core/locales';
 import { CHILDREN_PERIOD_DAYS } from '@volunteer/core/signups/eligibility';
 import { LIVE_STATUSES } from '@volunteer/core/signups/status';
 import { addMinutes, DAY, type Instant } from '@volunteer/core/time/instant';
-import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { isAfterRecent } from '../db/is-after-recent';
+import { isOneOf } from '../db/is-one-of';
 import { selectTaskTitle } from '../tasks/task-title';
 
 /** Selects every signup as a `HistoryEntry`. */
@@ -19,9 +20,9 @@ export function selectHistory(db: Database, locale: Locale) {
 export function listCommitments(db: Database, userIds: string[], instant: Instant, locale: Locale) {
   return selectHistory(db, locale)
     .select('signups.userId')
-    .where(sql<boolean>`signups.user_id = any(${userIds})`)
+    .where(isOneOf('signups.user_id', userIds))
     .where('signups.status', 'in', LIVE_STATUSES)
-    .where('slotEnd', '>', addMinutes(instant, -(CHILDREN_PERIOD_DAYS + 1) * DAY))
+    .where(isAfterRecent('signups.slot_end', addMinutes(instant, -(CHILDREN_PERIOD_DAYS + 1) * DAY)))
     .orderBy('slotEnd')
     .execute();
 }

@@ -1,5 +1,6 @@
 import { decidePledge } from '@volunteer/core/pledges/decide-pledge';
 import { sql } from 'kysely';
+import { getIds, isOneOf } from '../db/is-one-of';
 import type { TaskFacts, TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { ApiError, assertAllowed } from '../http/api-error';
@@ -64,7 +65,7 @@ export async function savePledges(
 export async function withdrawPledges(tx: Transaction, tasks: TaskRow[], userId: string): Promise<void> {
   const withdrawnPledges = await tx.db
     .deleteFrom('pledges')
-    .where(sql<boolean>`task_id = any(${tasks.map((task) => task.id)})`)
+    .where(isOneOf('task_id', getIds(tasks)))
     .where('userId', '=', userId)
     .where('received', '=', false)
     .returning('taskId')

@@ -6,6 +6,7 @@ import { normalizeTaskFields } from '@volunteer/core/tasks/task-fields';
 import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
+import { isOneOf } from '../db/is-one-of';
 import { selectRow, toJsonArray } from '../db/json';
 import type { TaskRow } from '../db/tables/tasks';
 import { withTaskLock, type Transaction } from '../db/transactions';
@@ -79,7 +80,7 @@ export async function copyTask(context: ViewerContext, taskId: string, { days }:
   });
 
   const items = toJsonArray(sql`
-    select ${selectOrganiserTaskColumns(context)} from tasks where id = any(${copyIds}) order by starts_at
+    select ${selectOrganiserTaskColumns(context)} from tasks where ${isOneOf('id', copyIds)} order by starts_at
   `);
   return selectRow(context.db, sql<{ items: OrganiserTask[] }>`select ${items} as items`);
 }

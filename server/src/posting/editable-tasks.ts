@@ -5,6 +5,7 @@ import { hasRecipientDetails } from '@volunteer/core/tasks/task-issues';
 import { sql } from 'kysely';
 import { isTaskManagedBy } from '../access/permissions';
 import type { ViewerContext } from '../context';
+import { isOneOf } from '../db/is-one-of';
 import { toJsonArray } from '../db/json';
 import type { TaskRow } from '../db/tables/tasks';
 import { ApiError } from '../http/api-error';
@@ -47,7 +48,7 @@ export async function listEditableTasks(context: ViewerContext, taskIds: string[
       exists (select from signups where task_id = tasks.id and started_at is not null) as has_check_ins,
       (select count(*) from ${selectLaterTasks(viewer)} as later) as later_count
     from tasks
-    where tasks.id = any(${taskIds}) and ${isTaskManagedBy(viewer)}
+    where ${isOneOf('tasks.id', taskIds)} and ${isTaskManagedBy(viewer)}
     order by tasks.starts_at
   `.execute(db);
   return rows.map(toStoredTask);

@@ -3,7 +3,7 @@ import type { Commitment, VolunteerFacts } from '@volunteer/core/signups/eligibi
 import type { Slot } from '@volunteer/core/signups/slot';
 import { CANCEL_REASONS, occupiesCapacity, UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
 import { hasChangedTerms, recheckSignup } from '@volunteer/core/tasks/recheck-signup';
-import { sql } from 'kysely';
+import { isOneOf } from '../db/is-one-of';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
@@ -26,7 +26,7 @@ async function lockVolunteers(tx: Transaction, tasks: TaskRow[], signups: Signup
   const users = await tx.db
     .selectFrom('users')
     .select(['id', 'suspended', 'dbsVerified', 'dbsExpiry', 'dbsCovers'])
-    .where(sql<boolean>`id = any(${userIds})`)
+    .where(isOneOf('id', userIds))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -1,5 +1,6 @@
 import { normalizeTaskFields, pickChanges } from '@volunteer/core/tasks/task-fields';
 import { sql } from 'kysely';
+import { isOneOf } from '../db/is-one-of';
 import { getFirstRow } from '../db/json';
 import type { TaskRow } from '../db/tables/tasks';
 import { lockTasks, type Transaction } from '../db/transactions';
@@ -48,7 +49,9 @@ async function saveItems(tx: Transaction, plans: EditPlan[]): Promise<void> {
     next.items.map((item, position) => ({ ...item, position, taskId: stored.id })),
   );
   const keptIds = items.flatMap((item) => item.id ?? []);
-  await sql`delete from item_needs where task_id = any(${taskIds}) and id <> all(${keptIds})`.execute(tx.db);
+  await sql`delete from item_needs where ${isOneOf('task_id', taskIds)} and id <> all(${keptIds})`.execute(
+    tx.db,
+  );
   await sql`
     insert into item_needs (id, task_id, position, name, name_translations, quantity_needed)
     select coalesce(id, gen_random_uuid()), "taskId", position, name, "nameTranslations", "quantityNeeded"
@@ -72,7 +75,7 @@ function savePrivateFields(tx: Transaction, plans: EditPlan[]): Promise<void> {
 async function resetPledgeReminders(tx: Transaction, plans: EditPlan[]): Promise<void> {
   const taskIds = plans.filter(hasNewStart).map(({ stored }) => stored.id);
   if (taskIds.length === 0) return;
-  await sql`update pledges set reminded = false where task_id = any(${taskIds})`.execute(tx.db);
+  await sql`update pledges set reminded = false where ${isOneOf('task_id', taskIds)}`.execute(tx.db);
 }
 
 /** Stores the new fields of each task. `applyEdits` handles the consequences. */

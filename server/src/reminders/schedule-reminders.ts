@@ -1,5 +1,6 @@
 import { listReminders } from '@volunteer/core/signups/reminders';
 import { sql } from 'kysely';
+import { isOneOf } from '../db/is-one-of';
 import { precompileQuery } from '../db/precompile';
 import type { SignupSlot } from '../db/tables/signups';
 import type { Transaction } from '../db/transactions';
@@ -22,5 +23,5 @@ export function scheduleReminders(tx: Transaction, signups: SignupSlot[]): void 
 
 export async function deleteReminders(tx: Transaction, signups: SignupSlot[]): Promise<void> {
   const signupIds = signups.map((signup) => signup.id);
-  await sql`delete from reminders where signup_id = any(${signupIds})`.execute(tx.db);
+  await sql`delete from reminders where ${isOneOf('signup_id', signupIds)}`.execute(tx.db);
 }

@@ -1,6 +1,6 @@
 import { hasValidDbs } from '@volunteer/core/signups/eligibility';
 import { isTaskActive } from '@volunteer/core/tasks/status';
-import { sql } from 'kysely';
+import { isOneOf } from '../db/is-one-of';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { notifyCoordinators, toTaskNotice } from '../notices/create-notices';
@@ -9,10 +9,11 @@ async function listDueWarnings(tx: Transaction, tasks: TaskRow[]) {
   const ledTasks = tasks.filter((task) => task.children && task.leadId !== null && isTaskActive(task));
   if (ledTasks.length === 0) return [];
 
+  const leadIds = ledTasks.flatMap((task) => task.leadId ?? []);
   const leads = await tx.db
     .selectFrom('users')
     .select(['id', 'dbsVerified', 'dbsExpiry', 'dbsCovers'])
-    .where(sql<boolean>`id = any(${ledTasks.map((task) => task.leadId)})`)
+    .where(isOneOf('id', leadIds))
     .execute();
   return leads.flatMap((lead) =>
     ledTasks

@@ -1,6 +1,6 @@
 import type { NoticeKind } from '@volunteer/core/notices';
 import { occupiesCapacity, type CancelReason } from '@volunteer/core/signups/status';
-import { sql } from 'kysely';
+import { getIds, isOneOf } from '../db/is-one-of';
 import type { SignupRow } from '../db/tables/signups';
 import type { Transaction } from '../db/transactions';
 import { notifyVolunteers } from '../notices/create-notices';
@@ -34,7 +34,7 @@ export async function endSignups(tx: Transaction, signups: SignupRow[], reason: 
     .updateTable('signups')
     .set(reason === 'declined' ? { status: 'declined' } : { status: 'cancelled', cancelReason: reason })
     .set({ cancelledAt: tx.now })
-    .where(sql<boolean>`id = any(${signups.map((signup) => signup.id)})`)
+    .where(isOneOf('id', getIds(signups)))
     .execute();
   await deleteReminders(tx, signups);
 

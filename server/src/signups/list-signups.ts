@@ -1,5 +1,6 @@
 import type { SignupStatus } from '@volunteer/core/signups/status';
 import { sql } from 'kysely';
+import { getIds, isOneOf } from '../db/is-one-of';
 import type { SignupRow } from '../db/tables/signups';
 import type { Transaction } from '../db/transactions';
 
@@ -11,7 +12,7 @@ export function listSignups(
   return tx.db
     .selectFrom('signups')
     .selectAll()
-    .where(sql<boolean>`task_id = any(${tasks.map((task) => task.id)})`)
+    .where(isOneOf('task_id', getIds(tasks)))
     .where(sql<boolean>`status = any(${statuses})`)
     .orderBy('sequence')
     .execute();

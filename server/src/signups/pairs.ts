@@ -2,6 +2,7 @@ import { OCCUPYING_STATUSES } from '@volunteer/core/signups/status';
 import { isTaskActive } from '@volunteer/core/tasks/status';
 import { DAY, getMinutesBetween, isBefore, type Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
+import { isOneOf } from '../db/is-one-of';
 import type { SqlValue } from '../db/precompile';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskFacts, TaskRow } from '../db/tables/tasks';
@@ -30,7 +31,7 @@ export function wasPairComplete(instant: SqlValue<Instant>) {
 export async function recordPairWarnings(tx: Transaction, tasks: TaskRow[]): Promise<void> {
   if (tasks.length === 0) return;
   const taskIds = tasks.map((task) => task.id);
-  await sql`update tasks set pair_warned_at = ${tx.now} where id = any(${taskIds})`.execute(tx.db);
+  await sql`update tasks set pair_warned_at = ${tx.now} where ${isOneOf('id', taskIds)}`.execute(tx.db);
 }
 
 /** Call after confirming a signup on a pair task. */

@@ -3,6 +3,7 @@ import { addMinutes, type Instant } from '@volunteer/core/time/instant';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { getIds, isOneOf } from '../db/is-one-of';
 import type { SignupRow } from '../db/tables/signups';
 import type { Transaction } from '../db/transactions';
 import { forEachTaskBatch } from '../tasks/task-batches';
@@ -22,7 +23,7 @@ async function sweepSignups(
   const dueRows = await selectDue(context.db).select('taskId').distinct().execute();
   const dueTaskIds = dueRows.map((row) => row.taskId);
   await forEachTaskBatch(context, dueTaskIds, async (tx, tasks) => {
-    const isInBatch = sql<boolean>`signups.task_id = any(${tasks.map((task) => task.id)})`;
+    const isInBatch = isOneOf('signups.task_id', getIds(tasks));
     await work(tx, await selectDue(tx.db).selectAll('signups').where(isInBatch).execute());
   });
 }

@@ -1,6 +1,7 @@
 import type { NoticeKind } from '@volunteer/core/notices';
 import { UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
 import { sql } from 'kysely';
+import { isOneOf } from '../db/is-one-of';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { createNotices, toOrganiserNotice, toTaskNotice, type NewNotice } from '../notices/create-notices';
@@ -25,14 +26,15 @@ export async function endTasks(
 ): Promise<void> {
   const taskIds = tasks.map((task) => task.id);
   await sql`
-    update tasks set status = 'cancelled', version = version + 1, updated_at = ${tx.now} where id = any(${taskIds})
+    update tasks set status = 'cancelled', version = version + 1, updated_at = ${tx.now}
+    where ${isOneOf('id', taskIds)}
   `.execute(tx.db);
 
   const signups = await listSignups(tx, tasks, UNFINISHED_STATUSES);
   await endSignups(tx, signups, reason);
   const pledges = await tx.db
     .deleteFrom('pledges')
-    .where(sql<boolean>`task_id = any(${taskIds})`)
+    .where(isOneOf('task_id', taskIds))
     .returning(['taskId', 'userId'])
     .execute();
 

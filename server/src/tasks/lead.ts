@@ -1,5 +1,6 @@
 import { isAfter, type Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
+import { getIds, isOneOf } from '../db/is-one-of';
 import type { SqlValue } from '../db/precompile';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
@@ -16,7 +17,7 @@ export async function setLead(tx: Transaction, tasks: TaskRow[], leadId: string 
   const updatedTasks = await tx.db
     .updateTable('tasks')
     .set({ leadId, leadVacatedAt: leadId === null ? tx.now : null })
-    .where(sql<boolean>`id = any(${tasks.map((task) => task.id)})`)
+    .where(isOneOf('id', getIds(tasks)))
     .returningAll()
     .execute();
   for (const task of tasks) tx.changedTaskIds.add(task.id);

@@ -3,6 +3,7 @@ import { addMinutes, type Instant } from '@volunteer/core/time/instant';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { getIds, isOneOf } from '../db/is-one-of';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { notifyOrganisers, notifyVolunteers } from '../notices/create-notices';
@@ -12,10 +13,6 @@ import { endTasks } from './end-tasks';
 import { forEachTaskBatch } from './task-batches';
 import { isActiveTask } from './task-columns';
 import { wasUnderstaffed } from './understaffed';
-
-function isOneOf(tasks: TaskRow[]) {
-  return sql<boolean>`tasks.id = any(${tasks.map((task) => task.id)})`;
-}
 
 /** Runs `work` on the active tasks that start by `startsBy` and still meet `condition` once locked. */
 async function sweepTasks(
@@ -31,7 +28,7 @@ async function sweepTasks(
   }
 
   await forEachTaskBatch(context, await listDueIds(context.db), async (tx, tasks) => {
-    const dueIds = await listDueIds(tx.db, isOneOf(tasks));
+    const dueIds = await listDueIds(tx.db, isOneOf('id', getIds(tasks)));
     const dueTasks = tasks.filter((task) => dueIds.includes(task.id));
     await work(tx, dueTasks);
   });
@@ -67,6 +64,10 @@ export function completeTasks(context: Context): Promise<void> {
   const endedBy = addMinutes(context.now, -CLOSE_AFTER_MINUTES);
   const condition = sql<boolean>`tasks.ends_at <= ${endedBy}`;
   return sweepTasks(context, { startsBy: endedBy, condition }, (tx, tasks) =>
-    tx.db.updateTable('tasks').set({ status: 'done' }).where(isOneOf(tasks)).execute(),
+    tx.db
+      .updateTable('tasks')
+      .set({ status: 'done' })
+      .where(isOneOf('id', getIds(tasks)))
+      .execute(),
   );
 }

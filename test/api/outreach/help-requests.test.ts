@@ -40,6 +40,11 @@ describe('the audience', () => {
     expect(await app.listNoticeKinds(excluded)).toEqual([]);
   });
 
+  test('includes someone far away whose radius reaches the task', async () => {
+    await createSubscriber({ postcode: 'LS17 6AA', radiusKm: 10 });
+    expect(await countNotified(await createTask(organiser))).toBe(1);
+  });
+
   test.each([
     [undefined, 0],
     [{ covers: 'children' }, 0],

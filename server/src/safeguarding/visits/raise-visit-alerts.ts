@@ -2,6 +2,7 @@ import type { VisitAlertKind } from '@volunteer/core/safeguarding/visit-alerts';
 import { addMinutes, DAY, type Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { isOneOf } from '../../db/is-one-of';
 import type { TaskRow } from '../../db/tables/tasks';
 import type { Transaction } from '../../db/transactions';
 import { createNotices, notifyOrganisers, toVolunteerNotice } from '../../notices/create-notices';
@@ -28,7 +29,7 @@ async function raiseTaskAlerts(tx: Transaction, tasks: TaskRow[]): Promise<void>
   const taskIds = tasks.map((task) => task.id);
   const { rows: newAlerts } = await sql<{ taskId: string; kind: Exclude<VisitAlertKind, 'start_rejected'> }>`
     insert into visit_alerts (task_id, kind, due_at)
-    select * from (${selectUnraisedAlerts(tx.now)}) as alert where alert.task_id = any(${taskIds})
+    select * from (${selectUnraisedAlerts(tx.now)}) as alert where ${isOneOf('alert.task_id', taskIds)}
     returning task_id, kind
   `.execute(tx.db);
 
@@ -36,7 +37,7 @@ async function raiseTaskAlerts(tx: Transaction, tasks: TaskRow[]): Promise<void>
     .selectFrom('signups')
     .innerJoin('tasks', 'tasks.id', 'signups.taskId')
     .selectAll('signups')
-    .where(sql<boolean>`tasks.id = any(${taskIds})`)
+    .where(isOneOf('tasks.id', taskIds))
     .where(isVisitor)
     .execute();
   const visitorNotices = newAlerts.flatMap(({ taskId, kind }) =>
