@@ -1,5 +1,4 @@
 import type { NoticeKind } from '@volunteer/core/notices';
-import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { createNotices, type NewNotice } from '../notices/create-notices';
 import type { Participant } from './impact';
