@@ -3,6 +3,7 @@ import {
   atTime,
   createSignup,
   createTask,
+  editTask,
   ITEMS_TASK,
   joinTask,
   readTask,
@@ -66,6 +67,15 @@ test('a pledge appears in My tasks', async () => {
       },
     ],
   });
+});
+
+test('My tasks gives the drop-off note in the reader’s language', async () => {
+  const turkishReader = await app.createPerson({ locale: 'tr' });
+  await editTask(organiser, task, { dropOffTranslations: { tr: 'Yan kapı' } });
+
+  await setPledge(turkishReader, 1);
+
+  expect((await turkishReader.get('/api/me/tasks')).pledged).toMatchObject([{ dropOff: 'Yan kapı' }]);
 });
 
 test('an item of another task is not found', async () => {

@@ -42,7 +42,8 @@ function DetailsCard({ task }: { task: Task }) {
         <FactRow icon={UserCheck} text={t('tasks.facts.ledBy', { name: isolateText(leadName) })} />
       ) : null}
       <OrganiserContactRow task={task} />
-      <TaskTags task={task} />
+      {/* "Choose your hours" is addressed to volunteers. */}
+      <TaskTags task={{ ...task, flexible: false }} />
     </Card>
   );
 }

@@ -101,7 +101,7 @@ export const roster = {
     full: 'All the places are taken. To add a guest, edit the task and add a place.',
   },
   coverage: {
-    title: 'Cover by hour',
+    title: 'Volunteers by hour',
     hint: 'The fewest people you will have at any point in each hour.',
   },
   items: {
@@ -146,7 +146,7 @@ export const roster = {
   },
   register: {
     title: 'Register',
-    link: 'Register to print or download',
+    link: 'Print or download the register',
     privacy: 'This list holds people’s names. Keep it safe, and destroy it after the task.',
   },
   columns: {

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const roster: Translation<typeof en.roster, 'tr'> = {
   countOfTotal: '{{number}} / {{total}}',
-  views: { people: 'Kişiler', hours: 'Saatler', items: 'Getirilecekler', manage: 'Yönet' },
+  views: { people: 'Kişiler', hours: 'Saatler', items: 'Getirilecekler', manage: 'İşlemler' },
   summary: {
     label: 'Bir bakışta',
     published: 'Yayımlandı. Gönüllüler artık görebilir.',

@@ -84,6 +84,8 @@ export function MonthGrid(props: MonthGridProps) {
             style={[
               styles.day,
               getWidth(1),
+              !showsWeeks &&
+                isSelectable(day) && { backgroundColor: colors.sunken, borderColor: colors.card },
               day === today && { borderColor: colors.primary },
               day === selectedDay && { backgroundColor: colors.primary },
             ]}

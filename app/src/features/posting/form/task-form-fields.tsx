@@ -43,9 +43,9 @@ export function TaskFormFields({ form, actions }: TaskFormFieldsProps) {
           <TimeSection form={form} />
           <LocationSection form={form} atHome={atHome} />
           {atHome && <RecipientSection form={form} />}
+          <PeopleSection form={form} needsPair={needsPair} />
         </Stack>
         <Stack gap="xl" grow={isWide}>
-          <PeopleSection form={form} needsPair={needsPair} />
           <WordingSection form={form} hint={publicHint} />
           <ItemsSection form={form} hint={publicHint} />
           <MoreOptions form={form} />

@@ -8,6 +8,7 @@ import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Checkbox } from '../../../ui/checkbox';
+import { FieldError } from '../../../ui/field';
 import { Divider, Stack } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
 import { HoursFields } from './hours-fields';
@@ -46,6 +47,9 @@ export function PlannedDays({ plan }: { plan: RepeatPlan }) {
             {showsHours && planned.isIncluded && (
               <HoursFields hours={planned} onChange={(hours) => changeHours(planned.day, hours)} />
             )}
+            {planned.isIncluded && !planned.decision.ok && (
+              <FieldError message={translateError(t, planned.decision)} />
+            )}
             {planned.day === editedDay && planned.isIncluded && laterDays.length > 0 && (
               <Button
                 variant="quiet"
@@ -68,7 +72,7 @@ function DayCheckbox({
   planned: PlannedDay;
   onChange: (isIncluded: boolean) => void;
 }) {
-  const { t, locale } = useI18n();
+  const { locale } = useI18n();
   const { day, decision, isIncluded } = planned;
   return (
     <Checkbox
@@ -78,7 +82,6 @@ function DayCheckbox({
           : formatDay(day, locale)
       }
       value={isIncluded}
-      error={isIncluded && !decision.ok ? translateError(t, decision) : undefined}
       onChange={onChange}
     />
   );

@@ -7,6 +7,7 @@ import { isolateText } from '@volunteer/core/text/bidi';
 import { formatDayAndTime } from '@volunteer/core/time/format';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecordAttendance, useSignupAction } from '../../../data/roster';
@@ -16,7 +17,7 @@ import { Banner, ErrorBanner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ConfirmButton } from '../../../ui/confirmation';
-import { useFontScale } from '../../../ui/font-scale';
+import { useEffectiveWidth } from '../../../ui/font-scale';
 import { Icon } from '../../../ui/icon';
 import { Divider, Row, Stack } from '../../../ui/layout';
 import { spacing } from '../../../ui/theme';
@@ -27,8 +28,8 @@ import { AttendanceForm } from './attendance-form';
 import { describeStatus, EntrySummary } from './entry-summary';
 import { PersonLink } from './person-link';
 
-// Check out appears by itself, so the name gives way to it instead of moving the rows below.
-const NAME_WIDTH = 200;
+// From this window width a long name wraps beside Check in or Check out, so a tap does not move the rows below.
+const MIN_WIDTH_FOR_INLINE_ACTION = 380;
 
 function RemoveButton({ entry }: { entry: RosterEntry }) {
   const { t } = useI18n();
@@ -49,7 +50,6 @@ function RemoveButton({ entry }: { entry: RosterEntry }) {
 export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntry }) {
   const { t, locale } = useI18n();
   const now = useNow();
-  const fontScale = useFontScale();
   const recordAttendance = useRecordAttendance(entry.id);
   const [panel, setPanel] = useState<'closed' | 'open' | 'saved'>('closed');
   // Only a change made on this card is announced, or every arrival at a large event would be read out.
@@ -58,6 +58,8 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
 
   const name = getEntryName(t, entry);
   const quickAction = getQuickAction(entry, now);
+  const isActionInline =
+    useEffectiveWidth() >= MIN_WIDTH_FOR_INLINE_ACTION && quickAction?.name !== 'attended';
   const canCorrect = decideAttendanceRecord(entry, { startedAt: null, finishedAt: null }, now).ok;
   const canRemove = UNFINISHED_STATUSES.includes(entry.status);
   const isOpen = panel === 'open';
@@ -78,7 +80,7 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
   return (
     <Card accessibilityLabel={name}>
       <Row wrap>
-        <Stack style={[styles.name, quickAction?.name === 'leave' && { flexBasis: NAME_WIDTH * fontScale }]}>
+        <Stack style={[styles.name, isActionInline && { flexBasis: 0 }]}>
           <Touchable
             aria-expanded={isOpen}
             onPress={() => setPanel(isOpen ? 'closed' : 'open')}
@@ -94,6 +96,7 @@ export function EntryCard({ task, entry }: { task: RosterTask; entry: RosterEntr
           <Stack style={styles.action}>
             <Button
               variant={quickAction.name === 'leave' ? 'quiet' : 'outline'}
+              icon={quickAction.name === 'leave' && !isActionInline ? DoorOpen : undefined}
               label={t(`roster.attendance.${quickAction.name}`)}
               accessibilityLabel={t('roster.attendance.actionNamed', {
                 action: t(`roster.attendance.${quickAction.name}`),
