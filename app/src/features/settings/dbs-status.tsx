@@ -5,6 +5,7 @@ import { getLondonDay } from '@volunteer/core/time/london';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { DbsRequestButton } from '../../components/dbs-request-button';
 import { useNow } from '../../data/use-now';
 import { useI18n } from '../../i18n/use-i18n';
 import { Card } from '../../ui/card';
@@ -33,6 +34,7 @@ export function DbsStatus({ record }: { record: DbsRecord }) {
           text={t('account.dbs.expired', { day })}
           hint={t('account.dbs.expiredHint')}
         />
+        <DbsRequestButton />
       </Card>
     );
   }

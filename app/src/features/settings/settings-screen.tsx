@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -18,6 +19,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ConfirmButton } from '../../ui/confirmation';
+import { FactRow } from '../../ui/fact-row';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -45,10 +47,9 @@ function SuspensionBanner({ reason }: { reason: string | null }) {
   return (
     <Banner announced={false} title={t('common.suspended.title')} message={t('account.settings.suspended')}>
       {reason ? (
-        <Stack gap="none">
-          <Text bold>{t('common.suspended.reason')}</Text>
+        <FactRow bold color="info" icon={MessageCircle} text={t('common.suspended.reason')}>
           <Text align="natural">{reason}</Text>
-        </Stack>
+        </FactRow>
       ) : null}
     </Banner>
   );
