@@ -6,6 +6,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue } from 'react';
 import { useOrganiserTasks } from '../data/posting';
 import { useLiveUpdates } from '../data/use-live-updates';
 import { useNow } from '../data/use-now';
@@ -57,7 +58,8 @@ export function OrganiserTaskList({ selectedId }: { selectedId?: string }) {
   const everyone = isCoordinator && params.everyone === 'true';
   const filterParams = { ...(view !== 'upcoming' && { view }), ...(everyone && { everyone: 'true' }) };
 
-  const list = useOrganiserTasks({ view, everyone });
+  // Deferred, so that the tapped control changes before the list does.
+  const list = useOrganiserTasks({ view: useDeferredValue(view), everyone: useDeferredValue(everyone) });
   useLiveUpdates(list.refresh);
   const pendingCount = list.data?.pendingCount;
 

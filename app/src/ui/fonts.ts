@@ -3,6 +3,7 @@ import { Rubik_600SemiBold } from '@expo-google-fonts/rubik/600SemiBold';
 import { FontDisplay, loadAsync } from 'expo-font';
 import { useSyncExternalStore } from 'react';
 import { Platform, type TextStyle } from 'react-native';
+import { waitForPaint } from './wait-for-paint';
 
 // Phones fall back per glyph by themselves. A browser needs the fallback named, or it picks a serif.
 const FALLBACK_FAMILIES = Platform.select({ web: ', system-ui, sans-serif', default: '' });
@@ -18,8 +19,7 @@ let activeFont: Record<'regular' | 'bold', TextStyle> = SYSTEM_FONT;
 let loading: Promise<void> | undefined;
 
 async function loadRubik(): Promise<void> {
-  // The first screen is painted before the font loader runs.
-  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  await waitForPaint();
   await loadAsync({
     Rubik_400Regular: { uri: Rubik_400Regular, display: FontDisplay.SWAP },
     Rubik_600SemiBold: { uri: Rubik_600SemiBold, display: FontDisplay.SWAP },
@@ -35,7 +35,7 @@ function subscribeToFont(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-/** Returns the system font until Rubik has loaded. Loading starts only after the first text has mounted. */
+/** Returns the system font until Rubik has loaded. Loading starts only after the first text is painted. */
 export function useFont(weight: 'regular' | 'bold'): TextStyle {
   return useSyncExternalStore(subscribeToFont, () => activeFont[weight]);
 }

@@ -20,6 +20,7 @@ export function focusScreen(screen: unknown): Unsubscribe {
   if (!(screen instanceof HTMLElement)) return () => undefined;
 
   screen.inert = false;
+  screen.style.contentVisibility = '';
   if (!screen.contains(document.activeElement)) {
     const lastFocusedElement = lastFocusedElements.get(screen);
     if (lastFocusedElement?.isConnected) lastFocusedElement.focus({ preventScroll: true });
@@ -36,5 +37,7 @@ export function focusScreen(screen: unknown): Unsubscribe {
     stopFocusRecovery();
     // The tab navigator leaves a covered screen's controls in the tab order.
     screen.inert = true;
+    // It also leaves the screen displayed, so the browser would lay out and paint every opened tab.
+    screen.style.contentVisibility = 'hidden';
   };
 }

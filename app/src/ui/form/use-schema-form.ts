@@ -7,6 +7,7 @@ import { config as configureZod, type core, type ZodType } from 'zod';
 import { getErrorMessage, isCodedError } from '../../i18n/error-message';
 import { useI18n } from '../../i18n/use-i18n';
 import { throwIfFailed } from '../use-action';
+import { waitForPaint } from '../wait-for-paint';
 
 // By default zod compiles schemas with `new Function`, which the Content Security Policy forbids.
 configureZod({ jitless: true });
@@ -39,7 +40,11 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   /** Returns a press handler that validates, calls `onValid`, and shows its failure. */
   function createSubmitHandler(onValid: (values: Output) => unknown): () => Promise<void> {
     const submit = form.handleSubmit(async (values) => throwIfFailed(await onValid(values)));
-    return () => submit().catch(showSubmitError);
+    // The button shows that it is busy before validation, which loads modules and renders every field.
+    return () =>
+      waitForPaint()
+        .then(() => submit())
+        .catch(showSubmitError);
   }
 
   return { ...form, createSubmitHandler };

@@ -1,7 +1,7 @@
 import type { TaskFormValues } from '@volunteer/core/schemas/task-form';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { get, useFormState, type FieldPath } from 'react-hook-form';
 import { Button } from '../../../ui/button';
 import { Stack } from '../../../ui/layout';
@@ -20,7 +20,10 @@ interface DisclosureProps {
 export function Disclosure({ form, label, fieldNames, needsReview = false, children }: DisclosureProps) {
   const { errors } = useFormState({ control: form.control });
   const [isExpanded, setIsExpanded] = useState(false);
-  if (!isExpanded && (needsReview || fieldNames.some((name) => get(errors, name)))) setIsExpanded(true);
+  const mustExpand = needsReview || fieldNames.some((name) => get(errors, name));
+  if (mustExpand && !isExpanded) setIsExpanded(true);
+  // A tap is painted before the fields mount. A field with an error mounts at once, to receive the focus.
+  const canMountFields = useDeferredValue(isExpanded) || mustExpand;
   return (
     <Stack gap="lg">
       <Button
@@ -30,7 +33,7 @@ export function Disclosure({ form, label, fieldNames, needsReview = false, child
         expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && children}
+      {isExpanded && canMountFields && children}
     </Stack>
   );
 }

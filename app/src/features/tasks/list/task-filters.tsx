@@ -2,7 +2,7 @@ import { CATEGORIES } from '@volunteer/core/categories';
 import type { TaskFilter } from '@volunteer/core/schemas/tasks';
 import { addDays, type Day } from '@volunteer/core/time/london';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { memo, useState, type SetStateAction } from 'react';
 import { CATEGORY_ICONS } from '../../../components/category-tile';
 import { formatRelativeDay } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';
@@ -21,7 +21,7 @@ const OTHER_DAY = 'other';
 interface FilterProps {
   filter: TaskFilter;
   today: Day;
-  onChange: (filter: TaskFilter) => void;
+  onChange: (update: SetStateAction<TaskFilter>) => void;
 }
 
 function DayFilter({ filter, today, onChange }: FilterProps) {
@@ -76,23 +76,33 @@ function OtherDayField({ filter, today, onChange }: FilterProps) {
   );
 }
 
+type CategoryFilterProps = Pick<TaskFilter, 'category'> & Pick<FilterProps, 'onChange'>;
+
+// Memoized, so that a tap on another filter does not render its chips again.
+const CategoryFilter = memo(function CategoryFilter({ category, onChange }: CategoryFilterProps) {
+  const { t } = useI18n();
+  const options = CATEGORIES.map((value) => ({
+    value,
+    label: t(`tasks.filters.categories.${value}`),
+    icon: CATEGORY_ICONS[value],
+  }));
+  return (
+    <SingleSelectChips
+      label={t('tasks.filters.category')}
+      options={[{ value: ANY, label: t('tasks.filters.anyCategory') }, ...options]}
+      value={category ?? ANY}
+      onChange={(value) => onChange((filter) => ({ ...filter, category: value === ANY ? undefined : value }))}
+    />
+  );
+});
+
 export function FilterPanel({ filter, today, onChange, onClose }: FilterProps & { onClose: () => void }) {
   const { t } = useI18n();
-  const categoryOptions = CATEGORIES.map((category) => ({
-    value: category,
-    label: t(`tasks.filters.categories.${category}`),
-    icon: CATEGORY_ICONS[category],
-  }));
   return (
     <Card gap="lg" accessibilityLabel={t('tasks.filters.title')}>
       <DayFilter filter={filter} today={today} onChange={onChange} />
       <DeferredMount>
-        <SingleSelectChips
-          label={t('tasks.filters.category')}
-          options={[{ value: ANY, label: t('tasks.filters.anyCategory') }, ...categoryOptions]}
-          value={filter.category ?? ANY}
-          onChange={(value) => onChange({ ...filter, category: value === ANY ? undefined : value })}
-        />
+        <CategoryFilter category={filter.category} onChange={onChange} />
         <Stack gap="xs">
           <Checkbox
             label={t('tasks.filters.fitsAvailability')}

@@ -1,7 +1,7 @@
 import type { TaskFilter } from '@volunteer/core/schemas/tasks';
 import type { Day } from '@volunteer/core/time/london';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useRef, useState } from 'react';
+import { useRef, useState, type SetStateAction } from 'react';
 import { View } from 'react-native';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Button } from '../../../ui/button';
@@ -17,7 +17,7 @@ interface TaskToolbarProps {
   filter: TaskFilter;
   today: Day;
   onViewChange: (view: TaskView) => void;
-  onFilterChange: (filter: TaskFilter) => void;
+  onFilterChange: (update: SetStateAction<TaskFilter>) => void;
 }
 
 /** Holds the filter panel's state, so that opening it does not render the list again. */

@@ -2,7 +2,7 @@ import type { TaskCard as TaskCardData, TaskFilter, TaskPin } from '@volunteer/c
 import { getLater } from '@volunteer/core/time/instant';
 import { getLondonDay } from '@volunteer/core/time/london';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type SetStateAction } from 'react';
 import { TaskCard } from '../../../components/task-card';
 import { getTaskStatusLine } from '../../../components/task-status-line';
 import { TodayCard } from '../../../components/today-card';
@@ -47,10 +47,10 @@ export function TasksScreen() {
   const todayTasks = useTodayTasks(unfilteredList.data?.today);
   const moreCount = list.lastPage?.moreCount ?? 0;
 
-  function changeFilter(newFilter: TaskFilter) {
-    setFilter(newFilter);
+  const changeFilter = useCallback((update: SetStateAction<TaskFilter>) => {
+    setFilter(update);
     setSelectedPin(undefined);
-  }
+  }, []);
 
   function changeView(newView: TaskView) {
     setView(newView);
