@@ -34,8 +34,9 @@ const DISABLED_FEATURES = [
 
 const CHROMIUM_ARGUMENTS = [
   `--disable-features=${DISABLED_FEATURES.join(',')}`,
-  // Lets the app load in the renderer process of the initial blank page.
+  // These two let the app load in the renderer process of the initial blank page.
   '--disable-site-isolation-trials',
+  '--renderer-process-limit=1',
   // A page lives for about a second, which is too short to repay the optimising compilers.
   '--js-flags=--no-maglev --no-turbofan',
 ];
@@ -55,7 +56,8 @@ export default defineConfig({
   globalSetup: './test/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(4, availableParallelism()),
+  // The extra worker keeps every core busy while a test waits for one of the app's timers.
+  workers: Math.min(4, availableParallelism() + 1),
   reporter: 'list',
   // These only bound a failure. They are generous so that a loaded machine causes none.
   timeout: 120_000,
