@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser';
 import { getLatestCode } from '../support/code-fixtures';
 import { getTitle } from '../support/navigation-steps';
-import { atTime, createTask } from '../support/task-fixtures';
+import { atTime, createTask, FLEXIBLE_TASK } from '../support/task-fixtures';
 
 const MAX_TAB_PRESSES = 80;
 
@@ -58,6 +58,7 @@ test('a newcomer signs in, does a task and gives feedback by keyboard alone', as
   await activateControl(page, 'link', 'Clean the hall');
   await activateControl(page, 'button', 'I’ll do it');
   await activateControl(page, 'button', 'I’ve started');
+  await expect.poll(() => readAnnouncements(page)).toContain('Started at 09:45');
   await activateControl(page, 'button', 'I’ve finished');
   await activateControl(page, 'button', 'Yes, I’ve finished');
   await activateControl(page, 'radio', '1 out of 5');
@@ -152,4 +153,22 @@ test('the focus moves to whatever replaces the pressed control', async ({ app, p
   await expect(page.getByRole('group', { name: 'Which role' })).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: 'Change role' })).toBeFocused();
+});
+
+test('the focus stays in a stepper that reaches its limit', async ({ app, page, openAs }) => {
+  const bazaar = await createTask(await app.createPerson({ role: 'organiser' }), FLEXIBLE_TASK);
+  await openAs(await app.createPerson(), `/tasks/${bazaar.id}`);
+
+  await page.getByRole('button', { name: 'Increase: From' }).press('Enter');
+  await page.getByRole('button', { name: 'Decrease: From' }).press('Enter');
+
+  await expect(page.locator(':focus')).toHaveText('10:00');
+});
+
+test('a search announces its number of results', async ({ app, page, openAs }) => {
+  await openAs(await app.createPerson({ role: 'coordinator', displayName: 'Zehra' }), '/coordinate/people');
+
+  await page.getByLabel('Search').fill('zehra');
+
+  await expect.poll(() => readAnnouncements(page)).toContain('Results: 1');
 });

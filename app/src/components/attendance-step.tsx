@@ -16,6 +16,7 @@ import { ConfirmButton } from '../ui/confirmation';
 import { FactRow } from '../ui/fact-row';
 import { Stack } from '../ui/layout';
 import { useAction } from '../ui/use-action';
+import { useAnnouncement } from '../ui/use-announcement';
 import { DatesCard } from './dates-card';
 import { getSafetyWarning } from './safety-warning';
 
@@ -44,13 +45,11 @@ function StartStep({ task, onStart }: { task: MyTask; onStart: () => unknown }) 
 
 function FinishStep({ startedAt, onFinish }: { startedAt: string; onFinish: () => unknown }) {
   const { t } = useI18n();
+  const startedText = t('myTasks.attendance.startedAt', { time: getLondonTime(startedAt) });
+  useAnnouncement(startedText);
   return (
     <>
-      <FactRow
-        bold
-        icon={CirclePlay}
-        text={t('myTasks.attendance.startedAt', { time: getLondonTime(startedAt) })}
-      />
+      <FactRow bold icon={CirclePlay} text={startedText} />
       <ConfirmButton
         variant="filled"
         label={t('myTasks.attendance.finish')}
@@ -95,7 +94,7 @@ export function AttendanceStep({ task }: { task: MyTask }) {
   });
 
   return (
-    <Stack aria-live="polite">
+    <Stack>
       <ErrorBanner error={record.error} />
       {status === 'confirmed' && <StartStep task={task} onStart={() => record.run('start')} />}
       {status === 'started' && startedAt && (

@@ -18,6 +18,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmptyState, QueryView } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { PeriodPicker, usePeriodChoice } from './period-picker';
 import { createReportDocument } from './report-document';
 import { MetricChart, TotalsCard } from './report-figures';
@@ -30,7 +31,10 @@ interface ReportBodyProps {
 
 function ReportBody({ report, metric, onMetricChange }: ReportBodyProps) {
   const { t, locale } = useI18n();
-  if (report.months.length === 0) {
+  const isEmpty = report.months.length === 0;
+  const period = formatPeriod(t, locale, report);
+  useAnnouncement(isEmpty ? t('reports.empty.title') : period);
+  if (isEmpty) {
     return (
       <EmptyState icon={ChartBar} title={t('reports.empty.title')} message={t('reports.empty.message')} />
     );
@@ -38,7 +42,7 @@ function ReportBody({ report, metric, onMetricChange }: ReportBodyProps) {
   const titleParams = { metric: t(`reports.metrics.${metric}`) };
   return (
     <>
-      <Section title={formatPeriod(t, locale, report)}>
+      <Section title={period}>
         <TotalsCard totals={report.totals} />
       </Section>
       <SingleSelectChips

@@ -8,7 +8,7 @@ import { useAudienceCount } from '../../../data/outreach';
 import { useSession } from '../../../data/use-session';
 import { useI18n } from '../../../i18n/use-i18n';
 import { FactRow } from '../../../ui/fact-row';
-import { Stack } from '../../../ui/layout';
+import { useAnnouncement } from '../../../ui/use-announcement';
 import { useRequestedFlags, type TaskForm } from './use-task-form';
 
 /** Shows how many volunteers could be asked to help at `range`. */
@@ -32,17 +32,17 @@ export function AudienceCount({ form, range }: { form: TaskForm; range: TimeRang
     languages,
   });
   const count = useAudienceCount(input.data);
+  const text = count ? t('outreach.audience.count', { count }) : t('outreach.audience.none');
+  useAnnouncement(count === null ? undefined : text);
   if (count === null) return null;
 
   const countHint = t(count > 0 ? 'outreach.audience.hint' : 'outreach.audience.noneHint');
   return (
-    <Stack aria-live="polite">
-      <FactRow
-        bold
-        icon={Users}
-        text={count > 0 ? t('outreach.audience.count', { count }) : t('outreach.audience.none')}
-        hint={hasPostcode ? countHint : t('outreach.audience.ownPostcodeHint')}
-      />
-    </Stack>
+    <FactRow
+      bold
+      icon={Users}
+      text={text}
+      hint={hasPostcode ? countHint : t('outreach.audience.ownPostcodeHint')}
+    />
   );
 }

@@ -13,7 +13,7 @@ export function DbsNotice({ taskId, decision }: { taskId: string; decision: Deci
   const { t } = useI18n();
   if (decision.ok || !isDbsRejection(decision)) return null;
   return (
-    <Stack gap="sm" aria-live="polite">
+    <Stack gap="sm">
       <Banner message={translateError(t, decision)} />
       <DbsRequestButton taskId={taskId} />
     </Stack>
