@@ -1,5 +1,5 @@
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenContext, type ScreenSlots } from './screen-context';
 import { EmptyState } from './states';
@@ -20,13 +20,15 @@ interface SplitViewProps {
 export function SplitView({ list, detail, placeholder }: SplitViewProps) {
   const colors = useColors();
   const isWide = useIsWideLayout();
-  if (!isWide) return detail ? detail : list;
+  const slots = use(ScreenContext);
+  // One tree for both layouts, so that zooming or rotating does not remount a screen and lose its input.
   return (
     <View style={[styles.container, { backgroundColor: colors.page }]}>
-      <View style={[styles.list, { borderColor: colors.line }]}>{list}</View>
-      {detail ? (
-        <ScreenContext value={PANE_SLOTS}>{detail}</ScreenContext>
-      ) : (
+      {(isWide || !detail) && (
+        <View style={isWide ? [styles.list, { borderColor: colors.line }] : { flex: 1 }}>{list}</View>
+      )}
+      <ScreenContext value={isWide ? PANE_SLOTS : slots}>{detail}</ScreenContext>
+      {isWide && !detail && (
         <View role="region" aria-label={placeholder} style={styles.placeholder}>
           <EmptyState icon={MousePointerClick} title={placeholder} />
         </View>
