@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { getTranslator } from '@volunteer/core/messages/all-translators';
 import { trackApiRequests } from '../support/api-requests';
 import { expect, expectAccessible, test } from '../support/browser';
-import { listBrokenButtonWords, listOverflowingElements, listSmallTargets } from '../support/layout-checks';
+import { listBrokenWords, listOverflowingElements, listSmallTargets } from '../support/layout-checks';
 import { getTitle, navigateTo } from '../support/navigation-steps';
 import { completeTask } from '../support/safeguarding-fixtures';
 import {
@@ -159,9 +159,10 @@ for (const locale of ['en', 'ar'] as const) {
             await expect(page.getByRole('button', { name: t('common.retry') })).toBeHidden();
 
             await expectAccessible(page);
+            await expect(page).toHaveTitle(await getTitle(page).textContent());
             expect.soft(await listSmallTargets(page)).toEqual([]);
             expect.soft(await listOverflowingElements(page)).toEqual([]);
-            expect.soft(await listBrokenButtonWords(page)).toEqual([]);
+            expect.soft(await listBrokenWords(page.getByRole('button'))).toEqual([]);
           });
         }
       });

@@ -1,7 +1,11 @@
 import { expect, expectAccessible, test } from '../support/browser';
 import { downloadCsv, openPrintedDocument } from '../support/browser-exports';
+import { listBrokenWords } from '../support/layout-checks';
 import { addGuest, createDoneTask } from '../support/roster-fixtures';
 import { createTask } from '../support/task-fixtures';
+
+/** An A4 page inside the printout's margins, in CSS pixels. */
+const A4_CONTENT_SIZE = { width: 673, height: 1002 };
 
 test('the register downloads as CSV with a byte order mark and no formula', async ({ app, page, openAs }) => {
   const organiser = await app.createPerson({ role: 'organiser' });
@@ -62,12 +66,14 @@ test.describe('after two tasks', () => {
     expect((await downloadCsv(page)).text).toContain('"Category","Looking after a stall",1,2,0,1,0,0,0');
   });
 
-  test('the report prints its totals', async ({ page, openAs }) => {
+  test('the report prints its totals on A4', async ({ page, openAs }) => {
     await openAs(coordinator, '/coordinate/report');
 
     const printout = await openPrintedDocument(page);
 
+    await printout.setViewportSize(A4_CONTENT_SIZE);
     await expect(printout.getByRole('listitem')).toContainText(['1 People', '3.5 Hours', '2 Tasks unfilled']);
+    expect(await listBrokenWords(printout.locator('th'))).toEqual([]);
   });
 
   test('a volunteer prints their hours without the task titles', async ({ page, openAs }) => {

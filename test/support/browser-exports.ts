@@ -18,11 +18,11 @@ export async function openPrintedDocument(page) {
   return printedPage;
 }
 
-/** Presses Download CSV and resolves to the saved file. */
+/** Presses Spreadsheet and resolves to the saved file. */
 export async function downloadCsv(page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page.getByRole('button', { name: 'CSV' }).click(),
+    page.getByRole('button', { name: 'Spreadsheet' }).click(),
   ]);
   return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
 }

@@ -33,11 +33,11 @@ export function listOverflowingElements(page) {
   );
 }
 
-/** Returns each word in a button on `page` that is broken across lines. */
-export function listBrokenButtonWords(page) {
-  return page.getByRole('button').evaluateAll((buttons) => {
-    const textNodes = buttons
-      .flatMap((button) => [...button.querySelectorAll('*')])
+/** Returns each word in the elements of `locator` that is broken across lines. */
+export function listBrokenWords(locator) {
+  return locator.evaluateAll((elements) => {
+    const textNodes = elements
+      .flatMap((element) => [...element.querySelectorAll('*')])
       .flatMap((element) => [...element.childNodes])
       .filter((node) => node.nodeType === Node.TEXT_NODE);
     return textNodes.flatMap((node) =>

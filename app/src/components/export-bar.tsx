@@ -16,7 +16,7 @@ interface ExportBarProps {
   csv?: { path: string; fileName: string };
 }
 
-/** A screen's footer with Print and, if `csv` is given, Download CSV. */
+/** A screen's footer with Print and, if `csv` is given, a button that downloads it. */
 export function ExportBar({ communityName, createDocument, csv }: ExportBarProps) {
   const { t, locale } = useI18n();
   const { printHtml } = useDevice();

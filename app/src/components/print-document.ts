@@ -41,7 +41,6 @@ const STYLES = `
   .chart td:last-child { width: 60%; }
   .bar { border-top: 9pt solid #1b5e43; }
   .chart, .chart + table { break-inside: avoid; }
-  .chart + table { table-layout: fixed; }
   .chart + table :is(th, td) { height: auto; padding: 3pt; border-width: 0 0 0.5pt; text-align: end; }
   .chart + table th { font-size: 9pt; }
   .chart + table tr > :first-child { width: 26%; padding-inline-start: 0; text-align: start; }

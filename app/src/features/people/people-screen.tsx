@@ -56,7 +56,13 @@ function PeopleList() {
           <PersonTags person={person} hidesDefaultRole />
         </ListRow>
       )}
-      empty={<EmptyState icon={Search} title={t('people.emptyTitle')} message={t('people.emptyMessage')} />}
+      empty={
+        <EmptyState
+          icon={Search}
+          title={t('people.emptyTitle')}
+          message={search.trim() === '' ? undefined : t('people.emptyMessage')}
+        />
+      }
     >
       <ErrorBanner error={invitation.error} />
       {invitation.isCopied && <Banner tone="success" message={t('safeguarding.invitation.copied')} />}

@@ -6,7 +6,7 @@ export const reports: Translation<typeof en.reports, 'ar'> = {
   subtitle: 'أرقام إجمالية للأمناء والداعمين، دون ذكر أي اسم. يتيح زر «طباعة» حفظها بصيغة PDF أيضًا.',
   documentTitle: 'تقرير العمل التطوعي',
   print: 'طباعة',
-  downloadCsv: 'تنزيل جدول CSV',
+  downloadCsv: 'تنزيل الجدول',
   period: 'الفترة',
   periods: {
     last12Months: 'آخر 12 شهرًا',

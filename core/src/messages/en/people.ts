@@ -2,7 +2,7 @@ export const people = {
   title: 'People',
   personTitle: 'Person',
   search: 'Search',
-  searchHint: 'Part of a name, or a whole phone number or e-mail address',
+  searchHint: 'Part of a name, or a whole phone number or e-mail',
   groups: {
     all: 'Everyone',
     organisers: 'Organisers',

@@ -3,7 +3,7 @@ export const reports = {
   subtitle: 'Totals for trustees and funders. It names nobody. “Print” can also save it as a PDF.',
   documentTitle: 'Volunteering report',
   print: 'Print',
-  downloadCsv: 'Spreadsheet (CSV)',
+  downloadCsv: 'Spreadsheet',
   period: 'Period',
   periods: {
     last12Months: 'Last 12 months',

@@ -5,7 +5,7 @@ export const people: Translation<typeof en.people, 'tr'> = {
   title: 'Kişiler',
   personTitle: 'Kişi',
   search: 'Ara',
-  searchHint: 'Adın bir kısmı ya da telefon numarasının veya e-posta adresinin tamamı',
+  searchHint: 'Adın bir kısmı, telefonun veya e-postanın tamamı',
   groups: {
     all: 'Herkes',
     organisers: 'Organizatörler',
@@ -100,7 +100,7 @@ export const people: Translation<typeof en.people, 'tr'> = {
     title: 'Hurmalar ve geçmiş',
     privacy: 'Bunu yalnızca kendisi ve koordinatörler görebilir.',
     finished: 'Tamamlanan görev: {{total}}',
-    noShows: 'Başlama kaydı olmayan: {{total}}',
+    noShows: 'Başlama kaydı olmayan:\u00a0{{total}}',
   },
 };
 

@@ -7,7 +7,7 @@ export const reports: Translation<typeof en.reports, 'tr'> = {
     'Mütevelliler ve destekçiler için toplamlar. Kimsenin adı geçmez. “Yazdır” ile PDF olarak da kaydedebilirsiniz.',
   documentTitle: 'Gönüllülük raporu',
   print: 'Yazdır',
-  downloadCsv: 'Tablo (CSV)',
+  downloadCsv: 'Tabloyu indir',
   period: 'Dönem',
   periods: {
     last12Months: 'Son 12 ay',

@@ -1,7 +1,18 @@
-import { AUDIT_TOPICS } from '@volunteer/core/safeguarding/audit';
+import { AUDIT_TOPICS, type AuditKind } from '@volunteer/core/safeguarding/audit';
 import type { AuditEntry } from '@volunteer/core/schemas/audit';
 import { useLocalSearchParams } from 'expo-router';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState } from 'react';
 import { useApiList } from '../../../data/use-api-list';
 import { formatDayOf } from '../../../i18n/format-instant';
@@ -10,29 +21,44 @@ import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { SingleSelectChips } from '../../../ui/chips';
+import { FactRow } from '../../../ui/fact-row';
+import type { IconSource } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { ListScreen } from '../../../ui/list-screen';
 import { EmptyState } from '../../../ui/states';
-import { Text } from '../../../ui/text';
 import { useResultCountAnnouncement } from '../../../ui/use-announcement';
 import { CoordinatorSplitView } from '../coordinator-menu';
 import { describeAuditEntry } from './describe-audit-entry';
 
 const TOPIC_OPTIONS = ['all', ...AUDIT_TOPICS] as const;
 
+const KIND_ICONS: Record<AuditKind, IconSource> = {
+  address_shown: MapPin,
+  phone_shown: Phone,
+  role_changed: UserCog,
+  dbs_changed: ShieldCheck,
+  suspended: CirclePause,
+  restored: CirclePlay,
+  suspended_contact_returned: UserSearch,
+  code_limit_reset: LockOpen,
+  attendance_corrected: Clock,
+  visit_alert_cleared: House,
+  contacts_changed: LifeBuoy,
+};
+
 function AuditRow({ entry }: { entry: AuditEntry }) {
   const { t, locale } = useI18n();
   const { title, description } = describeAuditEntry(t, locale, entry);
+  const icon = KIND_ICONS[entry.kind];
   // A name without an id is a deleted subject, whose row must not lead to the actor instead.
   const personId = entry.subjectId ?? (entry.subjectName ? null : entry.actorId);
   if (personId)
-    return <ListRow title={title} subtitle={description} href={`/coordinate/people/${personId}`} />;
+    return (
+      <ListRow icon={icon} title={title} subtitle={description} href={`/coordinate/people/${personId}`} />
+    );
   return (
-    <Card gap="xs">
-      <Text bold>{title}</Text>
-      <Text variant="small" color="muted">
-        {description}
-      </Text>
+    <Card>
+      <FactRow bold icon={icon} text={title} hint={description} />
     </Card>
   );
 }
