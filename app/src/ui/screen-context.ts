@@ -11,6 +11,9 @@ export interface ScreenSlots {
 
 export const ScreenContext = createContext<ScreenSlots>({ placement: 'stack' });
 
+/** A screen's landmark role. It must not change, because in a browser that remounts the screen. */
+export const ScreenRoleContext = createContext<'main' | 'region'>('main');
+
 /** Receives the navigation that Back would perform, and calls it once the user agrees. */
 export type BackInterceptor = (goBack: () => void) => void;
 

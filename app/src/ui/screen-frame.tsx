@@ -11,7 +11,12 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/use-device';
 import { useFontScale } from './font-scale';
-import { BackInterceptorContext, ScreenContext, type BackInterceptor } from './screen-context';
+import {
+  BackInterceptorContext,
+  ScreenContext,
+  ScreenRoleContext,
+  type BackInterceptor,
+} from './screen-context';
 import { BackButton } from './screen-header';
 import { sizes, spacing, useColors, useIsWideLayout } from './theme';
 
@@ -50,6 +55,7 @@ export function useIsFooterFixed(): boolean {
 export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
   const { title, backHref = '/', onBack, footer, wide, children } = props;
   const { placement } = use(ScreenContext);
+  const role = use(ScreenRoleContext);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFooterFixed = useIsFooterFixed();
@@ -72,7 +78,7 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
       <View
         ref={screenRef}
-        role={placement === 'pane' ? 'region' : 'main'}
+        role={role}
         aria-label={placement === 'pane' ? title : undefined}
         style={{
           flex: 1,

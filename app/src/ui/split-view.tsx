@@ -1,7 +1,7 @@
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenContext, type ScreenSlots } from './screen-context';
+import { ScreenContext, ScreenRoleContext, type ScreenSlots } from './screen-context';
 import { EmptyState } from './states';
 import { spacing, useColors, useIsWideLayout } from './theme';
 
@@ -23,16 +23,18 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps) {
   const slots = use(ScreenContext);
   // One tree for both layouts, so that zooming or rotating does not remount a screen and lose its input.
   return (
-    <View style={[styles.container, { backgroundColor: colors.page }]}>
-      {(isWide || !detail) && (
-        <View style={isWide ? [styles.list, { borderColor: colors.line }] : { flex: 1 }}>{list}</View>
-      )}
-      <ScreenContext value={isWide ? PANE_SLOTS : slots}>{detail}</ScreenContext>
-      {isWide && !detail && (
-        <View role="region" aria-label={placeholder} style={styles.placeholder}>
-          <EmptyState icon={MousePointerClick} title={placeholder} />
-        </View>
-      )}
+    <View role="main" style={[styles.container, { backgroundColor: colors.page }]}>
+      <ScreenRoleContext value="region">
+        {(isWide || !detail) && (
+          <View style={isWide ? [styles.list, { borderColor: colors.line }] : { flex: 1 }}>{list}</View>
+        )}
+        <ScreenContext value={isWide ? PANE_SLOTS : slots}>{detail}</ScreenContext>
+        {isWide && !detail && (
+          <View role="region" aria-label={placeholder} style={styles.placeholder}>
+            <EmptyState icon={MousePointerClick} title={placeholder} />
+          </View>
+        )}
+      </ScreenRoleContext>
     </View>
   );
 }
