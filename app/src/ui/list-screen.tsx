@@ -100,6 +100,8 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         // Android's default detaches clipped views, which takes the focus from a text field in the header.
         removeClippedSubviews={false}
         onEndReached={loadMoreError ? undefined : loadMore}
+        // One screen ahead, or the Tab key would leave the list before the next page arrives.
+        onEndReachedThreshold={1}
         ListHeaderComponent={
           <Stack gap="lg" onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}>
             <ScreenHeader {...screenProps} />

@@ -49,6 +49,9 @@ export function DbsForm({ person, onSubmit, onCancel }: DbsFormProps) {
     <Card gap="lg" accessibilityLabel={title}>
       <Stack gap="xs">
         <Text variant="heading">{title}</Text>
+        <Text bold direction="auto">
+          {person.displayName ?? t('people.unnamed')}
+        </Text>
         <Text color="muted">{t('people.dbs.noCopies')}</Text>
       </Stack>
       <FormRadioGroup
