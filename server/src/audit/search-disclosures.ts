@@ -16,8 +16,9 @@ function selectVisits({ db, locale }: ViewerContext) {
 /** Lists the home tasks at the full `postcode`, and everyone who was shown their private details. */
 export async function searchDisclosures(context: ViewerContext, postcode: string): Promise<Disclosures> {
   const sector = getSector(postcode);
+  // Without the inner subquery, the planner would also run the function, to estimate its result.
   const visits = await selectVisits(context)
-    .where(sql<boolean>`id in (select unnest(find_unerased_tasks(${postcode})))`)
+    .where(sql<boolean>`id in (select unnest((select find_unerased_tasks(${postcode}))))`)
     .orderBy('startsAt', 'desc')
     .orderBy('id', 'desc')
     .execute();
