@@ -37,9 +37,14 @@ function joinDigitGroups(text: string): string {
   return text.replace(/(\d{3}) (?=\d{3})/g, '$1\u00a0');
 }
 
+/** Excludes a short address inside a sentence, which moves to the next line whole. */
+function hasBreakableEmail(text: string): boolean {
+  return text.includes('@') && (!text.includes(' ') || /\S{24}/.test(text));
+}
+
 /** An e-mail address may break before its "@" and its dots. "10:00–11:30" may not break after its dash. */
 function setLineBreaks(text: string): ReactNode {
-  if (!text.includes('@')) return text.replace(/–(?=\d)/g, '–\u2060');
+  if (!hasBreakableEmail(text)) return text.replace(/–(?=\d)/g, '–\u2060');
   return text.split(/(?=[@.]\w)/).map((part, index) => (
     <Fragment key={index}>
       {index > 0 && BREAK_OPPORTUNITY}
