@@ -2,7 +2,7 @@ import type * as en from '../en/offline';
 import type { Translation } from '../translation';
 
 export const offline: Translation<typeof en.offline, 'ar'> = {
-  banner: 'لا يوجد إنترنت. هذه آخر معلومات محفوظة.',
+  banner: 'لا يوجد إنترنت. تظهر آخر معلومات محفوظة فقط.',
   signedOutBanner: 'لا يوجد إنترنت، وهو لازم لتسجيل الدخول.',
   savedOnPhone: 'محفوظ على هذا الهاتف',
   savedOnPhoneHint: 'سنرسله عند عودة الإنترنت.',

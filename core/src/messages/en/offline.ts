@@ -1,5 +1,5 @@
 export const offline = {
-  banner: 'No connection. You are seeing what was last saved.',
+  banner: 'No connection. You can only see what was last saved.',
   signedOutBanner: 'No connection. You need one to sign in.',
   savedOnPhone: 'Saved on this phone',
   savedOnPhoneHint: 'We will send it when you are back online.',

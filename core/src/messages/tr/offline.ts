@@ -2,7 +2,7 @@ import type * as en from '../en/offline';
 import type { Translation } from '../translation';
 
 export const offline: Translation<typeof en.offline, 'tr'> = {
-  banner: 'İnternet yok. En son kaydedilen bilgileri görüyorsunuz.',
+  banner: 'İnternet yok. Yalnızca en son kaydedilen bilgileri görebilirsiniz.',
   signedOutBanner: 'İnternet yok. Giriş yapmak için internet gerekiyor.',
   savedOnPhone: 'Bu telefona kaydedildi',
   savedOnPhoneHint: 'İnternete bağlandığınızda göndereceğiz.',
