@@ -73,8 +73,12 @@ test('the form explains a home task’s rules, and publishes it once they are me
   await expect(page.getByRole('checkbox', { name: /DBS check Always on in someone’s home/ })).toBeDisabled();
   await expectAccessible(page);
 
-  await getField(page, 'Title').fill('Weekly shop');
   await page.getByRole('checkbox', { name: 'The neighbour has agreed' }).click();
+  await getField(page, 'Title').evaluate((input) => input.scrollIntoView({ block: 'end' }));
+  await pressButton(page, 'Publish');
+  await expect(page.getByRole('main').getByText('looks like a phone number')).toBeInViewport();
+
+  await getField(page, 'Title').fill('Weekly shop');
   const task = await publishTask(page);
 
   // The Turkish reader gets the new title, not the template's translation of the old one.

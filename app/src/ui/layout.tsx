@@ -31,9 +31,10 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style
 }
 
 /** A child of `<Row wrap>` that shares the line, and moves to its own when it would be under `minWidth`. */
-export function Column({ minWidth = 140, children }: { minWidth?: number; children: ReactNode }) {
+export function Column({ minWidth = 140, children }: { minWidth?: number | 'content'; children: ReactNode }) {
   const fontScale = useFontScale();
-  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }}>{children}</View>;
+  const flexBasis = minWidth === 'content' ? 'auto' : minWidth * fontScale;
+  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{children}</View>;
 }
 
 export function Divider() {

@@ -8,10 +8,10 @@ export function RecruitButtons({ taskId }: { taskId: string }) {
   const { t } = useI18n();
   return (
     <Row wrap>
-      <Column minWidth={130}>
+      <Column minWidth="content">
         <Button icon={Share2} label={t('roster.manage.share')} href={`/tasks/${taskId}/share`} />
       </Column>
-      <Column minWidth={180}>
+      <Column minWidth="content">
         <Button icon={HandHeart} label={t('outreach.ask.title')} href={`/organise/${taskId}/ask`} />
       </Column>
     </Row>

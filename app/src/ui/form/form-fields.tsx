@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { Checkbox, type CheckboxProps } from '../checkbox';
 import { MultiSelectChips, SingleSelectChips, type MultiSelectChipsProps } from '../chips';
 import { FocusTarget } from '../focus-target';
@@ -24,12 +26,18 @@ function useBinding<Input extends FieldValues, Output>({ control, name }: Bindin
   ] as const;
 }
 
+/** A caller that passes `onChange` stores the value itself. */
 export function FormTextField<Input extends FieldValues, Output>(
-  props: BoundProps<TextFieldProps, Input, Output>,
+  props: BoundProps<TextFieldProps, Input, Output> & Partial<Pick<TextFieldProps, 'onChange'>>,
 ) {
   const { control, name, ...fieldProps } = props;
   const [binding, ref] = useBinding({ control, name });
-  return <TextField {...fieldProps} {...binding} value={binding.value ?? ''} ref={ref} />;
+  const inputRef = useRef<TextInput>(null);
+  return (
+    <FocusTarget ref={ref} inputRef={inputRef}>
+      <TextField {...binding} {...fieldProps} value={binding.value ?? ''} ref={inputRef} />
+    </FocusTarget>
+  );
 }
 
 export function FormCheckbox<Input extends FieldValues, Output>(

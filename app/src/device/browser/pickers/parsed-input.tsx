@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.target,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
 });

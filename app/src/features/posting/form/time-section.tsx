@@ -6,7 +6,7 @@ import { getMinutesBetween, isBefore } from '@volunteer/core/time/instant';
 import { getLondonDay, type TimeOfDay } from '@volunteer/core/time/london';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useNow } from '../../../data/use-now';
 import { formatDuration } from '../../../i18n/format';
 import { useI18n } from '../../../i18n/use-i18n';

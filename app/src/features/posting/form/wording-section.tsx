@@ -1,34 +1,28 @@
 import { LOCALES } from '@volunteer/core/locales';
 import { isTemplateText, type TemplateField } from '@volunteer/core/tasks/templates';
-import { useController } from 'react-hook-form';
 import { useI18n } from '../../../i18n/use-i18n';
+import { FormTextField } from '../../../ui/form/form-fields';
 import { Section } from '../../../ui/section';
-import { TextField } from '../../../ui/text-field';
 import { TranslationFields } from './translation-fields';
 import type { TaskForm } from './use-task-form';
 
 function OriginalTextField({ form, name }: { form: TaskForm; name: TemplateField }) {
   const { t } = useI18n();
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control: form.control, name });
 
   /** A template's translations no longer say the same as an edited original, so they are removed. */
   function changeText(text: string) {
-    onChange(text);
     for (const locale of LOCALES) {
       const translationName = `${name}Translations.${locale}` as const;
       if (isTemplateText(name, form.getValues(translationName) ?? '')) form.setValue(translationName, '');
     }
+    form.changeValues({ [name]: text });
   }
 
   return (
-    <TextField
-      ref={ref}
+    <FormTextField
+      control={form.control}
+      name={name}
       label={t(`posting.form.${name}`)}
-      value={value}
-      error={fieldState.error?.message}
       multiline={name === 'description'}
       onChange={changeText}
     />
