@@ -1,4 +1,5 @@
 import { account, accountErrors, accountNotices } from './ar/account';
+import { audit } from './ar/audit';
 import { common } from './ar/common';
 import { community, communityErrors } from './ar/community';
 import { dates } from './ar/dates';
@@ -33,6 +34,7 @@ export const ar = {
   reports,
   roster,
   safeguarding,
+  audit,
   signups,
   tasks,
   errors: {

@@ -1,4 +1,5 @@
 import { account, accountErrors, accountNotices } from './en/account';
+import { audit } from './en/audit';
 import { common } from './en/common';
 import { community, communityErrors } from './en/community';
 import { dates } from './en/dates';
@@ -33,6 +34,7 @@ export const en = {
   reports,
   roster,
   safeguarding,
+  audit,
   signups,
   tasks,
   errors: {

@@ -1,4 +1,5 @@
 import { account, accountErrors, accountNotices } from './tr/account';
+import { audit } from './tr/audit';
 import { common } from './tr/common';
 import { community, communityErrors } from './tr/community';
 import { dates } from './tr/dates';
@@ -33,6 +34,7 @@ export const tr = {
   reports,
   roster,
   safeguarding,
+  audit,
   signups,
   tasks,
   errors: {

@@ -14,7 +14,7 @@ export function AccountSection({ person }: { person: Person }) {
   const { t } = useI18n();
   const isOwnAccount = useSession().user?.id === person.id;
   const [successMessage, setSuccessMessage] = useState<string | null>(null);
-  const name = isolateText(person.displayName ?? t('safeguarding.audit.someone'));
+  const name = isolateText(person.displayName ?? t('audit.someone'));
   const actionProps = { person, name, onSuccess: setSuccessMessage };
 
   return (

@@ -200,55 +200,6 @@ export const safeguarding = {
     emptyTitle: 'No feedback here',
     emptyMessage: 'Volunteers are asked for it after each task.',
   },
-  audit: {
-    title: 'Audit log',
-    subtitle: 'Who did what, and who was shown a home’s details. Nobody can edit it in the app.',
-    forTask: 'Showing one task only.',
-    forPerson: 'Showing one person only.',
-    showAll: 'Show the whole log',
-    topics: {
-      all: 'Everything',
-      disclosures: 'Addresses',
-      people: 'People',
-      attendance: 'Attendance',
-    },
-    emptyTitle: 'Nothing is recorded here',
-    task: 'Task: {{title}}, {{day}}',
-    by: 'By {{name}}',
-    kinds: {
-      address_shown: 'Address shown to {{actor}}',
-      phone_shown: 'Phone number shown to {{actor}}',
-      role_changed: 'Role changed for {{subject}}',
-      dbs_changed: 'DBS record changed for {{subject}}',
-      suspended: 'Account paused for {{subject}}',
-      restored: 'Account restored for {{subject}}',
-      suspended_contact_returned:
-        'Someone joined with the contact details of an account deleted while paused',
-      code_limit_reset: 'Sign-in unlocked for {{subject}}',
-      attendance_corrected: 'Attendance recorded for {{subject}}',
-      visit_alert_cleared: 'Home-visit alert cleared',
-      contacts_changed: 'Safeguarding contacts changed',
-    },
-    someone: 'someone without a profile',
-    change: 'Before: {{before}}. Now: {{after}}.',
-  },
-  disclosures: {
-    title: 'Who has seen an address?',
-    subtitle: 'Enter the neighbour’s postcode to see everyone the app has shown their address to.',
-    postcode: 'The home’s postcode',
-    search: 'Find out',
-    total: 'People who were shown it:\u00a0{{total}}',
-    scope: 'This covers every home at this postcode, for the visits listed below.',
-    noVisits:
-      'No recent or planned home visit has this postcode. Please check it, and look at any older visits below.',
-    address: 'Address',
-    phone: 'Phone number',
-    period: 'First on {{first}}, last on {{last}}',
-    visits: 'Visits at this postcode',
-    olderVisits: 'Older visits in the same area',
-    olderHint:
-      'An address is erased {{days}} days after the visit, so these may be other homes. Open one to see who was shown it.',
-  },
 };
 
 export const safeguardingErrors = {

@@ -74,26 +74,23 @@ function AuditLog() {
 
   return (
     <ListScreen
-      title={t('safeguarding.audit.title')}
-      subtitle={t('safeguarding.audit.subtitle')}
+      title={t('audit.title')}
+      subtitle={t('audit.subtitle')}
       backHref="/coordinate"
       list={entries}
       getKey={(entry) => String(entry.id)}
       getHeading={(entry) => formatDayOf(entry.createdAt, locale)}
       renderItem={(entry) => <AuditRow entry={entry} />}
-      empty={<EmptyState icon={ScrollText} title={t('safeguarding.audit.emptyTitle')} />}
+      empty={<EmptyState icon={ScrollText} title={t('audit.emptyTitle')} />}
     >
       {taskId || personId ? (
-        <Banner
-          announced={false}
-          message={t(taskId ? 'safeguarding.audit.forTask' : 'safeguarding.audit.forPerson')}
-        >
-          <Button label={t('safeguarding.audit.showAll')} href="/coordinate/audit" />
+        <Banner announced={false} message={t(taskId ? 'audit.forTask' : 'audit.forPerson')}>
+          <Button label={t('audit.showAll')} href="/coordinate/audit" />
         </Banner>
       ) : null}
       <SingleSelectChips
         label={t('common.show')}
-        options={TOPIC_OPTIONS.map((value) => ({ value, label: t(`safeguarding.audit.topics.${value}`) }))}
+        options={TOPIC_OPTIONS.map((value) => ({ value, label: t(`audit.topics.${value}`) }))}
         value={topic}
         onChange={setTopic}
       />

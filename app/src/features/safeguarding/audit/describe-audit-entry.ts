@@ -19,13 +19,13 @@ function formatAttendance(t: Translator, startedAt?: Instant | null, finishedAt?
 function describeDetails(t: Translator, locale: Locale, { kind, details }: AuditEntry): string | null {
   const { role, previousRole, covers, expiry, reason } = details;
   if (role && previousRole) {
-    return t('safeguarding.audit.change', {
+    return t('audit.change', {
       before: t(`common.roles.${previousRole}`),
       after: t(`common.roles.${role}`),
     });
   }
   if (kind === 'attendance_corrected') {
-    return t('safeguarding.audit.change', {
+    return t('audit.change', {
       before: formatAttendance(t, details.previousStartedAt, details.previousFinishedAt),
       after: formatAttendance(t, details.startedAt, details.finishedAt),
     });
@@ -40,24 +40,22 @@ function describeDetails(t: Translator, locale: Locale, { kind, details }: Audit
 
 export function describeAuditEntry(t: Translator, locale: Locale, entry: AuditEntry) {
   const { kind, actorId, actorName, subjectName, taskTitle, taskStartsAt, createdAt } = entry;
-  const actor = isolateText(
-    actorName ?? t(actorId ? 'safeguarding.audit.someone' : 'safeguarding.serverCommand'),
-  );
-  const subject = isolateText(subjectName ?? t('safeguarding.audit.someone'));
+  const actor = isolateText(actorName ?? t(actorId ? 'audit.someone' : 'safeguarding.serverCommand'));
+  const subject = isolateText(subjectName ?? t('audit.someone'));
   const time = getLondonTime(createdAt);
 
   const lines = [
-    KINDS_WITHOUT_BYLINE.includes(kind) ? time : `${time} · ${t('safeguarding.audit.by', { name: actor })}`,
+    KINDS_WITHOUT_BYLINE.includes(kind) ? time : `${time} · ${t('audit.by', { name: actor })}`,
     describeDetails(t, locale, entry),
     taskTitle && taskStartsAt
-      ? t('safeguarding.audit.task', {
+      ? t('audit.task', {
           title: isolateText(taskTitle),
           day: formatDayOf(taskStartsAt, locale),
         })
       : null,
   ];
   return {
-    title: t(`safeguarding.audit.kinds.${kind}`, { replace: { actor, subject } }),
+    title: t(`audit.kinds.${kind}`, { replace: { actor, subject } }),
     description: lines.filter((line) => line !== null).join('\n'),
   };
 }

@@ -23,11 +23,11 @@ function ViewerRow({ id, name, sawPhone, firstShownAt, lastShownAt }: Disclosure
     <PersonLink
       id={id}
       name={name}
-      subtitle={first === last ? first : t('safeguarding.disclosures.period', { first, last })}
+      subtitle={first === last ? first : t('audit.disclosures.period', { first, last })}
     >
       <Row wrap>
-        <Tag icon={MapPin} label={t('safeguarding.disclosures.address')} />
-        {sawPhone && <Tag icon={Phone} label={t('safeguarding.disclosures.phone')} />}
+        <Tag icon={MapPin} label={t('audit.disclosures.address')} />
+        {sawPhone && <Tag icon={Phone} label={t('audit.disclosures.phone')} />}
       </Row>
     </PersonLink>
   );
@@ -52,8 +52,8 @@ function ErasedVisitsSection({ sector }: { sector: string }) {
   if (visits.items.length === 0) return <ErrorBanner error={visits.error} onRetry={visits.refresh} />;
   return (
     <Section
-      title={t('safeguarding.disclosures.olderVisits')}
-      hint={t('safeguarding.disclosures.olderHint', { days: RETENTION.recipientDays })}
+      title={t('audit.disclosures.olderVisits')}
+      hint={t('audit.disclosures.olderHint', { days: RETENTION.recipientDays })}
     >
       {visits.items.map((visit) => (
         <VisitRow key={visit.id} {...visit} />
@@ -71,20 +71,20 @@ export function DisclosureResults({ sector, visits, viewers }: Disclosures) {
   return (
     <Stack gap="xl">
       {visits.length === 0 ? (
-        <Banner message={t('safeguarding.disclosures.noVisits')} />
+        <Banner message={t('audit.disclosures.noVisits')} />
       ) : (
         <>
           <Stack>
             <Banner
               icon={Eye}
-              title={t('safeguarding.disclosures.total', { total: viewers.length })}
-              message={t('safeguarding.disclosures.scope')}
+              title={t('audit.disclosures.total', { total: viewers.length })}
+              message={t('audit.disclosures.scope')}
             />
             {viewers.map((viewer, index) => (
               <ViewerRow key={index} {...viewer} />
             ))}
           </Stack>
-          <Section title={t('safeguarding.disclosures.visits')}>
+          <Section title={t('audit.disclosures.visits')}>
             {visits.map((visit) => (
               <VisitRow key={visit.id} {...visit} />
             ))}

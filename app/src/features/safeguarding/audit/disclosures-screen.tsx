@@ -31,14 +31,14 @@ function DisclosureSearch() {
 
   return (
     <Screen
-      title={t('safeguarding.disclosures.title')}
-      subtitle={t('safeguarding.disclosures.subtitle')}
+      title={t('audit.disclosures.title')}
+      subtitle={t('audit.disclosures.subtitle')}
       backHref="/coordinate"
     >
       <FormTextField
         control={control}
         name="postcode"
-        label={t('safeguarding.disclosures.postcode')}
+        label={t('audit.disclosures.postcode')}
         direction="ltr"
         autoCapitalize="characters"
         autoComplete="off"
@@ -49,7 +49,7 @@ function DisclosureSearch() {
       {formState.errors.root && <FormError control={control} />}
       <Button
         variant="filled"
-        label={t('safeguarding.disclosures.search')}
+        label={t('audit.disclosures.search')}
         busy={searchDisclosures.isBusy}
         onPress={submitSearch}
       />
