@@ -96,7 +96,6 @@ export function TimeSection({ form }: { form: TaskForm }) {
       )}
       {range && (
         <Card>
-          {' '}
           <FactRow
             bold
             icon={Clock}
