@@ -26,11 +26,11 @@ export function ExportBar({ communityName, createDocument, csv }: ExportBarProps
     <>
       <ErrorBanner error={print.error ?? download.error} />
       <Row wrap>
-        <Column minWidth={130}>
+        <Column minWidth="content">
           <Button variant="filled" icon={Printer} label={t('reports.print')} onPress={print.run} />
         </Column>
         {csv && (
-          <Column minWidth={195}>
+          <Column minWidth="content">
             <Button
               icon={Download}
               label={t('reports.downloadCsv')}
