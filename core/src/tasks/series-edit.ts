@@ -1,7 +1,7 @@
 import type { Decision } from '../errors';
 import type { ItemFields, TaskFields } from '../schemas/posting';
 import { decideShiftedRange } from './hours';
-import { mergeTaskFields, normalizeTaskFields, pickChanges } from './task-fields';
+import { mergeTaskFields, normalizeTaskFields, pickChanges, type Translations } from './task-fields';
 import { hasRecipientDetails } from './task-issues';
 
 /** Items correspond across a series by name. An item that only `laterItems` has is kept. */
@@ -16,6 +16,18 @@ function applyItemChanges(laterItems: ItemFields[], previousItems: ItemFields[],
     (item) => !item.id && !keptItems.some(({ name }) => name === item.name),
   );
   return [...keptItems, ...addedItems];
+}
+
+/** A text is copied with its translations. Translations alone are copied only onto the same text. */
+function pickTranslations(
+  field: 'title' | 'description' | 'dropOff',
+  later: TaskFields,
+  next: TaskFields,
+  changes: Partial<TaskFields>,
+): Translations {
+  const translationsField = `${field}Translations` as const;
+  const isCopied = field in changes || (translationsField in changes && later[field] === next[field]);
+  return isCopied ? next[translationsField] : later[translationsField];
 }
 
 /**
@@ -36,10 +48,10 @@ export function decideLaterFields(
   const fields = mergeTaskFields(later, {
     ...changes,
     ...shifted.range,
-    // A text is copied with its translations, and a postcode with its address.
-    ...('title' in changes && { titleTranslations: next.titleTranslations }),
-    ...('description' in changes && { descriptionTranslations: next.descriptionTranslations }),
-    ...('dropOff' in changes && { dropOffTranslations: next.dropOffTranslations }),
+    titleTranslations: pickTranslations('title', later, next, changes),
+    descriptionTranslations: pickTranslations('description', later, next, changes),
+    dropOffTranslations: pickTranslations('dropOff', later, next, changes),
+    // A postcode is copied with its address.
     ...(hasNewLocation && { areaPostcode: next.areaPostcode, addressPrivate: next.addressPrivate }),
     // A task that receives a home's details becomes a home task, which keeps them private.
     ...(next.atHome &&

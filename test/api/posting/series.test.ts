@@ -68,6 +68,20 @@ describe('editing this and later tasks', () => {
     expect(await readTask(organiser, third)).toMatchObject({ title: 'Tidy the hall', capacity: 9 });
   });
 
+  test.each(['title', 'description', 'dropOff'])(
+    'copies a new translation of %s only to tasks with the same text',
+    async (field) => {
+      const tasks = await createSeries({ ...ITEMS_TASK, [field]: 'Side door' });
+      await editTask(organiser, tasks[2], { [field]: 'Front door' });
+      const reader = await app.createPerson({ locale: 'tr' });
+
+      await editSeries(tasks[0], { [`${field}Translations`]: { tr: 'Yan kapı' } });
+
+      const replies = await Promise.all(tasks.map((task) => readTask(reader, task)));
+      expect(replies.map((task) => task[field])).toEqual(['Yan kapı', 'Yan kapı', 'Front door']);
+    },
+  );
+
   test('moves each task’s own hours by the same amount on the wall clock', async () => {
     const [first] = await createSeries({}, [{ day: '2027-10-30', startTime: '18:00', endTime: '20:00' }]);
 
