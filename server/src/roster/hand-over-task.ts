@@ -1,8 +1,9 @@
 import type { HandOverRequest, Roster } from '@volunteer/core/schemas/roster';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
+import { getIds, isOneOf } from '../db/is-one-of';
 import type { TaskRow } from '../db/tables/tasks';
-import type { Transaction } from '../db/transactions';
+import { lockTasks, type Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
 import { createNotices, toOrganiserNotice, type NewNotice } from '../notices/create-notices';
 import { withSelectionLock } from '../posting/series';
@@ -16,15 +17,18 @@ async function setOrganiser(tx: Transaction, tasks: TaskRow[], organiserId: stri
   const ledTasks = tasks.filter((task) => task.leadId !== null && task.leadId === task.organiserId);
   if (ledTasks.length > 0) await setLead(tx, ledTasks, null);
 
-  const taskIds = tasks.map((task) => task.id);
-  await sql`update task_private set organiser_contact = null where task_id = any(${taskIds})`.execute(tx.db);
-  const updatedTasks = await tx.db
+  const taskIds = getIds(tasks);
+  await tx.db
+    .updateTable('taskPrivate')
+    .set({ organiserContact: null })
+    .where(isOneOf('task_id', taskIds))
+    .execute();
+  await tx.db
     .updateTable('tasks')
     .set({ organiserId, version: sql`version + 1`, updatedAt: tx.now })
-    .where(sql<boolean>`id = any(${taskIds})`)
-    .returningAll()
+    .where(isOneOf('id', taskIds))
     .execute();
-  return updatedTasks.sort((left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt));
+  return lockTasks(tx, taskIds);
 }
 
 /** Keeps each person's first notice of each kind, which counts their others. */

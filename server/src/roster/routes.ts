@@ -84,13 +84,9 @@ export function registerRosterRoutes(api: Api): void {
     '/tasks/:id/lead',
     {
       config: { permission: 'manageTask' },
-      schema: {
-        ...rosterRoute,
-        summary: 'Accept the lead of a children’s task',
-        body: seriesScopeSchema.nullish(),
-      },
+      schema: { ...rosterRoute, summary: 'Accept the lead of a children’s task', body: seriesScopeSchema },
     },
-    ({ context, params, body }) => acceptLead(context, params.id, body?.includeLater),
+    ({ context, params, body }) => acceptLead(context, params.id, body.includeLater),
   );
 
   api.put(

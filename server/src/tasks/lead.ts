@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { getIds, isOneOf } from '../db/is-one-of';
 import type { SqlValue } from '../db/precompile';
 import type { TaskRow } from '../db/tables/tasks';
-import type { Transaction } from '../db/transactions';
+import { lockTasks, type Transaction } from '../db/transactions';
 import { notifyVolunteers } from '../notices/create-notices';
 import { listSignups } from '../signups/list-signups';
 
@@ -12,15 +12,16 @@ export function wasLeadMissing(instant: SqlValue<Instant>) {
   return sql<boolean>`(tasks.lead_vacated_at <= ${instant}) is true`;
 }
 
-/** The one way to fill or vacate the lead of locked children's `tasks`. Notifies their volunteers. */
+/**
+ * The one way to fill or vacate the lead of locked children's `tasks`. Notifies their volunteers, and returns
+ * the updated rows, earliest first.
+ */
 export async function setLead(tx: Transaction, tasks: TaskRow[], leadId: string | null): Promise<TaskRow[]> {
-  const updatedTasks = await tx.db
+  await tx.db
     .updateTable('tasks')
     .set({ leadId, leadVacatedAt: leadId === null ? tx.now : null })
     .where(isOneOf('id', getIds(tasks)))
-    .returningAll()
     .execute();
-  for (const task of tasks) tx.changedTaskIds.add(task.id);
 
   const previousLeadIds = new Map(tasks.map((task) => [task.id, task.leadId]));
   const signups = await listSignups(tx, tasks, ['confirmed', 'started']);
@@ -31,5 +32,5 @@ export async function setLead(tx: Transaction, tasks: TaskRow[], leadId: string 
     ),
     leadId === null ? 'lead_awaited' : 'lead_accepted',
   );
-  return updatedTasks;
+  return lockTasks(tx, getIds(tasks));
 }

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@volunteer/server/http/pagination';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { handOverTask, readRoster } from '../../support/roster-fixtures';
-import { CHILDREN_TASK, createTask, joinTask, readTask } from '../../support/task-fixtures';
+import { CHILDREN_TASK, createTask, editLatestTask, joinTask, readTask } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 import { copyTask } from '../posting/posting-requests';
 
@@ -135,6 +135,16 @@ describe('handing over a task and the later ones of its series', () => {
     await successor.post(`/api/tasks/${tasks[1].id}/lead`, { includeLater: true });
 
     expect((await readTasks()).map((task) => task.leadName)).toEqual(['Omar', 'İsmail', 'İsmail']);
+  });
+
+  test('reports a lead without a DBS check on the earliest task that they accept', async () => {
+    // An update moves the row, so that PostgreSQL no longer returns it first by chance.
+    await editLatestTask(successor, tasks[1], { capacity: 5 });
+    const newCoordinator = await app.createPerson({ role: 'coordinator' });
+
+    await successor.post(`/api/tasks/${tasks[1].id}/lead`, { includeLater: true });
+
+    expect((await newCoordinator.get('/api/me/notices')).items).toMatchObject([{ taskId: tasks[1].id }]);
   });
 
   test('does not let the new organiser take a later lead that someone has accepted', async () => {
