@@ -77,6 +77,7 @@ export async function joinTasks(tx: Transaction, attempts: JoinAttempt[]): Promi
   tx.defer(insertSignups(tx.client, { signups: JSON.stringify(signups), now: tx.now }));
   scheduleReminders(tx, signups);
   for (const { actorTx, task, signup, volunteer } of joins) {
+    tx.changedTaskIds.add(task.id);
     if (signup.status === 'confirmed') await notifyConfirmation(actorTx, task, signup, volunteer);
     else await notifyOrganiser(actorTx, task, 'signup_requested');
   }

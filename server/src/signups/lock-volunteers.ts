@@ -58,7 +58,6 @@ export function lockVolunteers(
   lookups: { taskId: string; userId: string; locale: Locale }[],
 ): Promise<(JoinFacts | null)[]> {
   const taskIds = lookups.map(({ taskId }) => taskId);
-  for (const taskId of taskIds) tx.changedTaskIds.add(taskId);
   // Two statements, because one that waits for a lock does not see what was committed meanwhile.
   tx.defer(lockRows(tx.client, { taskIds, userIds: lookups.map(({ userId }) => userId) }));
   return selectFacts(tx.client, lookups);

@@ -74,6 +74,21 @@ describe('events', () => {
     expect(stream.events.map((event) => event.taskId)).not.toContain(otherTask.id);
   });
 
+  test('leave out a rejected join', async () => {
+    const homeTask = await createTask(organiser, HOME_TASK);
+    const task = await createTask(organiser);
+    const volunteer = await app.createPerson();
+    await app.services.changePublisher.flush();
+    const stream = await openStream(organiser);
+
+    await expect(joinTask(volunteer, homeTask)).rejects.toMatchObject({ code: 'dbs_required' });
+    await app.services.changePublisher.flush();
+    await joinTask(volunteer, task);
+
+    await expectChangeEvent(stream, task);
+    expect(stream.events.map((event) => event.taskId)).not.toContain(homeTask.id);
+  });
+
   test('resync and resume after the LISTEN connection is cut', async () => {
     const task = await createTask(organiser);
     await app.services.changePublisher.flush();
