@@ -72,7 +72,7 @@ export const taskInputSchema = optionalFieldsSchema
   .required({ title: true, category: true, startsAt: true, endsAt: true, capacity: true, areaPostcode: true })
   .extend({
     /** Chosen by the client, so that a retry after a timeout creates no duplicate. */
-    id: idSchema.toLowerCase().optional(),
+    id: idSchema.optional(),
   });
 export type TaskInput = z.infer<typeof taskInputSchema>;
 

@@ -36,7 +36,7 @@ async function runTransaction<Result>(context: TransactionContext, begin: string
   return result;
 }
 
-/** For writes that change no existing task, signup or pledge. */
+/** `work` must lock an existing task before it changes that task, its signups or its pledges. */
 export function withTransaction<Result>(context: TransactionContext, work: Work<Result>) {
   return runTransaction(context, BEGIN_SHARED, work);
 }
