@@ -38,6 +38,10 @@
         outline: 3px solid #1b5e43;
         outline-offset: 2px;
       }
+      /* A title takes the focus when its screen opens, but is not a control. */
+      :root :is(h1, h2):focus-visible {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         :root :focus-visible {
           outline-color: #8ad3ac;

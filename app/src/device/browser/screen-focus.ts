@@ -6,9 +6,8 @@ const lastFocusedElements = new WeakMap<HTMLElement, HTMLElement>();
 function focusTitle(screen: HTMLElement): void {
   const title = screen.querySelector<HTMLElement>('h1, h2');
   if (!title) return;
-  // The title is not a control, so it is no tab stop and has no focus ring.
+  // The title is not a control, so it is no tab stop.
   title.tabIndex = -1;
-  title.style.outline = 'none';
   title.focus({ preventScroll: true });
 }
 
