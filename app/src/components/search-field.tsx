@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Button } from '../ui/button';
-import { Row, Stack } from '../ui/layout';
 import { TextField, type TextFieldProps } from '../ui/text-field';
 
 type SearchFieldProps = Pick<TextFieldProps, 'label' | 'hint' | 'value' | 'onChange'>;
@@ -17,19 +16,17 @@ export function SearchField(props: SearchFieldProps) {
   }
 
   return (
-    <Row align="flex-end" gap="md">
-      <Stack grow>
-        <TextField
-          {...props}
-          ref={inputRef}
-          inputMode="search"
-          enterKeyHint="search"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-        />
-      </Stack>
-      {props.value !== '' && <Button variant="quiet" label={t('common.clear')} onPress={clearSearch} />}
-    </Row>
+    <TextField
+      {...props}
+      ref={inputRef}
+      inputMode="search"
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      action={
+        props.value === '' ? null : <Button variant="quiet" label={t('common.clear')} onPress={clearSearch} />
+      }
+    />
   );
 }

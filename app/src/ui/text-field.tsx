@@ -1,7 +1,8 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Field, useDescriptionIds, useInputBoxStyle, type FieldProps } from './field';
+import { Row, Stack } from './layout';
 import { useTextStyle } from './text';
 import { spacing, useColors } from './theme';
 
@@ -23,6 +24,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChan
   onChange: (value: string) => void;
   /** 'ltr' for phone numbers, e-mail addresses, postcodes and codes. */
   direction?: 'auto' | 'ltr';
+  /** A button beside the input. Pass null while it is hidden, so that the input stays mounted. */
+  action?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -32,6 +35,7 @@ export function TextField({
   error,
   onChange,
   direction = 'auto',
+  action,
   style,
   ...props
 }: TextFieldProps) {
@@ -39,28 +43,38 @@ export function TextField({
   const colors = useColors();
   const textStyle = useTextStyle('body', false);
   const boxStyle = useInputBoxStyle(Boolean(error));
+  const input = (
+    <FieldInput
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      accessibilityHint={error ?? hint}
+      // An empty value or a number has no direction of its own, so it follows the interface.
+      dir={direction === 'auto' && /^\p{Number}*$/u.test(props.value) ? layoutDirection : direction}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.primary}
+      onChangeText={onChange}
+      {...props}
+      style={[
+        textStyle,
+        boxStyle,
+        { padding: spacing.md, color: colors.text },
+        direction === 'ltr' && LEFT_TO_RIGHT_STYLE,
+        props.multiline && styles.multiline,
+        props.readOnly && { backgroundColor: colors.sunken },
+        style,
+      ]}
+    />
+  );
   return (
     <Field label={label} hint={hint} error={error}>
-      <FieldInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        accessibilityHint={error ?? hint}
-        // An empty value or a number has no direction of its own, so it follows the interface.
-        dir={direction === 'auto' && /^\p{Number}*$/u.test(props.value) ? layoutDirection : direction}
-        placeholderTextColor={colors.muted}
-        cursorColor={colors.primary}
-        onChangeText={onChange}
-        {...props}
-        style={[
-          textStyle,
-          boxStyle,
-          { padding: spacing.md, color: colors.text },
-          direction === 'ltr' && LEFT_TO_RIGHT_STYLE,
-          props.multiline && styles.multiline,
-          props.readOnly && { backgroundColor: colors.sunken },
-          style,
-        ]}
-      />
+      {action === undefined ? (
+        input
+      ) : (
+        <Row gap="md">
+          <Stack grow>{input}</Stack>
+          {action}
+        </Row>
+      )}
     </Field>
   );
 }
