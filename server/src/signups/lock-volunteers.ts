@@ -6,7 +6,6 @@ import type { SignupRow } from '../db/tables/signups';
 import type { TaskFacts } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
-import { safeguardingColumns } from '../tasks/task-columns';
 import { buildVolunteerFacts, selectLatestSignup } from './volunteer-facts';
 
 export interface JoinFacts {
@@ -27,25 +26,38 @@ const lockRows = precompileQuery(
     order by id for no key update`,
 );
 
+// A record, so that a fact added to `decideJoin` does not compile until it is selected here.
+const TASK_FACT_EXPRESSIONS: Record<keyof TaskFacts, string> = {
+  id: 'tasks.id',
+  organiserId: 'tasks.organiser_id',
+  status: 'tasks.status',
+  startsAt: 'to_instant(tasks.starts_at)',
+  endsAt: 'to_instant(tasks.ends_at)',
+  flexible: 'tasks.flexible',
+  minMinutes: 'tasks.min_minutes',
+  capacity: 'tasks.capacity',
+  placesLeft: 'tasks.places_left',
+  children: 'tasks.children',
+  atHome: 'tasks.at_home',
+  needsApproval: 'tasks.needs_approval',
+  needsDbs: 'tasks.needs_dbs',
+  needsLead: 'tasks.needs_lead',
+  needsPair: 'tasks.needs_pair',
+  pairWarnedAt: 'to_instant(tasks.pair_warned_at)',
+};
+const taskFactPairs = Object.entries(TASK_FACT_EXPRESSIONS).map(([name, value]) => `'${name}', ${value}`);
+
 const signupOutcome = sql`json_build_object('status', signups.status, 'cancelReason', signups.cancel_reason)`;
 
 const selectFacts = precompileBatchQuery(
   { taskId: 'uuid', userId: 'uuid', locale: 'text' },
   ({ taskId, userId, locale }) => sql<JoinFacts>`
     select json_build_object(
-      'task', to_json(task),
+      'task', json_build_object(${sql.raw(taskFactPairs.join(', '))}),
       'volunteer', ${buildVolunteerFacts(locale)},
       'latestSignup', ${selectLatestSignup(userId, signupOutcome)}
     )
-    from users, tasks, lateral (
-      select
-        tasks.id, tasks.status, tasks.flexible, tasks.capacity, tasks.places_left as "placesLeft",
-        tasks.organiser_id as "organiserId", tasks.min_minutes as "minMinutes", ${safeguardingColumns},
-        tasks.needs_approval as "needsApproval", tasks.needs_pair as "needsPair", tasks.needs_dbs as "needsDbs",
-        to_instant(tasks.starts_at) as "startsAt", to_instant(tasks.ends_at) as "endsAt",
-        to_instant(tasks.pair_warned_at) as "pairWarnedAt"
-    ) as task
-    where tasks.id = ${taskId} and users.id = ${userId}`,
+    from users, tasks where tasks.id = ${taskId} and users.id = ${userId}`,
 );
 
 /**
