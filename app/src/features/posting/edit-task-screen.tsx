@@ -9,7 +9,6 @@ import { useEditTask, usePreviewEdit } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { DeferredUpdates } from '../../ui/deferred';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { FormError } from '../../ui/form/form-error';
 import { Screen } from '../../ui/screen';
@@ -103,16 +102,14 @@ function EditTaskForm({ task }: { task: EditableTask }) {
         includeLater={includeLater}
         onChange={setIncludeLater}
       />
-      <DeferredUpdates>
-        <TaskFormFields
-          form={form}
-          actions={
-            isDraft && (
-              <Button icon={Save} label={t('posting.form.saveDraft')} onPress={createSaveHandler('draft')} />
-            )
-          }
-        />
-      </DeferredUpdates>
+      <TaskFormFields
+        form={form}
+        actions={
+          isDraft && (
+            <Button icon={Save} label={t('posting.form.saveDraft')} onPress={createSaveHandler('draft')} />
+          )
+        }
+      />
       <DiscardGuard hasChanges={form.formState.isDirty} />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useCreateTask, useRecentVenues } from '../../data/posting';
 import { useI18n } from '../../i18n/use-i18n';
 import { Button } from '../../ui/button';
-import { DeferredMount, DeferredUpdates } from '../../ui/deferred';
+import { DeferredMount } from '../../ui/deferred';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { FormError } from '../../ui/form/form-error';
 import { Screen } from '../../ui/screen';
@@ -83,21 +83,19 @@ function NewTaskForm({ initialValues, version, onBack }: NewTaskFormProps) {
         </>
       }
     >
-      <DeferredUpdates>
-        <TaskFormFields
-          form={form}
-          actions={
-            <>
-              <Button
-                icon={Repeat}
-                label={t('posting.form.publishAndRepeat')}
-                onPress={createSaveHandler('open', `/organise/${id}/repeat`)}
-              />
-              <Button icon={Save} label={t('posting.form.saveDraft')} onPress={createSaveHandler('draft')} />
-            </>
-          }
-        />
-      </DeferredUpdates>
+      <TaskFormFields
+        form={form}
+        actions={
+          <>
+            <Button
+              icon={Repeat}
+              label={t('posting.form.publishAndRepeat')}
+              onPress={createSaveHandler('open', `/organise/${id}/repeat`)}
+            />
+            <Button icon={Save} label={t('posting.form.saveDraft')} onPress={createSaveHandler('draft')} />
+          </>
+        }
+      />
       <DiscardGuard hasChanges={isDirty} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { CategoryTile } from '../../../components/category-tile';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
+import { DeferredUpdates } from '../../../ui/deferred';
 import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useIsWideLayout } from '../../../ui/theme';
@@ -29,29 +30,33 @@ export function TaskFormFields({ form, actions }: TaskFormFieldsProps) {
   const { children, atHome, needsPair } = applyForcedFlags(requested);
   const publicHint = t(atHome ? 'posting.form.homePublicHint' : 'posting.form.publicHint');
   return (
-    <Stack gap="xl">
-      <Stack>
-        <Row gap="md">
-          <CategoryTile category={requested.category} />
-          <Text bold>{t(`common.categories.${requested.category}`)}</Text>
-        </Row>
-        {children && <Banner announced={false} icon={ShieldCheck} message={t('posting.form.childrenNote')} />}
-        {atHome && <Banner announced={false} icon={ShieldCheck} message={t('posting.form.homeNote')} />}
-      </Stack>
-      <Stack gap="xl" style={isWide && { flexDirection: 'row' }}>
-        <Stack gap="xl" grow={isWide}>
-          <TimeSection form={form} />
-          <LocationSection form={form} atHome={atHome} />
-          {atHome && <RecipientSection form={form} />}
-          <PeopleSection form={form} needsPair={needsPair} />
+    <DeferredUpdates>
+      <Stack gap="xl">
+        <Stack>
+          <Row gap="md">
+            <CategoryTile category={requested.category} />
+            <Text bold>{t(`common.categories.${requested.category}`)}</Text>
+          </Row>
+          {children && (
+            <Banner announced={false} icon={ShieldCheck} message={t('posting.form.childrenNote')} />
+          )}
+          {atHome && <Banner announced={false} icon={ShieldCheck} message={t('posting.form.homeNote')} />}
         </Stack>
-        <Stack gap="xl" grow={isWide}>
-          <WordingSection form={form} hint={publicHint} />
-          <ItemsSection form={form} hint={publicHint} />
-          <MoreOptions form={form} />
-          <Stack>{actions}</Stack>
+        <Stack gap="xl" style={isWide && { flexDirection: 'row' }}>
+          <Stack gap="xl" grow={isWide}>
+            <TimeSection form={form} />
+            <LocationSection form={form} atHome={atHome} />
+            {atHome && <RecipientSection form={form} />}
+            <PeopleSection form={form} needsPair={needsPair} />
+          </Stack>
+          <Stack gap="xl" grow={isWide}>
+            <WordingSection form={form} hint={publicHint} />
+            <ItemsSection form={form} hint={publicHint} />
+            <MoreOptions form={form} />
+            <Stack>{actions}</Stack>
+          </Stack>
         </Stack>
       </Stack>
-    </Stack>
+    </DeferredUpdates>
   );
 }
