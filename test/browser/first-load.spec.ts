@@ -1,3 +1,4 @@
+import { ar } from '@volunteer/core/messages/ar';
 import { expect, test } from '../support/browser';
 
 const FIRST_LOAD_BUDGET_BYTES = 350_000;
@@ -19,6 +20,18 @@ test('the sign-in screen needs at most 350 KB of compressed JavaScript', async (
   );
 
   expect(scriptSizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(FIRST_LOAD_BUDGET_BYTES);
+});
+
+test('a screen whose download fails can be retried', async ({ page }) => {
+  await page.route('**/deferred-chunk-*', (route) => route.abort());
+  await page.goto('/privacy');
+  const retryButton = page.getByRole('button', { name: ar.common.retry });
+  await expect(retryButton).toBeVisible();
+
+  await page.unrouteAll();
+  await retryButton.click();
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(ar.privacy.title);
 });
 
 test("the first screen follows the browser's language and its direction", async ({ page }) => {
