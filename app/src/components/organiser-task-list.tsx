@@ -8,7 +8,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue } from 'react';
 import { useOrganiserTasks } from '../data/posting';
-import { useLiveUpdates } from '../data/use-live-updates';
+import { LiveUpdates } from '../data/use-live-updates';
 import { useNow } from '../data/use-now';
 import { useSession } from '../data/use-session';
 import { formatRelativeDay } from '../i18n/format';
@@ -60,7 +60,6 @@ export function OrganiserTaskList({ selectedId }: { selectedId?: string }) {
 
   // Deferred, so that the tapped control changes before the list does.
   const list = useOrganiserTasks({ view: useDeferredValue(view), everyone: useDeferredValue(everyone) });
-  useLiveUpdates(list.refresh);
   const pendingCount = list.data?.pendingCount;
 
   function renderTask(task: OrganiserTask) {
@@ -102,6 +101,7 @@ export function OrganiserTaskList({ selectedId }: { selectedId?: string }) {
         />
       }
     >
+      <LiveUpdates refresh={list.refresh} />
       {pendingCount ? (
         <ListRow
           icon={Hourglass}

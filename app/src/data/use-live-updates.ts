@@ -44,3 +44,9 @@ export function useLiveUpdates(refresh: () => Promise<void>, taskId?: string): v
     };
   }, [isActive, openStream, taskId]);
 }
+
+/** `useLiveUpdates` renders its caller again on each change of focus. This keeps that render out of a screen. */
+export function LiveUpdates({ refresh }: { refresh: () => Promise<void> }): null {
+  useLiveUpdates(refresh);
+  return null;
+}
