@@ -64,9 +64,25 @@ describe('helping with children without a check', () => {
       ['2027-06-01', '2027-06-20', '2027-06-30'],
       'dbs_required_regular',
     ],
+    [
+      'a day over 30 days after four others',
+      ['2027-05-01', '2027-05-02', '2027-05-03', '2027-05-04'],
+      'eligible',
+    ],
     ['a second slot on the third day', ['2027-06-01', '2027-06-05', '2027-06-12'], 'eligible'],
   ])('on %s', (_name, days, expected) => {
     expect(getOutcome(childrenTask, { ...unchecked, commitments: createCommitments(days) })).toBe(expected);
+  });
+
+  test('counts both days of a slot over midnight', () => {
+    const volunteer = { ...unchecked, commitments: createCommitments(['2027-06-01', '2027-06-05']) };
+    const slot = createSlot('2027-06-12', '23:00', '00:30', '2027-06-13');
+    expect(getOutcome(childrenTask, volunteer, slot)).toBe('dbs_required_regular');
+  });
+
+  test('is overnight if an evening slot runs past 02:00', () => {
+    const slot = createSlot('2027-06-12', '20:00', '02:15', '2027-06-13');
+    expect(getOutcome(childrenTask, unchecked, slot)).toBe('dbs_required_overnight');
   });
 
   test.each([
@@ -93,4 +109,12 @@ test('a check for children lifts the limit on days', () => {
   const commitments = createCommitments(['2027-06-01', '2027-06-05', '2027-06-08']);
 
   expect(getOutcome(childrenTask, { ...createChecked('children'), commitments })).toBe('eligible');
+});
+
+test.each([
+  ['a check for adults', createChecked('adults')],
+  ['an expired check for children', createChecked('children', '2027-06-11')],
+])('%s does not lift the limit on days', (_name, volunteer) => {
+  const commitments = createCommitments(['2027-06-01', '2027-06-05', '2027-06-08']);
+  expect(getOutcome(childrenTask, { ...volunteer, commitments })).toBe('dbs_required_regular');
 });

@@ -3,7 +3,8 @@ import { startWorker } from '@volunteer/server/delivery/worker';
 import { describe, expect, test, vi } from 'vitest';
 import { addContact, signInWithCode } from '../../support/code-fixtures';
 import { insertNotices } from '../../support/notice-fixtures';
-import { readTask } from '../../support/task-fixtures';
+import { completeTask } from '../../support/safeguarding-fixtures';
+import { createTask, ITEMS_TASK, pledgeFirstItem, readTask } from '../../support/task-fixtures';
 import { INITIAL_NOW } from '../../support/test-server';
 import { useTestServer } from '../../support/use-test-server';
 import { BUSY_PERSON, createBusyAccount } from './busy-account';
@@ -89,6 +90,39 @@ describe('deleting a busy account', () => {
   });
 });
 
+test('deletion keeps other people’s feedback text', async () => {
+  const [person, otherPerson] = [await app.createPerson(), await app.createPerson()];
+  const task = await createTask(await app.createPerson({ role: 'organiser' }));
+  await otherPerson.post(`${await completeTask(app, otherPerson, task)}/feedback`, {
+    rating: 5,
+    text: 'Well run.',
+  });
+  await person.delete('/api/me');
+  expect(await app.db.selectFrom('feedback').select('text').execute()).toEqual([{ text: 'Well run.' }]);
+});
+
+test('deletion tells the organiser of a withdrawn pledge', async () => {
+  const [person, organiser] = [await app.createPerson(), await app.createPerson({ role: 'organiser' })];
+  await pledgeFirstItem(person, await createTask(organiser, ITEMS_TASK));
+  await person.delete('/api/me');
+  expect(await app.listNoticeKinds(organiser)).toEqual(['pledge_reduced']);
+});
+
+test('deletion tells the coordinator who inherits the tasks', async () => {
+  const coordinator = await app.createPerson({ role: 'coordinator' });
+  const organiser = await app.createPerson({ role: 'organiser' });
+  await createTask(organiser);
+  await organiser.delete('/api/me');
+  expect(await app.listNoticeKinds(coordinator)).toEqual(['tasks_inherited']);
+});
+
+test('deletion cancels the tasks that no coordinator can inherit', async () => {
+  const [volunteer, organiser] = [await app.createPerson(), await app.createPerson({ role: 'organiser' })];
+  const task = await createTask(organiser);
+  await organiser.delete('/api/me');
+  expect(await readTask(volunteer, task)).toMatchObject({ status: 'cancelled' });
+});
+
 test('deletion signs out every device', async () => {
   const laptop = await app.createPerson();
   const phone = await app.createPerson({ contact: laptop.contact });
@@ -128,6 +162,14 @@ describe('the last coordinator', () => {
         code: 'successor_unavailable',
       });
     }
+  });
+
+  test('cannot name someone with an incomplete profile', async () => {
+    const coordinator = await app.createPerson({ role: 'coordinator' });
+    const { user } = await signInWithCode(app, 'amina@example.org');
+    await expect(coordinator.delete('/api/me', { successorId: user.id })).rejects.toMatchObject({
+      code: 'successor_unavailable',
+    });
   });
 
   test('needs no successor when nobody else is left', async () => {

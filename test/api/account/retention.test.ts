@@ -60,6 +60,22 @@ describe('30 days after a task', () => {
     expect(await readTask(coordinator, task)).not.toHaveProperty('addressPrivate');
   });
 
+  test('a concern in progress holds the recipient’s details', async () => {
+    const coordinator = await createCoordinator();
+    const concern = await raiseConcern(coordinator, (await createTask(coordinator, HOME_TASK)).id);
+    await coordinator.put(`/api/concerns/${concern.id}/status`, { status: 'in_progress' });
+    await app.advanceTo(ERASURE_AT);
+    expect(await listRows('taskPrivate')).toMatchObject([{ address: HOME_TASK.addressPrivate }]);
+  });
+
+  test('a concern about another task does not hold the recipient’s details', async () => {
+    const coordinator = await createCoordinator();
+    const task = await createTask(coordinator, HOME_TASK);
+    await raiseConcern(coordinator, (await createTask(coordinator)).id);
+    await app.advanceTo(ERASURE_AT);
+    expect(await readTask(coordinator, task)).not.toHaveProperty('addressPrivate');
+  });
+
   test('details entered after an erasure are erased in their turn', async () => {
     await createTask(await createCoordinator(), { ...HOME_TASK, status: 'draft' });
     await app.advanceTo(ERASURE_AT);

@@ -2,6 +2,7 @@ import { recordDbs } from '@volunteer/server/people/record-dbs';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { confirmChildrenDay, createVisit, DBS_RECORD, saveDbs } from '../../support/safeguarding-fixtures';
 import {
+  atTime,
   CHILDREN_TASK,
   createTask,
   getTaskHours,
@@ -118,6 +119,25 @@ describe('losing eligibility', () => {
       'cancelled',
       'confirmed',
     ]);
+  });
+
+  test('counts past days with children', async () => {
+    await saveDbs(coordinator, volunteer);
+    const tasks = [];
+    for (const day of ['2027-06-10', '2027-06-11', '2027-06-12', '2027-07-09']) {
+      tasks.push(await confirmChildrenDay(organiser, volunteer, day));
+    }
+    app.clock.setNow(atTime('09:00', '2027-07-09'));
+    await saveDbs(coordinator, volunteer, { verified: false });
+
+    expect(await listStatuses(tasks)).toEqual(['confirmed', 'confirmed', 'confirmed', 'cancelled']);
+  });
+
+  test('tells the volunteer that their signup is cancelled', async () => {
+    const { first } = await createVisit(app, organiser);
+    await saveDbs(coordinator, first, { verified: false });
+
+    expect(await app.listNoticeKinds(first)).toContain('signup_ineligible');
   });
 
   test('cancels an earlier request that would be a fourth day with children', async () => {

@@ -1,6 +1,13 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { completeTask, confirmChildrenDay, listAttentionIds } from '../../support/safeguarding-fixtures';
-import { createTask, ITEMS_TASK, joinTask, readTask, TASK_DAY } from '../../support/task-fixtures';
+import {
+  createSignup,
+  createTask,
+  ITEMS_TASK,
+  joinTask,
+  readTask,
+  TASK_DAY,
+} from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -99,6 +106,17 @@ describe('suspension', () => {
     expect(await updatePerson(volunteer, { suspended: true })).toMatchObject({
       finishedCount: 1,
       datesTotal: 3,
+    });
+  });
+
+  test('does not cancel a started signup whose slot has ended', async () => {
+    const task = await createTask(organiser);
+    app.clock.setNow(task.startsAt);
+    await volunteer.post(`${await createSignup(volunteer, task)}/start`);
+    app.clock.setNow(task.endsAt);
+
+    expect(await updatePerson(volunteer, { suspended: true })).toMatchObject({
+      items: [{ status: 'started' }],
     });
   });
 

@@ -149,6 +149,24 @@ describe('pledges', () => {
     expect(roster.itemNeeds[0].pledges).toMatchObject([{ received: true }]);
   });
 
+  test('are no longer marked as received once their quantity changes', async () => {
+    const { task, pledgeId } = await createPledge();
+    await organiser.put(`/api/tasks/${task.id}/receipts/${pledgeId}`, { received: true });
+
+    await pledgeFirstItem(volunteer, task, 1);
+
+    expect((await readRoster(organiser, task)).itemNeeds[0].pledges).toMatchObject([{ received: false }]);
+  });
+
+  test('survive a suspension once they are received', async () => {
+    const { task, pledgeId } = await createPledge();
+    await organiser.put(`/api/tasks/${task.id}/receipts/${pledgeId}`, { received: true });
+
+    await coordinator.patch(`/api/people/${volunteer.id}`, { suspended: true });
+
+    expect((await readRoster(organiser, task)).itemNeeds).toMatchObject([{ quantityPledged: 2 }]);
+  });
+
   test('cannot be marked through another task', async () => {
     const { pledgeId } = await createPledge();
     const otherOrganiser = await app.createPerson({ role: 'organiser' });

@@ -51,6 +51,12 @@ describe.each([
   });
 });
 
+test('the coordinators are told when a task loses its lead', async () => {
+  await organiser.delete('/api/me');
+
+  expect(await countNotices(app, coordinator, 'lead_vacant')).toBe(1);
+});
+
 test('nobody is approved while there is no lead', async () => {
   const pendingUrl = await createSignup(await app.createPerson(), task);
   await handOverTask(coordinator, task, successor);

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createVisit, listAttentionIds } from '../../support/safeguarding-fixtures';
-import { atTime, createSignup } from '../../support/task-fixtures';
+import { atTime, CLEANING_TASK, createSignup } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -96,6 +96,28 @@ describe('no alert is raised', () => {
     await sendAction('cancel', '09:00', second);
 
     expect(await listAlertKindsAt('11:00')).toEqual([]);
+  });
+
+  test('for a pair at a venue', async () => {
+    const venue = await createVisit(app, organiser, { ...CLEANING_TASK, needsPair: true });
+    await app.advanceTo(atTime('10:30'));
+
+    expect(await listVisitNotices(venue.first)).toEqual([]);
+  });
+
+  test('to a volunteer who withdrew and was replaced', async () => {
+    await sendAction('cancel', '09:00', second);
+    await createSignup(await app.createPerson({ dbs: {} }), task);
+
+    expect(await listAlertKindsAt('10:30')).toEqual(['no_check_in']);
+    expect(await listVisitNotices(second)).toEqual([]);
+  });
+
+  test('for a start that is rejected online', async () => {
+    await sendAction('cancel', '09:00', second);
+    await expect(sendAction('start', '09:50', first)).rejects.toMatchObject({ code: 'pair_incomplete' });
+
+    expect(await listVisitNotices(organiser)).toEqual([]);
   });
 
   test('for a cancelled visit', async () => {

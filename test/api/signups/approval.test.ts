@@ -69,6 +69,37 @@ test.each(['decline', 'remove'])('a volunteer cannot rejoin after the organiserâ
   await expect(joinTask(volunteer, task)).rejects.toMatchObject({ code: 'rejoin_not_allowed' });
 });
 
+test.each([
+  ['decline', 'signup_declined'],
+  ['remove', 'signup_removed'],
+])('the organiserâ€™s %s sends the volunteer %s', async (action, kind) => {
+  await organiser.post(`${signupUrl}/${action}`);
+
+  expect(await app.listNoticeKinds(volunteer)).toEqual([kind]);
+});
+
+test('an approved request cannot be declined', async () => {
+  await organiser.post(`${signupUrl}/approve`);
+
+  await expect(organiser.post(`${signupUrl}/decline`)).rejects.toMatchObject({ code: 'signup_not_pending' });
+});
+
+test('a finished signup cannot be removed', async () => {
+  await organiser.post(`${signupUrl}/approve`);
+  app.clock.setNow(task.endsAt);
+  await organiser.put(`${signupUrl}/attendance`, { startedAt: task.startsAt, finishedAt: task.endsAt });
+
+  await expect(organiser.post(`${signupUrl}/remove`)).rejects.toMatchObject({
+    code: 'signup_not_cancellable',
+  });
+});
+
+test('a request cannot be approved from its start, even before the sweep', async () => {
+  app.clock.setNow(task.startsAt);
+
+  await expect(organiser.post(`${signupUrl}/approve`)).rejects.toMatchObject({ code: 'signup_not_pending' });
+});
+
 test('a withdrawn request cannot be approved', async () => {
   await volunteer.post(`${signupUrl}/cancel`);
 

@@ -102,6 +102,14 @@ describe('a queued event', () => {
     });
   });
 
+  test('raises no alert when it is rejected at a venue', async () => {
+    await expect(postAt('10:00', 'start', { at: atTime('09:00') })).rejects.toMatchObject({
+      code: 'check_in_too_early',
+    });
+
+    expect(await app.listNoticeKinds(organiser)).toEqual([]);
+  });
+
   test('never revives a cancelled signup', async () => {
     await organiser.post(`${signupUrl}/remove`);
 
@@ -252,6 +260,15 @@ describe('feedback', () => {
 });
 
 describe('the organiser’s record', () => {
+  test('replaces an estimated finish', async () => {
+    await postAt('10:00', 'start');
+    await app.advanceTo(atTime('14:00'));
+    const record = { startedAt: atTime('10:00'), finishedAt: atTime('11:00') };
+    await organiser.put(`${signupUrl}/attendance`, record);
+
+    expect(await readSignup(volunteer, task)).toMatchObject({ ...record, finishEstimated: false });
+  });
+
   test('reverses a no-show', async () => {
     await app.advanceTo(atTime('15:00'));
 

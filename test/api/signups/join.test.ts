@@ -1,4 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createApiClient } from '../../support/api-client';
+import { signInWithCode } from '../../support/code-fixtures';
 import {
   atTime,
   CHILDREN_TASK,
@@ -76,6 +78,15 @@ describe('joining', () => {
     expect(await joinTask(volunteer, task)).toMatchObject({ myStatus: 'confirmed' });
   });
 
+  test('is rejected until the profile is complete', async () => {
+    const { accessToken } = await signInWithCode(app, 'amina@example.org');
+    const newcomer = createApiClient(app.server, () => accessToken);
+
+    await expect(joinTask(newcomer, await createTask(organiser))).rejects.toMatchObject({
+      code: 'profile_incomplete',
+    });
+  });
+
   test('does not reveal a draft', async () => {
     const task = await createTask(organiser, { status: 'draft' });
 
@@ -92,6 +103,7 @@ describe('joining', () => {
   test.each([
     ['an ordinary task at its end', {}, '11:59', '12:00'],
     ['a children’s task at its start', CHILDREN_TASK, '09:59', '10:00'],
+    ['a task that needs approval at its start', { needsApproval: true }, '09:59', '10:00'],
     ['a pair task at its start', { needsPair: true }, '09:59', '10:00'],
     ['a flexible task when no minimum slot remains', FLEXIBLE_TASK, '14:59', '15:01'],
   ])('closes for %s', async (_name, fields, openTime, closedTime) => {
@@ -134,6 +146,28 @@ describe('a flexible task', () => {
     await expect(
       joinTask(volunteer, task, { slotStart: atTime('12:00'), slotEnd: atTime('14:00') }),
     ).rejects.toMatchObject({ code: 'slot_in_past' });
+  });
+
+  describe('that needs approval', () => {
+    const slot = { slotStart: atTime('12:00'), slotEnd: atTime('14:00') };
+    let task;
+
+    beforeEach(async () => {
+      task = await createTask(organiser, { ...FLEXIBLE_TASK, needsApproval: true });
+    });
+
+    test('rejects a slot that has started', async () => {
+      app.clock.setNow(slot.slotStart);
+
+      await expect(joinTask(volunteer, task, slot)).rejects.toMatchObject({ code: 'slot_in_past' });
+    });
+
+    test('keeps a request pending until its own slot starts', async () => {
+      await joinTask(volunteer, task, slot);
+      await app.advanceTo(atTime('11:59'));
+
+      expect(await readTask(volunteer, task)).toMatchObject({ myStatus: 'pending' });
+    });
   });
 
   test('shows others the occupied hours without names', async () => {

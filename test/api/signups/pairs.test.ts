@@ -39,6 +39,25 @@ test('a volunteer approved alone after the 24-hour warning is warned too', async
   expect(await listPairNotices(second)).toEqual(['pair_incomplete']);
 });
 
+test('a pending request does not complete a pair', async () => {
+  const pairTask = await createTask(organiser, { needsPair: true, needsApproval: true });
+  const signupUrl = await createSignup(second, pairTask);
+  await organiser.post(`${signupUrl}/approve`);
+  await joinTask(await app.createPerson(), pairTask);
+  app.clock.setNow(atTime('09:45'));
+
+  await expect(second.post(`${signupUrl}/start`)).rejects.toMatchObject({ code: 'pair_incomplete' });
+});
+
+test('a start queued before the partner joined is rejected', async () => {
+  app.clock.setNow(atTime('09:50'));
+  await joinTask(second, task);
+
+  await expect(first.post(`${firstUrl}/start`, { at: atTime('09:45') })).rejects.toMatchObject({
+    code: 'pair_incomplete',
+  });
+});
+
 describe('with one volunteer', () => {
   test('the task is not going ahead', async () => {
     expect(await readTask(first, task)).toMatchObject({ goingAhead: false, myStatus: 'confirmed' });
@@ -145,6 +164,14 @@ describe('with two volunteers', () => {
     await app.advanceTo(atTime('10:00', '2027-06-11'));
 
     expect(await listPairNotices(first)).toEqual(['pair_made', 'pair_broken', 'pair_incomplete']);
+  });
+
+  test('a third volunteer’s cancellation does not break the pair', async () => {
+    const third = await app.createPerson({ dbs: {} });
+    await organiser.patch(`/api/tasks/${task.id}`, { version: task.version, capacity: 3 });
+    await third.post(`${await createSignup(third, task)}/cancel`);
+
+    expect(await listPairNotices(first)).toEqual(['pair_made']);
   });
 
   test('a third volunteer who has already left does not keep the pair complete', async () => {

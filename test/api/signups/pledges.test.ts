@@ -6,6 +6,7 @@ import {
   editTask,
   ITEMS_TASK,
   joinTask,
+  pledgeFirstItem,
   readTask,
 } from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
@@ -55,6 +56,31 @@ test('a pledge cannot be changed from the start', async () => {
   await expect(setPledge(volunteer, 0)).rejects.toMatchObject({ code: 'pledge_locked' });
 });
 
+test('a pledge can be raised to the whole need', async () => {
+  await setPledge(volunteer, 2);
+
+  expect(await setPledge(volunteer, 3)).toMatchObject({ itemsRemaining: 0 });
+});
+
+test('reducing a pledge notifies the organiser', async () => {
+  await setPledge(volunteer, 2);
+  await setPledge(volunteer, 1);
+
+  expect(await app.listNoticeKinds(organiser)).toEqual(['pledge_reduced']);
+});
+
+test('a new pledge is rejected from the end of the task', async () => {
+  app.clock.setNow(task.endsAt);
+
+  await expect(setPledge(volunteer, 1)).rejects.toMatchObject({ code: 'task_closed' });
+});
+
+test('a pledge does not reveal a draft', async () => {
+  const draft = await createTask(organiser, { ...ITEMS_TASK, status: 'draft' });
+
+  await expect(pledgeFirstItem(volunteer, draft)).rejects.toMatchObject({ status: 404 });
+});
+
 test('a pledge appears in My tasks', async () => {
   await setPledge(volunteer, 2);
 
@@ -99,6 +125,15 @@ test.each([
   const signupUrl = await createSignup(volunteer, task, { pledges: [{ itemId, quantity: 2 }] });
 
   expect(await volunteer.post(`${signupUrl}/cancel`, request)).toMatchObject({ items: [{ myQuantity }] });
+});
+
+test('cancelling a signup from the start cannot withdraw its pledges', async () => {
+  const signupUrl = await createSignup(volunteer, task, { pledges: [{ itemId, quantity: 2 }] });
+  app.clock.setNow(task.startsAt);
+
+  expect(await volunteer.post(`${signupUrl}/cancel`, { keepPledges: false })).toMatchObject({
+    items: [{ myQuantity: 2 }],
+  });
 });
 
 test('an items-only listing cannot be joined', async () => {

@@ -73,6 +73,19 @@ describe('the list', () => {
     expect(await listTitles('?widen=true')).toEqual([]);
   });
 
+  test('omits a task that has ended but is not yet done', async () => {
+    app.clock.setNow((await createTask(organiser)).endsAt);
+
+    expect(await listTitles()).toEqual([]);
+  });
+
+  test('ignores the volunteer’s interests when widened', async () => {
+    await volunteer.patch('/api/me', { interests: ['stall'] });
+    await createTask(organiser, { title: 'Cleaning' });
+
+    expect(await listTitles('?widen=true')).toEqual(['Cleaning']);
+  });
+
   test('keeps a full task while items remain', async () => {
     await joinTask(await app.createPerson(), await createTask(organiser, { ...ITEMS_TASK, capacity: 1 }));
 

@@ -41,6 +41,11 @@ describe('no private field is shown', () => {
     expect(listPrivateKeys(await joinTask(volunteer, approvalTask))).toEqual([]);
   });
 
+  test('for a signup on another task', async () => {
+    await joinTask(volunteer, await createTask(organiser));
+    expect(listPrivateKeys(await readTask(volunteer, task))).toEqual([]);
+  });
+
   test('for a pledge', async () => {
     const { id, items } = await createTask(organiser, ITEMS_TASK);
 
@@ -169,6 +174,12 @@ test('a cached copy expires with the DBS check, if that is sooner', async () => 
   expect(await joinTask(volunteer, task)).toMatchObject({ privateExpiresAt: atTime('00:00', '2027-06-13') });
 });
 
+test('volunteers on a task without pairs do not get each other’s names', async () => {
+  const cleaningTask = await createTask(organiser);
+  await joinTask(await app.createPerson({ displayName: 'Zeynep' }), cleaningTask);
+  expect(JSON.stringify(await joinTask(volunteer, cleaningTask))).not.toContain('Zeynep');
+});
+
 test('a coordinator gets the address without a signup', async () => {
   expect(await readTask(await app.createPerson({ role: 'coordinator' }), task)).toHaveProperty(
     'addressPrivate',
@@ -236,6 +247,18 @@ describe('the today block', () => {
     await joinTask(volunteer, task);
     app.clock.setNow(atTime('09:59', '2027-06-11'));
 
+    expect((await volunteer.get('/api/tasks')).today).toEqual([]);
+  });
+
+  test('omits another volunteer’s slot', async () => {
+    await joinTask(await app.createPerson({ dbs: {} }), task);
+    app.clock.setNow(atTime('09:00'));
+    expect((await volunteer.get('/api/tasks')).today).toEqual([]);
+  });
+
+  test('omits a cancelled signup', async () => {
+    await volunteer.post(`${await createSignup(volunteer, task)}/cancel`);
+    app.clock.setNow(atTime('09:00'));
     expect((await volunteer.get('/api/tasks')).today).toEqual([]);
   });
 
