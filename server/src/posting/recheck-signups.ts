@@ -71,7 +71,7 @@ async function moveSlots(tx: Transaction, keptSignups: { signup: SignupRow; slot
   const signupsWithNewStart = moves
     .filter(({ signup, slot }) => slot.slotStart !== signup.slotStart)
     .map(({ signup, slot }) => ({ ...signup, ...slot }));
-  await deleteReminders(tx, signupsWithNewStart);
+  deleteReminders(tx, signupsWithNewStart);
   scheduleReminders(tx, signupsWithNewStart);
 }
 

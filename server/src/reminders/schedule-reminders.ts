@@ -1,6 +1,6 @@
 import { listReminders } from '@volunteer/core/signups/reminders';
 import { sql } from 'kysely';
-import { isOneOf } from '../db/is-one-of';
+import { getIds, isOneOf } from '../db/is-one-of';
 import { precompileQuery } from '../db/precompile';
 import type { SignupSlot } from '../db/tables/signups';
 import type { Transaction } from '../db/transactions';
@@ -12,6 +12,11 @@ const insertReminders = precompileQuery(
     select * from jsonb_to_recordset(${reminders}) as reminder ("signupId" uuid, kind text, "sendAt" timestamptz)`,
 );
 
+const deleteReminderRows = precompileQuery(
+  { signupIds: 'uuid[]' },
+  ({ signupIds }) => sql`delete from reminders where ${isOneOf('signup_id', signupIds)}`,
+);
+
 export function scheduleReminders(tx: Transaction, signups: SignupSlot[]): void {
   const reminders = signups
     .filter((signup) => signup.status === 'confirmed' && signup.userId !== null)
@@ -21,7 +26,6 @@ export function scheduleReminders(tx: Transaction, signups: SignupSlot[]): void 
   if (reminders.length > 0) tx.defer(insertReminders(tx.client, { reminders: JSON.stringify(reminders) }));
 }
 
-export async function deleteReminders(tx: Transaction, signups: SignupSlot[]): Promise<void> {
-  const signupIds = signups.map((signup) => signup.id);
-  await sql`delete from reminders where ${isOneOf('signup_id', signupIds)}`.execute(tx.db);
+export function deleteReminders(tx: Transaction, signups: SignupSlot[]): void {
+  tx.defer(deleteReminderRows(tx.client, { signupIds: getIds(signups) }));
 }

@@ -1,11 +1,16 @@
 import type { Locale } from '@volunteer/core/locales';
 import { ineligibleReasonSchema, type RosterEntry, type RosterTask } from '@volunteer/core/schemas/roster';
 import { decideEligibility, type VolunteerFacts } from '@volunteer/core/signups/eligibility';
-import { UNFINISHED_STATUSES, type CancelReason } from '@volunteer/core/signups/status';
+import type { CancelReason } from '@volunteer/core/signups/status';
 import { sql } from 'kysely';
 import type { Viewer } from '../access/viewer';
 import { selectVolunteerFacts } from '../signups/volunteer-facts';
-import { safeguardingColumns, selectCardColumns, type Reader } from '../tasks/task-columns';
+import {
+  safeguardingColumns,
+  selectCardColumns,
+  unfinishedStatuses,
+  type Reader,
+} from '../tasks/task-columns';
 
 /** If `ineligible` were the only hidden reason, its absence would reveal it. */
 const REASONS_HIDDEN_FROM_ORGANISERS: (CancelReason | null)[] = ['ineligible', 'withdrawn', 'cannot_come'];
@@ -33,7 +38,7 @@ export function selectEntryColumns(locale: Locale) {
     to_instant(signups.slot_start) as "slotStart", to_instant(signups.slot_end) as "slotEnd",
     to_instant(signups.started_at) as "startedAt", to_instant(signups.finished_at) as "finishedAt",
     signups.finish_estimated as "finishEstimated",
-    case when signups.status = any(${UNFINISHED_STATUSES})
+    case when signups.status in ${unfinishedStatuses}
       then ${selectVolunteerFacts(sql.ref('signups.user_id'), locale)}
     end as volunteer`;
 }

@@ -36,7 +36,7 @@ export async function endSignups(tx: Transaction, signups: SignupRow[], reason: 
     .set({ cancelledAt: tx.now })
     .where(isOneOf('id', getIds(signups)))
     .execute();
-  await deleteReminders(tx, signups);
+  deleteReminders(tx, signups);
 
   const noticeKind = VOLUNTEER_NOTICES[reason];
   if (noticeKind) await notifyVolunteers(tx, signups, noticeKind);

@@ -1,6 +1,7 @@
 import { DEFAULT_LOCALE, type Locale } from '@volunteer/core/locales';
 import type { VolunteerFacts } from '@volunteer/core/signups/eligibility';
 import { sql } from 'kysely';
+import { isOneOf } from '../db/is-one-of';
 import { precompileBatchQuery, precompileQuery } from '../db/precompile';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskFacts } from '../db/tables/tasks';
@@ -14,15 +15,14 @@ export interface JoinFacts {
   latestSignup: Pick<SignupRow, 'status' | 'cancelReason'> | null;
 }
 
-// Counting `locked_tasks` locks all of them before the first user. The subqueries hide the lengths of the
-// arrays, for which PostgreSQL would otherwise plan every execution again.
+// Counting `locked_tasks` locks all of them before the first user.
 const lockRows = precompileQuery(
   { taskIds: 'uuid[]', userIds: 'uuid[]' },
   ({ taskIds, userIds }) => sql`
     with locked_tasks as materialized (
-      select from tasks where id = any((select ${taskIds})::uuid[]) order by id for no key update
+      select from tasks where ${isOneOf('id', taskIds)} order by id for no key update
     )
-    select from users where id = any((select ${userIds})::uuid[]) and (select count(*) from locked_tasks) > 0
+    select from users where ${isOneOf('id', userIds)} and (select count(*) from locked_tasks) > 0
     order by id for no key update`,
 );
 

@@ -31,7 +31,7 @@ export async function saveAttendanceRecords(
   tx: Transaction,
   records: { signup: SignupRow; attendance: Attendance }[],
 ): Promise<void> {
-  await deleteReminders(
+  deleteReminders(
     tx,
     records.map(({ signup }) => signup),
   );

@@ -1,6 +1,6 @@
 // SQL fragments for the JSON that task replies share. Each expects the table `tasks` in scope.
 import type { Locale } from '@volunteer/core/locales';
-import { LIVE_STATUSES, OCCUPYING_STATUSES } from '@volunteer/core/signups/status';
+import { LIVE_STATUSES, OCCUPYING_STATUSES, UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
 import type { Instant } from '@volunteer/core/time/instant';
 import { sql } from 'kysely';
 import type { SqlValue } from '../db/precompile';
@@ -19,6 +19,7 @@ function toSqlList(values: string[]) {
 // Literals instead of parameters, so that cached plans can use the partial indexes.
 export const liveStatuses = toSqlList(LIVE_STATUSES);
 export const occupyingStatuses = toSqlList(OCCUPYING_STATUSES);
+export const unfinishedStatuses = toSqlList(UNFINISHED_STATUSES);
 export const isActiveTask = sql<boolean>`tasks.status in ('open', 'full')`;
 
 /** The fields of `TaskCard`. */
