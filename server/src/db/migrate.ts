@@ -15,6 +15,7 @@ import { coveringIndexesMigration } from './migrations/011-covering-indexes';
 import { dropOffTranslationsMigration } from './migrations/012-drop-off-translations';
 import { pageIndexesMigration } from './migrations/013-page-indexes';
 import { venueIndexMigration } from './migrations/014-venue-index';
+import { workCategoryMigration } from './migrations/015-work-category';
 
 // A released migration never changes: append a new one.
 const MIGRATION_SCRIPTS = {
@@ -32,6 +33,7 @@ const MIGRATION_SCRIPTS = {
   '012-drop-off-translations': dropOffTranslationsMigration,
   '013-page-indexes': pageIndexesMigration,
   '014-venue-index': venueIndexMigration,
+  '015-work-category': workCategoryMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that makes concurrent starts safe. */

@@ -3,7 +3,12 @@ import { METRICS } from '@volunteer/core/reports/report-rows';
 import type { Period, Report, Totals } from '@volunteer/core/schemas/reports';
 import type { Day } from '@volunteer/core/time/london';
 import type { Context } from '../context';
-import { selectTaskTotals, selectWorkByCategory, selectWorkByMonth } from './report-queries';
+import {
+  selectMinutesWorked,
+  selectPeopleByCategory,
+  selectPeopleByMonth,
+  selectTaskTotals,
+} from './report-queries';
 import { runAggregations } from './run-aggregations';
 
 const ZERO_TOTALS: Totals = {
@@ -22,8 +27,9 @@ function hasActivity(totals: Totals): boolean {
 
 export async function getReport({ pool }: Context, period: Period): Promise<Report> {
   const rows = await runAggregations(pool, [
-    selectWorkByMonth(period),
-    selectWorkByCategory(period),
+    selectPeopleByMonth(period),
+    selectPeopleByCategory(period),
+    selectMinutesWorked(period),
     selectTaskTotals(period),
   ]);
 

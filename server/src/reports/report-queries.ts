@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '@volunteer/core/categories';
 import type { Period, Totals } from '@volunteer/core/schemas/reports';
 import type { Day } from '@volunteer/core/time/london';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { isInPeriod, isWorkInPeriod, minutesWorked, type SqlPeriod } from './work-columns';
 
 /** Some of the totals of one month, of one category, or of the whole period if both are null. */
@@ -14,59 +14,69 @@ interface TotalsRow extends Partial<Totals> {
 const personKey = sql`coalesce(signups.user_id, signups.id)`;
 
 /** How many times `personKey` counts a deleted account again. See the table `repeat_attendance`. */
-function countRepeats({ firstDay, lastDay }: SqlPeriod, category: Category | null) {
+function countRepeats({ firstDay, lastDay }: SqlPeriod, category: Expression<unknown> | null) {
   return sql`(
     select coalesce(sum(signup_count), 0) from repeat_attendance
     where day between ${firstDay} and ${lastDay} and previous_day >= ${firstDay}
-      and category is not distinct from ${sql.lit(category)}
+      and category is not distinct from ${category}
   )`;
 }
 
-/** Returns a row for every month of `period`, in order. */
-export function selectWorkByMonth({ firstDay, lastDay }: Period) {
-  const monthPeriod = { firstDay: sql`months.first_day`, lastDay: sql`months.last_day` };
+/** A row named `months` for every month of `period`, with the days of it that lie in the period. */
+function selectMonths({ firstDay, lastDay }: Period) {
+  return sql`(
+    select month::date, greatest(month::date, ${firstDay}) as first_day,
+      least((month + interval '1 month')::date - 1, ${lastDay}) as last_day
+    from generate_series(date_trunc('month', ${firstDay}::timestamp), ${lastDay}, '1 month') as month
+  ) as months`;
+}
+
+const monthPeriod = { firstDay: sql`months.first_day`, lastDay: sql`months.last_day` };
+
+/** Returns a row for every month of `period`. */
+export function selectPeopleByMonth(period: Period) {
   return sql<TotalsRow>`
-    with months as (
-      select month::date, greatest(month::date, ${firstDay}) as first_day,
-        least((month + interval '1 month')::date - 1, ${lastDay}) as last_day
-      from generate_series(date_trunc('month', ${firstDay}::timestamp), ${lastDay}, '1 month') as month
-    )
-    select month, null as category, minutes_worked, key_count - ${countRepeats(monthPeriod, null)} as person_count
-    from months, lateral (
-      select count(distinct ${personKey}) as key_count, coalesce(sum(${minutesWorked}), 0) as minutes_worked
-      from signups where ${isWorkInPeriod(monthPeriod)}
-    ) as work
-    order by month`;
+    select month, null as category,
+      (select count(distinct ${personKey}) from signups where ${isWorkInPeriod(monthPeriod)})
+        - ${countRepeats(monthPeriod, null)} as person_count
+    from ${selectMonths(period)}`;
+}
+
+function getCategoryBit(column: string) {
+  const cases = CATEGORIES.map((category, index) => `when '${category}' then ${2 ** index}`);
+  return sql.raw(`case ${column} ${cases.join(' ')} end`);
 }
 
 /**
- * Returns a row for each category and one for the whole period. Grouping by person alone, with a column of
- * minutes for each category, is twice as fast as counting distinct people in each category.
+ * Returns a row for each category and one for the whole period. Grouping once by person, with a bit for each
+ * of their categories, is faster than counting distinct people in each category.
  */
-export function selectWorkByCategory(period: Period) {
-  const categoryColumns = CATEGORIES.map(
-    (category) =>
-      sql`sum(${minutesWorked}) filter (where tasks.category = ${sql.lit(category)}) as ${sql.id(category)}`,
-  );
-  const categoryMinutes = CATEGORIES.map((category) => sql`coalesce(sum(${sql.id(category)}), 0)`);
-  const personCounts = [null, ...CATEGORIES].map(
-    (category) => sql`count(${category ? sql.id(category) : sql`*`}) - ${countRepeats(period, category)}`,
-  );
-  const selectMinutes = sql`
-    select ${sql.join(categoryColumns)}
-    from signups join tasks on tasks.id = signups.task_id where ${isWorkInPeriod(period)}`;
+export function selectPeopleByCategory(period: Period) {
+  const selectMask = sql`select bit_or(${getCategoryBit('task_category')}) as mask from signups where ${isWorkInPeriod(period)}`;
   // The union equals grouping by `personKey`, for which the planner has no statistics and so sorts every row.
-  // One pass over it computes every total, and `unnest` turns those columns into rows.
   return sql<TotalsRow>`
-    select null as month,
-      unnest(${[null, ...CATEGORIES]}::text[]) as category,
-      unnest(array[${sql.join(categoryMinutes, sql` + `)}, ${sql.join(categoryMinutes)}]) as minutes_worked,
-      unnest(array[${sql.join(personCounts)}]) as person_count
-    from (
-      ${selectMinutes} and signups.user_id is not null group by signups.user_id
-      union all
-      ${selectMinutes} and signups.user_id is null group by signups.id
-    ) as minutes_by_person`;
+    with masks as materialized (
+      select mask, count(*) as key_count from (
+        ${selectMask} and user_id is not null group by user_id
+        union all
+        ${selectMask} and user_id is null group by id
+      ) as people group by mask
+    )
+    select null as month, name as category,
+      (select coalesce(sum(key_count), 0) from masks where name is null or mask & ${getCategoryBit('name')} <> 0)
+        - ${countRepeats(period, sql.ref('name'))} as person_count
+    from unnest(${[null, ...CATEGORIES]}::text[]) as name`;
+}
+
+/** Returns rows by month, by category and for the whole period. */
+export function selectMinutesWorked(period: Period) {
+  return sql<TotalsRow>`
+    select month, category, coalesce(sum(minutes), 0) as minutes_worked
+    from ${selectMonths(period)}, lateral (
+      select task_category as category, sum(${minutesWorked}) as minutes
+      from signups where ${isWorkInPeriod(monthPeriod)} group by task_category
+    ) as work
+    group by grouping sets (month, category, ())`;
 }
 
 /** Returns rows by month, by category and for the whole period. */

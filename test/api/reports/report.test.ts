@@ -1,7 +1,14 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addGuest, createDoneTask, readRoster } from '../../support/roster-fixtures';
-import { atTime, createTask, ITEMS_TASK, pledgeFirstItem } from '../../support/task-fixtures';
+import {
+  atTime,
+  createSignup,
+  createTask,
+  editLatestTask,
+  ITEMS_TASK,
+  pledgeFirstItem,
+} from '../../support/task-fixtures';
 import { useTestServer } from '../../support/use-test-server';
 
 const app = useTestServer();
@@ -60,6 +67,21 @@ describe('the report', () => {
     expect((await readReport()).categories).toMatchObject([
       { category: 'hall_cleaning', personCount: 2, minutesWorked: 300, filledTaskCount: 1 },
       { category: 'stall', personCount: 1, minutesWorked: 90, filledTaskCount: 0 },
+    ]);
+  });
+
+  test('moves finished work to the category that its task is changed to', async () => {
+    const task = await createTask(coordinator);
+    const signupUrl = await createSignup(volunteer, task);
+    await app.advanceTo(atTime('10:00'));
+    await volunteer.post(`${signupUrl}/start`);
+    await app.advanceTo(atTime('11:00'));
+    await volunteer.post(`${signupUrl}/finish`);
+
+    await editLatestTask(coordinator, task, { category: 'stall' });
+
+    expect((await readReport()).categories).toMatchObject([
+      { category: 'stall', personCount: 1, minutesWorked: 60 },
     ]);
   });
 

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { migrateDatabase } from '@volunteer/server/db/migrate';
 import { startWorker } from '@volunteer/server/delivery/worker';
+import { getReport } from '@volunteer/server/reports/get-report';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createDevServer } from '../../../dev/dev-server';
 import {
@@ -40,6 +41,18 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('the database of release %s', (ve
     for (const { body, ...request } of manifest.replies) {
       expect(await readReplyBody(devServer, request), request.url).toMatchObject(body);
     }
+  });
+
+  test('reports all of its finished work under a category after the upgrade', async () => {
+    const { services } = await startUpgradedServer();
+
+    const { totals, categories } = await getReport(services, {
+      firstDay: '2026-01-01',
+      lastDay: manifest.now.slice(0, 10),
+    });
+
+    expect(totals.minutesWorked).toBeGreaterThan(0);
+    expect(categories.reduce((sum, { minutesWorked }) => sum + minutesWorked, 0)).toBe(totals.minutesWorked);
   });
 
   test('delivers its stored reminders through the job queue after the upgrade', async () => {

@@ -1,3 +1,4 @@
+import type { Category } from '@volunteer/core/categories';
 import type { NoticeKind, NoticeParams } from '@volunteer/core/notices';
 import type { ReminderKind } from '@volunteer/core/signups/reminders';
 import type { CancelReason, SignupStatus } from '@volunteer/core/signups/status';
@@ -22,6 +23,8 @@ interface SignupsTable {
   finishEstimated: Generated<boolean>;
   /** A trigger copies it from `dateAwards`. Null until the volunteer gives feedback. */
   datesAwarded: GeneratedAlways<number | null>;
+  /** Triggers copy it from the task while the signup is finished. */
+  taskCategory: GeneratedAlways<Category | null>;
   createdAt: Instant;
 }
 export type SignupRow = Selectable<SignupsTable>;
