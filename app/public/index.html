@@ -30,6 +30,14 @@
       #root:empty {
         background: url('/icons/icon.svg') center / 120px no-repeat;
       }
+      /* The navigators leave a covered screen displayed, where it would take the focus and be printed. */
+      [aria-hidden='true'] :is(main, nav) {
+        visibility: hidden;
+      }
+      /* Keeps a covered screen's layout for going back, without updating it meanwhile. */
+      [aria-hidden='true'] main {
+        content-visibility: hidden;
+      }
       /* Leaves room for the focus ring when its element is scrolled into view. */
       :focus {
         scroll-margin: 12px;

@@ -104,6 +104,17 @@ test('a covered tab cannot take the focus', async ({ app, page, openAs }) => {
   await expect(getTitle(page)).toBeFocused();
 });
 
+test('a covered screen and its tab bar cannot take the focus', async ({ app, page, openAs }) => {
+  await openAs(await app.createPerson());
+  await activateControl(page, 'link', 'Clean the hall');
+  await expect(getTitle(page)).toHaveText('Clean the hall');
+
+  await page.getByRole('link', { name: 'Clean the hall', includeHidden: true }).focus();
+  await page.getByRole('link', { name: 'My tasks', includeHidden: true }).focus();
+
+  await expect(getTitle(page)).toBeFocused();
+});
+
 test('the arrow keys follow the reading direction', async ({ page }) => {
   await page.goto('/sign-in');
   await page.getByRole('radio', { name: 'العربية' }).click();

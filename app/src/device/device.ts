@@ -83,6 +83,8 @@ export interface Device {
   setTitle: (title: string) => void;
   /** The multiplier that the app applies to font sizes. It is 1 on a phone, which scales text itself. */
   textScale: Observable<number>;
+  /** How the stack navigator presents a screen over another. */
+  stackPresentation: 'card' | 'transparentModal';
   /** Moves the keyboard focus into `screen` and tracks it there. The native navigator does this itself. */
   focusScreen: (screen: View | null) => Unsubscribe;
   /** Has a screen reader speak `message` once it has finished what it is saying. */

@@ -5,6 +5,7 @@ import { InterruptedVisitBanner } from '../components/interrupted-visit-banner';
 import { OfflineBanner } from '../components/offline-banner';
 import { PushSynchronizer } from '../data/push-synchronizer';
 import { useSession } from '../data/use-session';
+import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
 import { ScreenContext, type ScreenSlots } from '../ui/screen-context';
 import { useColors, useIsWideLayout } from '../ui/theme';
@@ -24,6 +25,7 @@ const STACK_SLOTS: ScreenSlots = {
 export function RootLayout() {
   const { direction } = useI18n();
   const { user } = useSession();
+  const { stackPresentation } = useDevice();
   const colors = useColors();
   const isWide = useIsWideLayout();
   return (
@@ -36,7 +38,11 @@ export function RootLayout() {
           <ScreenContext value={STACK_SLOTS}>
             <Stack
               screenLayout={renderGuardedScreen}
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+              screenOptions={{
+                headerShown: false,
+                presentation: stackPresentation,
+                contentStyle: { backgroundColor: colors.page },
+              }}
             />
           </ScreenContext>
         </View>

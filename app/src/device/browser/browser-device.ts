@@ -56,6 +56,8 @@ export function createBrowserDevice({ DayPicker, TimePicker }: Pickers): Device 
       document.title = title;
     },
     textScale: observeTextScale(),
+    // Under a card, the covered screen gets `display: none`, so going back would lay all of it out again.
+    stackPresentation: 'transparentModal',
     focusScreen,
     announce: createAnnouncer(),
     blockUnload: () => subscribeToEvents(window, ['beforeunload'], (event) => event.preventDefault()),

@@ -18,8 +18,6 @@ function focusTitle(screen: HTMLElement): void {
 export function focusScreen(screen: unknown): Unsubscribe {
   if (!(screen instanceof HTMLElement)) return () => undefined;
 
-  screen.inert = false;
-  screen.style.contentVisibility = '';
   if (!screen.contains(document.activeElement)) {
     const lastFocusedElement = lastFocusedElements.get(screen);
     if (lastFocusedElement?.isConnected) lastFocusedElement.focus({ preventScroll: true });
@@ -34,9 +32,5 @@ export function focusScreen(screen: unknown): Unsubscribe {
   return () => {
     screen.removeEventListener('focusin', recordFocus);
     stopFocusRecovery();
-    // The tab navigator leaves a covered screen's controls in the tab order.
-    screen.inert = true;
-    // It also leaves the screen displayed, so the browser would lay out and paint every opened tab.
-    screen.style.contentVisibility = 'hidden';
   };
 }
