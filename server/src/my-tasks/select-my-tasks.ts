@@ -1,8 +1,11 @@
 import type { MyTask } from '@volunteer/core/schemas/tasks';
 import { sql, type RawBuilder } from 'kysely';
 import { toJsonArray } from '../db/json';
-import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
+import { instantAndIdKey, parseCursor, toPage } from '../http/pagination';
 import { safeguardingColumns, selectCardColumns, signupObject, type Reader } from '../tasks/task-columns';
+
+/** Smaller than other pages, because the rows of a long history are scattered and rarely cached. */
+const HISTORY_PAGE_SIZE = 10;
 
 function selectRows(reader: Reader, condition: RawBuilder<unknown>) {
   return sql`
@@ -24,9 +27,9 @@ export function selectHistory(reader: Reader, condition: RawBuilder<unknown>, cu
     : sql`true`;
   return toJsonArray(sql`
     ${selectRows(reader, condition)} and ${isBeforeCursor}
-    order by signups.slot_end desc, signups.id desc limit ${sql.lit(PAGE_SIZE + 1)}`);
+    order by signups.slot_end desc, signups.id desc limit ${sql.lit(HISTORY_PAGE_SIZE + 1)}`);
 }
 
 export function toHistoryPage(rows: MyTask[]) {
-  return toPage(rows, ({ mySignup }) => [mySignup.slotEnd, mySignup.id]);
+  return toPage(rows, ({ mySignup }) => [mySignup.slotEnd, mySignup.id], HISTORY_PAGE_SIZE);
 }

@@ -43,14 +43,14 @@ test('a cancelled signup is omitted once the task is joined again', async () => 
 });
 
 test('past signups are paged, latest first', async () => {
-  for (let dayOffset = 0; dayOffset < 21; dayOffset += 1)
+  for (let dayOffset = 0; dayOffset < 11; dayOffset += 1)
     await joinOnDay(dayOffset, { title: `Day ${dayOffset}` });
   app.clock.setNow(atTime('10:00', '2027-08-01'));
 
   const firstPage = await volunteer.get('/api/me/tasks');
   const lastPage = await volunteer.get(`/api/me/tasks?cursor=${firstPage.nextCursor}`);
 
-  expect(firstPage.items[0].title).toBe('Day 20');
+  expect(firstPage.items[0].title).toBe('Day 10');
   expect(lastPage).toMatchObject({ items: [{ title: 'Day 0' }], nextCursor: null });
 });
 
