@@ -21,8 +21,8 @@ export function useTaskList(filter: TaskFilter | null) {
   return useApiList('/api/tasks', filter && { query: toQuery(filter) });
 }
 
-export function useTaskPins(filter: TaskFilter) {
-  return useApiQuery('/api/tasks/pins', { query: toQuery(filter) }, { keepPreviousData: true });
+export function useTaskLocations(filter: TaskFilter) {
+  return useApiQuery('/api/tasks/locations', { query: toQuery(filter) }, { keepPreviousData: true });
 }
 
 export function useTask(id: string) {

@@ -141,5 +141,14 @@ export const taskListSchema = createPageSchema(taskCardSchema).extend({
 });
 export type TaskList = z.infer<typeof taskListSchema>;
 
+/** Each array has one element per task. That is under half the size of an object per task. */
+export const taskLocationsSchema = z.object({
+  areaPostcodes: z.array(z.string()),
+  areaNames: z.array(z.string()),
+  areaLats: z.array(z.number()),
+  areaLngs: z.array(z.number()),
+});
+export type TaskLocations = z.infer<typeof taskLocationsSchema>;
+
 export const taskPinsSchema = z.object({ items: z.array(areaSchema.extend({ taskCount: z.number() })) });
 export type TaskPin = z.infer<typeof taskPinsSchema>['items'][number];

@@ -3,12 +3,14 @@ import {
   taskFilterSchema,
   taskListQuerySchema,
   taskListSchema,
+  taskLocationsSchema,
   taskPinsSchema,
   taskSchema,
 } from '@volunteer/core/schemas/tasks';
+import { groupIntoPins } from '@volunteer/core/tasks/pins';
 import type { Api } from '../http/api';
 import { getTask } from './get-task';
-import { listTaskPins } from './list-task-pins';
+import { listTaskLocations } from './list-task-locations';
 import { listTasks } from './list-tasks';
 
 export function registerTaskRoutes(api: Api): void {
@@ -26,16 +28,29 @@ export function registerTaskRoutes(api: Api): void {
   );
 
   api.get(
+    '/tasks/locations',
+    {
+      config: { permission: 'volunteer' },
+      schema: {
+        summary: 'List the public locations of the matching tasks, as parallel arrays',
+        querystring: taskFilterSchema,
+        response: { 200: taskLocationsSchema },
+      },
+    },
+    ({ context, query }) => listTaskLocations(context, query),
+  );
+
+  api.get(
     '/tasks/pins',
     {
       config: { permission: 'volunteer' },
       schema: {
-        summary: 'List the map pins of the matching tasks',
+        summary: 'Count the matching tasks at each postcode',
         querystring: taskFilterSchema,
         response: { 200: taskPinsSchema },
       },
     },
-    ({ context, query }) => listTaskPins(context, query),
+    async ({ context, query }) => ({ items: groupIntoPins(await listTaskLocations(context, query)) }),
   );
 
   api.get(

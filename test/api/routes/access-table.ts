@@ -52,6 +52,7 @@ export const PERMITTED_CALLERS = {
   'GET /api/me/dbs-request': NOT_SUSPENDED,
   'PUT /api/me/dbs-request': NOT_SUSPENDED,
   'GET /api/tasks': NOT_SUSPENDED,
+  'GET /api/tasks/locations': NOT_SUSPENDED,
   'GET /api/tasks/pins': NOT_SUSPENDED,
   'GET /api/tasks/{id}': NOT_SUSPENDED,
   'GET /api/tasks/{id}/share': NOT_SUSPENDED,

@@ -56,6 +56,7 @@ const REQUEST_FACTORIES = {
   'POST /api/unsubscribe/{token}': ({ unsubscribeToken }) => ({ params: { token: unsubscribeToken } }),
 
   'GET /api/tasks': () => ({ query: { widen: true } }),
+  'GET /api/tasks/locations': () => ({ query: { widen: true } }),
   'GET /api/tasks/pins': () => ({ query: { widen: true } }),
   'GET /api/tasks/{id}': ({ finishedVisit }) => createRequest(finishedVisit),
   'GET /api/tasks/{id}/share': ({ task }) => createRequest(task),

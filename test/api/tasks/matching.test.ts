@@ -182,3 +182,14 @@ test('the map has one pin for the tasks at one location', async () => {
     items: [{ areaPostcode, areaName, areaLat, areaLng, taskCount: 2 }],
   });
 });
+
+test('the map has no locations when no task matches', async () => {
+  await createTask(organiser);
+
+  expect(await volunteer.get('/api/tasks/locations?category=stall')).toEqual({
+    areaPostcodes: [],
+    areaNames: [],
+    areaLats: [],
+    areaLngs: [],
+  });
+});

@@ -1,9 +1,10 @@
 import type { TaskFilter, TaskPin } from '@volunteer/core/schemas/tasks';
+import { groupIntoPins } from '@volunteer/core/tasks/pins';
 import { isolateText } from '@volunteer/core/text/bidi';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { TaskMap } from '../../../components/task-map';
-import { useTaskPins } from '../../../data/tasks';
+import { useTaskLocations } from '../../../data/tasks';
 import { useI18n } from '../../../i18n/use-i18n';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
@@ -18,15 +19,16 @@ interface MapSectionProps {
 /** The list stays below the map, so it is what remains when the map fails. */
 export function MapSection({ filter, selectedPin, onSelect }: MapSectionProps) {
   const { t } = useI18n();
-  const pins = useTaskPins(filter);
+  const { data: locations, error } = useTaskLocations(filter);
+  const pins = useMemo(() => locations && groupIntoPins(locations), [locations]);
   const [hasMapFailed, setHasMapFailed] = useState(false);
 
   function renderMap() {
-    if (hasMapFailed || pins.error) return <Banner message={t('map.unavailable')} />;
-    if (!pins.data) return <LoadingState />;
+    if (hasMapFailed || error) return <Banner message={t('map.unavailable')} />;
+    if (!pins) return <LoadingState />;
     return (
       <TaskMap
-        pins={pins.data.items}
+        pins={pins}
         selectedPostcode={selectedPin?.areaPostcode}
         onSelect={onSelect}
         onError={() => setHasMapFailed(true)}
