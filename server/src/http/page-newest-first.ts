@@ -6,6 +6,7 @@ export function pageNewestFirst<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   [instantColumn, idColumn]: NoInfer<[StringReference<Tables, Table>, StringReference<Tables, Table>]>,
   cursor: string | undefined,
+  pageSize = PAGE_SIZE,
 ) {
   const before = parseCursor(cursor, instantAndIdKey);
   const instant = sql.ref(instantColumn);
@@ -14,6 +15,6 @@ export function pageNewestFirst<Tables, Table extends keyof Tables, Row>(
     .where(before ? sql<boolean>`(${instant}, ${id}) < (${before[0]}, ${before[1]})` : sql<boolean>`true`)
     .orderBy(instant, 'desc')
     .orderBy(id, 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1))
+    .limit(sql.lit(pageSize + 1))
     .execute();
 }

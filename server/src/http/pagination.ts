@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { ApiError } from './api-error';
 
 export const PAGE_SIZE = 20;
+/** For a person's past signups, whose rows are scattered and rarely cached. */
+export const HISTORY_PAGE_SIZE = 10;
 
 type CursorKey = (string | number)[];
 

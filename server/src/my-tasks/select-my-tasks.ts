@@ -1,11 +1,8 @@
 import type { MyTask } from '@volunteer/core/schemas/tasks';
 import { sql, type RawBuilder } from 'kysely';
 import { toJsonArray } from '../db/json';
-import { instantAndIdKey, parseCursor, toPage } from '../http/pagination';
+import { HISTORY_PAGE_SIZE, instantAndIdKey, parseCursor, toPage } from '../http/pagination';
 import { safeguardingColumns, selectCardColumns, signupObject, type Reader } from '../tasks/task-columns';
-
-/** Smaller than other pages, because the rows of a long history are scattered and rarely cached. */
-const HISTORY_PAGE_SIZE = 10;
 
 function selectRows(reader: Reader, condition: RawBuilder<unknown>) {
   return sql`

@@ -2,7 +2,7 @@ import type { Person } from '@volunteer/core/schemas/people';
 import { sql } from 'kysely';
 import type { ViewerContext } from '../context';
 import { selectRow, toJsonArray } from '../db/json';
-import { toPage } from '../http/pagination';
+import { HISTORY_PAGE_SIZE, toPage } from '../http/pagination';
 import { isConcernVisibleTo } from '../safeguarding/concern-visibility';
 import { pageNewestFirst } from '../http/page-newest-first';
 import { selectTaskTitle } from '../tasks/task-title';
@@ -49,10 +49,10 @@ function getPersonRecord({ db, viewer, locale }: ViewerContext, userId: string):
 export async function getPerson(context: ViewerContext, userId: string, cursor?: string): Promise<Person> {
   const { db, locale } = context;
   const signups = selectHistory(db, locale).where('signups.userId', '=', userId);
-  const history = await pageNewestFirst(signups, ['slotEnd', 'signups.id'], cursor);
+  const history = await pageNewestFirst(signups, ['slotEnd', 'signups.id'], cursor, HISTORY_PAGE_SIZE);
   return {
     ...(await getPersonRecord(context, userId)),
-    ...toPage(history, (entry) => [entry.slotEnd, entry.id]),
+    ...toPage(history, (entry) => [entry.slotEnd, entry.id], HISTORY_PAGE_SIZE),
     commitments: await listCommitments(db, [userId], context.now, locale),
   };
 }
