@@ -70,17 +70,35 @@ test('on a laptop, a coordinator finds İsmail and pauses his account beside the
   expect(await volunteer.get('/api/me')).toMatchObject({ suspensionReason: 'Please ring Zehra.' });
 });
 
-test('narrowing the window keeps what was typed beside the list', async ({ app, page, openAs }) => {
-  const volunteer = await app.createPerson();
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await openAs(coordinator, `/coordinate/people/${volunteer.id}`);
-  await page.getByRole('button', { name: 'Pause this account' }).click();
-  await page.getByLabel('Reason (optional)').fill('Please ring Zehra.');
+test.describe('with a reason typed beside the list', () => {
+  test.beforeEach(async ({ app, page, openAs }) => {
+    const volunteer = await app.createPerson();
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await openAs(coordinator, `/coordinate/people/${volunteer.id}`);
+    await page.getByRole('button', { name: 'Pause this account' }).click();
+    await page.getByLabel('Reason (optional)').fill('Please ring Zehra.');
+  });
 
-  await page.setViewportSize({ width: 800, height: 1280 });
+  test('choosing another person asks first', async ({ page }) => {
+    await page.getByRole('button', { name: /Zehra Kaya/ }).click();
+    await page.getByRole('button', { name: 'Stay here' }).click();
 
-  await expect(page.getByLabel('Search')).toBeHidden();
-  await expect(page.getByLabel('Reason (optional)')).toHaveValue('Please ring Zehra.');
+    await expect(page.getByLabel('Reason (optional)')).toHaveValue('Please ring Zehra.');
+  });
+
+  test('the side bar leaves once that is confirmed', async ({ page }) => {
+    await page.getByRole('link', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Leave', exact: true }).click();
+
+    await expect(page).toHaveURL('/settings');
+  });
+
+  test('narrowing the window keeps it', async ({ page }) => {
+    await page.setViewportSize({ width: 800, height: 1280 });
+
+    await expect(page.getByLabel('Search')).toBeHidden();
+    await expect(page.getByLabel('Reason (optional)')).toHaveValue('Please ring Zehra.');
+  });
 });
 
 test('the last coordinator is told why they cannot step down', async ({ page, openAs }) => {

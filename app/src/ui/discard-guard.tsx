@@ -1,11 +1,11 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
 import { ConfirmationCard } from './confirmation';
-import { BackInterceptorContext } from './screen-context';
+import { addLeaveInterceptor } from './leave-interceptors';
 import { spacing, useColors } from './theme';
 
 /**
@@ -27,11 +27,12 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
     else setBlockedNavigation({ resume: () => navigation.dispatch(action) });
   });
 
-  // After a deep link there is no history, so Back replaces the screen, which the hook above lets through.
-  useImperativeHandle(use(BackInterceptorContext), () => (goBack: () => void) => {
-    if (hasChanges && !navigation.canGoBack()) setBlockedNavigation({ resume: goBack });
-    else goBack();
-  });
+  useFocusEffect(
+    useCallback(
+      () => (hasChanges ? addLeaveInterceptor((resume) => setBlockedNavigation({ resume })) : undefined),
+      [hasChanges],
+    ),
+  );
 
   if (!blockedNavigation) return null;
   const close = () => setBlockedNavigation(null);

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, type RefObject } from 'react';
+import { createContext, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
 /** What the surrounding layout contributes to each screen inside it. */
@@ -13,11 +13,6 @@ export const ScreenContext = createContext<ScreenSlots>({ placement: 'stack' });
 
 /** A screen's landmark role. It must not change, because in a browser that remounts the screen. */
 export const ScreenRoleContext = createContext<'main' | 'region'>('main');
-
-/** Receives the navigation that Back would perform, and calls it once the user agrees. */
-export type BackInterceptor = (goBack: () => void) => void;
-
-export const BackInterceptorContext = createContext<RefObject<BackInterceptor | null> | null>(null);
 
 /** Scrolls the surrounding `Screen` until `view` is at its top. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);

@@ -11,12 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/use-device';
 import { useFontScale } from './font-scale';
-import {
-  BackInterceptorContext,
-  ScreenContext,
-  ScreenRoleContext,
-  type BackInterceptor,
-} from './screen-context';
+import { ScreenContext, ScreenRoleContext } from './screen-context';
 import { BackButton } from './screen-header';
 import { sizes, spacing, useColors, useIsWideLayout } from './theme';
 
@@ -65,7 +60,6 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
 
   const { setTitle, focusScreen, interceptBackButton } = useDevice();
   const screenRef = useRef<View>(null);
-  const backInterceptorRef = useRef<BackInterceptor>(null);
   useFocusEffect(
     useCallback(() => {
       setTitle(title);
@@ -87,14 +81,12 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
           paddingHorizontal: Math.max(insets.left, insets.right),
         }}
       >
-        <BackInterceptorContext value={backInterceptorRef}>
-          {hasBackButton && (
-            <View style={columnStyle}>
-              <BackButton fallbackHref={backHref ?? '/'} onPress={onBack} />
-            </View>
-          )}
-          <View style={{ flex: 1 }}>{children}</View>
-        </BackInterceptorContext>
+        {hasBackButton && (
+          <View style={columnStyle}>
+            <BackButton fallbackHref={backHref ?? '/'} onPress={onBack} />
+          </View>
+        )}
+        <View style={{ flex: 1 }}>{children}</View>
         {footer && isFooterFixed ? (
           <ScrollView
             // A browser announces a banner reliably only inside a live region that already exists.

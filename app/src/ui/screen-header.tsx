@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
-import { BackInterceptorContext, ScreenContext } from './screen-context';
+import { requestLeave } from './leave-interceptors';
+import { ScreenContext } from './screen-context';
 import { Text } from './text';
 import { spacing } from './theme';
 import { Touchable } from './touchable';
@@ -27,8 +28,9 @@ export function useGoBack(fallbackHref: Href): () => void {
 export function BackButton({ fallbackHref, onPress }: { fallbackHref: Href; onPress?: () => void }) {
   const { t } = useI18n();
   const goBack = useGoBack(fallbackHref);
-  const interceptorRef = use(BackInterceptorContext);
-  const requestBack = () => (interceptorRef?.current ? interceptorRef.current(goBack) : goBack());
+  const router = useRouter();
+  // Without history, Back replaces the screen.
+  const requestBack = () => (router.canGoBack() ? goBack() : requestLeave(goBack));
   return (
     <Touchable onPress={onPress ?? requestBack} style={styles.backButton}>
       <Icon icon={ArrowLeft} color="primary" />

@@ -1,6 +1,14 @@
-import { Link, type Href } from 'expo-router';
+import { Link, router, type Href } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { hasUnsavedInput, requestLeave } from './leave-interceptors';
 import { PRESSED_OPACITY, sizes } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -36,9 +44,16 @@ export function Surface({ surfaceStyle, ...props }: PressableProps & { surfaceSt
 export function Touchable({ href, replace, dismissTo, style, onPress, ...props }: TouchableProps) {
   if (href === undefined || props.disabled)
     return <Surface {...props} onPress={onPress} surfaceStyle={style} />;
+
+  const handleLinkPress = (event: GestureResponderEvent) => {
+    onPress?.(event);
+    if (!(replace || dismissTo) || !hasUnsavedInput()) return;
+    event.preventDefault();
+    requestLeave(() => (dismissTo ? router.dismissTo(href) : router.replace(href)));
+  };
   return (
     <Link href={href} replace={replace} dismissTo={dismissTo} asChild>
-      <Surface {...props} {...(onPress && { onPress })} surfaceStyle={style} />
+      <Surface {...props} onPress={handleLinkPress} surfaceStyle={style} />
     </Link>
   );
 }

@@ -11,6 +11,7 @@ import { useSession } from '../../data/use-session';
 import { useI18n } from '../../i18n/use-i18n';
 import { Banner } from '../../ui/banner';
 import { ConfirmButton } from '../../ui/confirmation';
+import { DiscardGuard } from '../../ui/discard-guard';
 import { RadioGroup } from '../../ui/radio-group';
 import { TextField } from '../../ui/text-field';
 import { LostPlacesWarning } from './lost-places-warning';
@@ -84,6 +85,7 @@ export function SuspendButton({ person, name, onSuccess }: AccountActionProps) {
         value={suspensionReason}
         onChange={setSuspensionReason}
       />
+      <DiscardGuard hasChanges={suspensionReason !== ''} />
     </ConfirmButton>
   );
 }

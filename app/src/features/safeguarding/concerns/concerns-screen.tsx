@@ -23,7 +23,7 @@ const STATES = ['unclosed', 'closed'] as const;
 
 function ConcernList() {
   const { t, locale } = useI18n();
-  const { getRowProps } = useListSelection(BASE_PATH);
+  const { getRowProps } = useListSelection(BASE_PATH, { keepsDrafts: true });
   const [state, setState] = useState<(typeof STATES)[number]>('unclosed');
   const concerns = useApiList('/api/concerns', { query: { state } });
   useResultCountAnnouncement(concerns.data && concerns);
