@@ -16,6 +16,7 @@ import { dropOffTranslationsMigration } from './migrations/012-drop-off-translat
 import { pageIndexesMigration } from './migrations/013-page-indexes';
 import { venueIndexMigration } from './migrations/014-venue-index';
 import { workCategoryMigration } from './migrations/015-work-category';
+import { subsetMaskMigration } from './migrations/016-subset-mask';
 
 // A released migration never changes: append a new one.
 const MIGRATION_SCRIPTS = {
@@ -34,6 +35,7 @@ const MIGRATION_SCRIPTS = {
   '013-page-indexes': pageIndexesMigration,
   '014-venue-index': venueIndexMigration,
   '015-work-category': workCategoryMigration,
+  '016-subset-mask': subsetMaskMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that makes concurrent starts safe. */

@@ -59,13 +59,17 @@ export function precompileQuery<const Types extends SqlTypes, Result>(
 /**
  * As `precompileQuery`, for a query that returns one value or no row. The returned function runs it for each
  * element of `batch`, all in one statement, and resolves to the values in the same order, with null for no row.
+ * `first` holds the first element's scalar values. A subquery that uses no others runs once for the whole batch.
  */
 export function precompileBatchQuery<const Types extends SqlTypes, Result>(
   sqlTypes: Types,
-  buildQuery: (parameters: Placeholders<Types>) => RawBuilder<Result>,
+  buildQuery: (parameters: Placeholders<Types>, first: Placeholders<Types>) => RawBuilder<Result>,
 ) {
   const definitions = Object.entries(sqlTypes).map(([name, sqlType]) => `"${name}" ${sqlType}`);
-  const query = buildQuery(createPlaceholders(sqlTypes, (name) => `batch."${name}"`));
+  const query = buildQuery(
+    createPlaceholders(sqlTypes, (name) => `batch."${name}"`),
+    createPlaceholders(sqlTypes, (name) => `($1::jsonb -> 0 ->> '${name}')`),
+  );
   const runQuery = precompileQuery(
     { elements: 'jsonb' },
     ({ elements }) => sql<(Result | null)[] | null>`

@@ -1,19 +1,23 @@
 import assert from 'node:assert';
 import type { TaskCard, TaskList, TaskListQuery } from '@volunteer/core/schemas/tasks';
 import { getTodayWindow } from '@volunteer/core/signups/today-window';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import type pg from 'pg';
 import type { ViewerContext } from '../context';
 import { isAfterRecent } from '../db/is-after-recent';
 import { toJsonArray } from '../db/json';
-import { precompileQuery } from '../db/precompile';
+import { precompileBatchQuery } from '../db/precompile';
 import { instantAndIdKey, PAGE_SIZE, parseCursor, toPage } from '../http/pagination';
 import { FILTER_PARAMETERS, getFilterValues, matchesFilter } from './matching';
 import { isActiveTask, selectCardColumns } from './task-columns';
 import { selectTodayTasks } from './today';
 
 const LOWEST_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'] as const;
+/** Keeps several connections working in parallel. */
+const MAX_BATCH_SIZE = 4;
 
-const selectTaskList = precompileQuery(
+const selectTaskLists = precompileBatchQuery(
   {
     ...FILTER_PARAMETERS,
     viewerId: 'uuid',
@@ -23,8 +27,10 @@ const selectTaskList = precompileQuery(
     endsAfter: 'timestamptz',
     startsBy: 'timestamptz',
   },
-  ({ viewerId, locale, cursorAt, cursorId, endsAfter, startsBy, ...filter }) => {
-    const reader = { viewer: { id: viewerId }, locale, now: filter.now };
+  ({ viewerId, locale, cursorAt, cursorId, endsAfter, startsBy, ...ownFilter }, first) => {
+    // With one `now`, a batch counts the listed tasks once.
+    const filter = { ...ownFilter, now: sql`(select ${first.now})` };
+    const reader = { viewer: { id: viewerId }, locale, now: ownFilter.now };
     // `page` reads only the covering index. The table is read for the matching rows alone, through the
     // same index, which unlike the primary key does not grow with the history.
     return sql<Pick<TaskList, 'today' | 'moreCount'> & { cards: TaskCard[] }>`
@@ -51,21 +57,26 @@ const selectTaskList = precompileQuery(
   },
 );
 
-export async function listTasks(
-  { pool, viewer, locale, now }: ViewerContext,
-  query: TaskListQuery,
-): Promise<TaskList> {
-  const [cursorAt, cursorId] = parseCursor(query.cursor, instantAndIdKey) ?? LOWEST_KEY;
-  const values = {
-    ...getFilterValues(viewer, query, now),
-    ...getTodayWindow(now),
-    viewerId: viewer.id,
-    locale,
-    cursorAt,
-    cursorId,
+/** Returns the handler of the list. Requests that arrive in the same iteration of the event loop share one query. */
+export function createTaskLister(pool: pg.Pool) {
+  const loader = new DataLoader(selectTaskLists.bind(null, pool), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+    maxBatchSize: MAX_BATCH_SIZE,
+  });
+
+  return async ({ viewer, locale, now }: ViewerContext, query: TaskListQuery): Promise<TaskList> => {
+    const [cursorAt, cursorId] = parseCursor(query.cursor, instantAndIdKey) ?? LOWEST_KEY;
+    const list = await loader.load({
+      viewerId: viewer.id,
+      locale,
+      cursorAt,
+      cursorId,
+      ...getFilterValues(viewer, query, now),
+      ...getTodayWindow(now),
+    });
+    assert(list);
+    const { cards, today, moreCount } = list;
+    return { today, moreCount, ...toPage(cards, (card) => [card.startsAt, card.id]) };
   };
-  const list = await selectTaskList(pool, values);
-  assert(list);
-  const { cards, today, moreCount } = list;
-  return { ...toPage(cards, (card) => [card.startsAt, card.id]), today, moreCount };
 }

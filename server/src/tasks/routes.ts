@@ -8,12 +8,15 @@ import {
   taskSchema,
 } from '@volunteer/core/schemas/tasks';
 import { groupIntoPins } from '@volunteer/core/tasks/pins';
+import type { Services } from '../context';
 import type { Api } from '../http/api';
 import { getTask } from './get-task';
 import { listTaskLocations } from './list-task-locations';
-import { listTasks } from './list-tasks';
+import { createTaskLister } from './list-tasks';
 
-export function registerTaskRoutes(api: Api): void {
+export function registerTaskRoutes(api: Api, { pool }: Services): void {
+  const listTasks = createTaskLister(pool);
+
   api.get(
     '/tasks',
     {

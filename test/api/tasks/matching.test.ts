@@ -193,3 +193,12 @@ test('the map has no locations when no task matches', async () => {
     areaLngs: [],
   });
 });
+
+test('simultaneous requests each get their own list', async () => {
+  await createTask(organiser, { title: 'Hall' });
+  await createTask(organiser, { title: 'Stall', category: 'stall' });
+
+  const lists = await Promise.all([listTitles('?category=stall'), listTitles('?category=hall_cleaning')]);
+
+  expect(lists).toEqual([['Stall'], ['Hall']]);
+});
