@@ -77,7 +77,7 @@ export function ConcernSubjectField({ value, onChange, error }: ConcernSubjectFi
       <RadioGroup
         label={t('safeguarding.subject.label')}
         hint={t('safeguarding.subject.hint')}
-        error={error && t('common.chooseOne')}
+        error={error && t('errors.choice_required')}
         options={kindOptions}
         value={about}
         onChange={(kind) => updateSubject({ about: kind, aboutPersonId: undefined })}

@@ -23,7 +23,6 @@ export const common: Translation<typeof en.common, 'ar'> = {
   sendEmail: 'إرسال بريد إلكتروني',
   unexpectedError: 'حدث خطأ. يُرجى المحاولة مرة أخرى.',
   formHasErrors: 'بعض الإجابات تحتاج إلى مراجعة، وبجانب كل منها ملاحظة.',
-  chooseOne: 'يُرجى اختيار إجابة.',
   increase: 'زيادة: {{label}}',
   decrease: 'إنقاص: {{label}}',
   today: 'اليوم',

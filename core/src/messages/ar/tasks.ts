@@ -14,7 +14,7 @@ export const tasks: Translation<typeof en.tasks, 'ar'> = {
     anyDay: 'أي يوم',
     otherDay: 'يوم آخر',
     chooseDay: 'في أي يوم؟',
-    dayOutOfRange: 'يُرجى اختيار اليوم أو يوم خلال السنتين القادمتين.',
+    dayOutOfRange: 'يُرجى اختيار يوم خلال السنتين القادمتين، بدءًا من اليوم.',
     category: 'نوع المهمة',
     anyCategory: 'كل الأنواع',
     fitsAvailability: 'تناسب أوقات فراغي',

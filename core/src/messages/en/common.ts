@@ -20,7 +20,6 @@ export const common = {
   sendEmail: 'Send an e-mail',
   unexpectedError: 'Something went wrong. Please try again.',
   formHasErrors: 'Some answers need another look. Each has a note beside it.',
-  chooseOne: 'Please choose one.',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
   today: 'Today',

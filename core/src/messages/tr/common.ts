@@ -23,7 +23,6 @@ export const common: Translation<typeof en.common, 'tr'> = {
   sendEmail: 'E-posta gönder',
   unexpectedError: 'Bir sorun oluştu. Lütfen tekrar deneyin.',
   formHasErrors: 'Bazı yanıtları düzeltmeniz gerekiyor. Her birinin yanında bir not var.',
-  chooseOne: 'Lütfen birini seçin.',
   increase: 'Artır: {{label}}',
   decrease: 'Azalt: {{label}}',
   today: 'Bugün',

@@ -96,7 +96,7 @@ export const privacy: Translation<typeof en.privacy, 'tr'> = {
       totals:
         'Geçmiş saatleriniz, puanlarınız ve hurmalarınız, sizinle bağlantısı olmadan topluluğun toplamlarında kalır.',
       safeguarding:
-        'Endişe bildirimlerinde ve denetim kaydında adınız {{safeguardingPeriod}} kalır; iletişim bilgileriniz kalmaz. Bildirimlerde bu süre, bildirim kapatılınca başlar.',
+        'Endişe bildirimlerinde ve denetim kaydında adınız {{safeguardingPeriod}} kalır; iletişim bilgileriniz kalmaz. Endişe bildirimlerinde bu süre, konu kapatılınca başlar.',
       contactHashes:
         'Hesap askıdaysa iletişim bilgilerinin okunamaz hâlini {{contactHashPeriod}} saklar, yeniden kullanılırsa koordinatörlere bildiririz.',
       backups: 'Yedeklerdeki kopyalar {{backupPeriod}} içinde silinir.',

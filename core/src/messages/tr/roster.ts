@@ -142,7 +142,7 @@ export const roster: Translation<typeof en.roster, 'tr'> = {
     done: 'Bu görevin organizatörü artık {{name}}.',
     doneWithLater: 'Bu ve sonraki görevlerin organizatörü artık {{name}}.',
   },
-  appliesToLater: 'Bunun geçerli olduğu, serideki sonraki görev sayısı: {{number}}.',
+  appliesToLater: 'Bu, serideki sonraki {{number}} görev için de geçerlidir.',
   approvals: {
     title: 'Onaylar',
     emptyTitle: 'Bekleyen başvuru yok',

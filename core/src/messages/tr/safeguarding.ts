@@ -38,7 +38,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
     callSubtitle: 'Arayanın sözlerini olabildiğince aynen yazın.',
     caller: 'Kim aradı? (isteğe bağlı)',
     callerHint: 'Adı ve ona nasıl ulaşılacağı',
-    saveCall: 'Bildirimi kaydet',
+    saveCall: 'Endişe bildirimini kaydet',
   },
   contacts: {
     title: 'Koruma yetkilileri',
@@ -148,7 +148,7 @@ export const safeguarding: Translation<typeof en.safeguarding, 'tr'> = {
   concerns: {
     title: 'Endişe bildirimleri',
     detailTitle: 'Endişe bildirimi',
-    placeholder: 'Okumak için bir bildirim seçin.',
+    placeholder: 'Okumak için bir endişe bildirimi seçin.',
     states: {
       unclosed: 'Açık',
       closed: 'Kapalı',
