@@ -4,7 +4,7 @@ type DeferredChunk = typeof chunkModule;
 
 let chunk: DeferredChunk | Promise<DeferredChunk> | undefined;
 
-/** A failure is not cached, so a screen that needs the chunk later downloads it again. */
+/** A failed preload is not cached, so the first screen that needs the chunk downloads it again. */
 export async function loadDeferredChunk(): Promise<DeferredChunk> {
   chunk = await import('./deferred-chunk');
   return chunk;

@@ -246,3 +246,17 @@ test('30 evenings with differing hours are published across the March clock chan
     expect(tasks).toContainEqual(getTaskHours(day, startTime, '20:30'));
   }
 });
+
+test('a single copy keeps its typed hours when its day changes', async ({ app, page, openAs }) => {
+  const task = await createTask(organiser);
+  await openAs(organiser, `/organise/${task.id}/repeat`);
+  await page.getByRole('radio', { name: 'Once' }).click();
+
+  await getField(page, 'Until').fill('13:00');
+  await getField(page, 'Day').fill('2027-06-26');
+  await pressButton(page, 'Publish 1 task');
+
+  await expect(page.getByText('1 task is published.')).toBeVisible();
+  const tasks = await app.db.selectFrom('tasks').select(['startsAt', 'endsAt']).execute();
+  expect(tasks).toContainEqual(getTaskHours('2027-06-26', '10:00', '13:00'));
+});

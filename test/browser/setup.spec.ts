@@ -35,3 +35,20 @@ test('a channel whose last send failed is flagged, with the reason', async ({ ap
   await expect(page.getByText('Last send failed')).toBeVisible();
   await expect(page.getByText('SMTP 535')).toBeVisible();
 });
+
+test('pressing Enter again while a form is saving sends nothing more', async ({ page }) => {
+  const nameField = page.getByLabel('Community name');
+  await nameField.fill('Leeds Neighbours');
+  const heldRoutes = [];
+  await page.route('**/api/community', (route) =>
+    route.request().method() === 'GET' ? route.continue() : heldRoutes.push(route),
+  );
+
+  await nameField.press('Enter');
+  await nameField.press('Enter');
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await heldRoutes[0].continue();
+
+  await expect(page.getByRole('status').filter({ hasText: 'Saved' })).toBeVisible();
+  expect(heldRoutes).toHaveLength(1);
+});

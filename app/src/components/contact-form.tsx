@@ -22,7 +22,7 @@ export interface ContactFormProps {
   onSubmit: (contact: string) => unknown;
 }
 
-/** Only the server validates the contact, which keeps the phone number metadata out of the app. */
+/** Only the server validates the contact, which keeps the phone number metadata out of the web app's first load. */
 export function ContactForm({ channel, initialContact = '', request, onSubmit }: ContactFormProps) {
   const { t } = useI18n();
   const [contact, setContact] = useState(initialContact);

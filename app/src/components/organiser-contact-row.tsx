@@ -5,7 +5,6 @@ import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
 import { FactRow } from '../ui/fact-row';
 
-/** Separate from `private-rows.tsx`, which keeps the phone number metadata out of the web app's first load. */
 export function OrganiserContactRow({ task }: { task: PrivateFields }) {
   const { t } = useI18n();
   const { dialPhone } = useDevice();

@@ -1,6 +1,6 @@
 import type { VisitAlerts } from '@volunteer/core/schemas/safeguarding';
 import { isolateText } from '@volunteer/core/text/bidi';
-import { formatPhoneNumber } from '@volunteer/core/text/format-phone-number';
+import { formatStoredPhone } from '@volunteer/core/text/format-phone-number';
 import { getLondonTime } from '@volunteer/core/time/london';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Phone from 'lucide-react-native/icons/phone';
@@ -27,14 +27,7 @@ function PersonContact({ id, displayName, contactPhone }: VisitAlerts['people'][
     label: t('safeguarding.visit.call', { name }),
     onPress: () => void dialPhone(contactPhone),
   };
-  return (
-    <FactRow
-      icon={Phone}
-      text={formatPhoneNumber(contactPhone) ?? contactPhone}
-      direction="ltr"
-      action={action}
-    />
-  );
+  return <FactRow icon={Phone} text={formatStoredPhone(contactPhone)} direction="ltr" action={action} />;
 }
 
 /** For the task's organiser and coordinators. Renders nothing while the task has no open alert. */

@@ -83,6 +83,7 @@ export interface Device {
   setTitle: (title: string) => void;
   /** The multiplier that the app applies to font sizes. It is 1 on a phone, which scales text itself. */
   textScale: Observable<number>;
+  hasOnScreenKeyboard: boolean;
   /** How the stack navigator presents a screen over another. */
   stackPresentation: 'card' | 'transparentModal';
   /** Moves the keyboard focus into `screen` and tracks it there. The native navigator does this itself. */

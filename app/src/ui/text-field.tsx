@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
 import { Field, useDescriptionIds, useInputBoxStyle, type FieldProps } from './field';
 import { Row, Stack } from './layout';
@@ -11,12 +12,11 @@ const LEFT_TO_RIGHT_STYLE = Platform.select<TextStyle>({
   native: { direction: 'ltr', writingDirection: 'ltr' },
 });
 
-// Enter closes a phone's keyboard by blurring the input. In a browser that would only lose the focus.
-const SUBMIT_PROPS = Platform.select({ web: { blurOnSubmit: false } });
-
 /** An unstyled input inside a `Field`, whose hint and error a screen reader reads with it. */
 export function FieldInput(props: TextInputProps & { ref?: Ref<TextInput> }) {
-  return <TextInput aria-describedby={useDescriptionIds()} {...SUBMIT_PROPS} {...props} />;
+  // Enter closes an on-screen keyboard by blurring the input. Without one, that would only lose the focus.
+  const submitProps = useDevice().hasOnScreenKeyboard ? {} : { blurOnSubmit: false };
+  return <TextInput aria-describedby={useDescriptionIds()} {...submitProps} {...props} />;
 }
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {

@@ -77,7 +77,9 @@ export function Text({
   const colors = useColors();
   const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
   const textStyle = useTextStyle(variant, bold, maxFontScale);
-  const content = typeof children === 'string' ? setLineBreaks(joinDigitGroups(children)) : children;
+  // Selectable text is left alone, because a copy would include the invisible characters.
+  const content =
+    typeof children === 'string' && !props.selectable ? setLineBreaks(joinDigitGroups(children)) : children;
   return (
     <NativeText
       dir={align === 'natural' ? 'auto' : layoutDirection}

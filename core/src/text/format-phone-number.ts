@@ -13,3 +13,8 @@ export function formatPhoneNumber(text: string): string | undefined {
   if (!phone?.isPossible() || phone.ext) return undefined;
   return phone.countryCallingCode === '44' ? phone.formatNational() : phone.formatInternational();
 }
+
+/** For a number that has already been accepted. */
+export function formatStoredPhone(phone: string): string {
+  return formatPhoneNumber(phone) ?? phone;
+}

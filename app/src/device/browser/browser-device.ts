@@ -56,6 +56,7 @@ export function createBrowserDevice({ DayPicker, TimePicker }: Pickers): Device 
       document.title = title;
     },
     textScale: observeTextScale(),
+    hasOnScreenKeyboard: matchMedia('(pointer: coarse)').matches,
     // Under a card, the covered screen gets `display: none`, so going back would lay all of it out again.
     stackPresentation: 'transparentModal',
     focusScreen,

@@ -52,6 +52,7 @@ export function createPhoneDevice(): Device {
     applyLocale: (locale) => applyTextDirection(storage, locale),
     setTitle: () => undefined,
     textScale: createStore(1),
+    hasOnScreenKeyboard: true,
     stackPresentation: 'card',
     focusScreen: () => () => undefined,
     announce: (message) => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),

@@ -1,5 +1,5 @@
 import type { Person } from '@volunteer/core/schemas/people';
-import { formatPhoneNumber } from '@volunteer/core/text/format-phone-number';
+import { formatStoredPhone } from '@volunteer/core/text/format-phone-number';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -22,7 +22,7 @@ import { PersonTags } from './person-tags';
 
 function ProfileCard({ person }: { person: Person }) {
   const { t, locale } = useI18n();
-  const phone = person.contactPhone && (formatPhoneNumber(person.contactPhone) ?? person.contactPhone);
+  const phone = person.contactPhone && formatStoredPhone(person.contactPhone);
   const languages = person.languages.map((language) => t(`common.languages.${language}`));
   return (
     <Card>

@@ -1,5 +1,5 @@
 import type { Me } from '@volunteer/core/schemas/account';
-import { formatPhoneNumber } from '@volunteer/core/text/format-phone-number';
+import { formatStoredPhone } from '@volunteer/core/text/format-phone-number';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { DownloadDataButton } from '../../components/download-data-button';
@@ -21,7 +21,7 @@ function DeleteButton({ user, onDeleted }: { user: Me; onDeleted: () => void }) 
   const deleteAccount = useDeleteAccount(onDeleted);
   const [needsSuccessor, setNeedsSuccessor] = useState(false);
   const [successorId, setSuccessorId] = useState<string>();
-  const contact = user.contactEmail ?? formatPhoneNumber(user.contactPhone ?? '');
+  const contact = user.contactEmail ?? formatStoredPhone(user.contactPhone ?? '');
 
   async function confirmDeletion() {
     const result = await deleteAccount.run(successorId);

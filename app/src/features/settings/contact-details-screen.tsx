@@ -1,5 +1,5 @@
 import { CODE_CHANNELS, type CodeChannel } from '@volunteer/core/accounts/codes';
-import { formatPhoneNumber } from '@volunteer/core/text/format-phone-number';
+import { formatStoredPhone } from '@volunteer/core/text/format-phone-number';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
@@ -81,7 +81,7 @@ export function ContactDetailsScreen() {
   }
   const addresses = {
     email: user.contactEmail,
-    sms: user.contactPhone && (formatPhoneNumber(user.contactPhone) ?? user.contactPhone),
+    sms: user.contactPhone && formatStoredPhone(user.contactPhone),
   };
   return (
     <Screen

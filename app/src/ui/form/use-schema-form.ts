@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { createRejection, translateError } from '@volunteer/core/errors';
 import type { Translator } from '@volunteer/core/messages/translator';
 import { describeIssue } from '@volunteer/core/schemas/issues';
+import { useRef } from 'react';
 import { get, useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import { config as configureZod, type core, type ZodType } from 'zod';
 import { getErrorMessage, isCodedError } from '../../i18n/error-message';
@@ -27,6 +28,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   const { t } = useI18n();
   const resolver = zodResolver(schema, { error: (issue) => translateIssue(t, issue) });
   const form = useForm<Input, unknown, Output>({ defaultValues, resolver });
+  const isSubmittingRef = useRef(false);
 
   function showSubmitError(error: unknown) {
     const message = getErrorMessage(t, error);
@@ -40,11 +42,15 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   /** Returns a press handler that validates, calls `onValid`, and shows its failure. */
   function createSubmitHandler(onValid: (values: Output) => unknown): () => Promise<void> {
     const submit = form.handleSubmit(async (values) => throwIfFailed(await onValid(values)));
-    // The button shows that it is busy before validation, which loads modules and renders every field.
-    return () =>
-      waitForPaint()
-        .then(() => submit())
-        .catch(showSubmitError);
+    return async () => {
+      // Enter in a field still submits while the button is busy.
+      if (isSubmittingRef.current) return;
+      isSubmittingRef.current = true;
+      // The button shows that it is busy before validation, which loads modules and renders every field.
+      await waitForPaint();
+      await submit().catch(showSubmitError);
+      isSubmittingRef.current = false;
+    };
   }
 
   return { ...form, createSubmitHandler };

@@ -97,10 +97,12 @@ export function useRepeatPlan(source: TaskFields) {
   const [excludedDays, setExcludedDays] = useState<Day[]>([]);
   const [hoursByDay, setHoursByDay] = useState<Record<Day, PickedHours>>({});
   const [gradualHours, setGradualHours] = useState<GradualHours | null>(null);
+  // A single copy keeps its hours when its day changes.
+  const getHoursKey = (day: Day) => (period.frequency === 'once' ? 'once' : day);
 
   const plannedDays = period.days.map((day): PlannedDay => {
     const defaultHours = gradualHours ? interpolateHours(gradualHours, period.days, day) : sourceHours;
-    const { startTime, endTime } = hoursByDay[day] ?? defaultHours;
+    const { startTime, endTime } = hoursByDay[getHoursKey(day)] ?? defaultHours;
     const decision =
       startTime && endTime
         ? decideOccurrence(source, { day, startTime, endTime }, now)
@@ -116,7 +118,7 @@ export function useRepeatPlan(source: TaskFields) {
   }
 
   function setHours(days: Day[], { startTime, endTime }: PickedHours) {
-    const entries = days.map((day) => [day, { startTime, endTime }] as const);
+    const entries = days.map((day) => [getHoursKey(day), { startTime, endTime }] as const);
     setHoursByDay((current) => ({ ...current, ...Object.fromEntries(entries) }));
   }
 
