@@ -1,8 +1,8 @@
 import type { Instant } from '@volunteer/core/time/instant';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { SessionClaims } from '../auth/access-tokens';
+import { createBatchLoader } from '../db/batch-loader';
 import { precompileBatchQuery } from '../db/precompile';
 import type { UserRow } from '../db/tables/accounts';
 
@@ -40,13 +40,7 @@ const selectViewers = precompileBatchQuery(
     where sessions.id = ${sessionId} and users.id = ${userId} and sessions.expires_at > ${now}`,
 );
 
-/**
- * Every request reads its viewer, so that a sign-out, suspension or change of role takes effect at once.
- * Requests that arrive in the same iteration of the event loop share one query. Nothing is cached.
- */
+/** Every request reads its viewer, so that a sign-out, suspension or change of role takes effect at once. */
 export function createViewerLoader(pool: pg.Pool) {
-  return new DataLoader<ViewerLookup, Viewer | null>((lookups) => selectViewers(pool, lookups), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
+  return createBatchLoader((lookups: readonly ViewerLookup[]) => selectViewers(pool, lookups));
 }

@@ -23,11 +23,11 @@ type Values<Types extends SqlTypes> = { [Name in keyof Types]: ValueBySqlType[Ty
 
 function createPlaceholders<Types extends SqlTypes>(
   sqlTypes: Types,
-  getSql: (name: string, index: number) => string,
+  buildValue: (name: string, index: number) => Expression<unknown>,
 ) {
   const entries = Object.entries(sqlTypes).map(([name, sqlType], index) => [
     name,
-    sql.raw(`${getSql(name, index)}::${sqlType}`),
+    sql`${buildValue(name, index)}::${sql.raw(sqlType)}`,
   ]);
   return Object.fromEntries(entries) as Placeholders<Types>;
 }
@@ -42,7 +42,8 @@ export function precompileQuery<const Types extends SqlTypes, Result>(
   buildQuery: (parameters: Placeholders<Types>) => RawBuilder<Result>,
 ) {
   const names: (keyof Types)[] = Object.keys(sqlTypes);
-  const text = compileQueryText(buildQuery(createPlaceholders(sqlTypes, (_name, index) => `$${index + 1}`)));
+  const parameters = createPlaceholders(sqlTypes, (_name, index) => sql.raw(`$${index + 1}`));
+  const text = compileQueryText(buildQuery(parameters));
   const statementName = getStatementName(text, names.length);
 
   return async (client: QueryClient, values: Values<Types>): Promise<Result | undefined> => {
@@ -66,17 +67,16 @@ export function precompileBatchQuery<const Types extends SqlTypes, Result>(
   buildQuery: (parameters: Placeholders<Types>, first: Placeholders<Types>) => RawBuilder<Result>,
 ) {
   const definitions = Object.entries(sqlTypes).map(([name, sqlType]) => `"${name}" ${sqlType}`);
-  const query = buildQuery(
-    createPlaceholders(sqlTypes, (name) => `batch."${name}"`),
-    createPlaceholders(sqlTypes, (name) => `($1::jsonb -> 0 ->> '${name}')`),
-  );
-  const runQuery = precompileQuery(
-    { elements: 'jsonb' },
-    ({ elements }) => sql<(Result | null)[] | null>`
+  const runQuery = precompileQuery({ elements: 'jsonb' }, ({ elements }) => {
+    const query = buildQuery(
+      createPlaceholders(sqlTypes, (name) => sql.raw(`batch."${name}"`)),
+      createPlaceholders(sqlTypes, (name) => sql`(${elements} -> 0 ->> ${sql.lit(name)})`),
+    );
+    return sql<(Result | null)[] | null>`
       select json_agg((${query}) order by batch.ordinality)
       from rows from (jsonb_to_recordset(${elements}) as (${sql.raw(definitions.join(', '))}))
-        with ordinality as batch`,
-  );
+        with ordinality as batch`;
+  });
 
   return async (client: QueryClient, batch: readonly Values<Types>[]): Promise<(Result | null)[]> =>
     (await runQuery(client, { elements: JSON.stringify(batch) })) ?? [];

@@ -33,6 +33,10 @@ const selectTasks = precompileBatchQuery(
   { taskId: 'uuid', viewerId: 'uuid', locale: 'text', now: 'timestamptz' },
   ({ taskId, viewerId, locale, now }) => {
     const reader = { viewer: { id: viewerId }, locale, now };
+    // In a batch, PostgreSQL may plan `exists` as a hash of the whole table.
+    const isOnWaitlist = sql`(
+      select count(*) > 0 from waitlist_entries where task_id = tasks.id and user_id = ${viewerId}
+    )`;
     return sql<StoredTask>`
     select to_json(task) from (
       select
@@ -63,9 +67,7 @@ const selectTasks = precompileBatchQuery(
           select id, text, to_instant(created_at) as "createdAt" from announcements
           where announcements.task_id = tasks.id order by created_at desc
         `)} as announcements,
-        (
-          select count(*) > 0 from waitlist_entries where task_id = tasks.id and user_id = ${viewerId}
-        ) as "onWaitlist",
+        ${isOnWaitlist} as "onWaitlist",
         ${selectLatestSignup(viewerId, signupObject)} as "mySignup",
         ${selectVolunteerFacts(viewerId, locale)} as "myFacts",
         ${selectPrivateFields(reader)} as "privateFields"

@@ -1,10 +1,10 @@
 import assert from 'node:assert';
 import type { TaskCard, TaskList, TaskListQuery } from '@volunteer/core/schemas/tasks';
 import { getTodayWindow } from '@volunteer/core/signups/today-window';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { ViewerContext } from '../context';
+import { createBatchLoader } from '../db/batch-loader';
 import { isAfterRecent } from '../db/is-after-recent';
 import { toJsonArray } from '../db/json';
 import { precompileBatchQuery } from '../db/precompile';
@@ -57,13 +57,9 @@ const selectTaskLists = precompileBatchQuery(
   },
 );
 
-/** Returns the handler of the list. Requests that arrive in the same iteration of the event loop share one query. */
+/** Returns the handler of the list. Simultaneous requests share one query. */
 export function createTaskLister(pool: pg.Pool) {
-  const loader = new DataLoader(selectTaskLists.bind(null, pool), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-    maxBatchSize: MAX_BATCH_SIZE,
-  });
+  const loader = createBatchLoader(selectTaskLists.bind(null, pool), MAX_BATCH_SIZE);
 
   return async ({ viewer, locale, now }: ViewerContext, query: TaskListQuery): Promise<TaskList> => {
     const [cursorAt, cursorId] = parseCursor(query.cursor, instantAndIdKey) ?? LOWEST_KEY;
