@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import type { JoinRequest } from '@volunteer/core/schemas/signups';
 import type { Task } from '@volunteer/core/schemas/tasks';
+import pg from 'pg';
 import type { ViewerContext } from '../context';
 import { withTransaction } from '../db/transactions';
 import { ApiError } from '../http/api-error';
@@ -20,6 +21,16 @@ function canAddAttempt({ attempts }: Batch, { taskId, viewer }: JoinAttempt): bo
     attempts.length < MAX_BATCH_SIZE &&
     attempts.every((other) => other.taskId !== taskId && other.viewer.id !== viewer.id)
   );
+}
+
+/** If PostgreSQL rejects a shared transaction, `attempt` runs again alone, so that only the one at fault fails. */
+async function getResults(context: ViewerContext, batch: Batch, attempt: JoinAttempt): Promise<JoinResults> {
+  try {
+    return await batch.results;
+  } catch (error) {
+    if (batch.attempts.length === 1 || !(error instanceof pg.DatabaseError)) throw error;
+    return withTransaction(context, (tx) => joinTasks(tx, [attempt]));
+  }
 }
 
 /**
@@ -43,7 +54,7 @@ export function createJoinBatcher() {
     if (!openBatch || !canAddAttempt(openBatch, attempt)) openBatch = startBatch(context);
     openBatch.attempts.push(attempt);
 
-    const result = (await openBatch.results).get(attempt);
+    const result = (await getResults(context, openBatch, attempt)).get(attempt);
     assert(result);
     if (result instanceof ApiError) throw result;
     return result;

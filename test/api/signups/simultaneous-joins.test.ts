@@ -59,6 +59,18 @@ test('a rejected join writes nothing, and does not undo a simultaneous one', asy
   expect(await readTask(second, cleaning)).toMatchObject({ mySignup: { status: 'confirmed' } });
 });
 
+test('a join that the database rejects does not fail a simultaneous one', async ({ onTestFinished }) => {
+  const tasks = [await createTask(organiser), await createTask(organiser)];
+  await sql`alter table signups add constraint injected_failure check (user_id <> ${sql.lit(first.id)})`.execute(
+    app.db,
+  );
+  onTestFinished(() => sql`alter table signups drop constraint injected_failure`.execute(app.db));
+
+  const results = await Promise.allSettled([joinTask(first, tasks[0]), joinTask(second, tasks[1])]);
+
+  expect(results).toMatchObject([{ status: 'rejected' }, { value: { mySignup: { status: 'confirmed' } } }]);
+});
+
 test('an organiser who joins a task is told of a simultaneous request to join their own', async () => {
   const otherTask = await createTask(organiser, getTaskHours('2027-06-13'));
   const ownTask = await createTask(organiser, CHILDREN_TASK);
