@@ -1,4 +1,4 @@
-import type { FastifySerializerCompiler } from 'fastify';
+import type { FastifyReply, FastifySerializerCompiler } from 'fastify';
 import { z } from 'zod';
 
 /** Passes a reply through its schema, which drops every field that it does not name. */
@@ -10,3 +10,8 @@ export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({ schema
     return JSON.stringify(compiledSchema.parse(reply));
   };
 };
+
+/** Sends `json` as it is. The route's response schema then only documents the reply. */
+export function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json').send(json);
+}

@@ -1,5 +1,4 @@
 // The matching rules as SQL conditions. Each expects the table `tasks` in scope.
-import { LANGUAGES } from '@volunteer/core/locales';
 import type { TaskFilter } from '@volunteer/core/schemas/tasks';
 import type { Instant } from '@volunteer/core/time/instant';
 import { getDayEnd, getDayStart } from '@volunteer/core/time/london';
@@ -64,37 +63,39 @@ export const FILTER_PARAMETERS = {
   interests: 'text[]',
   languages: 'text[]',
   availabilityMask: 'int',
+  category: 'text',
   areaPostcode: 'text',
   dayStartsAt: 'timestamptz',
   dayEndsAt: 'timestamptz',
-  includeFull: 'boolean',
+  widen: 'boolean',
 } as const;
 
 /** A condition that is switched off gets a value that everything meets, so one statement serves every filter. */
 export function getFilterValues(viewer: Viewer, filter: TaskFilter, now: Instant) {
   const { widen = false, day, category } = filter;
-  const profileInterests = widen ? [] : viewer.interests;
   return {
     now,
     areaLat: viewer.areaLat ?? 0,
     areaLng: viewer.areaLng ?? 0,
     radiusKm: widen || viewer.areaLat === null ? UNLIMITED_RADIUS_KM : viewer.radiusKm,
     // Choosing a category outside one's interests would otherwise always give an empty list.
-    interests: category ? [category] : profileInterests,
-    languages: widen ? LANGUAGES : viewer.languages,
+    interests: category ? [] : viewer.interests,
+    languages: viewer.languages,
     availabilityMask: filter.fitsAvailability ? viewer.availabilityMask : ALWAYS_AVAILABLE_MASK,
+    category: category ?? null,
     areaPostcode: filter.areaPostcode ?? null,
     dayStartsAt: day ? getDayStart(day) : '-infinity',
     dayEndsAt: day ? getDayEnd(day) : 'infinity',
-    includeFull: widen,
+    widen,
   };
 }
 
 export function matchesFilter(filter: Record<keyof typeof FILTER_PARAMETERS, Expression<unknown>>) {
   return sql<boolean>`(
-    ${isInBoundingBox('tasks', filter)} and ${matchesProfile(filter)}
-    and ${fitsAvailability(filter.availabilityMask)} and ${isListed(filter.now, filter.includeFull)}
+    ${isInBoundingBox('tasks', filter)} and (${filter.widen} or ${matchesProfile(filter)})
+    and ${fitsAvailability(filter.availabilityMask)} and ${isListed(filter.now, filter.widen)}
     and tasks.starts_at < ${filter.dayEndsAt} and tasks.ends_at > ${filter.dayStartsAt}
+    and (${filter.category} is null or tasks.category = ${filter.category})
     and (${filter.areaPostcode} is null or tasks.area_postcode = ${filter.areaPostcode})
   )`;
 }

@@ -6,12 +6,14 @@ import {
   taskLocationsSchema,
   taskPinsSchema,
   taskSchema,
+  type TaskLocations,
 } from '@volunteer/core/schemas/tasks';
 import { groupIntoPins } from '@volunteer/core/tasks/pins';
 import type { Services } from '../context';
 import type { Api } from '../http/api';
+import { sendJsonText } from '../http/serialization';
 import { getTask } from './get-task';
-import { listTaskLocations } from './list-task-locations';
+import { getTaskLocationsJson } from './get-task-locations';
 import { createTaskLister } from './list-tasks';
 
 export function registerTaskRoutes(api: Api, { pool }: Services): void {
@@ -40,7 +42,7 @@ export function registerTaskRoutes(api: Api, { pool }: Services): void {
         response: { 200: taskLocationsSchema },
       },
     },
-    ({ context, query }) => listTaskLocations(context, query),
+    async ({ context, query }, reply) => sendJsonText(reply, await getTaskLocationsJson(context, query)),
   );
 
   api.get(
@@ -53,7 +55,10 @@ export function registerTaskRoutes(api: Api, { pool }: Services): void {
         response: { 200: taskPinsSchema },
       },
     },
-    async ({ context, query }) => ({ items: groupIntoPins(await listTaskLocations(context, query)) }),
+    async ({ context, query }) => {
+      const locations = JSON.parse(await getTaskLocationsJson(context, query)) as TaskLocations;
+      return { items: groupIntoPins(locations) };
+    },
   );
 
   api.get(

@@ -183,6 +183,17 @@ test('the map has one pin for the tasks at one location', async () => {
   });
 });
 
+test('the map locates a home task only by its public area', async () => {
+  const { areaName, areaLat, areaLng } = await createTask(organiser, HOME_TASK);
+
+  expect(await volunteer.get('/api/tasks/locations')).toEqual({
+    areaPostcodes: ['LS6 2'],
+    areaNames: [areaName],
+    areaLats: [areaLat],
+    areaLngs: [areaLng],
+  });
+});
+
 test('the map has no locations when no task matches', async () => {
   await createTask(organiser);
 
@@ -192,6 +203,13 @@ test('the map has no locations when no task matches', async () => {
     areaLats: [],
     areaLngs: [],
   });
+});
+
+test('a category also narrows a widened list', async () => {
+  await createTask(organiser, { title: 'Hall' });
+  await createTask(organiser, { title: 'Stall', category: 'stall' });
+
+  expect(await listTitles('?widen=true&category=stall')).toEqual(['Stall']);
 });
 
 test('simultaneous requests each get their own list', async () => {
