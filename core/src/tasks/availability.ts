@@ -1,6 +1,13 @@
 // The 21 periods of a week are bits of one integer, so that SQL can match them without date arithmetic.
 import { addMinutes, getLater, isAfter, isBefore, type Instant } from '../time/instant';
-import { addDays, getLondonDay, getLondonInstant, getWeekdayIndex, listLondonDays } from '../time/london';
+import {
+  addDays,
+  getLondonDay,
+  getLondonInstant,
+  getLondonTime,
+  getWeekdayIndex,
+  listLondonDays,
+} from '../time/london';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
@@ -9,6 +16,8 @@ export const DAY_PARTS = ['morning', 'afternoon', 'evening'] as const;
 export type DayPart = (typeof DAY_PARTS)[number];
 
 export type Availability = Partial<Record<Weekday, DayPart[]>>;
+
+const MORNING_START = '05:00';
 
 function getPeriodBit(weekdayIndex: number, part: DayPart): number {
   return 1 << (weekdayIndex * DAY_PARTS.length + DAY_PARTS.indexOf(part));
@@ -26,15 +35,16 @@ export function getAvailabilityMask(availability: Availability): number {
   );
 }
 
-/** Lists the periods that intersect `start` to `end`. An evening runs until 05:00 on the next day. */
+/** Lists the periods that intersect `start` to `end`. An evening runs until the next morning. */
 function listPeriods(start: Instant, end: Instant) {
-  const days = [addDays(getLondonDay(start), -1), ...listLondonDays(start, end)];
+  const days = listLondonDays(start, end);
+  if (getLondonTime(start) < MORNING_START) days.unshift(addDays(getLondonDay(start), -1));
   const periods = days.flatMap((day) => {
     const weekdayIndex = getWeekdayIndex(day);
-    const morningAt = getLondonInstant(day, '05:00');
+    const morningAt = getLondonInstant(day, MORNING_START);
     const afternoonAt = getLondonInstant(day, '12:00');
     const eveningAt = getLondonInstant(day, '17:00');
-    const nextMorningAt = getLondonInstant(addDays(day, 1), '05:00');
+    const nextMorningAt = getLondonInstant(addDays(day, 1), MORNING_START);
     return [
       { bit: getPeriodBit(weekdayIndex, 'morning'), startsAt: morningAt, endsAt: afternoonAt },
       { bit: getPeriodBit(weekdayIndex, 'afternoon'), startsAt: afternoonAt, endsAt: eveningAt },

@@ -36,19 +36,20 @@ export function deleteAccount(context: ViewerContext, successorId?: string): Pro
     await appointSuccessor(tx, user.id, successorId);
     await releaseCommitments(tx, user.id, 'deleted');
 
-    await db
-      .updateTable('feedback')
-      .set({ text: null })
-      .where('text', 'is not', null)
-      .where('signupId', 'in', db.selectFrom('signups').select('id').where('userId', '=', user.id))
-      .execute();
+    tx.deferQuery(
+      db
+        .updateTable('feedback')
+        .set({ text: null })
+        .where('text', 'is not', null)
+        .where('signupId', 'in', db.selectFrom('signups').select('id').where('userId', '=', user.id)),
+    );
 
     const contactHashes = hashUserContacts(context.settings.SECRET, user);
-    await db.deleteFrom('oneTimeCodes').where('contactHash', 'in', contactHashes).execute();
-    await db.deleteFrom('codeCounters').where('contactHash', 'in', contactHashes).execute();
+    tx.deferQuery(db.deleteFrom('oneTimeCodes').where('contactHash', 'in', contactHashes));
+    tx.deferQuery(db.deleteFrom('codeCounters').where('contactHash', 'in', contactHashes));
     if (user.suspended) await saveSuspendedContacts(tx, contactHashes);
 
     // Foreign keys do the rest: personal rows cascade, and signups, concerns and audit entries are unlinked.
-    await db.deleteFrom('users').where('id', '=', user.id).execute();
+    tx.deferQuery(db.deleteFrom('users').where('id', '=', user.id));
   });
 }

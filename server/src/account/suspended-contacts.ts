@@ -24,6 +24,6 @@ export async function reportReturningContact(
     .where('contactHash', '=', hashContact(secret, contact.address))
     .executeTakeFirst();
   if (!record) return;
-  await recordAuditEntry(tx, { kind: 'suspended_contact_returned', subjectId: userId, details: record });
+  recordAuditEntry(tx, { kind: 'suspended_contact_returned', subjectId: userId, details: record });
   await notifyCoordinators(tx, [{ kind: 'suspended_contact_returned' }]);
 }

@@ -11,15 +11,14 @@ interface NewAuditEntry {
   details?: AuditDetails;
 }
 
-export async function recordAuditEntry(tx: Transaction, entry: NewAuditEntry): Promise<void> {
-  await tx.db
-    .insertInto('auditEntries')
-    .values({
+export function recordAuditEntry(tx: Transaction, entry: NewAuditEntry): void {
+  tx.deferQuery(
+    tx.db.insertInto('auditEntries').values({
       ...entry,
       actorId: tx.actorId,
       actorName: selectName(tx.db, tx.actorId),
       subjectName: selectName(tx.db, entry.subjectId),
       createdAt: tx.now,
-    })
-    .execute();
+    }),
+  );
 }

@@ -9,6 +9,14 @@ export function isOneOf(column: string, ids: SqlValue<string[]>) {
   return sql<boolean>`${sql.ref(column)} = any((select ${ids}::uuid[])::uuid[])`;
 }
 
+/**
+ * Whether `column` holds one of `values`, as a filter on rows that another condition finds. The subquery stops
+ * the planner from also scanning the whole of a partial index on `column`.
+ */
+export function isOneOfUnindexed(column: string, values: readonly string[]) {
+  return sql<boolean>`${sql.ref(column)} = any((select ${values}::text[])::text[])`;
+}
+
 export function getIds(rows: { id: string }[]): string[] {
   return rows.map((row) => row.id);
 }

@@ -1,3 +1,4 @@
+import type { CompiledQuery } from 'kysely';
 import type pg from 'pg';
 import { createQueryBuilder, type Database } from './database';
 import { getSocket } from './pool';
@@ -10,6 +11,8 @@ export interface PipelinedTransaction {
   client: QueryClient;
   /** Accepts a statement that has been sent, so that its caller need not wait. A failure fails the transaction. */
   defer: (statement: Promise<unknown>) => void;
+  /** Sends a Kysely query at once, ahead of every later statement, and defers it. */
+  deferQuery: (query: { compile: (db: Database) => CompiledQuery }) => void;
   /** Sends COMMIT directly behind a statement that has been sent, and resolves to that statement's result. */
   commitWith: <Result>(statement: Promise<Result>) => Promise<Result>;
 }
@@ -56,10 +59,16 @@ export async function runPipelinedTransaction<Result>(
   }
 
   const client = { query };
-  const db = createQueryBuilder(() => Promise.resolve(createPreparingClient(client, () => undefined)));
+  const preparingClient = createPreparingClient(client, () => undefined);
+  const db = createQueryBuilder(() => Promise.resolve(preparingClient));
+  const deferQuery: PipelinedTransaction['deferQuery'] = (builder) => {
+    const { sql: text, parameters } = builder.compile(db);
+    defer(preparingClient.query(text, parameters));
+  };
+
   try {
     defer(query(begin));
-    const result = await work({ db, client, defer, commitWith });
+    const result = await work({ db, client, defer, deferQuery, commitWith });
     endTransaction('commit');
     return result;
   } finally {

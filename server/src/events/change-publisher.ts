@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { isOneOf } from '../db/is-one-of';
 
 /** Each payload on this channel is a `TaskChange` as JSON. */
 export const TASK_CHANGES_CHANNEL = 'task_changes';
@@ -35,7 +36,7 @@ export function createChangePublisher(db: Database, logger: FastifyBaseLogger): 
     try {
       await sql`
         select pg_notify(${TASK_CHANGES_CHANNEL}, json_build_object('taskId', id, 'organiserId', organiser_id)::text)
-        from tasks where id = any(${taskIds})
+        from tasks where ${isOneOf('id', taskIds)}
       `.execute(db);
     } catch (error) {
       logger.warn({ err: error }, 'Publishing task changes failed');

@@ -1,5 +1,6 @@
 import type { NoticeKind, NoticeParams } from '@volunteer/core/notices';
 import { sql } from 'kysely';
+import { precompileQuery } from '../db/precompile';
 import type { SignupRow } from '../db/tables/signups';
 import type { TaskRow } from '../db/tables/tasks';
 import type { Transaction } from '../db/transactions';
@@ -14,16 +15,19 @@ export interface NewNotice {
   signupId?: string | null;
 }
 
-/** Writes to the inbox, which is also the delivery outbox. Nobody is notified of their own action. */
-export async function createNotices(tx: Transaction, notices: NewNotice[]): Promise<void> {
-  const rows = notices.filter(({ userId }) => userId !== null && userId !== tx.actorId);
-  if (rows.length === 0) return;
-  await sql`
+const insertNotices = precompileQuery(
+  { notices: 'jsonb', now: 'timestamptz' },
+  ({ notices, now }) => sql`
     insert into notices (user_id, kind, params, task_id, signup_id, created_at)
-    select "userId", kind, coalesce(params, '{}'), "taskId", "signupId", ${tx.now}
-    from jsonb_to_recordset(${JSON.stringify(rows)})
-      as notice ("userId" uuid, kind text, params jsonb, "taskId" uuid, "signupId" uuid)
-  `.execute(tx.db);
+    select "userId", kind, coalesce(params, '{}'), "taskId", "signupId", ${now}
+    from jsonb_to_recordset(${notices})
+      as notice ("userId" uuid, kind text, params jsonb, "taskId" uuid, "signupId" uuid)`,
+);
+
+/** Writes to the inbox, which is also the delivery outbox. Nobody is notified of their own action. */
+export function createNotices(tx: Transaction, notices: NewNotice[]): void {
+  const rows = notices.filter(({ userId }) => userId !== null && userId !== tx.actorId);
+  if (rows.length > 0) tx.defer(insertNotices(tx.client, { notices: JSON.stringify(rows), now: tx.now }));
 }
 
 /** A notice for the volunteer of `signup`, naming their own slot. */
@@ -32,8 +36,8 @@ export function toVolunteerNotice(signup: SignupRow, kind: NoticeKind): NewNotic
   return { userId, kind, taskId, signupId: id, params: { startsAt: slotStart, endsAt: slotEnd } };
 }
 
-export function notifyVolunteers(tx: Transaction, signups: SignupRow[], kind: NoticeKind): Promise<void> {
-  return createNotices(
+export function notifyVolunteers(tx: Transaction, signups: SignupRow[], kind: NoticeKind): void {
+  createNotices(
     tx,
     signups.map((signup) => toVolunteerNotice(signup, kind)),
   );
@@ -48,12 +52,12 @@ export function toOrganiserNotice(task: OrganisedTask, kind: NoticeKind): NewNot
   return { userId: task.organiserId, kind, taskId: task.id, params };
 }
 
-export function notifyOrganiser(tx: Transaction, task: OrganisedTask, kind: NoticeKind): Promise<void> {
-  return notifyOrganisers(tx, [task], kind);
+export function notifyOrganiser(tx: Transaction, task: OrganisedTask, kind: NoticeKind): void {
+  notifyOrganisers(tx, [task], kind);
 }
 
-export function notifyOrganisers(tx: Transaction, tasks: OrganisedTask[], kind: NoticeKind): Promise<void> {
-  return createNotices(
+export function notifyOrganisers(tx: Transaction, tasks: OrganisedTask[], kind: NoticeKind): void {
+  createNotices(
     tx,
     tasks.map((task) => toOrganiserNotice(task, kind)),
   );
@@ -72,7 +76,7 @@ export async function notifyCoordinators(
   if (notices.length === 0) return;
   const coordinators = await listCoordinators(tx.db);
   const recipients = coordinators.filter(({ id }) => !excludedIds.includes(id));
-  await createNotices(
+  createNotices(
     tx,
     notices.flatMap((notice) => recipients.map(({ id }) => ({ ...notice, userId: id }))),
   );

@@ -72,7 +72,7 @@ export async function sendAnnouncement(
 
     await tx.db.insertInto('announcements').values({ taskId, text, createdAt: tx.now }).execute();
     const recipientIds = await listRecipientIds(tx.db, taskId, context.viewer.id);
-    await createNotices(
+    createNotices(
       tx,
       recipientIds.map((userId) => ({ userId, ...toTaskNotice(task, 'announcement') })),
     );

@@ -19,7 +19,7 @@ export async function notifyWaitlists(tx: Transaction, taskIds?: string[]): Prom
     from due where entry.task_id = due.task_id and entry.user_id = due.user_id
     returning due.*
   `.execute(tx.db);
-  await createNotices(
+  createNotices(
     tx,
     rows.map(({ startsAt, endsAt, ...entry }) => ({
       ...entry,

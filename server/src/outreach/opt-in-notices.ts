@@ -24,7 +24,7 @@ export async function createOptInNotices(
     returning user_id
   `.execute(tx.db);
   const recipientIds = new Set(rows.map((row) => row.userId));
-  await createNotices(
+  createNotices(
     tx,
     notices.filter((notice) => recipientIds.has(notice.userId)),
   );

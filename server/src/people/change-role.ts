@@ -21,6 +21,6 @@ export async function applyRoleChange(tx: Transaction, userId: string, role: Rol
   await tx.db.updateTable('users').set({ role }).where('id', '=', id).execute();
   if (role === 'volunteer') await transferTasks(tx, id);
   if (role === 'organiser') await releaseLeads(tx, id);
-  await recordAuditEntry(tx, { kind: 'role_changed', subjectId: id, details: { role, previousRole } });
-  await createNotices(tx, [{ userId: id, kind: `role_set_${role}` }]);
+  recordAuditEntry(tx, { kind: 'role_changed', subjectId: id, details: { role, previousRole } });
+  createNotices(tx, [{ userId: id, kind: `role_set_${role}` }]);
 }

@@ -56,13 +56,13 @@ export function recordDbs(context: TransactionContext, userId: string, update: D
       .set({ ...record, ...verification })
       .where('id', '=', id)
       .execute();
-    await recordAuditEntry(tx, { kind: 'dbs_changed', subjectId: id, details: update });
+    recordAuditEntry(tx, { kind: 'dbs_changed', subjectId: id, details: update });
 
     if (update.verified) {
       await dismissDbsRequest(tx.db, id);
-      await createNotices(tx, [{ userId: id, kind: 'dbs_recorded', params: { day: update.expiry } }]);
+      createNotices(tx, [{ userId: id, kind: 'dbs_recorded', params: { day: update.expiry } }]);
     } else {
-      await createNotices(tx, [{ userId: id, kind: 'dbs_removed' }]);
+      createNotices(tx, [{ userId: id, kind: 'dbs_removed' }]);
     }
     await cancelIneligibleSignups(tx, id, record);
     await recheckLedTasks(tx, id);

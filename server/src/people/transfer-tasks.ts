@@ -37,9 +37,7 @@ async function reassignOrganiser(tx: Transaction, userId: string): Promise<void>
     const upcomingTasks = tasks.filter((task) => isTaskActive(task) && isAfter(task.endsAt, tx.now));
     await endTasks(tx, upcomingTasks, 'task_cancelled');
   }
-  await createNotices(tx, [
-    { userId: successorId, kind: 'tasks_inherited', params: { total: tasks.length } },
-  ]);
+  createNotices(tx, [{ userId: successorId, kind: 'tasks_inherited', params: { total: tasks.length } }]);
 }
 
 /** Removes `userId` as the lead of every task that they do not organise. Call inside `withGlobalLock`. */

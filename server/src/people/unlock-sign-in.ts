@@ -7,6 +7,6 @@ import { withTransaction } from '../db/transactions';
 export function unlockSignIn(context: Context, userId: string): Promise<void> {
   return withTransaction(context, async (tx) => {
     await resetCodeLimits({ ...context, db: tx.db }, userId);
-    await recordAuditEntry(tx, { kind: 'code_limit_reset', subjectId: userId });
+    recordAuditEntry(tx, { kind: 'code_limit_reset', subjectId: userId });
   });
 }

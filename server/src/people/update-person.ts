@@ -14,8 +14,8 @@ async function suspendPerson(tx: Transaction, userId: string, reason: string | n
     .where('id', '=', userId)
     .execute();
   await releaseCommitments(tx, userId, 'suspended');
-  await recordAuditEntry(tx, { kind: 'suspended', subjectId: userId, details: { reason } });
-  await createNotices(tx, [{ userId, kind: 'account_paused' }]);
+  recordAuditEntry(tx, { kind: 'suspended', subjectId: userId, details: { reason } });
+  createNotices(tx, [{ userId, kind: 'account_paused' }]);
 }
 
 async function restorePerson(tx: Transaction, userId: string): Promise<void> {
@@ -24,8 +24,8 @@ async function restorePerson(tx: Transaction, userId: string): Promise<void> {
     .set({ suspended: false, suspensionReason: null })
     .where('id', '=', userId)
     .execute();
-  await recordAuditEntry(tx, { kind: 'restored', subjectId: userId });
-  await createNotices(tx, [{ userId, kind: 'account_restored' }]);
+  recordAuditEntry(tx, { kind: 'restored', subjectId: userId });
+  createNotices(tx, [{ userId, kind: 'account_restored' }]);
 }
 
 /** `context.viewer` is null for a server command. Repeating an update changes nothing. */

@@ -20,7 +20,7 @@ export function warnDbsExpiry(context: Context): Promise<void> {
       returning user_id, expiry
     `.execute(tx.db);
 
-    await createNotices(
+    createNotices(
       tx,
       newWarnings.map(({ userId, expiry }) => ({ userId, kind: 'dbs_expiring', params: { day: expiry } })),
     );

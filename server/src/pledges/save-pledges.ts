@@ -58,7 +58,7 @@ export async function savePledges(
     select ${task.id}, "itemId", ${userId}, quantity, ${tx.now} from change where quantity > 0
     on conflict (item_need_id, user_id) do update set quantity = excluded.quantity, received = false
   `.execute(tx.db);
-  if (changes.some((change) => change.isReduction)) await notifyOrganiser(tx, task, 'pledge_reduced');
+  if (changes.some((change) => change.isReduction)) notifyOrganiser(tx, task, 'pledge_reduced');
 }
 
 /** Withdraws the pledges of `userId` on locked `tasks`, except those that have already been received. */
@@ -72,5 +72,5 @@ export async function withdrawPledges(tx: Transaction, tasks: TaskRow[], userId:
     .execute();
   const changedTasks = tasks.filter((task) => withdrawnPledges.some((pledge) => pledge.taskId === task.id));
   for (const task of changedTasks) tx.changedTaskIds.add(task.id);
-  await notifyOrganisers(tx, changedTasks, 'pledge_reduced');
+  notifyOrganisers(tx, changedTasks, 'pledge_reduced');
 }

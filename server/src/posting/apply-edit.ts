@@ -10,15 +10,15 @@ import { saveEdits } from './save-edits';
 /** Applies `plans`, earliest task first, with all of their consequences. */
 export async function applyEdits(tx: Transaction, plans: EditPlan[]): Promise<Effect[]> {
   const taskIds = plans.map(({ stored }) => stored.id);
-  const participants = await listParticipants(tx.db, taskIds);
-  const edits = await saveEdits(tx, plans);
+  // Saving neither adds nor removes a participant.
+  const [participants, edits] = await Promise.all([listParticipants(tx.db, taskIds), saveEdits(tx, plans)]);
   const tasks = edits.map(({ task }) => task);
   await warnOfUncheckedLeads(tx, tasks);
 
   const cancelledIds = new Set<string | null>(await recheckSignups(tx, edits));
   const cancelled = participants.filter(({ signupId }) => cancelledIds.has(signupId));
   const remaining = participants.filter(({ signupId }) => !cancelledIds.has(signupId));
-  const notified = await notifyOfEdits(tx, edits, remaining);
+  const notified = notifyOfEdits(tx, edits, remaining);
   await notifyWaitlists(tx, taskIds);
 
   return [

@@ -13,7 +13,7 @@ import { withSelectionLock } from './series';
 async function editLockedTasks(context: ViewerContext, tx: Transaction, tasks: TaskRow[], edit: TaskEdit) {
   const taskIds = tasks.map((task) => task.id);
   const plans = await planEdit({ ...context, db: tx.db }, taskIds, edit);
-  return summarizeImpact(plans.length, await applyEdits(tx, plans));
+  return { taskCount: plans.length, effects: await applyEdits(tx, plans) };
 }
 
 export async function editTask(context: ViewerContext, taskId: string, edit: TaskEdit): Promise<Task> {
@@ -26,10 +26,10 @@ export async function editTask(context: ViewerContext, taskId: string, edit: Tas
 export function previewEdit(context: ViewerContext, taskId: string, edit: TaskEdit): Promise<Impact> {
   const selection = { taskId, includeLater: edit.includeLater };
   return withSelectionLock(context, selection, async (tx, tasks) => {
-    await sql`savepoint preview`.execute(tx.db);
-    const impact = await editLockedTasks(context, tx, tasks, edit);
-    await sql`rollback to savepoint preview`.execute(tx.db);
+    tx.deferQuery(sql`savepoint preview`);
+    const { taskCount, effects } = await editLockedTasks(context, tx, tasks, edit);
+    tx.deferQuery(sql`rollback to savepoint preview`);
     tx.changedTaskIds.clear();
-    return impact;
+    return summarizeImpact(taskCount, effects);
   });
 }

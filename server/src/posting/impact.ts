@@ -1,8 +1,8 @@
 import type { Impact } from '@volunteer/core/schemas/posting';
+import { UNFINISHED_STATUSES } from '@volunteer/core/signups/status';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { isOneOf } from '../db/is-one-of';
-import { unfinishedStatuses } from '../tasks/task-columns';
+import { isOneOf, isOneOfUnindexed } from '../db/is-one-of';
 
 /** An unfinished signup, or one person's pledges, on a task. */
 export interface Participant {
@@ -24,7 +24,7 @@ export async function listParticipants(db: Database, taskIds: string[]): Promise
     select task_id, signup_id, user_id, coalesce(users.display_name, guest_name, '') as name
     from (
       select task_id, id as signup_id, user_id, guest_name from signups
-      where ${isOneOf('task_id', taskIds)} and status in ${unfinishedStatuses}
+      where ${isOneOf('task_id', taskIds)} and ${isOneOfUnindexed('status', UNFINISHED_STATUSES)}
       union
       select task_id, null, user_id, null from pledges where ${isOneOf('task_id', taskIds)}
     ) as participant

@@ -34,11 +34,11 @@ function listNotices({ previous, task }: SavedEdit, kind: NoticeKind, affected: 
 }
 
 /** Notifies each person, once per task, of a new time or location. Returns the participants that it concerns. */
-export async function notifyOfEdits(
+export function notifyOfEdits(
   tx: Transaction,
   edits: SavedEdit[],
   participants: Participant[],
-): Promise<Participant[]> {
+): Participant[] {
   const results = edits.flatMap((edit) => {
     const kind = getNoticeKind(edit);
     if (kind === null) return [];
@@ -48,7 +48,7 @@ export async function notifyOfEdits(
     );
     return { affected, notices: listNotices(edit, kind, affected) };
   });
-  await createNotices(
+  createNotices(
     tx,
     results.flatMap(({ notices }) => notices),
   );

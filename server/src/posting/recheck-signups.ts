@@ -23,20 +23,24 @@ interface Volunteer extends VolunteerFacts {
 /** Locks the volunteers of `signups`. Returns their facts by user id, without the signups that may be cancelled. */
 async function lockVolunteers(tx: Transaction, tasks: TaskRow[], signups: SignupRow[]) {
   const userIds = [...new Set(signups.flatMap((signup) => signup.userId ?? []))];
-  const users = await tx.db
-    .selectFrom('users')
-    .select(['id', 'suspended', 'dbsVerified', 'dbsExpiry', 'dbsCovers'])
-    .where(isOneOf('id', userIds))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-
   const [earliestStart = tx.now] = tasks.map((task) => task.startsAt).sort();
+  // These run in the order written, so the commitments are read under the locks.
+  const [users, commitments] = await Promise.all([
+    tx.db
+      .selectFrom('users')
+      .select(['id', 'suspended', 'dbsVerified', 'dbsExpiry', 'dbsCovers'])
+      .where(isOneOf('id', userIds))
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute(),
+    listCommitments(tx.db, userIds, earliestStart, DEFAULT_LOCALE),
+  ]);
+
   const cancellableIds = new Set(signups.filter(({ status }) => status !== 'started').map(({ id }) => id));
   const volunteers = new Map<string | null, Volunteer>(
     users.map((user) => [user.id, { ...user, commitments: [] }]),
   );
-  for (const commitment of await listCommitments(tx.db, userIds, earliestStart, DEFAULT_LOCALE)) {
+  for (const commitment of commitments) {
     if (!cancellableIds.has(commitment.id)) volunteers.get(commitment.userId)?.commitments.push(commitment);
   }
   return volunteers;
@@ -54,13 +58,13 @@ function decideSignup({ previous, task }: SavedEdit, signup: SignupRow, voluntee
   return { signup, slot, cancelReason, needsWarning };
 }
 
-async function moveSlots(tx: Transaction, keptSignups: { signup: SignupRow; slot: Slot }[]): Promise<void> {
+function moveSlots(tx: Transaction, keptSignups: { signup: SignupRow; slot: Slot }[]): void {
   const moves = keptSignups.filter(
     ({ signup, slot }) => slot.slotStart !== signup.slotStart || slot.slotEnd !== signup.slotEnd,
   );
   if (moves.length === 0) return;
-  await updateRows(
-    tx.db,
+  updateRows(
+    tx,
     'signups',
     moves.map(({ signup, slot: { slotStart, slotEnd } }) => ({
       id: signup.id,
@@ -92,7 +96,7 @@ export async function recheckSignups(tx: Transaction, edits: SavedEdit[]): Promi
   );
 
   // Slots move first, so that a notice about a broken pair names the new time.
-  await moveSlots(
+  moveSlots(
     tx,
     results.flatMap(({ signup, slot }) => (slot ? { signup, slot } : [])),
   );

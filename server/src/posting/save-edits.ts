@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { isOneOf } from '../db/is-one-of';
 import { getFirstRow } from '../db/json';
 import type { TaskRow } from '../db/tables/tasks';
-import { lockTasks, type Transaction } from '../db/transactions';
-import { updateRows } from '../db/update-rows';
+import type { Transaction } from '../db/transactions';
+import { updateAndReturnRows, updateRows } from '../db/update-rows';
 import type { EditPlan } from './plan-edit';
 import { toPrivateValues, toTaskValues } from './task-values';
 
@@ -38,7 +38,7 @@ function getTaskChanges(tx: Transaction, plan: EditPlan) {
   };
 }
 
-async function saveItems(tx: Transaction, plans: EditPlan[]): Promise<void> {
+function saveItems(tx: Transaction, plans: EditPlan[]): void {
   const changedPlans = plans.filter(
     ({ stored, next }) => 'items' in pickChanges(normalizeTaskFields(stored), next),
   );
@@ -49,45 +49,41 @@ async function saveItems(tx: Transaction, plans: EditPlan[]): Promise<void> {
     next.items.map((item, position) => ({ ...item, position, taskId: stored.id })),
   );
   const keptIds = items.flatMap((item) => item.id ?? []);
-  await sql`delete from item_needs where ${isOneOf('task_id', taskIds)} and id <> all(${keptIds})`.execute(
-    tx.db,
-  );
-  await sql`
+  tx.deferQuery(sql`delete from item_needs where ${isOneOf('task_id', taskIds)} and id <> all(${keptIds})`);
+  tx.deferQuery(sql`
     insert into item_needs (id, task_id, position, name, name_translations, quantity_needed)
     select coalesce(id, gen_random_uuid()), "taskId", position, name, "nameTranslations", "quantityNeeded"
     from jsonb_to_recordset(${JSON.stringify(items)})
       as item (id uuid, "taskId" uuid, position int, name text, "nameTranslations" jsonb, "quantityNeeded" int)
     on conflict (id) do update set position = excluded.position, name = excluded.name,
       name_translations = excluded.name_translations, quantity_needed = excluded.quantity_needed
-  `.execute(tx.db);
+  `);
 }
 
-function savePrivateFields(tx: Transaction, plans: EditPlan[]): Promise<void> {
+function savePrivateFields(tx: Transaction, plans: EditPlan[]): void {
   const updates = plans
     .map(({ stored, next }) => ({
       id: stored.id,
       changes: pickChanges(toPrivateValues(stored), toPrivateValues(next)),
     }))
     .filter(({ changes }) => Object.keys(changes).length > 0);
-  return updateRows(tx.db, 'taskPrivate', updates);
+  updateRows(tx, 'taskPrivate', updates);
 }
 
-async function resetPledgeReminders(tx: Transaction, plans: EditPlan[]): Promise<void> {
+function resetPledgeReminders(tx: Transaction, plans: EditPlan[]): void {
   const taskIds = plans.filter(hasNewStart).map(({ stored }) => stored.id);
   if (taskIds.length === 0) return;
-  await sql`update pledges set reminded = false where ${isOneOf('task_id', taskIds)}`.execute(tx.db);
+  tx.deferQuery(sql`update pledges set reminded = false where ${isOneOf('task_id', taskIds)}`);
 }
 
 /** Stores the new fields of each task. `applyEdits` handles the consequences. */
 export async function saveEdits(tx: Transaction, plans: EditPlan[]): Promise<SavedEdit[]> {
-  await saveItems(tx, plans);
-  await savePrivateFields(tx, plans);
-  await resetPledgeReminders(tx, plans);
+  saveItems(tx, plans);
+  savePrivateFields(tx, plans);
+  resetPledgeReminders(tx, plans);
 
   const updates = plans.map((plan) => ({ id: plan.stored.id, changes: getTaskChanges(tx, plan) }));
-  await updateRows(tx.db, 'tasks', updates);
-  const taskIds = updates.map(({ id }) => id);
-  const tasks = await lockTasks(tx, taskIds);
+  const tasks = await updateAndReturnRows(tx, 'tasks', updates);
   return plans.map((plan) => ({
     ...plan,
     previous: plan.stored.row,

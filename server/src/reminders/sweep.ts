@@ -28,7 +28,7 @@ async function createReminderBatch(tx: Transaction): Promise<number> {
   );
   for (const kind of ['two_hours', 'day_before'] as const) {
     const signups = applicable.filter((row) => row.kind === kind);
-    await notifyVolunteers(tx, signups, kind);
+    notifyVolunteers(tx, signups, kind);
   }
   return rows.length;
 }
@@ -57,7 +57,7 @@ function createPledgeReminders(context: Context): Promise<void> {
       )
       select distinct user_id, task_id, starts_at, ends_at from due
     `.execute(tx.db);
-    await createNotices(
+    createNotices(
       tx,
       rows.map(({ userId, taskId, ...params }) => ({ userId, taskId, kind: 'pledge_due', params })),
     );

@@ -62,7 +62,7 @@ export async function handOverTask(
         toOrganiserNotice(task, task.needsLead ? 'task_assigned_without_lead' : 'task_assigned'),
       ),
     ];
-    await createNotices(tx, collapseNotices(notices));
+    createNotices(tx, collapseNotices(notices));
   });
   return getRoster(context, taskId);
 }

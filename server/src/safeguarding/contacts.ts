@@ -20,6 +20,6 @@ export function saveSafeguardingContacts(
     await tx.db.deleteFrom('safeguardingContacts').execute();
     const rows = contacts.map((contact, position) => ({ ...contact, position }));
     if (rows.length > 0) await tx.db.insertInto('safeguardingContacts').values(rows).execute();
-    await recordAuditEntry(tx, { kind: 'contacts_changed', subjectId: null });
+    recordAuditEntry(tx, { kind: 'contacts_changed', subjectId: null });
   });
 }

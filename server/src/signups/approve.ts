@@ -33,7 +33,7 @@ export async function approveSignup(context: ViewerContext, signupId: string): P
       .returningAll()
       .executeTakeFirstOrThrow();
     scheduleReminders(tx, [confirmedSignup]);
-    await notifyVolunteers(tx, [confirmedSignup], 'signup_approved');
+    notifyVolunteers(tx, [confirmedSignup], 'signup_approved');
     await notifyConfirmation(tx, task, confirmedSignup, volunteer);
   });
   return getTask(context, taskId);

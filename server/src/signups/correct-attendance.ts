@@ -28,7 +28,7 @@ export async function correctAttendance(
 
     await saveAttendance(tx, task, signup, { ...record, status: decision.status });
     if (occupiesCapacity(signup) && decision.status === 'no_show') await notifyVacancies(tx, [signup]);
-    await recordAuditEntry(tx, {
+    recordAuditEntry(tx, {
       kind: 'attendance_corrected',
       subjectId: signup.userId,
       taskId: task.id,

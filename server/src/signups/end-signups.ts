@@ -30,16 +30,17 @@ export async function endSignups(tx: Transaction, signups: SignupRow[], reason: 
   if (signups.length === 0) return;
   for (const signup of signups) tx.changedTaskIds.add(signup.taskId);
 
-  await tx.db
-    .updateTable('signups')
-    .set(reason === 'declined' ? { status: 'declined' } : { status: 'cancelled', cancelReason: reason })
-    .set({ cancelledAt: tx.now })
-    .where(isOneOf('id', getIds(signups)))
-    .execute();
+  tx.deferQuery(
+    tx.db
+      .updateTable('signups')
+      .set(reason === 'declined' ? { status: 'declined' } : { status: 'cancelled', cancelReason: reason })
+      .set({ cancelledAt: tx.now })
+      .where(isOneOf('id', getIds(signups))),
+  );
   deleteReminders(tx, signups);
 
   const noticeKind = VOLUNTEER_NOTICES[reason];
-  if (noticeKind) await notifyVolunteers(tx, signups, noticeKind);
+  if (noticeKind) notifyVolunteers(tx, signups, noticeKind);
 
   const vacatedSignups = signups.filter(occupiesCapacity);
   if (vacatedSignups.length === 0) return;

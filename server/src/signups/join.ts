@@ -74,12 +74,13 @@ export async function joinTasks(tx: Transaction, attempts: JoinAttempt[]): Promi
   if (allowedAttempts.length === 0) return rejections;
 
   const signups = joins.map(({ signup }) => signup);
-  tx.defer(insertSignups(tx.client, { signups: JSON.stringify(signups), now: tx.now }));
+  if (signups.length > 0)
+    tx.defer(insertSignups(tx.client, { signups: JSON.stringify(signups), now: tx.now }));
   scheduleReminders(tx, signups);
   for (const { actorTx, task, signup, volunteer } of joins) {
     tx.changedTaskIds.add(task.id);
     if (signup.status === 'confirmed') await notifyConfirmation(actorTx, task, signup, volunteer);
-    else await notifyOrganiser(actorTx, task, 'signup_requested');
+    else notifyOrganiser(actorTx, task, 'signup_requested');
   }
 
   const freshTasks = await tx.commitWith(getTasks(tx.client, allowedAttempts, tx.now));

@@ -1,6 +1,5 @@
 import type { SignupStatus } from '@volunteer/core/signups/status';
-import { sql } from 'kysely';
-import { getIds, isOneOf } from '../db/is-one-of';
+import { getIds, isOneOf, isOneOfUnindexed } from '../db/is-one-of';
 import type { SignupRow } from '../db/tables/signups';
 import type { Transaction } from '../db/transactions';
 
@@ -13,7 +12,7 @@ export function listSignups(
     .selectFrom('signups')
     .selectAll()
     .where(isOneOf('task_id', getIds(tasks)))
-    .where(sql<boolean>`status = any(${statuses})`)
+    .where(isOneOfUnindexed('status', statuses))
     .orderBy('sequence')
     .execute();
 }

@@ -37,14 +37,14 @@ export async function recordPairWarnings(tx: Transaction, tasks: TaskRow[]): Pro
 /** Call after confirming a signup on a pair task. */
 export async function notifyPairStatus(tx: Transaction, task: TaskFacts): Promise<void> {
   const members = await listSignups(tx, [task], OCCUPYING_STATUSES);
-  if (members.length === 1 && task.pairWarnedAt) await notifyVolunteers(tx, members, 'pair_incomplete');
+  if (members.length === 1 && task.pairWarnedAt) notifyVolunteers(tx, members, 'pair_incomplete');
   if (members.length !== 2) return;
-  await notifyVolunteers(
+  notifyVolunteers(
     tx,
     members.filter((member) => member.userId !== task.organiserId),
     'pair_made',
   );
-  await notifyOrganiser(tx, task, 'pair_made');
+  notifyOrganiser(tx, task, 'pair_made');
 }
 
 function countSignups(signups: SignupRow[], task: TaskRow): number {
@@ -67,7 +67,7 @@ export async function notifyVacancies(tx: Transaction, vacatedSignups: SignupRow
   });
   const loneMembers = members.filter((member) => brokenTasks.some((task) => task.id === member.taskId));
 
-  await createNotices(tx, [
+  createNotices(tx, [
     ...loneMembers.map((member) =>
       toVolunteerNotice(member, member.status === 'started' ? 'pair_broken_mid_visit' : 'pair_broken'),
     ),

@@ -27,10 +27,10 @@ async function restoreCapacity(tx: Transaction, task: TaskRow, signup: SignupRow
 }
 
 /** The one way to record attendance, for the volunteer, the organiser and the sweep. Amends any awards. */
-export async function saveAttendanceRecords(
+export function saveAttendanceRecords(
   tx: Transaction,
   records: { signup: SignupRow; attendance: Attendance }[],
-): Promise<void> {
+): void {
   deleteReminders(
     tx,
     records.map(({ signup }) => signup),
@@ -42,13 +42,13 @@ export async function saveAttendanceRecords(
     const cancelledAt = status === 'no_show' ? (signup.cancelledAt ?? tx.now) : null;
     return { id: signup.id, changes: { status, startedAt, finishedAt, finishEstimated, cancelledAt } };
   });
-  await updateRows(tx.db, 'signups', signupUpdates);
+  updateRows(tx, 'signups', signupUpdates);
 
   const awardUpdates = records.map(({ signup, attendance: { startedAt, finishedAt } }) => ({
     id: signup.id,
     changes: { amount: startedAt && finishedAt ? calculateDates(startedAt, finishedAt) : 0 },
   }));
-  await updateRows(tx.db, 'dateAwards', awardUpdates);
+  updateRows(tx, 'dateAwards', awardUpdates);
 }
 
 /** Records the attendance of one signup, which may reverse a no-show. */
@@ -59,5 +59,5 @@ export async function saveAttendance(
   attendance: Attendance,
 ): Promise<void> {
   if (signup.status === 'no_show' && attendance.status !== 'no_show') await restoreCapacity(tx, task, signup);
-  await saveAttendanceRecords(tx, [{ signup, attendance }]);
+  saveAttendanceRecords(tx, [{ signup, attendance }]);
 }

@@ -15,7 +15,7 @@ import { saveAttendanceRecords, type Attendance } from './save-attendance';
 async function sweepSignups(
   context: Context,
   condition: RawBuilder<boolean>,
-  work: (tx: Transaction, signups: SignupRow[]) => Promise<void>,
+  work: (tx: Transaction, signups: SignupRow[]) => Promise<void> | void,
 ): Promise<void> {
   const selectDue = (db: Database) =>
     db.selectFrom('signups').innerJoin('tasks', 'tasks.id', 'signups.taskId').where(condition);

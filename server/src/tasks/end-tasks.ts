@@ -25,10 +25,10 @@ export async function endTasks(
   reason: 'task_cancelled' | 'called_off',
 ): Promise<void> {
   const taskIds = tasks.map((task) => task.id);
-  await sql`
+  tx.deferQuery(sql`
     update tasks set status = 'cancelled', version = version + 1, updated_at = ${tx.now}
     where ${isOneOf('id', taskIds)}
-  `.execute(tx.db);
+  `);
 
   const signups = await listSignups(tx, tasks, UNFINISHED_STATUSES);
   await endSignups(tx, signups, reason);
@@ -46,5 +46,5 @@ export async function endTasks(
       .filter((userId) => !notifiedIds.has(userId))
       .map((userId) => toNotice(task, userId, kind));
   });
-  await createNotices(tx, notices);
+  createNotices(tx, notices);
 }

@@ -25,7 +25,7 @@ export async function setLead(tx: Transaction, tasks: TaskRow[], leadId: string 
 
   const previousLeadIds = new Map(tasks.map((task) => [task.id, task.leadId]));
   const signups = await listSignups(tx, tasks, ['confirmed', 'started']);
-  await notifyVolunteers(
+  notifyVolunteers(
     tx,
     signups.filter(
       ({ userId, taskId, slotEnd }) => userId !== previousLeadIds.get(taskId) && isAfter(slotEnd, tx.now),

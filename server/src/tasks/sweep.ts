@@ -54,8 +54,8 @@ export function warnIncompletePairs(context: Context): Promise<void> {
     { startsBy: addMinutes(context.now, PAIR_WARNING_MINUTES), condition },
     async (tx, tasks) => {
       await recordPairWarnings(tx, tasks);
-      await notifyVolunteers(tx, await listSignups(tx, tasks, ['confirmed']), 'pair_incomplete');
-      await notifyOrganisers(tx, tasks, 'pair_needed');
+      notifyVolunteers(tx, await listSignups(tx, tasks, ['confirmed']), 'pair_incomplete');
+      notifyOrganisers(tx, tasks, 'pair_needed');
     },
   );
 }

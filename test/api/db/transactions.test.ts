@@ -49,6 +49,26 @@ test('a statement first prepared in a failed transaction works afterwards', asyn
   expect((await runTransaction(selectNumber)).rows).toEqual([{ value: 7 }]);
 });
 
+test('a deferred query runs ahead of later statements', async () => {
+  const locales = await runTransaction(async (tx) => {
+    await insertUser(tx);
+    tx.deferQuery(tx.db.updateTable('users').set({ locale: 'ar' }));
+    const { rows } = await tx.client.query({ text: 'select locale from users' });
+    return rows;
+  });
+
+  expect(locales).toEqual([{ locale: 'ar' }]);
+});
+
+test('a deferred query that ends the work is committed', async () => {
+  await runTransaction(async (tx) => {
+    await insertUser(tx);
+    tx.deferQuery(sql`update users set locale = 'tr'`);
+  });
+
+  expect(await listLocales(app.db)).toEqual([{ locale: 'tr' }]);
+});
+
 test('a deferred statement that fails rolls back the transaction', async () => {
   const transaction = runTransaction(async (tx) => {
     await insertUser(tx);

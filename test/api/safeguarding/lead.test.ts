@@ -90,6 +90,14 @@ describe('when the lead is lost after the start', () => {
     expect(await volunteer.post(`${signupUrl}/start`)).toMatchObject({ myStatus: 'started' });
   });
 
+  test('a start queued without a lead is accepted if it arrives after someone has accepted the lead', async () => {
+    await acceptLead(successor);
+
+    expect(await volunteer.post(`${signupUrl}/start`, { at: atTime('10:15') })).toMatchObject({
+      myStatus: 'started',
+    });
+  });
+
   test('a start queued before the loss is accepted', async () => {
     expect(await volunteer.post(`${signupUrl}/start`, { at: atTime('10:00') })).toMatchObject({
       myStatus: 'started',

@@ -51,13 +51,13 @@ export async function createConcern(tx: Transaction, concern: NewConcern): Promi
   }
 
   const readerIds = await listReaderIds(tx, id);
-  await createNotices(
+  createNotices(
     tx,
     readerIds.map((userId) => ({ userId, kind: 'concern_raised' })),
   );
   if (readerIds.length === 0) {
     // With no actor, `createNotices` does not skip the reporter.
-    await createNotices({ ...tx, actorId: null }, [{ userId: tx.actorId, kind: 'concern_needs_contact' }]);
+    createNotices({ ...tx, actorId: null }, [{ userId: tx.actorId, kind: 'concern_needs_contact' }]);
   }
   return id;
 }

@@ -19,6 +19,6 @@ export async function alertRejectedStart(
     .executeTakeFirst();
   if (!newAlert) return;
 
-  await notifyOrganiser(tx, task, 'visit_start_rejected');
+  notifyOrganiser(tx, task, 'visit_start_rejected');
   await notifyCoordinators(tx, [toTaskNotice(task, 'visit_start_rejected')], [task.organiserId]);
 }

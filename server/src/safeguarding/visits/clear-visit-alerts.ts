@@ -16,6 +16,6 @@ export function clearVisitAlerts(context: ViewerContext, taskId: string, alertId
       .returning('id')
       .execute();
     if (clearedAlerts.length > 0)
-      await recordAuditEntry(tx, { kind: 'visit_alert_cleared', subjectId: null, taskId });
+      recordAuditEntry(tx, { kind: 'visit_alert_cleared', subjectId: null, taskId });
   });
 }

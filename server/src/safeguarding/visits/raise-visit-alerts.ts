@@ -46,8 +46,8 @@ async function raiseTaskAlerts(tx: Transaction, tasks: TaskRow[]): Promise<void>
       .map((visitor) => toVolunteerNotice(visitor, `visit_${kind}`)),
   );
   const overdueTasks = tasks.filter((task) => newAlerts.some((alert) => alert.taskId === task.id));
-  await createNotices(tx, visitorNotices);
-  await notifyOrganisers(tx, overdueTasks, 'visit_overdue');
+  createNotices(tx, visitorNotices);
+  notifyOrganisers(tx, overdueTasks, 'visit_overdue');
 }
 
 export async function raiseVisitAlerts(context: Context): Promise<void> {
