@@ -51,3 +51,12 @@ test('an organiser finds one person among 60 and checks them in', async () => {
 
   expect(await screen.findByText('Arrived 10:04')).toBeOnTheScreen();
 });
+
+test('Back asks before it discards an edit', async () => {
+  launchApp(device, `/organise/${bazaar.id}/edit`);
+  await enterText('Title', 'Spring bazaar');
+
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});

@@ -15,6 +15,7 @@ import { formatRelativeDay } from '../i18n/format';
 import { useI18n } from '../i18n/use-i18n';
 import { Button } from '../ui/button';
 import { Checkbox } from '../ui/checkbox';
+import { requestLeave } from '../ui/leave-interceptors';
 import { ListRow } from '../ui/list-row';
 import { ListScreen } from '../ui/list-screen';
 import { SegmentedControl } from '../ui/segmented-control';
@@ -62,9 +63,13 @@ export function OrganiserTaskList({ selectedId }: { selectedId?: string }) {
   const list = useOrganiserTasks({ view: useDeferredValue(view), everyone: useDeferredValue(everyone) });
   const pendingCount = list.data?.pendingCount;
 
+  function selectTask(id: string) {
+    if (id !== selectedId) requestLeave(() => router.setParams({ id }));
+  }
+
   function renderTask(task: OrganiserTask) {
     const target = selectedId
-      ? { onPress: () => router.setParams({ id: task.id }) }
+      ? { onPress: () => selectTask(task.id) }
       : { href: { pathname: '/organise/[id]', params: { id: task.id, ...filterParams } } };
     return (
       <TaskCard

@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
+import { StackActions, usePreventRemove, useRoute } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useDevice } from '../device/use-device';
@@ -8,14 +8,13 @@ import { ConfirmationCard } from './confirmation';
 import { addLeaveInterceptor } from './leave-interceptors';
 import { spacing, useColors } from './theme';
 
-/**
- * Asks before the user leaves a screen with unsaved input. `router.replace` and `router.dismissTo` are
- * never intercepted, so use one of them to leave after saving.
- */
+/** Asks before the user leaves a screen with unsaved input. To leave after saving, render a `Redirect` instead. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const { t, direction } = useI18n();
   const colors = useColors();
   const navigation = useNavigation();
+  const route = useRoute();
+  const isFocused = useIsFocused();
   const cancelButtonRef = useRef<View>(null);
   const [blockedNavigation, setBlockedNavigation] = useState<{ resume: () => void } | null>(null);
 
@@ -23,8 +22,14 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   useEffect(() => (hasChanges ? blockUnload() : undefined), [hasChanges, blockUnload]);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (action.type === 'REPLACE' || action.type === 'POP_TO') navigation.dispatch(action);
-    else setBlockedNavigation({ resume: () => navigation.dispatch(action) });
+    // A covered form is revealed first, so that the user sees what the question is about. A copy of `action`
+    // keeps the navigator's record of the screens that have already agreed to close.
+    const routeKeys = navigation.getState()?.routes.map(({ key }) => key) ?? [];
+    const coveringCount = routeKeys.length - 1 - routeKeys.indexOf(route.key);
+    if (coveringCount > 0)
+      navigation.dispatch({ ...action, ...StackActions.pop(coveringCount), target: undefined });
+    // The screen that dispatched `action` may no longer exist.
+    setBlockedNavigation({ resume: () => navigation.dispatch({ ...action, source: route.key }) });
   });
 
   useFocusEffect(
@@ -34,7 +39,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
     ),
   );
 
-  if (!blockedNavigation) return null;
+  if (!blockedNavigation || !isFocused) return null;
   const close = () => setBlockedNavigation(null);
   return (
     <Modal

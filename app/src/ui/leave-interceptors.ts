@@ -1,5 +1,5 @@
-// A navigator cannot tell a link that replaces a form from the form's own redirect after saving, so such
-// links ask here first.
+// Selecting another entry or view can unmount a form without removing its route, which the navigator cannot
+// intercept. Such controls ask here first.
 
 /** Receives a navigation that would discard input, and calls it once the user agrees. */
 type LeaveInterceptor = (leave: () => void) => void;
@@ -10,10 +10,6 @@ const interceptors = new Set<LeaveInterceptor>();
 export function addLeaveInterceptor(interceptor: LeaveInterceptor): () => void {
   interceptors.add(interceptor);
   return () => void interceptors.delete(interceptor);
-}
-
-export function hasUnsavedInput(): boolean {
-  return interceptors.size > 0;
 }
 
 /** Calls `leave` at once, or after asking if the screen has unsaved input. */

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useI18n } from '../i18n/use-i18n';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
-import { requestLeave } from './leave-interceptors';
 import { ScreenContext } from './screen-context';
 import { Text } from './text';
 import { spacing } from './theme';
@@ -28,11 +27,8 @@ export function useGoBack(fallbackHref: Href): () => void {
 export function BackButton({ fallbackHref, onPress }: { fallbackHref: Href; onPress?: () => void }) {
   const { t } = useI18n();
   const goBack = useGoBack(fallbackHref);
-  const router = useRouter();
-  // Without history, Back replaces the screen.
-  const requestBack = () => (router.canGoBack() ? goBack() : requestLeave(goBack));
   return (
-    <Touchable onPress={onPress ?? requestBack} style={styles.backButton}>
+    <Touchable onPress={onPress ?? goBack} style={styles.backButton}>
       <Icon icon={ArrowLeft} color="primary" />
       <Text bold color="primary">
         {t('common.back')}

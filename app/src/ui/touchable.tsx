@@ -1,14 +1,13 @@
-import { Link, router, type Href } from 'expo-router';
+import { Link, type Href } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
-  type GestureResponderEvent,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type View,
   type ViewStyle,
 } from 'react-native';
-import { hasUnsavedInput, requestLeave } from './leave-interceptors';
 import { PRESSED_OPACITY, sizes } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -32,28 +31,23 @@ export function Surface({ surfaceStyle, ...props }: PressableProps & { surfaceSt
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [
-        { minHeight: sizes.target, minWidth: sizes.target, opacity: pressed ? PRESSED_OPACITY : 1 },
-        surfaceStyle,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed, surfaceStyle]}
     />
   );
 }
 
 /** The unstyled base of buttons, cards and rows. */
-export function Touchable({ href, replace, dismissTo, style, onPress, ...props }: TouchableProps) {
-  if (href === undefined || props.disabled)
-    return <Surface {...props} onPress={onPress} surfaceStyle={style} />;
-
-  const handleLinkPress = (event: GestureResponderEvent) => {
-    onPress?.(event);
-    if (!(replace || dismissTo) || !hasUnsavedInput()) return;
-    event.preventDefault();
-    requestLeave(() => (dismissTo ? router.dismissTo(href) : router.replace(href)));
-  };
+export function Touchable({ href, replace, dismissTo, style, ...props }: TouchableProps) {
+  const surface = <Surface {...props} surfaceStyle={style} />;
+  if (href === undefined || props.disabled) return surface;
   return (
     <Link href={href} replace={replace} dismissTo={dismissTo} asChild>
-      <Surface {...props} onPress={handleLinkPress} surfaceStyle={style} />
+      {surface}
     </Link>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.target, minWidth: sizes.target },
+  pressed: { opacity: PRESSED_OPACITY },
+});

@@ -2,7 +2,7 @@ import type { Category } from '@volunteer/core/categories';
 import type { TaskInput } from '@volunteer/core/schemas/posting';
 import type { TaskFormValues } from '@volunteer/core/schemas/task-form';
 import { randomUUID } from 'expo-crypto';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Save from 'lucide-react-native/icons/save';
 import { useState } from 'react';
@@ -58,18 +58,19 @@ interface NewTaskFormProps {
 
 function NewTaskForm({ initialValues, version, onBack }: NewTaskFormProps) {
   const { t } = useI18n();
-  const router = useRouter();
   const form = useTaskForm({ initialValues, version });
   const { isDirty } = form.formState;
   const create = useCreateTask();
   const [id] = useState(randomUUID);
+  const [redirectPath, setRedirectPath] = useState<string>();
 
   const createSaveHandler = (status: TaskInput['status'], nextPath = `/organise/${id}`) =>
     form.createSubmitHandler(async (fields) => {
       throwIfFailed(await create.run({ ...fields, id, status }));
-      router.replace(nextPath);
+      setRedirectPath(nextPath);
     });
 
+  if (redirectPath) return <Redirect href={redirectPath} />;
   return (
     <Screen
       title={t('posting.form.newTitle')}

@@ -11,6 +11,7 @@ import { listTimeParts } from '../../components/task-time';
 import { useRoster } from '../../data/roster';
 import { useI18n } from '../../i18n/use-i18n';
 import { DeferredUpdates } from '../../ui/deferred';
+import { requestLeave } from '../../ui/leave-interceptors';
 import { ListScreen } from '../../ui/list-screen';
 import { Phrases } from '../../ui/phrases';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -99,7 +100,7 @@ function TaskRoster({ taskId }: { taskId: string }) {
                 icon: VIEW_ICONS[value],
               }))}
               value={view}
-              onChange={setSelectedView}
+              onChange={(newView) => requestLeave(() => setSelectedView(newView))}
             />
           )}
           {view === 'people' && <PeopleTools task={roster.task} people={people} isLongList={isLongList} />}

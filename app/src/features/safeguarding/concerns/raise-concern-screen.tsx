@@ -1,5 +1,5 @@
 import type { ConcernInput, ConcernReceipt } from '@volunteer/core/schemas/concerns';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { EmergencyBanner } from '../../../components/emergency-banner';
 import { useApiMutation } from '../../../data/use-api-mutation';
@@ -38,16 +38,17 @@ function ReceiptScreen({ reachesCoordinator }: ConcernReceipt) {
 /** With `?source=phone`, a coordinator logs someone else's concern. */
 export function RaiseConcernScreen() {
   const { taskId, source } = useLocalSearchParams<{ taskId?: string; source?: string }>();
-  const router = useRouter();
   const [receipt, setReceipt] = useState<ConcernReceipt>();
+  const [loggedCallId, setLoggedCallId] = useState<string>();
   const raiseConcern = useApiMutation((api, body: ConcernInput) => api.POST('/api/concerns', { body }), {
     onSuccess: setReceipt,
   });
   const logCall = useApiMutation((api, body: ConcernInput) => api.POST('/api/concerns/calls', { body }), {
-    onSuccess: ({ id }) => router.replace(`/coordinate/concerns/${id}`),
+    onSuccess: ({ id }) => setLoggedCallId(id),
   });
 
   if (receipt) return <ReceiptScreen {...receipt} />;
+  if (loggedCallId) return <Redirect href={`/coordinate/concerns/${loggedCallId}`} />;
   const isCall = source === 'phone';
   return (
     <ConcernForm
