@@ -7,6 +7,7 @@ import { useObservable } from './device/store';
 import { DeviceContext } from './device/use-device';
 import { I18nProvider } from './i18n/i18n-provider';
 import { GetScreensContext, type GetScreens } from './shell/lazy-screen';
+import { AppearanceProvider } from './ui/appearance';
 
 interface AppProps extends Pick<ComponentProps<typeof ExpoRoot>, 'context' | 'location'> {
   device: Device;
@@ -37,7 +38,9 @@ export function App({ device, ...routerProps }: AppProps) {
     <DeviceContext value={device}>
       <DataProvider client={client}>
         <I18nProvider locale={locale} onLocaleChange={client.selectLocale}>
-          <Router {...routerProps} />
+          <AppearanceProvider>
+            <Router {...routerProps} />
+          </AppearanceProvider>
         </I18nProvider>
       </DataProvider>
     </DeviceContext>

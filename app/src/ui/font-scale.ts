@@ -1,14 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { useObservable } from '../device/store';
-import { useDevice } from '../device/use-device';
+import { useAppearance } from './appearance';
 
-const NARROW_LAYOUT_MAX_WIDTH = 280;
 const MAX_ICON_SCALE = 1.35;
 
-/** The user's text size as a multiple of the default, from the phone's or the browser's settings. */
 export function useFontScale(): number {
-  const textScale = useObservable(useDevice().textScale);
-  return useWindowDimensions().fontScale * textScale;
+  return useAppearance().fontScale;
 }
 
 /** Icons grow less than text, which leaves the width to the words. */
@@ -23,5 +19,5 @@ export function useEffectiveWidth(): number {
 
 /** True when a line holds so few words that pictures go above their text instead of beside it. */
 export function useIsNarrowLayout(): boolean {
-  return useEffectiveWidth() < NARROW_LAYOUT_MAX_WIDTH;
+  return useAppearance().isNarrowLayout;
 }

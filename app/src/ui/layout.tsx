@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { useFontScale } from './font-scale';
+import { registerStyle } from './register-style';
 import { spacing, useColors, type Spacing } from './theme';
 
 interface StackProps extends ViewProps {
@@ -11,7 +12,8 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', align, grow = false, style, ...props }: StackProps) {
-  return <View {...props} style={[{ gap: spacing[gap], alignItems: align }, grow && { flex: 1 }, style]} />;
+  const stackStyle = registerStyle({ gap: spacing[gap], alignItems: align, ...(grow && { flex: 1 }) });
+  return <View {...props} style={[stackStyle, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -20,14 +22,12 @@ interface RowProps extends StackProps {
 }
 
 export function Row({ gap = 'sm', align = 'center', justify, wrap = false, style, ...props }: RowProps) {
-  return (
-    <Stack
-      {...props}
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row', justifyContent: justify, flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+  const rowStyle = registerStyle({
+    flexDirection: 'row',
+    justifyContent: justify,
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+  });
+  return <Stack {...props} gap={gap} align={align} style={[rowStyle, style]} />;
 }
 
 /** A child of `<Row wrap>` that shares the line, and moves to its own when it would be under `minWidth`. */

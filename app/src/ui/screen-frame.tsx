@@ -1,5 +1,5 @@
 import { useFocusEffect, type Href } from 'expo-router';
-import { use, useCallback, useRef, type ReactNode } from 'react';
+import { use, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/use-device';
 import { useFontScale } from './font-scale';
+import { startLoadingFont } from './fonts';
 import { ScreenContext, ScreenRoleContext } from './screen-context';
 import { BackButton } from './screen-header';
 import { sizes, spacing, useColors, useIsWideLayout } from './theme';
@@ -67,6 +68,7 @@ export function ScreenFrame(props: ScreenFrameProps & { children: ReactNode }) {
     }, [setTitle, focusScreen, title]),
   );
   useFocusEffect(useCallback(() => onBack && interceptBackButton(onBack), [interceptBackButton, onBack]));
+  useEffect(startLoadingFont, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>

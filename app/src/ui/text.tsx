@@ -1,9 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
-import { useObservable } from '../device/store';
-import { useDevice } from '../device/use-device';
 import { useI18n } from '../i18n/use-i18n';
-import { useFont } from './fonts';
+import { useAppearance } from './appearance';
+import { registerStyle } from './register-style';
 import { typeScale, useColors, type ColorName, type TextVariant } from './theme';
 
 // Phones mirror 'left' in a right-to-left layout. Browsers do not, but they default to the start edge.
@@ -55,10 +54,10 @@ function setLineBreaks(text: string): ReactNode {
 
 export function useTextStyle(variant: TextVariant, bold: boolean, maxFontScale = MAX_FONT_SCALES[variant]) {
   const { locale } = useI18n();
-  const font = useFont(bold ? 'bold' : 'regular');
-  const scale = Math.min(useObservable(useDevice().textScale), maxFontScale ?? Infinity);
+  const { font, textScale } = useAppearance();
+  const scale = Math.min(textScale, maxFontScale ?? Infinity);
   const { fontSize, lineHeight } = typeScale[variant][locale === 'ar' ? 'arabic' : 'latin'];
-  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale, ...font };
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale, ...(bold ? font.bold : font.regular) };
 }
 
 export function Text({
@@ -87,8 +86,13 @@ export function Text({
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
       style={[
-        textStyle,
-        { color: colors[color], textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1, minWidth: 0 },
+        registerStyle({
+          ...textStyle,
+          color: colors[color],
+          textAlign: TEXT_ALIGNMENTS[align],
+          flexShrink: 1,
+          minWidth: 0,
+        }),
         style,
       ]}
     >

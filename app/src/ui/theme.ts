@@ -1,5 +1,4 @@
-import { useColorScheme } from 'react-native';
-import { useEffectiveWidth } from './font-scale';
+import { useAppearance } from './appearance';
 
 const lightColors = {
   page: '#FAF5EC',
@@ -82,13 +81,11 @@ export type TextVariant = keyof typeof typeScale;
 
 export const PRESSED_OPACITY = 0.7;
 
-const WIDE_LAYOUT_MIN_WIDTH = 1000;
-
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useAppearance().isDark ? darkColors : lightColors;
 }
 
 /** True when the window fits the side bar and a list beside its detail. */
 export function useIsWideLayout(): boolean {
-  return useEffectiveWidth() >= WIDE_LAYOUT_MIN_WIDTH;
+  return useAppearance().isWideLayout;
 }

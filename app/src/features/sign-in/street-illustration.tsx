@@ -1,5 +1,6 @@
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useAppearance } from '../../ui/appearance';
 import { radius, useColors } from '../../ui/theme';
 
 const WIDTH = 360;
@@ -116,7 +117,7 @@ function Neighbours({ palette, transform }: ShapeProps) {
 /** Decorative: two neighbours pass a bag of shopping outside a community hall. */
 export function StreetIllustration() {
   const colors = useColors();
-  const palette = useColorScheme() === 'dark' ? NIGHT_PALETTE : DAY_PALETTE;
+  const palette = useAppearance().isDark ? NIGHT_PALETTE : DAY_PALETTE;
   return (
     <View
       aria-hidden
