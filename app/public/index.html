@@ -34,9 +34,12 @@
       [aria-hidden='true'] :is(main, nav) {
         visibility: hidden;
       }
-      /* Keeps a covered screen's layout for going back, without updating it meanwhile. */
-      [aria-hidden='true'] main {
-        content-visibility: hidden;
+      /* Does the same, but keeps a covered screen's styles and layout for going back. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'] main {
+          content-visibility: hidden;
+          visibility: visible;
+        }
       }
       /* Leaves room for the focus ring when its element is scrolled into view. */
       :focus {
