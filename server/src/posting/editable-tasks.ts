@@ -3,7 +3,7 @@ import type { PrivateFields } from '@volunteer/core/schemas/tasks';
 import { normalizeTaskFields } from '@volunteer/core/tasks/task-fields';
 import { hasRecipientDetails } from '@volunteer/core/tasks/task-issues';
 import { sql } from 'kysely';
-import { canManageTask } from '../access/permissions';
+import { isTaskManagedBy } from '../access/permissions';
 import type { ViewerContext } from '../context';
 import { isOneOf } from '../db/is-one-of';
 import { toJsonArray } from '../db/json';
@@ -37,6 +37,8 @@ function toStoredTask({ privateFields, ...row }: EditableRow): StoredTask {
 /** Returns those of `taskIds` that the viewer manages, earliest first. */
 export async function listEditableTasks(context: ViewerContext, taskIds: string[]): Promise<StoredTask[]> {
   const { db, viewer } = context;
+  // `is true` stops the planner from also scanning the index entries of all the organiser's tasks.
+  const isManaged = sql`(${isTaskManagedBy(viewer)}) is true`;
   const { rows } = await sql<EditableRow>`
     select tasks.*, ${selectPrivateFields(context)} as private_fields,
       ${toJsonArray(sql`
@@ -47,9 +49,9 @@ export async function listEditableTasks(context: ViewerContext, taskIds: string[
       exists (select from signups where task_id = tasks.id) as has_signups,
       exists (select from signups where task_id = tasks.id and started_at is not null) as has_check_ins,
       (select count(*) from ${selectLaterTasks(viewer)} as later) as later_count
-    from tasks where ${isOneOf('tasks.id', taskIds)} order by tasks.starts_at
+    from tasks where ${isOneOf('tasks.id', taskIds)} and ${isManaged} order by tasks.starts_at
   `.execute(db);
-  return rows.filter((row) => canManageTask(viewer, row)).map(toStoredTask);
+  return rows.map(toStoredTask);
 }
 
 export async function getEditableTask(context: ViewerContext, taskId: string): Promise<EditableTask> {
