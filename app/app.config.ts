@@ -24,7 +24,7 @@ const BLOCKED_PERMISSIONS = [
 /** docs/phone-builds.md describes each setting. A web build needs none. */
 const settingsSchema = z.object({
   APP_NAME: z.string().default('Volunteer Tasks'),
-  APP_VERSION: z.string().default('1.1.0'),
+  APP_VERSION: z.string().default('1.1.1'),
   APP_ID: z
     .string()
     .regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/, 'Expected an identifier such as org.example.volunteer')
